@@ -1,0 +1,117 @@
+import {formatISO} from 'date-fns/formatISO';
+import EventEmitter from 'eventemitter3';
+import type {Point} from '../thermal/grid';
+import {CENTRE} from '../thermal/grid';
+import {measure} from '../thermal/measure';
+import type {Radiometry} from '../thermal/radiometry';
+import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
+import type {
+  CameraEvents,
+  CameraLink,
+  CameraState,
+  CameraStatus,
+  Frame,
+  GrabbedFrame,
+  RawFrame,
+  ThermalCamera,
+} from './camera';
+import {CameraError} from './camera';
+
+export const NO_CAMERA: CameraStatus = {
+  state: 'disconnected',
+  model: '',
+  serial: '',
+  lastNucAt: null,
+  errorCode: null,
+  errorMessage: null,
+  prompting: false,
+};
+
+/** What all cameras share: events, status, settings and a frame's readings. */
+export abstract class BaseCamera implements ThermalCamera {
+  status = NO_CAMERA;
+  protected radiometry = FACTORY_RADIOMETRY;
+  protected autoNuc = true;
+  private spot = CENTRE;
+  private readonly events = new EventEmitter<keyof CameraEvents>();
+
+  abstract connect(link?: CameraLink): Promise<void>;
+  abstract startStream(): Promise<void>;
+  abstract runNuc(): Promise<void>;
+  abstract grabFrame(): Promise<GrabbedFrame>;
+  abstract disconnect(): Promise<void>;
+
+  on<Name extends keyof CameraEvents>(
+    name: Name,
+    listener: CameraEvents[Name],
+  ): () => void {
+    this.events.on(name, listener);
+    return () => this.events.off(name, listener);
+  }
+
+  setRadiometry(radiometry: Radiometry): void {
+    this.radiometry = radiometry;
+  }
+
+  setSpot(spot: Point): void {
+    this.spot = spot;
+  }
+
+  setAutoNuc(on: boolean): void {
+    this.autoNuc = on;
+  }
+
+  protected updateStatus(change: Partial<CameraStatus>): void {
+    this.status = {...this.status, ...change};
+    this.events.emit('state', this.status);
+  }
+
+  /** Enters a state. Going from `calibrating` to `streaming` dates the NUC. */
+  protected enter(state: Exclude<CameraState, 'error'>): void {
+    const previous = this.status.state;
+    if (state === previous) {
+      return;
+    }
+    if (state === 'disconnected') {
+      this.updateStatus(NO_CAMERA);
+    } else if (previous === 'calibrating' && state === 'streaming') {
+      this.updateStatus({state, lastNucAt: formatISO(new Date())});
+    } else {
+      this.updateStatus({state, errorCode: null, errorMessage: null});
+    }
+  }
+
+  protected fail({code, message}: CameraError): void {
+    this.updateStatus({
+      ...NO_CAMERA,
+      state: 'error',
+      errorCode: code,
+      errorMessage: message,
+    });
+  }
+
+  protected assertStreaming(): void {
+    if (this.status.state === 'calibrating') {
+      throw new CameraError('calibrating', 'The camera is calibrating.');
+    }
+    if (this.status.state !== 'streaming') {
+      throw new CameraError('disconnected', 'The camera is disconnected.');
+    }
+  }
+
+  protected emitFrame(raw: RawFrame): void {
+    this.events.emit('frame', this.measured(raw));
+  }
+
+  protected grabbed(
+    raw: RawFrame,
+    radiometricJpeg: GrabbedFrame['radiometricJpeg'],
+  ): GrabbedFrame {
+    const {model, serial, lastNucAt} = this.status;
+    return {...this.measured(raw), model, serial, lastNucAt, radiometricJpeg};
+  }
+
+  private measured(raw: RawFrame): Frame {
+    return {...raw, ...measure(raw.grid, this.spot)};
+  }
+}

@@ -1,0 +1,102 @@
+import type {Point} from '../thermal/grid';
+import type {Measurement} from '../thermal/measure';
+import type {Subject} from '../thermal/painter';
+import type {Radiometry} from '../thermal/radiometry';
+
+export type CameraState =
+  'disconnected' | 'connecting' | 'streaming' | 'calibrating' | 'error';
+
+export type CameraLink = 'usb' | 'handheld';
+
+export type CameraErrorCode =
+  /** The user refused access to the USB camera. */
+  | 'usb_denied'
+  /** The user refused Bluetooth or Wi-Fi access for the handheld. */
+  | 'nearby_denied'
+  | 'timeout'
+  | 'no_thermal_stream'
+  | 'connection_failed'
+  | 'stream_failed'
+  /** The replay camera cannot use a file. The message names it and the cause. */
+  | 'bad_file'
+  /** The camera went away, or was told to, before the call could finish. */
+  | 'disconnected'
+  | 'calibrating';
+
+export class CameraError extends Error {
+  constructor(
+    readonly code: CameraErrorCode,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+export interface CameraStatus {
+  state: CameraState;
+  model: string;
+  serial: string;
+  /** ISO time, with its UTC offset, at which the last NUC ended. */
+  lastNucAt: string | null;
+  errorCode: CameraErrorCode | null;
+  errorMessage: string | null;
+  /** A system permission prompt is showing, so time-outs should wait. */
+  prompting: boolean;
+}
+
+/** What a camera delivers. All else is derived from it, once, for every camera. */
+export interface RawFrame extends Subject {
+  /** The values under which this very grid was computed. */
+  radiometry: Radiometry;
+  /** The camera calls its own calibration rough. */
+  roughCalibration: boolean;
+}
+
+export type Frame = RawFrame & Measurement;
+
+/** A frame to keep. */
+export interface GrabbedFrame
+  extends Frame, Pick<CameraStatus, 'model' | 'serial' | 'lastNucAt'> {
+  /**
+   * This frame's radiometric JPEG. A camera whose SDK makes none calls
+   * `preview` for the JPEG that ordinary picture viewers will show.
+   */
+  radiometricJpeg(preview: () => Uint8Array): Uint8Array;
+}
+
+export interface CameraEvents {
+  state: (status: CameraStatus) => void;
+  /** Only while the state is `streaming`. Late frames are dropped, not queued. */
+  frame: (frame: Frame) => void;
+}
+
+export interface ThermalCamera {
+  readonly status: CameraStatus;
+  /** Returns the function that removes the listener. */
+  on<Name extends keyof CameraEvents>(
+    name: Name,
+    listener: CameraEvents[Name],
+  ): () => void;
+  /**
+   * Resolves once a camera is ready to stream, still in state `connecting`.
+   * Over USB the state stays `disconnected` for as long as none is plugged in.
+   * A failure sets the state `error` and rejects with a `CameraError`.
+   * It may be called again after an unplug, an error or `disconnect`.
+   */
+  connect(link?: CameraLink): Promise<void>;
+  /** The state turns `streaming` just before the first frame is emitted. */
+  startStream(): Promise<void>;
+  /** Starts a NUC. The state is `calibrating` for as long as the camera says. */
+  runNuc(): Promise<void>;
+  /** The three setters may be called in any state, and outlast a reconnect. */
+  setRadiometry(radiometry: Radiometry): void;
+  setSpot(spot: Point): void;
+  setAutoNuc(on: boolean): void;
+  /**
+   * One whole frame, computed under the radiometry last set. Rejects with a
+   * `CameraError` unless the camera streams from the call until it is done.
+   */
+  grabFrame(): Promise<GrabbedFrame>;
+  /** Ends everything, a pending `connect` too. No frame follows. Never rejects. */
+  disconnect(): Promise<void>;
+}

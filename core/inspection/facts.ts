@@ -1,0 +1,97 @@
+// What the app, the viewer and the report say of a project and of an image.
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
+import {MODE_LABELS} from '../thermal/modes';
+import {PALETTES} from '../thermal/palettes';
+import {formatQuantity} from '../thermal/quantity';
+import type {Radiometry} from '../thermal/radiometry';
+import {RADIOMETRY_KEYS, RADIOMETRY_QUANTITIES} from '../thermal/radiometry';
+import type {Unit} from '../thermal/units';
+import {formatDegrees, formatNumber, unitSign} from '../thermal/units';
+import type {ThermalImage} from './image';
+import type {GroupedField, ProjectFields} from './project';
+import {FIELD_LABELS, INSPECTION_TYPE_LABELS} from './project';
+
+export interface Fact {
+  label: string;
+  value: string;
+}
+
+/** The day written in an ISO date or time, wherever it is read: "6 Jan 2027". */
+export const formatDay = (iso: string): string =>
+  format(parseISO(iso.slice(0, 10)), 'd MMM yyyy');
+
+/** The site's own clock, wherever it is read: "6 Jan 2027, 14:05". */
+export const formatSiteClock = (iso: string): string =>
+  `${formatDay(iso)}, ${iso.slice(11, 16)}`;
+
+/** The same in full: "6 Jan 2027, 14:05:09 (UTC+01:00)". */
+export const formatSiteTime = (iso: string): string =>
+  `${formatDay(iso)}, ${iso.slice(11, 19)} (UTC${/[+-]\d\d:\d\d$/.exec(iso)?.[0] ?? ''})`;
+
+type DescribedProject = Pick<ProjectFields, GroupedField>;
+
+const fieldText = (project: DescribedProject, field: GroupedField): string => {
+  switch (field) {
+    case 'inspectionType':
+      return INSPECTION_TYPE_LABELS[project.inspectionType];
+    case 'inspectionDate':
+      return formatDay(project.inspectionDate);
+    default:
+      return project[field];
+  }
+};
+
+/** Those of `fields` that are filled in. */
+export const projectFacts = (
+  project: DescribedProject,
+  fields = Object.keys(FIELD_LABELS) as GroupedField[],
+): Fact[] =>
+  fields
+    .map(field => ({
+      label: FIELD_LABELS[field],
+      value: fieldText(project, field),
+    }))
+    .filter(({value}) => value);
+
+export const radiometryFacts = (radiometry: Radiometry, unit: Unit): Fact[] =>
+  RADIOMETRY_KEYS.map(key => ({
+    label: RADIOMETRY_QUANTITIES[key].label,
+    value: formatQuantity(RADIOMETRY_QUANTITIES[key], radiometry[key], unit),
+  }));
+
+const formatPosition = ({lat, lon, gpsAccuracyM}: ThermalImage): string => {
+  if (lat === null || lon === null) {
+    return 'Not recorded';
+  }
+  const place = `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
+  return gpsAccuracyM === null
+    ? place
+    : `${place} (±${formatNumber(gpsAccuracyM, 0)} m)`;
+};
+
+/** When, where and with what an image was taken. */
+export const captureFacts = (image: ThermalImage, unit: Unit): Fact[] => {
+  const low = formatDegrees(image.scaleLowC, unit);
+  const high = formatDegrees(image.scaleHighC, unit);
+  const serial = image.cameraSerial && `, serial ${image.cameraSerial}`;
+  return [
+    {label: 'Captured', value: formatSiteTime(image.capturedAt)},
+    {label: 'Camera', value: image.cameraModel + serial},
+    {
+      label: 'Picture',
+      value: `${MODE_LABELS[image.mode]}, ${PALETTES[image.palette].label}, ${image.gridWidth} × ${image.gridHeight}`,
+    },
+    {
+      label: 'Scale',
+      value: `${image.scaleMode.toUpperCase()}, ${low} to ${high} ${unitSign(unit)}`,
+    },
+    {
+      label: 'Last NUC',
+      value: image.nucAtCapture
+        ? formatSiteTime(image.nucAtCapture)
+        : 'Not recorded',
+    },
+    {label: 'GPS', value: formatPosition(image)},
+  ];
+};

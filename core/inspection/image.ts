@@ -1,0 +1,42 @@
+import type {ImageMode} from '../thermal/modes';
+import type {PaletteName} from '../thermal/palettes';
+import type {Radiometry} from '../thermal/radiometry';
+import type {Readings} from '../thermal/readings';
+import type {ScaleMode} from '../thermal/scale';
+
+/** The part of an image that the user may edit. */
+export interface Annotation {
+  notes: string;
+  tags: string[];
+}
+
+export interface ThermalImage extends Readings, Radiometry, Annotation {
+  id: string;
+  projectId: string;
+  /** ISO time with the UTC offset of the place of capture. */
+  capturedAt: string;
+  mode: ImageMode;
+  palette: PaletteName;
+  scaleMode: ScaleMode;
+  scaleLowC: number;
+  scaleHighC: number;
+  /** The spot, the coldest and the hottest pixel, each 0–1 on the grid. */
+  spotX: number;
+  spotY: number;
+  minX: number;
+  minY: number;
+  maxX: number;
+  maxY: number;
+  gridWidth: number;
+  gridHeight: number;
+  cameraModel: string;
+  cameraSerial: string;
+  nucAtCapture: string | null;
+  lat: number | null;
+  lon: number | null;
+  gpsAccuracyM: number | null;
+  /** Relative to the app's folder, or in project.json to the ZIP's root. */
+  radiometricPath: string;
+  thermalPngPath: string;
+  visualJpgPath: string | null;
+}

@@ -1,0 +1,75 @@
+import type {Radiometry} from '../thermal/radiometry';
+
+export const INSPECTION_TYPE_LABELS = {
+  electrical: 'Electrical',
+  building: 'Building',
+  hvac: 'HVAC',
+  industrial: 'Industrial',
+  solar: 'Solar',
+  other: 'Other',
+};
+export type InspectionType = keyof typeof INSPECTION_TYPE_LABELS;
+export const INSPECTION_TYPES = Object.keys(
+  INSPECTION_TYPE_LABELS,
+) as InspectionType[];
+
+export const TEXT_FIELD_LABELS = {
+  customerName: 'Customer name',
+  customerContact: 'Contact',
+  siteName: 'Site',
+  siteAddress: 'Address',
+  deviceName: 'Inspected asset',
+  deviceType: 'Asset type',
+  deviceId: 'Asset ID',
+  inspectorName: 'Inspector',
+  weather: 'Weather',
+  wind: 'Wind',
+  ambient: 'Ambient',
+};
+export type TextField = keyof typeof TEXT_FIELD_LABELS;
+export const TEXT_FIELDS = Object.keys(TEXT_FIELD_LABELS) as TextField[];
+
+export const FIELD_LABELS = {
+  ...TEXT_FIELD_LABELS,
+  inspectionType: 'Inspection type',
+  inspectionDate: 'Inspection date',
+};
+export type GroupedField = keyof typeof FIELD_LABELS;
+
+/** The five groups, in the order of the editor, the summary and the report. */
+export const FIELD_GROUPS: {title: string; fields: GroupedField[]}[] = [
+  {title: 'Customer', fields: ['customerName', 'customerContact']},
+  {title: 'Location', fields: ['siteName', 'siteAddress']},
+  {title: 'Device', fields: ['deviceName', 'deviceType', 'deviceId']},
+  {
+    title: 'Inspection',
+    fields: ['inspectionType', 'inspectionDate', 'inspectorName'],
+  },
+  {title: 'Environment', fields: ['weather', 'wind', 'ambient']},
+];
+
+/** What the user enters. Text that was left out is ''. */
+export interface ProjectFields extends Record<TextField, string> {
+  name: string;
+  inspectionType: InspectionType;
+  /** yyyy-mm-dd */
+  inspectionDate: string;
+  defaultRadiometry: Radiometry;
+  tags: string[];
+}
+
+export type ProjectStatus = 'active' | 'archived';
+
+export interface Project extends ProjectFields {
+  id: string;
+  status: ProjectStatus;
+  createdAt: string;
+  /** The last change to the project's fields or to any of its images. */
+  updatedAt: string;
+}
+
+export interface ProjectSummary extends Project {
+  imageCount: number;
+  /** The thermal picture of the latest image. */
+  coverPath: string | null;
+}

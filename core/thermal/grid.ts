@@ -1,0 +1,57 @@
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A place on a grid: 0–1 from its left and from its top. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+/**
+ * Temperatures, row by row from the top left. A code is (°C + 273) × 64, so
+ * whole degrees are exact. `codes` spans its whole buffer.
+ */
+export interface Grid extends Size {
+  codes: Uint16Array;
+}
+
+/** Too cold for the grid, or the radiometry leaves the pixel no solution. */
+export const CODE_COLD = 0;
+/** Too hot for the sensor or for the grid. */
+export const CODE_OVERFLOW = 0xffff;
+
+export const CODES_PER_DEGREE = 64;
+export const CODE_ZERO_C = -273;
+
+export const CENTRE: Point = {x: 0.5, y: 0.5};
+
+/** NaN, which stands for "no solution", is cold. */
+export const toCode = (celsius: number): number => {
+  const code = Math.round((celsius - CODE_ZERO_C) * CODES_PER_DEGREE);
+  return code > CODE_COLD ? Math.min(code, CODE_OVERFLOW) : CODE_COLD;
+};
+
+/** Cold is −Infinity and overflow is Infinity, so both fall outside any range. */
+export const toCelsius = (code: number): number => {
+  if (code === CODE_COLD) {
+    return -Infinity;
+  }
+  return code === CODE_OVERFLOW
+    ? Infinity
+    : code / CODES_PER_DEGREE + CODE_ZERO_C;
+};
+
+/** The index of the pixel under a point. */
+export const indexAt = ({width, height}: Size, {x, y}: Point): number => {
+  const cell = (share: number, count: number) =>
+    Math.min(Math.max(Math.floor(share * count), 0), count - 1);
+  return cell(y, height) * width + cell(x, width);
+};
+
+/** The middle of a pixel. */
+export const pointAt = ({width, height}: Size, index: number): Point => ({
+  x: ((index % width) + 0.5) / width,
+  y: (Math.floor(index / width) + 0.5) / height,
+});

@@ -1,0 +1,37 @@
+import round from 'lodash-es/round';
+
+export const UNITS = ['C', 'F'] as const;
+export type Unit = (typeof UNITS)[number];
+
+export const unitSign = (unit: Unit): string => `°${unit}`;
+
+export const toUnit = (celsius: number, unit: Unit): number =>
+  unit === 'F' ? (celsius * 9) / 5 + 32 : celsius;
+
+/** Rounded far below any real precision, so that 69.8 °F is exactly 21 °C. */
+export const fromUnit = (value: number, unit: Unit): number =>
+  unit === 'F' ? round(((value - 32) * 5) / 9, 9) : value;
+
+const withMinus = (text: string): string => text.replace('-', '−');
+
+/** At most `decimals` places, with no trailing zeros and a true minus sign. */
+export const formatNumber = (value: number, decimals: number): string =>
+  withMinus(String(round(value, decimals)));
+
+/** Always one decimal, so that a changing figure keeps its width: "21.0". */
+export const formatDegrees = (celsius: number, unit: Unit): string =>
+  withMinus(round(toUnit(celsius, unit), 1).toFixed(1));
+
+/** For a limit or a setting, with its unit: "−20 °C". */
+export const formatTemperature = (celsius: number, unit: Unit): string =>
+  `${formatNumber(toUnit(celsius, unit), 2)} ${unitSign(unit)}`;
+
+/** A number as people type it: "0,85", ".85", " 0.85 ", "−5". Else NaN. */
+export const parseNumber = (text: string): number => {
+  const plain = text
+    .normalize('NFKC')
+    .trim()
+    .replace(/^[−–]/, '-')
+    .replace(',', '.');
+  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
+};
