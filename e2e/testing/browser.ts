@@ -1,0 +1,17 @@
+import {chromium} from 'playwright-core';
+import {findProgram} from '../../testing/needs';
+
+const FLAGS = [
+  '--disable-quic',
+  '--no-first-run',
+  '--disable-background-networking',
+  '--disable-component-update',
+  '--disable-sync',
+  // WebGL in software, so that no test needs a graphics card.
+  '--use-angle=swiftshader-webgl',
+  '--enable-unsafe-swiftshader',
+];
+
+/** The `chromium` on PATH, headless. Guard with `describeNeeding(['chromium'])`. */
+export const launchBrowser = () =>
+  chromium.launch({executablePath: findProgram('chromium'), args: FLAGS});
