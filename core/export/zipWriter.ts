@@ -1,0 +1,70 @@
+import type {FileWriter} from '../storage/files';
+import {crc32} from './crc32';
+import type {ZipEntry} from './zipRecords';
+import {
+  assertFitsZip,
+  directory,
+  localHeader,
+  localHeaderLength,
+} from './zipRecords';
+
+/**
+ * The most that is summed between two writes: a few milliseconds on Hermes.
+ * Each write waits on the host, which gives the screen its turn. A timer would
+ * do that too, but timers stall while an app or a tab is in the background.
+ */
+export const SLICE_BYTES = 256 * 1024;
+
+export type AppendToEntry = (bytes: Uint8Array) => Promise<void>;
+
+/**
+ * Writes a ZIP of stored entries, one call at a time, keeping none of their
+ * bytes. An entry's header is filled in afterwards, so it holds the real size
+ * and CRC: streaming readers cannot find the end of a stored entry otherwise.
+ */
+export class ZipWriter {
+  private readonly entries: ZipEntry[] = [];
+  private length = 0;
+
+  constructor(private readonly file: Pick<FileWriter, 'write'>) {}
+
+  add(name: string, modified: Date, bytes: Uint8Array): Promise<ZipEntry> {
+    return this.stream(name, modified, append => append(bytes));
+  }
+
+  /** For an entry that `produce` makes piece by piece. */
+  async stream(
+    name: string,
+    modified: Date,
+    produce: (append: AppendToEntry) => Promise<void>,
+  ): Promise<ZipEntry> {
+    if (!/^[ -~]+$/.test(name)) {
+      throw new Error(`A name in the ZIP must be ASCII: "${name}"`);
+    }
+    const entry = {name, modified, sizeBytes: 0, crc32: 0, offset: this.length};
+    await this.append(new Uint8Array(localHeaderLength(name)));
+    await produce(async bytes => {
+      for (let at = 0; at < bytes.length; at += SLICE_BYTES) {
+        const slice = bytes.subarray(at, at + SLICE_BYTES);
+        entry.crc32 = crc32(slice, entry.crc32);
+        entry.sizeBytes += slice.length;
+        await this.append(slice);
+      }
+    });
+    await this.file.write(localHeader(entry), entry.offset);
+    this.entries.push(entry);
+    return entry;
+  }
+
+  /** Writes the directory, and gives the ZIP's size. The file stays open. */
+  async end(): Promise<number> {
+    assertFitsZip(this.entries);
+    await this.append(directory(this.entries, this.length));
+    return this.length;
+  }
+
+  private async append(bytes: Uint8Array): Promise<void> {
+    await this.file.write(bytes, this.length);
+    this.length += bytes.length;
+  }
+}
