@@ -1,0 +1,62 @@
+import type {Fact} from '../core/inspection/facts';
+
+type Attributes = Record<string, string | number>;
+/** A string always becomes a text node: nothing here is parsed as markup. */
+type Child = Node | string | false;
+
+const fill = <Kind extends Element>(
+  element: Kind,
+  attributes: Attributes,
+  children: Child[],
+): Kind => {
+  for (const [name, value] of Object.entries(attributes)) {
+    element.setAttribute(name, String(value));
+  }
+  element.append(...children.filter(child => child !== false));
+  return element;
+};
+
+export const html = <Tag extends keyof HTMLElementTagNameMap>(
+  tag: Tag,
+  attributes: Attributes = {},
+  ...children: Child[]
+): HTMLElementTagNameMap[Tag] =>
+  fill(document.createElement(tag), attributes, children);
+
+export const svg = (
+  tag: keyof SVGElementTagNameMap,
+  attributes: Attributes,
+  ...children: Child[]
+): SVGElement =>
+  fill(
+    document.createElementNS('http://www.w3.org/2000/svg', tag),
+    attributes,
+    children,
+  );
+
+export const byId = <Kind extends HTMLElement>(id: string): Kind =>
+  document.getElementById(id) as Kind;
+
+/** What a user wrote, with its own line breaks, spaces and direction. */
+export const userText = (text: string): HTMLElement =>
+  html('bdi', {class: 'written'}, text);
+
+export const factList = (facts: Fact[]): HTMLElement =>
+  html(
+    'dl',
+    {class: 'facts'},
+    ...facts.flatMap(({label, value}) => [
+      html('dt', {}, label),
+      html('dd', {}, userText(value)),
+    ]),
+  );
+
+export const tagList = (tags: string[]): HTMLElement =>
+  html(
+    'ul',
+    {class: 'tags'},
+    ...tags.map(tag => html('li', {}, userText(tag))),
+  );
+
+export const titled = (title: string, ...content: Child[]): HTMLElement =>
+  html('section', {}, html('h3', {}, title), ...content);

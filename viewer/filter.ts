@@ -1,0 +1,50 @@
+import round from 'lodash-es/round';
+import type {ThermalImage} from '../core/inspection/image';
+import {foldCase, holdsAllWords, queryWords} from '../core/inspection/text';
+import type {Unit} from '../core/thermal/units';
+import {formatNumber, toUnit, unitSign} from '../core/thermal/units';
+
+/** Each part that is set narrows the list. */
+export interface Filter {
+  tag: string;
+  text: string;
+  /** In the unit that the viewer shows. */
+  maxAbove: number | null;
+}
+
+type Filtered = Pick<ThermalImage, 'tags' | 'notes' | 'maxC' | 'rangeStates'>;
+
+/** Goes by the figure on show, so that "50.0" is never listed as above 50. */
+const isMaxAbove = (image: Filtered, limit: number, unit: Unit): boolean =>
+  image.maxC === null
+    ? image.rangeStates.max === 'above'
+    : round(toUnit(image.maxC, unit), 1) > limit;
+
+export const passes = (
+  image: Filtered,
+  {tag, text, maxAbove}: Filter,
+  unit: Unit,
+): boolean =>
+  (!tag || image.tags.map(foldCase).includes(foldCase(tag))) &&
+  holdsAllWords([image.notes, ...image.tags], queryWords(text)) &&
+  (maxAbove === null || isMaxAbove(image, maxAbove, unit));
+
+/** The parts that are set, in words. */
+export const describeFilter = (
+  {tag, text, maxAbove}: Filter,
+  unit: Unit,
+): {label: string; value: string}[] =>
+  [
+    {label: 'tag', value: tag && `“${tag}”`},
+    {label: 'text', value: text.trim() && `“${text.trim()}”`},
+    {
+      label: 'max above',
+      value:
+        maxAbove === null
+          ? ''
+          : `${formatNumber(maxAbove, 6)} ${unitSign(unit)}`,
+    },
+  ].filter(({value}) => value);
+
+export const formatCount = (shown: number, total: number): string =>
+  `${shown} of ${total} ${total === 1 ? 'image' : 'images'}`;

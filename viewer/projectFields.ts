@@ -1,0 +1,39 @@
+import type {Manifest} from '../core/export/manifest';
+import {
+  formatSiteTime,
+  projectFacts,
+  radiometryFacts,
+} from '../core/inspection/facts';
+import {FIELD_GROUPS} from '../core/inspection/project';
+import {factList, html, tagList, titled, userText} from './dom';
+
+export const projectFields = ({
+  project,
+  unit,
+  exportedAt,
+}: Manifest): HTMLElement => {
+  const groups = FIELD_GROUPS.map(({title, fields}) => {
+    const facts = projectFacts(project, fields);
+    return facts.length > 0 && titled(title, factList(facts));
+  });
+  const defaults = JSON.parse(project.defaultRadiometryJson);
+  return html(
+    'section',
+    {class: 'project'},
+    html('p', {class: 'muted on-paper'}, 'Thermal inspection report'),
+    html('h1', {}, userText(project.name)),
+    html('p', {class: 'muted'}, `Exported ${formatSiteTime(exportedAt)}`),
+    html(
+      'div',
+      {class: 'groups'},
+      ...groups,
+      titled('Default radiometry', factList(radiometryFacts(defaults, unit))),
+    ),
+    project.tags.length > 0 && titled('Project tags', tagList(project.tags)),
+    html(
+      'p',
+      {class: 'muted on-screen'},
+      'Fields are read-only. Editing them here is in the full edition.',
+    ),
+  );
+};

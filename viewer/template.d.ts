@@ -1,0 +1,2 @@
+declare const template: string;
+export default template;
