@@ -1,0 +1,67 @@
+import noop from 'lodash-es/noop';
+import type {Files, FileWriter} from '../../../core/storage/files';
+import {createObjectUrls} from './objectUrls';
+import {
+  nameOf,
+  openFile,
+  openFolder,
+  openParent,
+  unlessMissing,
+  writing,
+} from './opfs';
+
+/** The app's folder on the origin's private file system. */
+export const createFiles = (): Files => {
+  const urls = createObjectUrls();
+
+  const remove = async (path: string): Promise<void> => {
+    await unlessMissing(async () =>
+      (await openParent(path)).removeEntry(nameOf(path), {recursive: true}),
+    );
+    urls.release(path);
+  };
+
+  const create = async (path: string): Promise<FileWriter> => {
+    // A stream leaves the old content in place until it is closed.
+    await remove(path);
+    const file = await openFile(path, {create: true});
+    const stream = await file.createWritable();
+    return {
+      write: (bytes, position) =>
+        writing(() =>
+          stream.write({type: 'write', position, data: bytes as BufferSource}),
+        ),
+      finish: async () => {
+        await writing(() => stream.close());
+        urls.release(path);
+      },
+      abandon: () => stream.abort().catch(noop),
+    };
+  };
+
+  const move = async (from: string, to: string): Promise<void> => {
+    const file = await openFile(from);
+    await file.move(await openParent(to, {create: true}), nameOf(to));
+    urls.release(from);
+  };
+
+  return {
+    remove,
+    create: path => writing(() => create(path)),
+    move: (from, to) => writing(() => move(from, to)),
+    read: path =>
+      unlessMissing(async () => {
+        const file = await (await openFile(path)).getFile();
+        return new Uint8Array(await file.arrayBuffer());
+      }),
+    list: async path => {
+      const folder = await unlessMissing(() => openFolder(path));
+      const names: string[] = [];
+      for await (const name of folder?.keys() ?? []) {
+        names.push(name);
+      }
+      return names;
+    },
+    uriFor: urls.get,
+  };
+};

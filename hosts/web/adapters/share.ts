@@ -1,0 +1,16 @@
+import type {Host} from '../../../core/host';
+import type {Files} from '../../../core/storage/files';
+import {NO_FILE} from './objectUrls';
+import {nameOf} from './opfs';
+
+/** A browser's share sheet is a download. */
+export const createShare =
+  (files: Files): Host['share'] =>
+  async path => {
+    const href = await files.uriFor(path);
+    const download = nameOf(path);
+    if (href === NO_FILE) {
+      throw new Error(`${download} is no longer stored.`);
+    }
+    Object.assign(document.createElement('a'), {href, download}).click();
+  };

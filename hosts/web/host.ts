@@ -1,0 +1,51 @@
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  PaintStyle,
+  Skia,
+  TileMode,
+} from '@shopify/react-native-skia';
+import {replayListing, viewerTemplate} from 'virtual:served';
+import {ReplayCamera} from '../../core/camera/replayCamera';
+import type {Host} from '../../core/host';
+import {createLocationSource} from '../../core/inspection/location';
+import type {SkiaKit} from '../../core/thermal/painter';
+import {base64} from './adapters/base64';
+import {openDatabase} from './adapters/database';
+import {createFiles} from './adapters/files';
+import {keepAwake} from './adapters/keepAwake';
+import {positionService} from './adapters/position';
+import {toReplayFile} from './adapters/replayFile';
+import {createShare} from './adapters/share';
+
+const skia: SkiaKit = {
+  Skia,
+  AlphaType,
+  ColorType,
+  FilterMode,
+  ImageFormat,
+  MipmapMode,
+  PaintStyle,
+  TileMode,
+};
+
+export const createHost = (): Host => {
+  const files = createFiles();
+  const replayFiles = replayListing?.map(toReplayFile);
+  return {
+    files,
+    openDatabase,
+    skia,
+    base64,
+    viewerTemplate,
+    location: createLocationSource(positionService),
+    createCamera: replayFiles
+      ? () => new ReplayCamera(skia, replayFiles)
+      : null,
+    share: createShare(files),
+    keepAwake,
+  };
+};

@@ -1,0 +1,93 @@
+import {createRequire} from 'node:module';
+import path from 'node:path';
+import type {InlineConfig, Plugin} from 'vite';
+import {build} from 'vite';
+import type {ListedFile} from 'virtual:served';
+import {createPatchPlugins} from './patches.mts';
+import {worklets} from './worklets.mts';
+
+export interface SiteOptions {
+  /** The module that registers the screens. */
+  appEntry: string;
+  replayListing: ListedFile[] | null;
+}
+
+const {buildViewer} = createRequire(import.meta.url)('../../../viewer/build');
+
+const inWebHost = (file: string): string =>
+  path.resolve(import.meta.dirname, '..', file);
+
+const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.json'];
+
+const virtualModule = (name: string, exports: object): Plugin => ({
+  name,
+  resolveId: id => (id === name ? `\0${name}` : null),
+  load: id =>
+    id === `\0${name}`
+      ? Object.entries(exports)
+          .map(
+            ([key, value]) => `export const ${key} = ${JSON.stringify(value)};`,
+          )
+          .join('\n')
+      : null,
+});
+
+const configFor = (
+  outDir: string,
+  {appEntry, replayListing}: SiteOptions,
+): InlineConfig => {
+  const patches = createPatchPlugins();
+  return {
+    configFile: false,
+    root: inWebHost('page'),
+    // The warnings are all about libraries' code paths for other platforms.
+    logLevel: 'error',
+    define: {global: 'globalThis', __DEV__: 'false'},
+    resolve: {
+      extensions: [...EXTENSIONS.map(end => `.web${end}`), ...EXTENSIONS],
+      alias: [
+        {find: 'app-entry', replacement: appEntry},
+        {
+          find: /^react-native$/,
+          replacement: inWebHost('standIns/reactNative.ts'),
+        },
+        {
+          find: 'react-native-navigation',
+          replacement: inWebHost('standIns/navigation.ts'),
+        },
+        {
+          find: '@react-native-menu/menu',
+          replacement: inWebHost('standIns/menu.tsx'),
+        },
+        {find: /^(@sqlite\.org\/.*\.wasm)$/, replacement: '$1?url'},
+      ],
+    },
+    plugins: [
+      patches.apply,
+      patches.verify,
+      worklets,
+      virtualModule('virtual:served', {
+        viewerTemplate: buildViewer(),
+        replayListing,
+      }),
+    ],
+    worker: {format: 'es', plugins: () => [patches.apply]},
+    build: {
+      outDir,
+      emptyOutDir: false,
+      // Served from this machine, so size costs less than unreadable traces.
+      minify: false,
+      reportCompressedSize: false,
+      chunkSizeWarningLimit: Infinity,
+      rolldownOptions: {moduleTypes: {'.js': 'jsx'}},
+    },
+  };
+};
+
+/** A whole build, unlike Vite's dev server, never reloads the page mid-use. */
+export const buildSite = async (
+  outDir: string,
+  options: SiteOptions,
+): Promise<void> => {
+  await build(configFor(outDir, options));
+};
