@@ -1,0 +1,62 @@
+import omit from 'lodash-es/omit';
+import type {Project} from '../inspection/project';
+import type {ExportRecord, NumberedImage} from '../inspection/workspace';
+import type {Database} from './database';
+import type {FileCheck} from './imageStore';
+import {readImages} from './imageStore';
+import {readProject} from './projectStore';
+import {found, insert, select} from './rows';
+
+/** A project as it stood at one moment. */
+export interface ProjectRows {
+  project: Project;
+  images: NumberedImage[];
+  /** By stored path. */
+  checks: Map<string, FileCheck>;
+}
+
+export interface ExportStore {
+  readRows(projectId: string): Promise<ProjectRows>;
+  /** The latest first. */
+  list(projectId: string): Promise<ExportRecord[]>;
+  /** The record takes over `folder`, which must hold its ZIP. */
+  add(record: ExportRecord, folder: string, imageIds: string[]): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+export const createExportStore = (database: Database): ExportStore => ({
+  readRows: projectId =>
+    database.run(async query => {
+      const summary = await readProject(query, projectId);
+      const checks = await query<FileCheck>(
+        `SELECT path, sizeBytes, crc32 FROM imageFiles
+          JOIN images ON images.id = imageId WHERE projectId = ?`,
+        [projectId],
+      );
+      return {
+        project: omit(summary, 'imageCount', 'coverPath'),
+        images: await readImages(query, projectId),
+        checks: new Map(checks.map(check => [check.path, check])),
+      };
+    }),
+  list: projectId =>
+    database.run(query =>
+      select(
+        query,
+        'SELECT * FROM exports WHERE projectId = ? ORDER BY sequence DESC',
+        [projectId],
+      ),
+    ),
+  add: (record, folder, imageIds) =>
+    database.transact(async query => {
+      await insert(query, 'exports', {...record, folder});
+      for (const imageId of imageIds) {
+        await insert(query, 'exportedImages', {imageId, exportId: record.id});
+      }
+    }),
+  remove: id =>
+    database.transact(async query => {
+      found('exports', await query('SELECT 1 FROM exports WHERE id = ?', [id]));
+      await query('DELETE FROM exports WHERE id = ?', [id]);
+    }),
+});

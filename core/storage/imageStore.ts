@@ -1,0 +1,112 @@
+import {AppError} from '../errors';
+import {annotationSchema} from '../inspection/annotationSchema';
+import type {Limits} from '../inspection/edition';
+import {imageLimitMessage} from '../inspection/edition';
+import type {Annotation, ThermalImage} from '../inspection/image';
+import {imageSchema} from '../inspection/imageSchema';
+import type {NumberedImage} from '../inspection/workspace';
+import {checked} from './checked';
+import type {Database, Query} from './database';
+import {markChanged, readProject} from './projectStore';
+import {found, insert, select, update} from './rows';
+
+/** What a file held when it was captured. */
+export interface FileCheck {
+  path: string;
+  sizeBytes: number;
+  crc32: number;
+}
+
+export interface ImageStore {
+  /** In capture order. */
+  list(projectId: string): Promise<NumberedImage[]>;
+  /** Of every project, each in capture order. */
+  listAll(): Promise<NumberedImage[]>;
+  /** Rejects as `add` would, if a project can take no image now. */
+  assertFreeSlot(projectId: string): Promise<void>;
+  /** The image takes over `folder`, which must hold its files. */
+  add(
+    image: ThermalImage,
+    folder: string,
+    checks: FileCheck[],
+  ): Promise<NumberedImage>;
+  annotate(id: string, annotation: Annotation): Promise<void>;
+  isExported(id: string): Promise<boolean>;
+  remove(id: string): Promise<void>;
+}
+
+const numbered = (filter: string) => `SELECT *,
+  row_number() OVER (PARTITION BY projectId ORDER BY sequence) AS number
+  FROM images ${filter} ORDER BY projectId, sequence`;
+
+export const readImages = (
+  query: Query,
+  projectId: string,
+): Promise<NumberedImage[]> =>
+  select(query, numbered('WHERE projectId = ?'), [projectId]);
+
+const projectIdOf = async (query: Query, id: string): Promise<string> =>
+  found(
+    'images',
+    await query<{projectId: string}>(
+      'SELECT projectId FROM images WHERE id = ?',
+      [id],
+    ),
+  ).projectId;
+
+export const createImageStore = (
+  database: Database,
+  limits: Limits,
+): ImageStore => {
+  const nextNumber = async (query: Query, projectId: string) => {
+    const {status, imageCount} = await readProject(query, projectId);
+    if (status === 'archived') {
+      throw new AppError(
+        'project_archived',
+        'This project is archived. Unarchive it to capture.',
+      );
+    }
+    if (imageCount >= limits.imagesPerProject) {
+      throw new AppError('image_limit', imageLimitMessage(limits));
+    }
+    return imageCount + 1;
+  };
+
+  return {
+    list: projectId => database.run(query => readImages(query, projectId)),
+    listAll: () => database.run(query => select(query, numbered(''))),
+    assertFreeSlot: async projectId => {
+      await database.run(query => nextNumber(query, projectId));
+    },
+    add: (draft, folder, checks) =>
+      database.transact(async query => {
+        const image = checked(imageSchema, draft);
+        const number = await nextNumber(query, image.projectId);
+        await insert(query, 'images', {...image, folder});
+        for (const check of checks) {
+          await insert(query, 'imageFiles', {imageId: image.id, ...check});
+        }
+        await markChanged(query, image.projectId);
+        return {...image, number};
+      }),
+    annotate: (id, annotation) =>
+      database.transact(async query => {
+        const change = checked(annotationSchema, annotation);
+        await markChanged(query, await projectIdOf(query, id));
+        await update(query, 'images', id, change);
+      }),
+    isExported: id =>
+      database.run(async query => {
+        const zips = await query(
+          'SELECT 1 FROM exportedImages WHERE imageId = ? LIMIT 1',
+          [id],
+        );
+        return zips.length > 0;
+      }),
+    remove: id =>
+      database.transact(async query => {
+        await markChanged(query, await projectIdOf(query, id));
+        await query('DELETE FROM images WHERE id = ?', [id]);
+      }),
+  };
+};

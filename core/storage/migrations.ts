@@ -1,0 +1,113 @@
+/**
+ * Entry n takes a database from schema version n to n + 1, in one transaction.
+ * A released entry never changes: append a new one.
+ */
+export const MIGRATIONS: string[][] = [
+  [
+    // `revision` orders projects by their last change, whatever the clock did.
+    `CREATE TABLE projects (
+      id TEXT PRIMARY KEY,
+      revision INTEGER NOT NULL UNIQUE,
+      status TEXT NOT NULL,
+      name TEXT NOT NULL,
+      customerName TEXT NOT NULL,
+      customerContact TEXT NOT NULL,
+      siteName TEXT NOT NULL,
+      siteAddress TEXT NOT NULL,
+      deviceName TEXT NOT NULL,
+      deviceType TEXT NOT NULL,
+      deviceId TEXT NOT NULL,
+      inspectionType TEXT NOT NULL,
+      inspectionDate TEXT NOT NULL,
+      inspectorName TEXT NOT NULL,
+      weather TEXT NOT NULL,
+      wind TEXT NOT NULL,
+      ambient TEXT NOT NULL,
+      defaultRadiometryJson TEXT NOT NULL,
+      tagsJson TEXT NOT NULL,
+      createdAt TEXT NOT NULL,
+      updatedAt TEXT NOT NULL
+    ) STRICT`,
+    // `sequence` is the capture order, for the same reason.
+    `CREATE TABLE images (
+      sequence INTEGER PRIMARY KEY,
+      id TEXT NOT NULL UNIQUE,
+      projectId TEXT NOT NULL REFERENCES projects (id) ON DELETE CASCADE,
+      folder TEXT NOT NULL,
+      capturedAt TEXT NOT NULL,
+      mode TEXT NOT NULL,
+      palette TEXT NOT NULL,
+      scaleMode TEXT NOT NULL,
+      scaleLowC REAL NOT NULL,
+      scaleHighC REAL NOT NULL,
+      minC REAL,
+      maxC REAL,
+      avgC REAL,
+      spotC REAL,
+      rangeStatesJson TEXT NOT NULL,
+      outOfRangeJson TEXT NOT NULL,
+      approximateJson TEXT NOT NULL,
+      rangeLowC REAL NOT NULL,
+      rangeHighC REAL NOT NULL,
+      spotX REAL NOT NULL,
+      spotY REAL NOT NULL,
+      minX REAL NOT NULL,
+      minY REAL NOT NULL,
+      maxX REAL NOT NULL,
+      maxY REAL NOT NULL,
+      gridWidth INTEGER NOT NULL,
+      gridHeight INTEGER NOT NULL,
+      emissivity REAL NOT NULL,
+      reflectedC REAL NOT NULL,
+      distanceM REAL NOT NULL,
+      airC REAL NOT NULL,
+      humidityPct REAL NOT NULL,
+      cameraModel TEXT NOT NULL,
+      cameraSerial TEXT NOT NULL,
+      nucAtCapture TEXT,
+      lat REAL,
+      lon REAL,
+      gpsAccuracyM REAL,
+      notes TEXT NOT NULL,
+      tagsJson TEXT NOT NULL,
+      radiometricPath TEXT NOT NULL,
+      thermalPngPath TEXT NOT NULL,
+      visualJpgPath TEXT
+    ) STRICT`,
+    'CREATE INDEX imagesByProject ON images (projectId)',
+    `CREATE TABLE imageFiles (
+      imageId TEXT NOT NULL REFERENCES images (id) ON DELETE CASCADE,
+      path TEXT NOT NULL,
+      sizeBytes INTEGER NOT NULL,
+      crc32 INTEGER NOT NULL,
+      PRIMARY KEY (imageId, path)
+    ) STRICT, WITHOUT ROWID`,
+    `CREATE TABLE exports (
+      sequence INTEGER PRIMARY KEY,
+      id TEXT NOT NULL UNIQUE,
+      projectId TEXT NOT NULL REFERENCES projects (id) ON DELETE CASCADE,
+      folder TEXT NOT NULL,
+      filePath TEXT NOT NULL,
+      createdAt TEXT NOT NULL,
+      sizeBytes INTEGER NOT NULL
+    ) STRICT`,
+    'CREATE INDEX exportsByProject ON exports (projectId)',
+    `CREATE TABLE exportedImages (
+      imageId TEXT NOT NULL REFERENCES images (id) ON DELETE CASCADE,
+      exportId TEXT NOT NULL REFERENCES exports (id) ON DELETE CASCADE,
+      PRIMARY KEY (imageId, exportId)
+    ) STRICT, WITHOUT ROWID`,
+    'CREATE INDEX exportedImagesByExport ON exportedImages (exportId)',
+    // Folders that no row owns. The triggers hand a folder over to its row and
+    // back within the row's own transaction, so it is always in one place.
+    'CREATE TABLE leftovers (folder TEXT PRIMARY KEY) STRICT, WITHOUT ROWID',
+    `CREATE TRIGGER imageAdded AFTER INSERT ON images
+      BEGIN DELETE FROM leftovers WHERE folder = NEW.folder; END`,
+    `CREATE TRIGGER imageRemoved AFTER DELETE ON images
+      BEGIN INSERT INTO leftovers VALUES (OLD.folder); END`,
+    `CREATE TRIGGER exportAdded AFTER INSERT ON exports
+      BEGIN DELETE FROM leftovers WHERE folder = NEW.folder; END`,
+    `CREATE TRIGGER exportRemoved AFTER DELETE ON exports
+      BEGIN INSERT INTO leftovers VALUES (OLD.folder); END`,
+  ],
+];

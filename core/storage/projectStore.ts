@@ -1,0 +1,129 @@
+import {AppError} from '../errors';
+import type {Limits} from '../inspection/edition';
+import {projectLimitMessage} from '../inspection/edition';
+import type {
+  Project,
+  ProjectFields,
+  ProjectStatus,
+  ProjectSummary,
+} from '../inspection/project';
+import {projectSchema} from '../inspection/projectSchema';
+import type {ProjectContents} from '../inspection/workspace';
+import {checked} from './checked';
+import type {Database, Query} from './database';
+import {found, insert, select, update} from './rows';
+import {newId, timestamp} from './stamps';
+
+export interface ProjectStore {
+  /** The latest change first. Without a status, all of them. */
+  list(status?: ProjectStatus): Promise<ProjectSummary[]>;
+  get(id: string): Promise<ProjectSummary>;
+  getContents(id: string): Promise<ProjectContents>;
+  create(fields: ProjectFields): Promise<Project>;
+  update(id: string, fields: ProjectFields): Promise<void>;
+  setStatus(id: string, status: ProjectStatus): Promise<void>;
+  remove(id: string): Promise<void>;
+}
+
+const OWN_IMAGES = 'FROM images WHERE projectId = projects.id';
+
+const SUMMARIES = `SELECT *,
+  (SELECT count(*) ${OWN_IMAGES}) AS imageCount,
+  (SELECT thermalPngPath ${OWN_IMAGES} ORDER BY sequence DESC LIMIT 1) AS coverPath
+  FROM projects`;
+
+const CONTENTS = `SELECT
+  (SELECT count(*) ${OWN_IMAGES}) AS imageCount,
+  (SELECT count(*) ${OWN_IMAGES} AND NOT EXISTS
+    (SELECT 1 FROM exportedImages WHERE imageId = images.id)) AS unexportedCount,
+  (SELECT count(*) FROM exports WHERE projectId = projects.id) AS zipCount
+  FROM projects WHERE id = ?`;
+
+const fieldsSchema = projectSchema();
+
+export const readProject = async (
+  query: Query,
+  id: string,
+): Promise<ProjectSummary> =>
+  found(
+    'projects',
+    await select<ProjectSummary>(query, `${SUMMARIES} WHERE id = ?`, [id]),
+  );
+
+const nextRevision = async (query: Query): Promise<number> => {
+  const [{revision}] = await query<{revision: number}>(
+    'SELECT coalesce(max(revision), 0) + 1 AS revision FROM projects',
+  );
+  return revision;
+};
+
+/** Dates a change to a project or to one of its images. */
+export const markChanged = async (query: Query, id: string): Promise<void> =>
+  update(query, 'projects', id, {
+    revision: await nextRevision(query),
+    updatedAt: timestamp(),
+  });
+
+export const createProjectStore = (
+  database: Database,
+  limits: Limits,
+): ProjectStore => {
+  const assertFreeSlot = async (query: Query) => {
+    const [{active}] = await query<{active: number}>(
+      "SELECT count(*) AS active FROM projects WHERE status = 'active'",
+    );
+    if (active >= limits.activeProjects) {
+      throw new AppError('project_limit', projectLimitMessage(limits));
+    }
+  };
+
+  return {
+    list: status =>
+      database.run(query =>
+        select(
+          query,
+          `${SUMMARIES} WHERE status = coalesce(?, status) ORDER BY revision DESC`,
+          [status ?? null],
+        ),
+      ),
+    get: id => database.run(query => readProject(query, id)),
+    getContents: id =>
+      database.run(async query =>
+        found('projects', await select<ProjectContents>(query, CONTENTS, [id])),
+      ),
+    create: fields =>
+      database.transact(async query => {
+        const now = timestamp();
+        const project: Project = {
+          id: newId(),
+          status: 'active',
+          ...checked(fieldsSchema, fields),
+          createdAt: now,
+          updatedAt: now,
+        };
+        await assertFreeSlot(query);
+        const revision = await nextRevision(query);
+        await insert(query, 'projects', {...project, revision});
+        return project;
+      }),
+    update: (id, fields) =>
+      database.transact(async query => {
+        await readProject(query, id);
+        await update(query, 'projects', id, checked(fieldsSchema, fields));
+        await markChanged(query, id);
+      }),
+    setStatus: (id, status) =>
+      database.transact(async query => {
+        const project = await readProject(query, id);
+        if (status === 'active' && project.status !== 'active') {
+          await assertFreeSlot(query);
+        }
+        await update(query, 'projects', id, {status});
+      }),
+    remove: id =>
+      database.transact(async query => {
+        await readProject(query, id);
+        await query('DELETE FROM projects WHERE id = ?', [id]);
+      }),
+  };
+};

@@ -1,0 +1,193 @@
+import {LIMITS} from '../../core/inspection/edition';
+import {
+  imageRecord,
+  outcomeOf,
+  projectFields,
+  tinyFrame,
+} from '../../core/inspection/testing/samples';
+import {MIGRATIONS} from '../../core/storage/migrations';
+import type {Repository} from '../../core/storage/repository';
+import {openRepository} from '../../core/storage/repository';
+import type {SqlDriver} from '../../core/storage/sql';
+
+const AWKWARD = `'); DROP TABLE images; -- "$&" %_\\ \n配电柜 🔥 שלום`;
+
+/**
+ * What the repository must do on every driver. `openDriver` gives an empty
+ * database each time, which is closed after each test.
+ */
+export const describeSqlContract = (
+  name: string,
+  openDriver: () => Promise<SqlDriver>,
+) =>
+  describe(`SQL contract: ${name}`, () => {
+    let driver: SqlDriver;
+    let stores: Repository;
+    let id: string;
+
+    const reopen = () =>
+      openRepository(
+        async () => ({
+          execute: (sql, params) => driver.execute(sql, params),
+          close: async () => {},
+        }),
+        LIMITS.demo,
+      );
+    const pragma = async key => (await driver.execute(`PRAGMA ${key}`))[0][key];
+    const create = (change = {}) =>
+      stores.projects.create(projectFields(change));
+    const add = (imageId, checks = []) =>
+      stores.images.add(imageRecord(id, imageId), `images/${imageId}`, checks);
+    const addZip = (zipId, imageIds) =>
+      stores.exports.add(
+        {
+          id: zipId,
+          projectId: id,
+          filePath: 'a',
+          createdAt: 'b',
+          sizeBytes: 4e9,
+        },
+        `exports/${zipId}`,
+        imageIds,
+      );
+    const race = async (...calls) =>
+      (await Promise.all(calls.map(outcomeOf))).sort();
+
+    beforeEach(async () => {
+      driver = await openDriver();
+      stores = await reopen();
+      ({id} = await create());
+    });
+    afterEach(() => driver.close());
+
+    test('sets up foreign keys, full flushing and the schema version', async () => {
+      expect(await pragma('foreign_keys')).toBe(1);
+      expect(await pragma('synchronous')).toBe(2);
+      expect(await pragma('user_version')).toBe(MIGRATIONS.length);
+      await expect(addZip('z', ['no such image'])).rejects.toMatchObject({
+        message: expect.stringContaining('FOREIGN KEY'),
+      });
+      expect(await stores.exports.list(id)).toEqual([]);
+    });
+
+    test('a project comes back as it was given, after reopening', async () => {
+      const fields = {name: AWKWARD, deviceId: '007', tags: [AWKWARD, '1e3']};
+      const project = await create(fields);
+      expect(await (await reopen()).projects.get(project.id)).toEqual({
+        ...project,
+        ...projectFields(fields),
+        imageCount: 0,
+        coverPath: null,
+      });
+    });
+
+    test('an image and its checks come back exactly', async () => {
+      const image = imageRecord(id, 'a', {
+        frame: tinyFrame([-5.015625, 20, 150]),
+        fix: {lat: 48.137154123, lon: -11.5, accuracyM: 0, takenAt: 0},
+      });
+      const check = {path: 'p', sizeBytes: 123, crc32: 0xffffffff};
+      const note = {notes: AWKWARD, tags: ['fuse']};
+      await stores.images.add(image, 'images/a', [check]);
+      await stores.images.annotate('a', note);
+      const {images, checks} = await stores.exports.readRows(id);
+      expect(images).toEqual([{...image, ...note, number: 1}]);
+      expect(images[0]).toMatchObject({minC: -5.015625, maxC: null});
+      expect([...checks]).toEqual([['p', check]]);
+    });
+
+    test('numbers images in capture order, and closes gaps', async () => {
+      await race(add('c'), add('b'), add('a'));
+      await stores.images.remove('b');
+      expect(await stores.images.listAll()).toMatchObject([
+        {id: 'c', number: 1},
+        {id: 'a', number: 2},
+      ]);
+      expect(await stores.projects.list('active')).toMatchObject([
+        {imageCount: 2, coverPath: 'images/a/thermal.png'},
+      ]);
+    });
+
+    test('racing calls cannot pass the limit on active projects', async () => {
+      expect(await race(create(), create())).toEqual(['done', 'project_limit']);
+      await stores.projects.setStatus(id, 'archived');
+      expect(
+        await race(create(), stores.projects.setStatus(id, 'active')),
+      ).toEqual(['done', 'project_limit']);
+      expect(await stores.projects.list('active')).toHaveLength(2);
+    });
+
+    test('racing calls cannot pass the limit on images', async () => {
+      await race(add('a'), add('b'), add('c'), add('d'));
+      expect(await race(add('e'), add('f'))).toEqual(['done', 'image_limit']);
+      await stores.images.remove('a');
+      expect(await add('g')).toMatchObject({number: 5});
+    });
+
+    test('an archived project takes no image', async () => {
+      await stores.projects.setStatus(id, 'archived');
+      expect(await outcomeOf(add('a'))).toBe('project_archived');
+    });
+
+    test('no read sees a write that is then rolled back', async () => {
+      const twice = {path: 'p', sizeBytes: 1, crc32: 1};
+      const failing = outcomeOf(add('a', [twice, twice]));
+      const reads = Array.from({length: 8}, () => stores.images.list(id));
+      expect((await Promise.all(reads)).flat()).toEqual([]);
+      expect(await failing).not.toBe('done');
+    });
+
+    test('knows which images are in a ZIP', async () => {
+      await race(add('a'), add('b'), addZip('y', ['a']), addZip('z', []));
+      expect(await stores.exports.list(id)).toMatchObject([
+        {id: 'z', sizeBytes: 4e9},
+        {id: 'y'},
+      ]);
+      expect(await stores.projects.getContents(id)).toEqual({
+        imageCount: 2,
+        unexportedCount: 1,
+        zipCount: 2,
+      });
+      expect(await stores.images.isExported('a')).toBe(true);
+      await stores.exports.remove('y');
+      expect(await stores.images.isExported('a')).toBe(false);
+    });
+
+    test('a folder is a leftover exactly while no row owns it', async () => {
+      await race(
+        stores.leftovers.add('images/a'),
+        stores.leftovers.add('exports/z'),
+      );
+      await race(add('a'), addZip('z', ['a']));
+      expect(await stores.leftovers.list()).toEqual([]);
+      await stores.projects.remove(id);
+      expect(await stores.leftovers.list()).toEqual(['exports/z', 'images/a']);
+      await stores.leftovers.forget(['images/a']);
+      expect(await stores.leftovers.list()).toEqual(['exports/z']);
+    });
+
+    test('a real SQLITE_FULL rolls back, and the write succeeds once there is room', async () => {
+      await add('a');
+      const annotate = () =>
+        stores.images.annotate('a', {notes: '🔥'.repeat(2000), tags: []});
+      const before = await stores.exports.readRows(id);
+      await driver.execute(
+        `PRAGMA max_page_count = ${await pragma('page_count')}`,
+      );
+      await expect(annotate()).rejects.toMatchObject({
+        code: 'storage_full',
+        message: 'Not enough storage',
+      });
+      expect(await stores.exports.readRows(id)).toEqual(before);
+      await driver.execute('PRAGMA max_page_count = 100000');
+      await annotate();
+      expect((await stores.images.list(id))[0].notes).toHaveLength(4000);
+    });
+
+    test('a database from a newer version is refused and kept', async () => {
+      await driver.execute(`PRAGMA user_version = ${MIGRATIONS.length + 1}`);
+      expect(await outcomeOf(reopen())).toBe('database_newer');
+      expect(await pragma('user_version')).toBe(MIGRATIONS.length + 1);
+      expect(await driver.execute('SELECT id FROM projects')).toEqual([{id}]);
+    });
+  });
