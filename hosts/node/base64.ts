@@ -1,0 +1,8 @@
+import type {Base64} from '../../core/host';
+import {wholeBytes} from './files';
+
+export const base64: Base64 = {
+  encode: ({buffer, byteOffset, length}) =>
+    Buffer.from(buffer, byteOffset, length).toString('base64'),
+  decode: text => wholeBytes(Buffer.from(text, 'base64')),
+};

@@ -1,0 +1,65 @@
+import {existsSync} from 'node:fs';
+import {copyFile, link, open, readdir, rename, rm} from 'node:fs/promises';
+import path from 'node:path';
+import {hasCode, makeFolder, syncFolder, writing} from './disk';
+
+const draftName = (pid: number) => `.thermal-inspection-${pid}.part`;
+
+const isRunning = (pid: number): boolean => {
+  try {
+    return process.kill(pid, 0);
+  } catch (error) {
+    return hasCode(error, 'EPERM');
+  }
+};
+
+/** Removes the half-made copies of commands that were killed. */
+const removeDeadDrafts = async (folder: string): Promise<void> => {
+  for (const name of await readdir(folder)) {
+    const pid = Number(/\d+/.exec(name));
+    if (name === draftName(pid) && !isRunning(pid)) {
+      await rm(path.join(folder, name), {force: true});
+    }
+  }
+};
+
+/** Gives a file a name, unless that is taken. A link cannot replace a file. */
+const claimName = async (draft: string, target: string): Promise<boolean> => {
+  try {
+    await link(draft, target);
+  } catch {
+    if (existsSync(target)) {
+      return false;
+    }
+    // USB sticks and some network drives have no links.
+    await rename(draft, target);
+  }
+  return true;
+};
+
+/**
+ * Copies a file into a folder, where it appears whole or not at all. It never
+ * replaces one: the second "a.zip" is "a-2.zip". Resolves to the copy's path.
+ */
+export const deliver = (file: string, folder: string): Promise<string> =>
+  writing(async () => {
+    await makeFolder(folder);
+    await removeDeadDrafts(folder);
+    const {name, ext} = path.parse(file);
+    const draft = path.join(folder, draftName(process.pid));
+    let target = path.join(folder, name + ext);
+    try {
+      // One left under this process's id may be a link to a delivered file.
+      await rm(draft, {force: true});
+      await copyFile(file, draft);
+      const handle = await open(draft, 'r+');
+      await handle.sync().finally(() => handle.close());
+      for (let copy = 2; !(await claimName(draft, target)); copy++) {
+        target = path.join(folder, `${name}-${copy}${ext}`);
+      }
+    } finally {
+      await rm(draft, {force: true});
+    }
+    await syncFolder(folder);
+    return target;
+  });

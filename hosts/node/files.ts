@@ -1,0 +1,59 @@
+import {open, readFile, readdir, rename, rm} from 'node:fs/promises';
+import path from 'node:path';
+import {pathToFileURL} from 'node:url';
+import type {FileWriter, Files} from '../../core/storage/files';
+import {makeFolder, syncFolder, unlessMissing, writing} from './disk';
+
+/** A Buffer may be a slice of Node's shared pool. */
+export const wholeBytes = (buffer: Buffer): Uint8Array =>
+  buffer.length === buffer.buffer.byteLength
+    ? new Uint8Array(buffer.buffer)
+    : new Uint8Array(buffer);
+
+const createWriter = async (file: string): Promise<FileWriter> => {
+  await makeFolder(path.dirname(file));
+  const handle = await open(file, 'w');
+  return {
+    write: (bytes, position) =>
+      writing(async () => {
+        // A disk that is nearly full takes a part, and fails only the next write.
+        for (let done = 0; done < bytes.length;) {
+          const rest = bytes.length - done;
+          const step = await handle.write(bytes, done, rest, position + done);
+          done += step.bytesWritten;
+        }
+      }),
+    finish: () =>
+      writing(async () => {
+        await handle.sync().finally(() => handle.close());
+        await syncFolder(path.dirname(file));
+      }),
+    abandon: () => handle.close().catch(() => {}),
+  };
+};
+
+export const createFiles = (root: string): Files => {
+  const locate = (stored: string) => path.resolve(root, stored);
+  const parentOf = (stored: string) => path.dirname(locate(stored));
+  return {
+    create: stored => writing(() => createWriter(locate(stored))),
+    read: stored =>
+      unlessMissing(readFile(locate(stored)).then(wholeBytes), null),
+    move: (from, to) =>
+      writing(async () => {
+        await makeFolder(parentOf(to));
+        await rename(locate(from), locate(to));
+        await syncFolder(parentOf(to));
+        await syncFolder(parentOf(from));
+      }),
+    remove: stored =>
+      unlessMissing(
+        rm(locate(stored), {recursive: true}).then(() =>
+          syncFolder(parentOf(stored)),
+        ),
+        undefined,
+      ),
+    list: folder => unlessMissing(readdir(locate(folder)), []),
+    uriFor: async stored => pathToFileURL(locate(stored)).href,
+  };
+};

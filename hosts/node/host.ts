@@ -1,0 +1,43 @@
+import path from 'node:path';
+import type {Host} from '../../core/host';
+import {buildViewer} from '../../viewer/build';
+import {base64} from './base64';
+import {deliver} from './deliver';
+import {makeFolder, writing} from './disk';
+import {createFiles} from './files';
+import {createLocation} from './location';
+import {loadSkia} from './skia';
+import {openSqlite} from './sqlite';
+
+export const DATABASE_FILE = 'inspections.db';
+
+export interface NodeHostOptions {
+  /** Holds the database and the stored files. */
+  dataDir: string;
+  /** Where shared files are put. The working folder otherwise. */
+  outDir?: string;
+  /** Told the path at which a shared file was put. */
+  onShared?: (file: string) => void;
+}
+
+export const createNodeHost = async ({
+  dataDir,
+  outDir = '.',
+  onShared,
+}: NodeHostOptions): Promise<Host> => ({
+  files: createFiles(dataDir),
+  openDatabase: async () => {
+    await writing(() => makeFolder(dataDir));
+    return openSqlite(path.join(dataDir, DATABASE_FILE));
+  },
+  skia: await loadSkia(),
+  base64,
+  viewerTemplate: buildViewer(),
+  location: createLocation(),
+  createCamera: null,
+  share: async stored => {
+    const copy = await deliver(path.join(dataDir, stored), outDir);
+    onShared?.(copy);
+  },
+  keepAwake: () => () => {},
+});
