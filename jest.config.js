@@ -11,6 +11,8 @@ const TRANSPILED = [
   'react-redux',
 ];
 
+const STAND_INS = '<rootDir>/hosts/web/standIns';
+
 const common = {
   transformIgnorePatterns: [`node_modules/(?!(${TRANSPILED.join('|')})/)`],
   setupFiles: ['<rootDir>/testing/seed.ts'],
@@ -28,7 +30,25 @@ module.exports = {
     },
     {
       ...common,
+      displayName: 'screens',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-worklets/jest/resolver.js',
+      testEnvironment: '<rootDir>/testing/screens/environment.js',
+      testMatch: ['<rootDir>/**/*.test.tsx'],
+      setupFiles: [...common.setupFiles, '<rootDir>/testing/screens/mocks.js'],
+      moduleNameMapper: {
+        '^react-native-navigation$': `${STAND_INS}/navigation.ts`,
+        '^@react-native-menu/menu$': `${STAND_INS}/menu.tsx`,
+        '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
+      },
+      transform: {
+        '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+      },
+    },
+    {
+      ...common,
       displayName: 'e2e',
+      runner: '<rootDir>/e2e/testing/serialRunner.js',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/e2e/**/*.test.ts'],
     },
