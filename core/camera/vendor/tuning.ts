@@ -1,0 +1,23 @@
+import type {CameraLink} from '../camera';
+
+// What FLIR's documentation leaves open. docs/phones.md says how to check each.
+
+/** Clockwise quarter turns that stand each camera's picture upright. */
+export const QUARTER_TURNS: Record<CameraLink, number> = {usb: 0, handheld: 0};
+
+/** The longest gap between automatic NUCs. Zero is "off" on a FLIR ONE. */
+export const NUC_INTERVAL_S = {on: 180, off: 0};
+
+/** A photo is encoded and decoded for each live frame, so those are small. */
+export const PHOTO_LONG_SIDE = {live: 640, kept: 1440};
+
+export const SDK_CONNECT_LIMIT_MS = 20_000;
+/** Joining a camera's Wi-Fi includes the user's answers to system prompts. */
+export const WIFI_JOIN_LIMIT_MS = 90_000;
+export const GRAB_LIMIT_MS = 5_000;
+/** An unplug may break the stream just before it is reported as an unplug. */
+export const UNPLUG_GRACE_MS = 500;
+
+/** A stream's first frames may fail: this is about three seconds of them. */
+export const MAX_BAD_FRAMES = 25;
+export const MAX_BAD_GRABS = 3;

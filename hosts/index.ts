@@ -1,0 +1,1 @@
+export {createPhoneHost as createHost} from './phone/host';

@@ -1,0 +1,89 @@
+import * as fs from '@dr.pogodin/react-native-fs';
+import {storageFull} from '../../core/errors';
+import type {Files, FileWriter} from '../../core/storage/files';
+import NativeVendorCamera from '../../modules/vendor-camera/src/NativeVendorCamera';
+import {base64} from './base64';
+import {absolute, fileUri, isDiskFull} from './folder';
+
+const parentOf = (path: string): string => path.slice(0, path.lastIndexOf('/'));
+
+const writing = async (work: () => Promise<void>): Promise<void> => {
+  try {
+    await work();
+  } catch (error) {
+    throw (await isDiskFull(error)) ? storageFull() : error;
+  }
+};
+
+/** A name is safe only once each folder on the way to it is flushed too. */
+const syncFoldersOf = async (file: string): Promise<void> => {
+  for (
+    let folder = parentOf(file);
+    folder.startsWith(fs.DocumentDirectoryPath);
+    folder = parentOf(folder)
+  ) {
+    await NativeVendorCamera.sync(folder);
+  }
+};
+
+/** The library opens the file anew for each write, so there is nothing to close. */
+const writerFor = (file: string): FileWriter => {
+  let length = 0;
+  return {
+    write: (bytes, position) =>
+      writing(async () => {
+        await fs.write(file, base64.encode(bytes), position, 'base64');
+        length = Math.max(length, position + bytes.length);
+      }),
+    finish: () =>
+      writing(async () => {
+        await NativeVendorCamera.sync(file);
+        // On iOS a write to a file that cannot be opened reports success.
+        if ((await fs.stat(file)).size !== length) {
+          throw new Error('The file was not written in full.');
+        }
+        await syncFoldersOf(file);
+      }),
+    abandon: async () => {},
+  };
+};
+
+export const files: Files = {
+  create: async path => {
+    const file = absolute(path);
+    await writing(async () => {
+      await fs.mkdir(parentOf(file));
+      await fs.writeFile(file, '', 'base64');
+    });
+    return writerFor(file);
+  },
+
+  read: async path =>
+    (await fs.exists(absolute(path)))
+      ? base64.decode(await fs.readFile(absolute(path), 'base64'))
+      : null,
+
+  move: async (from, to) => {
+    const target = absolute(to);
+    // Android would replace the target, where iOS refuses.
+    if (await fs.exists(target)) {
+      throw new Error(`${to} exists already.`);
+    }
+    await writing(async () => {
+      await fs.mkdir(parentOf(target));
+      await fs.moveFile(absolute(from), target);
+      await syncFoldersOf(target);
+    });
+  },
+
+  remove: async path => {
+    if (await fs.exists(absolute(path))) {
+      await fs.unlink(absolute(path));
+    }
+  },
+
+  list: async folder =>
+    (await fs.exists(absolute(folder))) ? fs.readdir(absolute(folder)) : [],
+
+  uriFor: async path => fileUri(path),
+};

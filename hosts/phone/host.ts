@@ -1,0 +1,28 @@
+import * as skia from '@shopify/react-native-skia';
+import type {Host} from '../../core/host';
+import {createLocationSource} from '../../core/inspection/location';
+import {base64} from './base64';
+import {cameraFactory} from './camera';
+import {openDatabase} from './database';
+import {files} from './files';
+import {excludeFromBackup} from './folder';
+import {keepAwake} from './keepAwake';
+import {createPositionService} from './position';
+import {share} from './share';
+import {viewerTemplate} from './viewerTemplate';
+
+export const createPhoneHost = (): Host => {
+  // If this fails, as on a full disk, the user must still reach their projects.
+  excludeFromBackup().catch(console.warn);
+  return {
+    files,
+    openDatabase,
+    skia,
+    base64,
+    viewerTemplate,
+    location: createLocationSource(createPositionService()),
+    createCamera: cameraFactory(),
+    share,
+    keepAwake,
+  };
+};

@@ -1,0 +1,7 @@
+const path = require('node:path');
+
+module.exports = {
+  dependencies: {
+    'vendor-camera': {root: path.join(__dirname, 'modules/vendor-camera')},
+  },
+};
