@@ -1,0 +1,55 @@
+// npm run replay. It exits with 0 if all was stored and exported, with 1 if
+// anything was not, and with 2 if the command line is wrong.
+import {messageOf} from '../../core/errors';
+import {openWorkspace} from '../../core/inspection/openWorkspace';
+import {lockFolder, temporaryFolder} from './dataFolder';
+import {makeFolder, writing} from './disk';
+import {createNodeHost} from './host';
+import type {ReplayOptions} from './replayOptions';
+import {USAGE, parseReplayOptions} from './replayOptions';
+import {blame, replayProject} from './replayProject';
+
+const problem = (line: string): void => {
+  console.error(line);
+  process.exitCode = 1;
+};
+
+const replay = async (options: ReplayOptions): Promise<void> => {
+  const {outDir, dataDir = temporaryFolder()} = options;
+  for (const folder of [outDir, dataDir]) {
+    await writing(() => makeFolder(folder)).catch(
+      blame(`Cannot use ${folder} as a folder`),
+    );
+  }
+  const unlock = await lockFolder(dataDir, () =>
+    console.error(`Waiting for another command to finish with ${dataDir}`),
+  ).catch(blame(`Cannot write to ${dataDir}`));
+  const host = await createNodeHost({dataDir, outDir, onShared: console.log});
+  const workspace = await openWorkspace(host, options.edition);
+  try {
+    await replayProject(host, workspace, options, {
+      saved: console.log,
+      problem,
+    });
+  } finally {
+    await workspace.close();
+    unlock();
+  }
+};
+
+const main = (args: string[]): void => {
+  if (args.includes('--help') || args.includes('-h')) {
+    console.log(USAGE);
+    return;
+  }
+  try {
+    // npm runs a script in the package's folder, and keeps the user's here.
+    const options = parseReplayOptions(args, process.env.INIT_CWD ?? '.');
+    replay(options).catch(error => problem(messageOf(error)));
+  } catch (error) {
+    console.error(`${messageOf(error)}\n\n${USAGE}`);
+    process.exitCode = 2;
+  }
+};
+
+main(process.argv.slice(2));
