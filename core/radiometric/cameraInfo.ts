@@ -1,0 +1,119 @@
+import {strFromU8, strToU8} from 'fflate';
+import mapValues from 'lodash-es/mapValues';
+import type {Size} from '../thermal/grid';
+import type {Radiometry} from '../thermal/radiometry';
+import {viewOf} from './bytes';
+import type {Calibration, Conditions} from './equations';
+import {toConditions, ZERO_C_IN_K} from './equations';
+import type {FffRecord} from './fff';
+import {readRecordHead, RECORD_TYPES, writeRecordHead} from './fff';
+import {damaged} from './refusal';
+
+export interface CameraInfo {
+  model: string;
+  serial: string;
+  calibration: Calibration;
+  radiometry: Radiometry;
+}
+
+const ORDER_MARK = 2;
+const RECORD_BYTES = 2476;
+
+// Offsets of 32-bit floats.
+const CONDITIONS: Record<keyof Conditions, number> = {
+  emissivity: 0x20,
+  distanceM: 0x24,
+  reflectedK: 0x28,
+  airK: 0x2c,
+  humidity: 0x3c,
+};
+const CONSTANTS: Record<Exclude<keyof Calibration, 'o'>, number> = {
+  windowK: 0x30,
+  windowTransmission: 0x34,
+  r1: 0x58,
+  b: 0x5c,
+  f: 0x60,
+  alpha1: 0x70,
+  alpha2: 0x74,
+  beta1: 0x78,
+  beta2: 0x7c,
+  x: 0x80,
+  rangeTopK: 0x90,
+  rangeBottomK: 0x94,
+  clipTopK: 0x98,
+  clipBottomK: 0x9c,
+  r2: 0x30c,
+};
+/** The one constant that is a signed integer. */
+const PLANCK_O = 0x308;
+const MODEL = {at: 0xd4, length: 32};
+const SERIAL = {at: 0x104, length: 16};
+
+const isUsable = (calibration: Calibration): boolean => {
+  const {r1, r2, b, windowTransmission} = calibration;
+  return (
+    Object.values(calibration).every(Number.isFinite) &&
+    Math.min(r1, r2, b, windowTransmission) > 0 &&
+    windowTransmission <= 1
+  );
+};
+
+export const readCameraInfo = ({bytes}: FffRecord): CameraInfo => {
+  const {little} = readRecordHead(bytes);
+  if (bytes.length < CONSTANTS.r2 + 4) {
+    throw damaged('its calibration is cut short');
+  }
+  const view = viewOf(bytes);
+  const float = (at: number) => view.getFloat32(at, little);
+  const text = ({at, length}: typeof MODEL) =>
+    strFromU8(bytes.subarray(at, at + length), true).split('\0')[0];
+  const calibration = {
+    ...mapValues(CONSTANTS, float),
+    o: view.getInt32(PLANCK_O, little),
+  };
+  if (!isUsable(calibration)) {
+    throw damaged('its calibration makes no sense');
+  }
+  const {emissivity, distanceM, reflectedK, airK, humidity} = mapValues(
+    CONDITIONS,
+    float,
+  );
+  return {
+    model: text(MODEL),
+    serial: text(SERIAL),
+    calibration,
+    radiometry: {
+      emissivity,
+      reflectedC: reflectedK - ZERO_C_IN_K,
+      distanceM,
+      airC: airK - ZERO_C_IN_K,
+      // Most cameras store a fraction, and a few store percent.
+      humidityPct: humidity > 2 ? humidity : humidity * 100,
+    },
+  };
+};
+
+export const writeCameraInfo = (
+  {model, serial, calibration, radiometry}: CameraInfo,
+  size: Size,
+): FffRecord => {
+  const bytes = new Uint8Array(RECORD_BYTES);
+  const view = viewOf(bytes);
+  const setFloats = <Name extends string>(
+    offsets: Record<Name, number>,
+    values: Record<NoInfer<Name>, number>,
+  ) => {
+    for (const name in offsets) {
+      view.setFloat32(offsets[name], values[name], true);
+    }
+  };
+  const setText = ({at, length}: typeof MODEL, text: string) =>
+    bytes.set(strToU8(text.slice(0, length), true), at);
+  bytes.set(writeRecordHead(ORDER_MARK, size));
+  setFloats(CONDITIONS, toConditions(radiometry));
+  setFloats(CONSTANTS, calibration);
+  view.setInt32(PLANCK_O, calibration.o, true);
+  setText(MODEL, model);
+  setText(SERIAL, serial);
+  return {type: RECORD_TYPES.cameraInfo, subtype: 1, bytes};
+};

@@ -1,0 +1,127 @@
+import type {Grid, Size} from '../thermal/grid';
+import {CODE_OVERFLOW, toCode} from '../thermal/grid';
+import type {Radiometry} from '../thermal/radiometry';
+
+export const ZERO_C_IN_K = 273.15;
+/** The highest count, at which a sensor is saturated. */
+export const COUNT_SATURATED = 0xffff;
+
+/** What a sensor measured, row by row from the top left. */
+export interface Counts extends Size {
+  values: Uint16Array;
+}
+
+/** One camera's constants. None of them is the same on all cameras. */
+export interface Calibration {
+  r1: number;
+  r2: number;
+  b: number;
+  f: number;
+  o: number;
+  alpha1: number;
+  alpha2: number;
+  beta1: number;
+  beta2: number;
+  x: number;
+  windowK: number;
+  windowTransmission: number;
+  /** The range and clip limits take no part in the equations. */
+  rangeTopK: number;
+  rangeBottomK: number;
+  clipTopK: number;
+  clipBottomK: number;
+}
+
+/** Radiometry in the units and precision of a file. */
+export interface Conditions {
+  emissivity: number;
+  distanceM: number;
+  reflectedK: number;
+  airK: number;
+  humidity: number;
+}
+
+/** The equations use these too, so a saved file re-measures to the same grid. */
+export const toConditions = (radiometry: Radiometry): Conditions => ({
+  emissivity: Math.fround(radiometry.emissivity),
+  distanceM: Math.fround(radiometry.distanceM),
+  reflectedK: Math.fround(radiometry.reflectedC + ZERO_C_IN_K),
+  airK: Math.fround(radiometry.airC + ZERO_C_IN_K),
+  humidity: Math.fround(radiometry.humidityPct / 100),
+});
+
+/** The counts that a black body would give. */
+const signal = ({r1, r2, b, f, o}: Calibration, kelvin: number): number =>
+  r1 / (r2 * (Math.exp(b / kelvin) - f)) - o;
+
+/** One value over the whole distance, as in FLIR's own software. */
+const airTransmission = (
+  {alpha1, alpha2, beta1, beta2, x}: Calibration,
+  {distanceM, airK, humidity}: Conditions,
+): number => {
+  const t = airK - ZERO_C_IN_K;
+  const vapour =
+    humidity *
+    Math.exp(1.5587 + 0.06939 * t - 2.7816e-4 * t ** 2 + 6.8455e-7 * t ** 3);
+  const passed = (alpha: number, beta: number) =>
+    Math.exp(-Math.sqrt(distanceM) * (alpha + beta * Math.sqrt(vapour)));
+  return x * passed(alpha1, beta1) + (1 - x) * passed(alpha2, beta2);
+};
+
+export interface Equations {
+  /** −Infinity or Infinity where a count is too low or too high to explain. */
+  celsiusOf(count: number): number;
+  /** Not rounded, nor limited to what a sensor can count. */
+  countOf(celsius: number): number;
+}
+
+export const equationsFor = (
+  calibration: Calibration,
+  radiometry: Radiometry,
+): Equations => {
+  const {r1, r2, b, f, o, windowK, windowTransmission: w} = calibration;
+  const conditions = toConditions(radiometry);
+  const {emissivity, reflectedK, airK} = conditions;
+  const tau = airTransmission(calibration, conditions);
+  // count = gain × the object's own signal + what window, air and reflection add
+  const gain = w * tau * emissivity;
+  const stray =
+    (1 - w) * signal(calibration, windowK) +
+    w * (1 - tau) * signal(calibration, airK) +
+    w * tau * (1 - emissivity) * signal(calibration, reflectedK);
+  return {
+    celsiusOf: count => {
+      const radiance = (count - stray) / gain + o;
+      if (!(radiance > 0)) {
+        return -Infinity;
+      }
+      const log = Math.log(r1 / (r2 * radiance) + f);
+      return log > 0 ? b / log - ZERO_C_IN_K : Infinity;
+    },
+    countOf: celsius =>
+      gain * signal(calibration, celsius + ZERO_C_IN_K) + stray,
+  };
+};
+
+export type Converter = (counts: Counts) => Grid;
+
+/** Solves every count once, so that a frame costs one lookup per pixel. */
+export const createConverter = (
+  calibration: Calibration,
+  radiometry: Radiometry,
+): Converter => {
+  const {celsiusOf} = equationsFor(calibration, radiometry);
+  const table = new Uint16Array(COUNT_SATURATED + 1);
+  for (let count = 0; count < COUNT_SATURATED; count++) {
+    table[count] = toCode(celsiusOf(count));
+  }
+  table[COUNT_SATURATED] = CODE_OVERFLOW;
+  return ({width, height, values}) => {
+    const {length} = values;
+    const codes = new Uint16Array(length);
+    for (let i = 0; i < length; i++) {
+      codes[i] = table[values[i]];
+    }
+    return {width, height, codes};
+  };
+};

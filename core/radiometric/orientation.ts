@@ -1,0 +1,74 @@
+import {strToU8} from 'fflate';
+import type {Size} from '../thermal/grid';
+import {startsWith, viewOf} from './bytes';
+import type {Counts} from './equations';
+import type {Segment} from './jpeg';
+import {APP1} from './jpeg';
+
+const EXIF_TAG = strToU8('Exif\0\0');
+const ORIENTATION_TAG = 0x0112;
+const ENTRY_BYTES = 12;
+
+/** What makes a stored picture upright: first the swap of axes, then the flips. */
+export interface Orientation {
+  swap: boolean;
+  flipX: boolean;
+  flipY: boolean;
+}
+
+/** EXIF's orientations 1 to 8. */
+const ORIENTATIONS: Orientation[] = [
+  {swap: false, flipX: false, flipY: false},
+  {swap: false, flipX: true, flipY: false},
+  {swap: false, flipX: true, flipY: true},
+  {swap: false, flipX: false, flipY: true},
+  {swap: true, flipX: false, flipY: false},
+  {swap: true, flipX: true, flipY: false},
+  {swap: true, flipX: true, flipY: true},
+  {swap: true, flipX: false, flipY: true},
+];
+const [UPRIGHT] = ORIENTATIONS;
+
+/** Upright where EXIF is missing or broken, as in any picture viewer. */
+export const readOrientation = (segments: Segment[]): Orientation => {
+  const tiff = segments
+    .find(({marker, body}) => marker === APP1 && startsWith(body, EXIF_TAG))
+    ?.body.subarray(EXIF_TAG.length);
+  if (!tiff || tiff.length < 8) {
+    return UPRIGHT;
+  }
+  const view = viewOf(tiff);
+  const little = tiff[0] === 0x49;
+  const first = view.getUint32(4, little) + 2;
+  const count = first <= tiff.length ? view.getUint16(first - 2, little) : 0;
+  const end = Math.min(first + count * ENTRY_BYTES, tiff.length);
+  for (let at = first; at + ENTRY_BYTES <= end; at += ENTRY_BYTES) {
+    if (view.getUint16(at, little) === ORIENTATION_TAG) {
+      return ORIENTATIONS[view.getUint16(at + 8, little) - 1] ?? UPRIGHT;
+    }
+  }
+  return UPRIGHT;
+};
+
+export const uprightSize = (
+  {width, height}: Size,
+  {swap}: Orientation,
+): Size => (swap ? {width: height, height: width} : {width, height});
+
+export const uprightCounts = (
+  counts: Counts,
+  orientation: Orientation,
+): Counts => {
+  const {swap, flipX, flipY} = orientation;
+  const {width, height} = uprightSize(counts, orientation);
+  const values = new Uint16Array(width * height);
+  for (let y = 0; y < height; y++) {
+    const row = flipY ? height - 1 - y : y;
+    for (let x = 0; x < width; x++) {
+      const column = flipX ? width - 1 - x : x;
+      values[y * width + x] =
+        counts.values[swap ? column * height + row : row * width + column];
+    }
+  }
+  return {width, height, values};
+};

@@ -1,0 +1,85 @@
+import type {SkiaKit} from '../thermal/painter';
+import {alignPhoto} from './alignPhoto';
+import {startsWith} from './bytes';
+import type {CameraInfo} from './cameraInfo';
+import {readCameraInfo, writeCameraInfo} from './cameraInfo';
+import type {Counts} from './equations';
+import {readFff, RECORD_TYPES, writeFff} from './fff';
+import {
+  assertComplete,
+  insertChunks,
+  joinChunks,
+  JPEG_START,
+  readSegments,
+} from './jpeg';
+import {readOrientation, uprightCounts} from './orientation';
+import {readPhoto, writePhoto} from './photoRecords';
+import {readRawData, writeRawData} from './rawData';
+import {noTemperatureData, Refusal} from './refusal';
+
+const MAX_MEGABYTES = 32;
+
+/** What a FLIR radiometric JPEG holds, upright. */
+export interface Thermogram extends CameraInfo {
+  counts: Counts;
+  /** Covers exactly what the counts cover. */
+  photoJpeg: Uint8Array | null;
+}
+
+/** To be called before a file is read into memory. */
+export const assertReadableSize = (sizeBytes: number): void => {
+  if (sizeBytes > MAX_MEGABYTES * 1024 * 1024) {
+    throw new Refusal(`The file is over ${MAX_MEGABYTES} MB.`);
+  }
+};
+
+/**
+ * Throws a `Refusal` for a file that cannot be used. Only EXIF turns the data:
+ * an editor that turned the visible JPEG and reset the tag has not said which way.
+ */
+export const readRadiometricJpeg = (
+  skia: SkiaKit,
+  file: Uint8Array,
+): Thermogram => {
+  assertReadableSize(file.length);
+  if (!startsWith(file, JPEG_START)) {
+    throw noTemperatureData(file.length ? 'it is not a JPEG' : 'it is empty');
+  }
+  const segments = readSegments(file);
+  assertComplete(file, segments);
+  const find = readFff(joinChunks(segments));
+  const rawData = find(RECORD_TYPES.rawData);
+  const cameraInfo = find(RECORD_TYPES.cameraInfo);
+  if (!rawData || !cameraInfo) {
+    throw noTemperatureData(
+      `it holds no ${rawData ? 'calibration' : 'thermal picture'}`,
+    );
+  }
+  const counts = readRawData(rawData);
+  const orientation = readOrientation(segments);
+  const photoRecord = find(RECORD_TYPES.photo);
+  const photo =
+    photoRecord && readPhoto(photoRecord, find(RECORD_TYPES.alignment));
+  return {
+    ...readCameraInfo(cameraInfo),
+    counts: uprightCounts(counts, orientation),
+    photoJpeg: photo ? alignPhoto(skia, photo, counts, orientation) : null,
+  };
+};
+
+/**
+ * `previewJpeg` is what ordinary picture viewers show. The file is built anew,
+ * so nothing else of a source file, such as its location, carries over.
+ */
+export const writeRadiometricJpeg = (
+  {counts, photoJpeg, ...info}: Thermogram,
+  previewJpeg: Uint8Array,
+): Uint8Array =>
+  insertChunks(
+    previewJpeg,
+    writeFff([
+      writeCameraInfo(info, counts),
+      writeRawData(counts),
+      ...(photoJpeg ? writePhoto(photoJpeg, counts) : []),
+    ]),
+  );

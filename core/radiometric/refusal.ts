@@ -1,0 +1,10 @@
+/** Why a file cannot be used. The message is the cause, written for the user. */
+export class Refusal extends Error {}
+
+export const noTemperatureData = (why: string): Refusal =>
+  new Refusal(`No temperature data: ${why}.`);
+
+export const cutShort = (): Refusal => new Refusal('The file is cut short.');
+
+export const damaged = (what: string): Refusal =>
+  new Refusal(`The file is damaged: ${what}.`);
