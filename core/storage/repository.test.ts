@@ -1,0 +1,117 @@
+import {openSqlite} from '../../hosts/node/sqlite';
+import {LIMITS} from '../inspection/edition';
+import {
+  imageRecord,
+  outcomeOf,
+  projectFields,
+} from '../inspection/testing/samples';
+import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
+import {openRepository} from './repository';
+
+let stores;
+let project;
+beforeEach(async () => {
+  stores = await openRepository(() => openSqlite(':memory:'), LIMITS.demo);
+  project = await stores.projects.create(projectFields());
+  await stores.images.add(imageRecord(project.id, 'a'), 'images/a', []);
+});
+afterEach(() => jest.useRealTimers());
+
+test.each([
+  [{name: '  '}, 'Project name is required'],
+  [{name: 'x'.repeat(81)}, 'Project name can have at most 80 characters'],
+  [{inspectionDate: '2027-02-30'}, 'Inspection date must be a real date'],
+  [
+    {defaultRadiometry: {...FACTORY_RADIOMETRY, emissivity: NaN}},
+    'Emissivity must be a number',
+  ],
+])('a project with %j is refused', async (change, message) => {
+  const fields = projectFields(change);
+  const refusal = {code: 'invalid_input', message};
+  await expect(stores.projects.create(fields)).rejects.toMatchObject(refusal);
+  await expect(
+    stores.projects.update(project.id, fields),
+  ).rejects.toMatchObject(refusal);
+  expect(await stores.projects.list()).toMatchObject([{name: 'Panel A'}]);
+});
+
+test.each([{maxC: NaN}, {spotC: Infinity}, {lat: 91}, {emissivity: 0}])(
+  'an image with %p is refused',
+  async change => {
+    const image = {...imageRecord(project.id, 'b'), ...change};
+    expect(await outcomeOf(stores.images.add(image, 'images/b', []))).toBe(
+      'invalid_input',
+    );
+  },
+);
+
+test('an edit changes only what the user may edit', async () => {
+  const summary = await stores.projects.get(project.id);
+  await stores.projects.update(project.id, {
+    ...summary,
+    name: ' B ',
+    id: 'x',
+    status: 'archived',
+  });
+  await stores.images.annotate('a', {
+    notes: ' n ',
+    tags: ['Fuse', 'fuse ', 'FUSE'],
+    maxC: 1,
+  });
+  expect(await stores.projects.list('active')).toMatchObject([
+    {id: project.id, name: 'B'},
+  ]);
+  expect(await stores.images.list(project.id)).toMatchObject([
+    {notes: ' n ', tags: ['Fuse'], maxC: 60},
+  ]);
+});
+
+test('notes that are too long are refused', async () => {
+  const annotation = {notes: 'x'.repeat(2001), tags: []};
+  expect(await outcomeOf(stores.images.annotate('a', annotation))).toBe(
+    'invalid_input',
+  );
+});
+
+test.each([
+  ['an edit', () => stores.projects.update(project.id, projectFields())],
+  ['a capture', () => stores.images.add(imageRecord(project.id, 'b'), 'b', [])],
+  ['a note', () => stores.images.annotate('a', {notes: 'n', tags: []})],
+  ['a deleted image', () => stores.images.remove('a')],
+])(
+  '%s dates a project and puts it first, though the clock went back',
+  async (_, change) => {
+    await stores.projects.create(projectFields({name: 'Later'}));
+    jest.useFakeTimers({now: 1e12});
+    await change();
+    const [first] = await stores.projects.list('active');
+    expect(first).toMatchObject({id: project.id, createdAt: project.createdAt});
+    expect(Date.parse(first.updatedAt)).toBe(1e12);
+  },
+);
+
+test('an active project can be set active at the limit', async () => {
+  await stores.projects.create(projectFields());
+  expect(await outcomeOf(stores.projects.setStatus(project.id, 'active'))).toBe(
+    'done',
+  );
+});
+
+test('what is gone is reported as such', async () => {
+  const {projects, images, exports: zips} = stores;
+  const calls = [
+    projects.get('gone'),
+    projects.getContents('gone'),
+    projects.update('gone', projectFields()),
+    projects.setStatus('gone', 'archived'),
+    projects.remove('gone'),
+    images.add(imageRecord('gone', 'b'), 'images/b', []),
+    images.annotate('gone', {notes: '', tags: []}),
+    images.remove('gone'),
+    zips.readRows('gone'),
+    zips.remove('gone'),
+  ];
+  expect(await Promise.all(calls.map(outcomeOf))).toEqual(
+    calls.map(() => 'not_found'),
+  );
+});
