@@ -40,3 +40,9 @@ export interface ThermalImage extends Readings, Radiometry, Annotation {
   thermalPngPath: string;
   visualJpgPath: string | null;
 }
+
+export const SIMULATED_MODEL = 'Simulated';
+
+/** Its temperatures were made up by the simulated camera. */
+export const isSimulated = ({cameraModel}: ThermalImage): boolean =>
+  cameraModel === SIMULATED_MODEL;

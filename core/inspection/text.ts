@@ -54,3 +54,7 @@ export const tagsSchema: ArraySchema<string[], object, string[], 'd'> = array(
     distinctTags(tags.map(tag => tag ?? '')),
   )
   .max(MAX_TAGS, `There can be at most ${MAX_TAGS} tags`);
+
+/** Tags as they are typed: separated by commas, in any script. */
+export const splitTags = (text: string): string[] =>
+  distinctTags(text.split(/[,，、،]/));

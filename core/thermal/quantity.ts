@@ -1,3 +1,4 @@
+import mapValues from 'lodash-es/mapValues';
 import {mixed} from 'yup';
 import type {MixedSchema} from 'yup';
 import type {Unit} from './units';
@@ -67,3 +68,26 @@ export const quantitySchema = (
       );
     });
 };
+
+/** The number to store for an entry, or undefined if it would be refused. */
+export const readEntry = (
+  quantity: Quantity,
+  entry: Entry,
+  unit: Unit,
+): number | undefined => {
+  const schema = quantitySchema(quantity, unit);
+  return schema.isValidSync(entry) ? schema.cast(entry) : undefined;
+};
+
+/** The numbers to store for `entries`, with `fallback`'s where one would be refused. */
+export const settleEntries = <Key extends string>(
+  quantities: Record<Key, Quantity>,
+  entries: Record<Key, Entry>,
+  unit: Unit,
+  fallback: Record<Key, number>,
+): Record<Key, number> =>
+  mapValues(
+    quantities,
+    (quantity, key) =>
+      readEntry(quantity, entries[key as Key], unit) ?? fallback[key as Key],
+  );

@@ -6,7 +6,7 @@ import type {Measurement} from './measure';
 import type {Quantity} from './quantity';
 import {quantitySchema} from './quantity';
 import type {Unit} from './units';
-import {formatNumber, toUnit, unitSign} from './units';
+import {formatNumber, fromUnit, toUnit, unitSign} from './units';
 
 export interface TemperatureRange {
   lowC: number;
@@ -64,4 +64,11 @@ export const fixedScaleSchema = (
       (high, {parent}) => !(round(high - parent.lowC, 6) < MIN_SPAN_C),
     ),
   });
+};
+
+/** A FIX scale at exactly the figures that `range` shows in `unit`. */
+export const fixAt = (range: TemperatureRange, unit: Unit): ScaleSetting => {
+  const shown = (celsius: number) =>
+    fromUnit(round(toUnit(celsius, unit), 1), unit);
+  return {mode: 'fix', lowC: shown(range.lowC), highC: shown(range.highC)};
 };

@@ -35,3 +35,9 @@ export const parseNumber = (text: string): number => {
     .replace(',', '.');
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
 };
+
+/** Typed text with its minus sign added or taken away. */
+export const flipSign = (text: string): string => {
+  const digits = text.trim().replace(/^[-+−–]/, '');
+  return /^\s*[-−–]/.test(text) ? digits : `−${digits}`;
+};
