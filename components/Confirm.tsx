@@ -1,0 +1,73 @@
+import {useEffect} from 'react';
+import type {FC} from 'react';
+import {Keyboard, ScrollView, StyleSheet} from 'react-native';
+import {Dialog, Portal, Text} from 'react-native-paper';
+import {useRoles} from '../helpers/theme';
+import {Action} from './Action';
+import {strings} from './strings';
+
+interface ConfirmProps {
+  title: string;
+  message: string;
+  confirmLabel?: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Asks before something is lost. It shows for as long as it is mounted. */
+export const Confirm: FC<ConfirmProps> = ({
+  title,
+  message,
+  confirmLabel = strings.delete,
+  cancelLabel = strings.cancel,
+  onConfirm,
+  onCancel,
+}) => {
+  const {error} = useRoles();
+  useEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Portal>
+      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.text}>
+          <Text variant="titleLarge" role="heading">
+            {title}
+          </Text>
+          <Text variant="bodyMedium">{message}</Text>
+        </ScrollView>
+        <Dialog.Actions style={styles.actions}>
+          <Action kind="text" label={cancelLabel} onPress={onCancel} />
+          <Action
+            kind="text"
+            label={confirmLabel}
+            textColor={error}
+            onPress={onConfirm}
+          />
+        </Dialog.Actions>
+      </Dialog>
+    </Portal>
+  );
+};
+
+export const ConfirmDiscard: FC<
+  Pick<ConfirmProps, 'onConfirm' | 'onCancel'>
+> = props => (
+  <Confirm
+    title={strings.discardTitle}
+    message={strings.discardMessage}
+    confirmLabel={strings.discard}
+    cancelLabel={strings.keepEditing}
+    {...props}
+  />
+);
+
+const styles = StyleSheet.create({
+  dialog: {maxHeight: '90%'},
+  text: {paddingHorizontal: 24, paddingBottom: 16, gap: 12},
+  actions: {
+    flexWrap: 'wrap',
+    flexGrow: 0,
+    paddingBottom: 12,
+    paddingHorizontal: 16,
+  },
+});

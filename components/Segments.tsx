@@ -1,0 +1,72 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {TouchableRipple} from 'react-native-paper';
+import {CHROME, RADIUS, TOUCH} from '../helpers/theme';
+import {ChromeText} from './ChromeText';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  disabled?: boolean;
+}
+
+interface SegmentsProps<Value> {
+  options: Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A choice of a few, on black. */
+export const Segments = <Value extends string>({
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentsProps<Value>): ReactNode => (
+  <View style={[styles.segments, style]}>
+    {options.map(option => {
+      const chosen = option.value === value;
+      return (
+        <TouchableRipple
+          key={option.value}
+          role="button"
+          aria-label={option.label}
+          aria-selected={chosen}
+          disabled={option.disabled}
+          rippleColor={CHROME.pressed}
+          onPress={() => onChange(option.value)}
+          style={[styles.segment, chosen && styles.chosen]}>
+          <ChromeText
+            style={[
+              chosen && styles.chosenText,
+              option.disabled && styles.disabled,
+            ]}>
+            {option.label}
+          </ChromeText>
+        </TouchableRipple>
+      );
+    })}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  segments: {
+    flexDirection: 'row',
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+    backgroundColor: CHROME.raised,
+  },
+  segment: {
+    flexGrow: 1,
+    minWidth: TOUCH,
+    minHeight: TOUCH,
+    paddingHorizontal: 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  chosen: {backgroundColor: CHROME.text},
+  chosenText: {color: CHROME.ground},
+  disabled: {color: CHROME.disabled},
+});

@@ -1,0 +1,79 @@
+import {useField} from 'formik';
+import {useState} from 'react';
+import type {FC} from 'react';
+import {Text} from 'react-native-paper';
+import {
+  EMISSIVITY_PRESETS,
+  isLowEmissivity,
+} from '../../core/thermal/emissivity';
+import type {Entry} from '../../core/thermal/quantity';
+import {readEntry} from '../../core/thermal/quantity';
+import {
+  RADIOMETRY_KEYS,
+  RADIOMETRY_QUANTITIES,
+} from '../../core/thermal/radiometry';
+import type {Unit} from '../../core/thermal/units';
+import {useRoles} from '../../helpers/theme';
+import {Action} from '../Action';
+import {strings} from '../strings';
+import {Choices} from './Choices';
+import {NumberField} from './NumberField';
+
+const PRESETS = EMISSIVITY_PRESETS.map(([material, value]) => ({
+  value,
+  label: `${material} ${value.toFixed(2)}`,
+}));
+
+const EmissivityHelp: FC<{name: string; unit: Unit}> = ({name, unit}) => {
+  const [{value}, , {setValue}] = useField<Entry>(name);
+  const [choosing, setChoosing] = useState(false);
+  const {warning} = useRoles();
+  const emissivity = readEntry(RADIOMETRY_QUANTITIES.emissivity, value, unit);
+  return (
+    <>
+      {emissivity !== undefined && isLowEmissivity(emissivity) && (
+        <Text variant="bodyMedium" aria-live="polite" style={{color: warning}}>
+          {strings.lowEmissivity}
+        </Text>
+      )}
+      <Action
+        icon={choosing ? 'chevron-up' : 'chevron-down'}
+        label={strings.presets}
+        onPress={() => setChoosing(!choosing)}
+      />
+      {choosing && (
+        <Choices
+          options={PRESETS}
+          onChange={preset => {
+            setChoosing(false);
+            void setValue(preset);
+          }}
+        />
+      )}
+    </>
+  );
+};
+
+interface RadiometryFieldsProps {
+  /** Where the five values are in the form. */
+  name: string;
+  unit: Unit;
+}
+
+export const RadiometryFields: FC<RadiometryFieldsProps> = ({name, unit}) => {
+  const [emissivity, ...others] = RADIOMETRY_KEYS.map(key => (
+    <NumberField
+      key={key}
+      name={`${name}.${key}`}
+      quantity={RADIOMETRY_QUANTITIES[key]}
+      unit={unit}
+    />
+  ));
+  return (
+    <>
+      {emissivity}
+      <EmissivityHelp name={`${name}.emissivity`} unit={unit} />
+      {others}
+    </>
+  );
+};

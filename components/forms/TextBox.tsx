@@ -1,0 +1,94 @@
+import {
+  BottomSheetTextInput,
+  useBottomSheetInternal,
+} from '@gorhom/bottom-sheet';
+import {useFormikContext} from 'formik';
+import {useEffect, useEffectEvent, useRef} from 'react';
+import type {ComponentProps, FC, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {TextInput as NativeInput} from 'react-native';
+import {TextInput} from 'react-native-paper';
+import type {TextInputProps} from 'react-native-paper';
+import {TOUCH, useRoles} from '../../helpers/theme';
+import {FieldFrame} from './FieldFrame';
+
+export interface TextBoxProps extends Omit<TextInputProps, 'label' | 'error'> {
+  /** The field's name in the form, which holds its error. */
+  name: string;
+  label: string;
+  required?: boolean;
+  beside?: ReactNode;
+}
+
+/** The sets of errors for which a field has already taken the focus. */
+const shownErrors = new WeakSet<object>();
+
+const renderInSheet: TextInputProps['render'] = props => (
+  <BottomSheetTextInput
+    {...(props as ComponentProps<typeof BottomSheetTextInput>)}
+  />
+);
+
+/** An underlined input. When a save is refused, the first wrong one takes the focus. */
+export const TextBox: FC<TextBoxProps> = ({
+  name,
+  label,
+  required,
+  beside,
+  ...rest
+}) => {
+  const {getFieldMeta, setFieldTouched, errors, submitCount, isSubmitting} =
+    useFormikContext();
+  const {muted} = useRoles();
+  const inSheet = useBottomSheetInternal(true) !== null;
+  const input = useRef<NativeInput>(null);
+  const meta = getFieldMeta(name);
+  // A list's errors come as a list.
+  const error =
+    meta.touched || submitCount > 0
+      ? [meta.error].flat().find(Boolean)
+      : undefined;
+
+  const focusIfFirstWrong = useEffectEvent(() => {
+    if (error && !shownErrors.has(errors)) {
+      shownErrors.add(errors);
+      input.current?.focus();
+    }
+  });
+  useEffect(() => {
+    if (!isSubmitting) {
+      focusIfFirstWrong();
+    }
+  }, [isSubmitting, submitCount]);
+
+  return (
+    <FieldFrame label={label} required={required} error={error}>
+      <View style={styles.row}>
+        <TextInput
+          ref={input}
+          dense
+          aria-label={label}
+          error={Boolean(error)}
+          placeholderTextColor={muted}
+          onBlur={() => setFieldTouched(name)}
+          style={styles.box}
+          contentStyle={styles.content}
+          {...(inSheet && {render: renderInSheet})}
+          {...rest}
+        />
+        {beside}
+      </View>
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row', alignItems: 'flex-end', gap: 8},
+  box: {
+    flex: 1,
+    minWidth: 0,
+    backgroundColor: 'transparent',
+    paddingHorizontal: 0,
+  },
+  content: {minHeight: TOUCH, paddingTop: 14, paddingBottom: 12},
+});

@@ -1,0 +1,24 @@
+import {useField} from 'formik';
+import type {FC} from 'react';
+import type {TextBoxProps} from './TextBox';
+import {TextBox} from './TextBox';
+
+interface TextFieldProps extends TextBoxProps {
+  /** Return starts a new line, instead of ending the entry. */
+  paragraphs?: boolean;
+}
+
+/** Text that wraps, so that all of a long entry can be read. */
+export const TextField: FC<TextFieldProps> = ({paragraphs, ...rest}) => {
+  const [{value}, , {setValue}] = useField<string>(rest.name);
+  return (
+    <TextBox
+      multiline
+      blurOnSubmit={!paragraphs}
+      returnKeyType={paragraphs ? 'default' : 'done'}
+      value={value}
+      onChangeText={text => setValue(text)}
+      {...rest}
+    />
+  );
+};

@@ -1,0 +1,23 @@
+export const strings = {
+  back: 'Back',
+  cancel: 'Cancel',
+  save: 'Save',
+  delete: 'Delete',
+  retry: 'Retry',
+  loading: 'Loading',
+  dismiss: 'Dismiss',
+  loadFailed: 'This could not be opened',
+  discardTitle: 'Discard your changes?',
+  discardMessage: 'They have not been saved.',
+  discard: 'Discard',
+  keepEditing: 'Keep editing',
+  tags: 'Tags',
+  tagsHint: 'Separate tags with commas',
+  changeSign: 'Plus or minus',
+  presets: 'Choose a material',
+  lowEmissivity:
+    'Reflections dominate at this emissivity. Stick electrical tape on the surface and measure the tape at 0.96.',
+  simulated: 'Simulated',
+  noReading: 'no reading',
+  imageTitle: (number: number): string => `Image ${number}`,
+};

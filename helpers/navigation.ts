@@ -1,0 +1,112 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useState,
+} from 'react';
+import {Navigation} from 'react-native-navigation';
+
+/** Every screen's name and props. */
+export interface Screens {
+  Projects: object;
+  Archived: object;
+  /** Without an id, it makes a new project. */
+  ProjectEditor: {projectId?: string};
+  ProjectDetail: {projectId: string};
+  LiveCamera: {projectId: string};
+  ImageDetail: {projectId: string; imageId: string};
+  Export: {projectId: string};
+  Search: object;
+  Settings: object;
+}
+export type ScreenName = keyof Screens;
+
+/** The navigation library's id for the screen that a component is in. */
+export const ScreenId = createContext('');
+
+export interface Navigator {
+  open<Name extends ScreenName>(
+    name: Name,
+    props: Screens[Name],
+  ): Promise<void>;
+  back(): Promise<void>;
+}
+
+let moving = false;
+
+/** One move at a time, so that a double tap opens or closes one screen. */
+const move = async (command: () => Promise<unknown>): Promise<void> => {
+  if (!moving) {
+    moving = true;
+    // A move fails only when its screen has already gone.
+    await command().catch(() => {});
+    moving = false;
+  }
+};
+
+export const useNavigator = (): Navigator => {
+  const id = useContext(ScreenId);
+  return useMemo(
+    () => ({
+      open: (name, passProps) =>
+        move(() =>
+          Navigation.push(id, {
+            component: {
+              name,
+              passProps,
+              options:
+                name === 'LiveCamera'
+                  ? {layout: {orientation: ['portrait']}}
+                  : {},
+            },
+          }),
+        ),
+      back: () => move(() => Navigation.pop(id)),
+    }),
+    [id],
+  );
+};
+
+/** False while another screen covers this one. */
+export const useInFront = (): boolean => {
+  const id = useContext(ScreenId);
+  const [inFront, setInFront] = useState(true);
+  useEffect(() => {
+    const listener = Navigation.events().registerComponentListener(
+      {
+        componentDidAppear: () => setInFront(true),
+        componentDidDisappear: () => setInFront(false),
+      },
+      id,
+    );
+    return () => listener.remove();
+  }, [id]);
+  return inFront;
+};
+
+/** While `active`, the system's Back calls `onBack` instead of closing the screen. */
+export const useBackGuard = (active: boolean, onBack: () => void): void => {
+  const id = useContext(ScreenId);
+  const pressed = useEffectEvent(onBack);
+  useEffect(() => {
+    if (!active) {
+      return;
+    }
+    const allowBack = (allowed: boolean) =>
+      Navigation.mergeOptions(id, {
+        popGesture: allowed,
+        hardwareBackButton: {popStackOnPress: allowed},
+      });
+    allowBack(false);
+    const listener = Navigation.events().registerComponentListener(
+      {navigationButtonPressed: () => pressed()},
+      id,
+    );
+    return () => {
+      listener.remove();
+      allowBack(true);
+    };
+  }, [id, active]);
+};

@@ -1,0 +1,69 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {combineReducers, configureStore} from '@reduxjs/toolkit';
+import type {
+  Store,
+  ThunkAction,
+  ThunkDispatch,
+  UnknownAction,
+} from '@reduxjs/toolkit';
+import {createMigrate, PERSIST, persistReducer} from 'redux-persist';
+import {messageOf, storageFull} from '../core/errors';
+import type {LiveState} from './live';
+import {liveSlice} from './live';
+import type {Notice} from './notice';
+import {noticeSlice, warned} from './notice';
+import {records} from './records';
+import type {Services} from './services';
+import type {SettingsState} from './settings';
+import {SETTINGS_UPGRADES, SETTINGS_VERSION, settingsSlice} from './settings';
+
+export interface StoreState {
+  settings: SettingsState;
+  live: LiveState;
+  notice: Notice;
+  records: ReturnType<typeof records.reducer>;
+}
+export type StoreDispatch = ThunkDispatch<StoreState, Services, UnknownAction>;
+export type Thunk<Result = void> = ThunkAction<
+  Result,
+  StoreState,
+  Services,
+  UnknownAction
+>;
+
+const describeWriteFailure = (error: unknown): string => {
+  const cause = messageOf(error);
+  const full = /full|quota|space/i.test(cause);
+  return `${full ? storageFull().message : cause}. The settings will not outlast a restart.`;
+};
+
+export const createStore = (services: Services): Store<StoreState> => {
+  const store = configureStore({
+    reducer: combineReducers({
+      settings: persistReducer(
+        {
+          key: 'settings',
+          storage: AsyncStorage,
+          version: SETTINGS_VERSION,
+          migrate: createMigrate(SETTINGS_UPGRADES),
+          // By default a slow read is given up on, and the defaults saved over it.
+          timeout: 0,
+          writeFailHandler: (error): void => {
+            store.dispatch(warned(describeWriteFailure(error)));
+          },
+        },
+        settingsSlice.reducer,
+      ),
+      live: liveSlice.reducer,
+      notice: noticeSlice.reducer,
+      records: records.reducer,
+    }),
+    middleware: standard =>
+      standard({
+        thunk: {extraArgument: services},
+        immutableCheck: false,
+        serializableCheck: {ignoredActions: [PERSIST], ignoreState: true},
+      }).concat(records.middleware),
+  });
+  return store;
+};
