@@ -1,0 +1,80 @@
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {ProgressBar} from 'react-native-paper';
+import {Action} from '../../components/Action';
+import {Message} from '../../components/Message';
+import {countOf, formatSize, joinParts} from '../../helpers/format';
+import {shareZip} from '../../store/exportActions';
+import {useStoreDispatch} from '../../store/hooks';
+import {strings} from './strings';
+import {useExport} from './useExport';
+
+export const ExportStatus: FC<{projectId: string}> = ({projectId}) => {
+  const dispatch = useStoreDispatch();
+  const [state, run] = useExport(projectId);
+
+  switch (state.outcome) {
+    case 'working':
+      return (
+        <Message
+          icon="folder-zip-outline"
+          title={strings.working}
+          detail={`${Math.round(state.share * 100)} %`}>
+          <View style={styles.progress}>
+            <ProgressBar
+              aria-label={strings.progress}
+              animatedValue={state.share}
+            />
+          </View>
+        </Message>
+      );
+    case 'created': {
+      const {filePath, sizeBytes} = state.record;
+      const contents = joinParts(
+        countOf(state.imageCount, 'image'),
+        formatSize(sizeBytes),
+      );
+      return (
+        <Message
+          icon="check-circle-outline"
+          title={strings.created}
+          detail={`${contents}\n\n${strings.howToOpen}`}>
+          <Action
+            kind="contained"
+            icon="share-variant"
+            label={strings.share}
+            onPress={() => dispatch(shareZip(filePath))}
+          />
+        </Message>
+      );
+    }
+    case 'damaged':
+      return (
+        <Message
+          icon="image-broken-variant"
+          title={strings.damaged}
+          detail={strings.describeDamage(state.images)}>
+          <Action
+            kind="contained"
+            label={strings.exportOthers}
+            onPress={() => run(state.images.map(({id}) => id))}
+          />
+        </Message>
+      );
+    case 'failed':
+      return (
+        <Message
+          icon="alert-circle-outline"
+          title={state.message}
+          detail={`${strings.failed}.`}>
+          <Action
+            kind="contained"
+            label={strings.retry}
+            onPress={() => run()}
+          />
+        </Message>
+      );
+  }
+};
+
+const styles = StyleSheet.create({progress: {alignSelf: 'stretch', height: 4}});

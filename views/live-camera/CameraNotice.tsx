@@ -1,0 +1,84 @@
+import type {FC} from 'react';
+import {ActivityIndicator} from 'react-native';
+import {ThemeProvider} from 'react-native-paper';
+import {Action} from '../../components/Action';
+import {ChromeText} from '../../components/ChromeText';
+import {Message} from '../../components/Message';
+import {CHROME, THEMES} from '../../helpers/theme';
+import {switchToSimulatedCamera} from '../../store/cameraActions';
+import {useServices, useStoreDispatch} from '../../store/hooks';
+import {strings} from './strings';
+import {useSession} from './useSession';
+
+const StateMessage: FC = () => {
+  const dispatch = useStoreDispatch();
+  const {host, session} = useServices();
+  const {phase, link, failure, unplugged} = useSession(({state}) => state);
+  const backToUsb = (label: string) =>
+    link === 'handheld' && (
+      <Action label={label} onPress={() => session.connect('usb')} />
+    );
+  const findHandheld = host.createCamera && link === 'usb' && (
+    <Action
+      label={strings.findHandheld}
+      onPress={() => session.connect('handheld')}
+    />
+  );
+
+  if (failure) {
+    return (
+      <Message
+        icon="alert-circle-outline"
+        title={strings.failures[failure.code]}
+        detail={failure.message}>
+        <Action
+          kind="contained"
+          label={strings.retry}
+          onPress={() => session.connect()}
+        />
+        {backToUsb(strings.useUsb) || findHandheld}
+      </Message>
+    );
+  }
+  if (phase === 'paused') {
+    return <Message icon="pause" title={strings.paused} />;
+  }
+  if (phase === 'absent' || phase === 'closed') {
+    return (
+      <Message
+        icon="usb-c-port"
+        title={strings.connectTitle}
+        detail={host.createCamera ? strings.models : strings.noSupport}>
+        <ChromeText>
+          {unplugged ? strings.unplugged : strings.disconnected}
+        </ChromeText>
+        {findHandheld || (
+          <Action
+            kind="contained"
+            label={strings.useSimulated}
+            onPress={() => dispatch(switchToSimulatedCamera())}
+          />
+        )}
+      </Message>
+    );
+  }
+  return (
+    <Message
+      icon={<ActivityIndicator size="large" color={CHROME.text} />}
+      title={phase === 'calibrating' ? strings.calibrating : strings.connecting}
+      detail={
+        link === 'handheld' && phase === 'connecting'
+          ? strings.seeking
+          : undefined
+      }>
+      {backToUsb(strings.cancel)}
+    </Message>
+  );
+};
+
+/** Stands in for the picture while there is none: the camera's state, and what to do. */
+export const CameraNotice: FC = () => (
+  <ThemeProvider theme={THEMES.dark}>
+    <StateMessage />
+  </ThemeProvider>
+);

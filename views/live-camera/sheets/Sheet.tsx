@@ -1,0 +1,88 @@
+import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import type {FC, ReactNode} from 'react';
+import {
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import {Text} from 'react-native-paper';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Action} from '../../../components/Action';
+import {useBackGuard} from '../../../helpers/navigation';
+import {FONTS, GUTTER, RADIUS, useRoles} from '../../../helpers/theme';
+import {strings} from '../strings';
+
+/** The most of the screen that a sheet takes, so that the readings stay in view. */
+const HEIGHT_SHARE = 0.6;
+
+interface SheetProps {
+  title: string;
+  /** Done, a tap outside, or the system's Back. It may refuse to close. */
+  onDone: () => void;
+  /** The sheet was dragged away. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export const Sheet: FC<SheetProps> = ({title, onDone, onClose, children}) => {
+  const {background, muted} = useRoles();
+  const {top, bottom} = useSafeAreaInsets();
+  const {height} = useWindowDimensions();
+  const done = () => {
+    Keyboard.dismiss();
+    onDone();
+  };
+  useBackGuard(true, done);
+
+  return (
+    <>
+      <Pressable
+        aria-hidden
+        focusable={false}
+        onPress={done}
+        style={StyleSheet.absoluteFill}
+      />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        enablePanDownToClose
+        keyboardBlurBehavior="restore"
+        topInset={top}
+        maxDynamicContentSize={height * HEIGHT_SHARE}
+        backgroundStyle={[styles.ground, {backgroundColor: background}]}
+        handleIndicatorStyle={{backgroundColor: muted}}
+        onClose={onClose}>
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          stickyHeaderIndices={[0]}>
+          <View style={{backgroundColor: background}}>
+            <View style={styles.header}>
+              <Text role="heading" style={styles.title}>
+                {title}
+              </Text>
+              <Action kind="text" label={strings.done} onPress={done} />
+            </View>
+          </View>
+          <View style={[styles.body, {paddingBottom: bottom + GUTTER}]}>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  ground: {borderRadius: RADIUS},
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: GUTTER,
+    paddingRight: 4,
+  },
+  title: {flex: 1, fontFamily: FONTS.bold, fontSize: 18},
+  body: {paddingHorizontal: GUTTER, paddingTop: 4, gap: 12},
+});

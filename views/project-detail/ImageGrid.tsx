@@ -1,0 +1,34 @@
+import type {FC} from 'react';
+import {FlatList} from 'react-native';
+import {Loaded} from '../../components/Loaded';
+import {Message} from '../../components/Message';
+import type {ProjectSummary} from '../../core/inspection/project';
+import {records} from '../../store/records';
+import {ImageTile} from './ImageTile';
+import {ProjectFacts, ProjectHeadline} from './Summary';
+import {strings} from './strings';
+
+/** The thumbnails, with the project's fields around them in one scroll. */
+export const ImageGrid: FC<{project: ProjectSummary}> = ({project}) => (
+  <Loaded query={records.useImagesQuery(project.id)}>
+    {images => (
+      <FlatList
+        data={images}
+        numColumns={2}
+        keyExtractor={({id}) => id}
+        renderItem={({item, index}) => (
+          <ImageTile image={item} left={index % 2 === 0} />
+        )}
+        ListHeaderComponent={<ProjectHeadline project={project} />}
+        ListEmptyComponent={
+          <Message
+            icon="image-multiple-outline"
+            title={strings.noImages}
+            detail={strings.noImagesDetail}
+          />
+        }
+        ListFooterComponent={<ProjectFacts project={project} />}
+      />
+    )}
+  </Loaded>
+);

@@ -1,0 +1,75 @@
+import type {FC} from 'react';
+import {Pressable, StyleSheet, View} from 'react-native';
+import {StoredPicture} from '../../components/StoredPicture';
+import {strings} from '../../components/strings';
+import {PictureLabel} from '../../components/thermal/PictureLabel';
+import {SimulatedBanner} from '../../components/thermal/SimulatedBanner';
+import {formatSiteClock} from '../../core/inspection/facts';
+import {isSimulated} from '../../core/inspection/image';
+import type {NumberedImage} from '../../core/inspection/workspace';
+import {
+  formatReadingWithUnit,
+  READING_LABELS,
+} from '../../core/thermal/readings';
+import {joinParts} from '../../helpers/format';
+import {useNavigator} from '../../helpers/navigation';
+import {useStoreSelector} from '../../store/hooks';
+import {selectUnit} from '../../store/settings';
+
+interface ImageTileProps {
+  image: NumberedImage;
+  left: boolean;
+}
+
+export const ImageTile: FC<ImageTileProps> = ({image, left}) => {
+  const {open} = useNavigator();
+  const unit = useStoreSelector(selectUnit);
+  const time = formatSiteClock(image.capturedAt);
+  const max = `${READING_LABELS.max} ${formatReadingWithUnit(image, 'max', unit)}`;
+  return (
+    <Pressable
+      role="button"
+      aria-label={[
+        strings.imageTitle(image.number),
+        time,
+        max,
+        ...image.tags,
+      ].join(', ')}
+      onPress={() =>
+        open('ImageDetail', {projectId: image.projectId, imageId: image.id})
+      }
+      style={({pressed}) => [
+        styles.tile,
+        left ? styles.left : styles.right,
+        pressed && styles.pressed,
+      ]}>
+      <View style={styles.inner}>
+        <StoredPicture path={image.thermalPngPath} />
+        <View>
+          <PictureLabel style={styles.small}>
+            {joinParts(`${image.number}`, time)}
+          </PictureLabel>
+          {isSimulated(image) && <SimulatedBanner />}
+        </View>
+        <View style={styles.labels}>
+          {image.tags.length > 0 && (
+            <PictureLabel style={styles.small}>
+              {image.tags.join(', ')}
+            </PictureLabel>
+          )}
+          <PictureLabel>{max}</PictureLabel>
+        </View>
+      </View>
+    </Pressable>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: {width: '50%', aspectRatio: 1, paddingBottom: 2},
+  left: {paddingRight: 1},
+  right: {paddingLeft: 1},
+  pressed: {opacity: 0.7},
+  inner: {flex: 1, justifyContent: 'space-between'},
+  labels: {alignItems: 'flex-start', padding: 4, gap: 2},
+  small: {fontSize: 12, maxWidth: '100%'},
+});

@@ -1,0 +1,37 @@
+import type {FC} from 'react';
+import {Action} from '../../components/Action';
+import {Footer} from '../../components/Footer';
+import {imageLimitMessage} from '../../core/inspection/edition';
+import type {ProjectSummary} from '../../core/inspection/project';
+import {useNavigator} from '../../helpers/navigation';
+import {useStoreSelector} from '../../store/hooks';
+import {selectLimits} from '../../store/settings';
+import {strings} from './strings';
+
+export const ProjectActions: FC<{project: ProjectSummary}> = ({project}) => {
+  const {open} = useNavigator();
+  const limits = useStoreSelector(selectLimits);
+  const props = {projectId: project.id};
+  const blocked =
+    project.status === 'archived'
+      ? strings.archived
+      : project.imageCount >= limits.imagesPerProject &&
+        imageLimitMessage(limits);
+
+  return (
+    <Footer reason={blocked}>
+      <Action
+        label={strings.edit}
+        onPress={() => open('ProjectEditor', props)}
+      />
+      <Action label={strings.export} onPress={() => open('Export', props)} />
+      <Action
+        kind="contained"
+        icon="camera"
+        label={strings.capture}
+        disabled={Boolean(blocked)}
+        onPress={() => open('LiveCamera', props)}
+      />
+    </Footer>
+  );
+};

@@ -1,0 +1,59 @@
+import type {FC} from 'react';
+import {Text} from 'react-native-paper';
+import {FactList} from '../../components/FactList';
+import {Group} from '../../components/Group';
+import {Muted} from '../../components/Muted';
+import {formatImageCount} from '../../core/inspection/edition';
+import {projectFacts, radiometryFacts} from '../../core/inspection/facts';
+import type {ProjectSummary} from '../../core/inspection/project';
+import {FIELD_GROUPS} from '../../core/inspection/project';
+import {joinParts} from '../../helpers/format';
+import {useStoreSelector} from '../../store/hooks';
+import {selectLimits, selectUnit} from '../../store/settings';
+import {strings} from './strings';
+
+interface SummaryProps {
+  project: ProjectSummary;
+}
+
+export const ProjectHeadline: FC<SummaryProps> = ({project}) => {
+  const count = formatImageCount(
+    project.imageCount,
+    useStoreSelector(selectLimits),
+  );
+  return (
+    <Group>
+      <Muted numberOfLines={2}>
+        {joinParts(
+          strings.images(count),
+          project.customerName,
+          project.siteName,
+        )}
+      </Muted>
+    </Group>
+  );
+};
+
+export const ProjectFacts: FC<SummaryProps> = ({project}) => {
+  const unit = useStoreSelector(selectUnit);
+  return (
+    <>
+      {FIELD_GROUPS.map(({title, fields}) => (
+        <FactList
+          key={title}
+          title={title}
+          facts={projectFacts(project, fields)}
+        />
+      ))}
+      {project.tags.length > 0 && (
+        <Group title={strings.tags}>
+          <Text variant="bodyMedium">{project.tags.join(', ')}</Text>
+        </Group>
+      )}
+      <FactList
+        title={strings.radiometry}
+        facts={radiometryFacts(project.defaultRadiometry, unit)}
+      />
+    </>
+  );
+};

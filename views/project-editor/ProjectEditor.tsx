@@ -1,0 +1,34 @@
+import {useState} from 'react';
+import type {FC} from 'react';
+import {PendingPage} from '../../components/PendingPage';
+import {blankProject} from '../../core/inspection/projectSchema';
+import type {Screens} from '../../helpers/navigation';
+import {useStoreSelector} from '../../store/hooks';
+import {records} from '../../store/records';
+import {selectPreferences} from '../../store/settings';
+import {ProjectForm} from './ProjectForm';
+import {strings} from './strings';
+
+const NewProject: FC = () => {
+  const {defaultRadiometry} = useStoreSelector(selectPreferences);
+  const [fields] = useState(() => blankProject(defaultRadiometry));
+  const [create] = records.useCreateProjectMutation();
+  return <ProjectForm title={strings.newTitle} fields={fields} save={create} />;
+};
+
+const StoredProject: FC<{id: string}> = ({id}) => {
+  const query = records.useProjectQuery(id);
+  const [update] = records.useUpdateProjectMutation();
+  return query.data ? (
+    <ProjectForm
+      title={strings.editTitle}
+      fields={query.data}
+      save={fields => update({id, fields})}
+    />
+  ) : (
+    <PendingPage query={query} />
+  );
+};
+
+export const ProjectEditor: FC<Screens['ProjectEditor']> = ({projectId}) =>
+  projectId ? <StoredProject id={projectId} /> : <NewProject />;

@@ -1,0 +1,29 @@
+import type {FC, ReactElement} from 'react';
+import {FlatList, StyleSheet} from 'react-native';
+import {Loaded} from '../../components/Loaded';
+import type {ProjectStatus} from '../../core/inspection/project';
+import {records} from '../../store/records';
+import {ProjectRow} from './ProjectRow';
+
+interface ProjectListProps {
+  status: ProjectStatus;
+  empty: ReactElement;
+  footer?: ReactElement;
+}
+
+export const ProjectList: FC<ProjectListProps> = ({status, empty, footer}) => (
+  <Loaded query={records.useProjectsQuery(status)}>
+    {projects => (
+      <FlatList
+        data={projects}
+        keyExtractor={({id}) => id}
+        renderItem={({item}) => <ProjectRow project={item} />}
+        ListEmptyComponent={empty}
+        ListFooterComponent={footer}
+        contentContainerStyle={styles.content}
+      />
+    )}
+  </Loaded>
+);
+
+const styles = StyleSheet.create({content: {flexGrow: 1}});

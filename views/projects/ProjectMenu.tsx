@@ -1,0 +1,85 @@
+import {MenuView} from '@react-native-menu/menu';
+import {useState} from 'react';
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {Icon} from 'react-native-paper';
+import {Confirm} from '../../components/Confirm';
+import type {Project} from '../../core/inspection/project';
+import {TOUCH, useRoles} from '../../helpers/theme';
+import {useStoreDispatch} from '../../store/hooks';
+import {told} from '../../store/notice';
+import {records} from '../../store/records';
+import {strings} from './strings';
+
+export const ProjectMenu: FC<{project: Project}> = ({
+  project: {id, name, status},
+}) => {
+  const dispatch = useStoreDispatch();
+  const {muted} = useRoles();
+  const [asking, setAsking] = useState(false);
+  const contents = records.useProjectContentsQuery(id, {
+    skip: !asking,
+  }).currentData;
+  const [setStatus] = records.useSetProjectStatusMutation();
+  const [deleteProject] = records.useDeleteProjectMutation();
+  const active = status === 'active';
+
+  const move = async () => {
+    const {error} = await setStatus({
+      id,
+      status: active ? 'archived' : 'active',
+    });
+    if (!error) {
+      dispatch(told(active ? strings.archived : strings.unarchived));
+    }
+  };
+  const remove = async () => {
+    setAsking(false);
+    const {error} = await deleteProject(id);
+    if (!error) {
+      dispatch(told(strings.deleted));
+    }
+  };
+
+  return (
+    <>
+      <MenuView
+        actions={[
+          {id: 'move', title: active ? strings.archive : strings.unarchive},
+          {
+            id: 'delete',
+            title: strings.delete,
+            attributes: {destructive: true},
+          },
+        ]}
+        onPressAction={({nativeEvent}) =>
+          nativeEvent.event === 'move' ? move() : setAsking(true)
+        }>
+        <View
+          accessible
+          accessibilityRole="button"
+          accessibilityLabel={strings.menu(name)}
+          style={styles.trigger}>
+          <Icon source="dots-vertical" size={24} color={muted} />
+        </View>
+      </MenuView>
+      {asking && contents && (
+        <Confirm
+          title={strings.deleteTitle(name)}
+          message={strings.deleteMessage(contents)}
+          onConfirm={remove}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  trigger: {
+    width: TOUCH,
+    height: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,31 @@
+import type {FC} from 'react';
+import {Row} from '../../components/Row';
+import {Thumbnail} from '../../components/Thumbnail';
+import {formatImageCount} from '../../core/inspection/edition';
+import type {ProjectSummary} from '../../core/inspection/project';
+import {formatMoment, joinParts} from '../../helpers/format';
+import {useNavigator} from '../../helpers/navigation';
+import {useStoreSelector} from '../../store/hooks';
+import {selectLimits} from '../../store/settings';
+import {ProjectMenu} from './ProjectMenu';
+import {strings} from './strings';
+
+export const ProjectRow: FC<{project: ProjectSummary}> = ({project}) => {
+  const {open} = useNavigator();
+  const limits = useStoreSelector(selectLimits);
+  return (
+    <Row
+      title={project.name}
+      lines={[
+        project.customerName,
+        joinParts(
+          formatImageCount(project.imageCount, limits),
+          strings.changed(formatMoment(project.updatedAt)),
+        ),
+      ]}
+      leading={<Thumbnail path={project.coverPath} side={72} />}
+      trailing={<ProjectMenu project={project} />}
+      onPress={() => open('ProjectDetail', {projectId: project.id})}
+    />
+  );
+};
