@@ -1,0 +1,61 @@
+import path from 'node:path';
+import {parseReplayOptions} from './replayOptions';
+
+const HERE = path.resolve('/site');
+const parse = (...args) => parseReplayOptions(['--out', 'out', ...args], HERE);
+
+test('paths start at the user’s folder, and the rest has defaults', () => {
+  expect(parse('A b.jpg', '--data=../Kept', '--', '--C.jpg')).toStrictEqual({
+    outDir: path.join(HERE, 'out'),
+    dataDir: path.resolve('/Kept'),
+    projectName: 'Replay',
+    edition: 'demo',
+    radiometry: {},
+    files: ['A b.jpg', '--C.jpg'].map(name => ({
+      name,
+      path: path.join(HERE, name),
+    })),
+  });
+});
+
+test.each([
+  [['--reflected', '-5'], {radiometry: {reflectedC: -5}}],
+  [['--air=−5,5'], {radiometry: {airC: -5.5}}],
+  [['--Emissivity', ' ,85 '], {radiometry: {emissivity: 0.85}}],
+  [
+    ['--humidity', '0', '--distance', '2,5'],
+    {radiometry: {humidityPct: 0, distanceM: 2.5}},
+  ],
+  [['--EDITION', ' Pro '], {edition: 'pro'}],
+  [['--project', ' -Süd- '], {projectName: '-Süd-'}],
+  [['--project=--A'], {projectName: '--A'}],
+])('reads %j', (args, options) => {
+  expect(parse(...args)).toMatchObject(options);
+});
+
+test.each([
+  [
+    ['--reflected', '298'],
+    '--reflected "298": Reflected temperature must be from −50 to 200 °C',
+  ],
+  [
+    ['--emissivity', '0.8.5'],
+    '--emissivity "0.8.5": Emissivity must be a number',
+  ],
+  [['--distance', '1e3'], 'Distance must be a number'],
+  [['--edition', 'full'], '--edition "full": The edition must be demo or pro'],
+  [['--project', 'x'.repeat(81)], 'at most 80 characters'],
+  [['--air'], '--air needs a value'],
+  [['--data', ''], '--data needs a value'],
+  [['--data', '--project', 'A'], '--data needs a value'],
+  [['--colour', 'red'], 'There is no option --colour'],
+  [['-air', '5'], 'There is no option -air'],
+])('refuses %j by name', (args, message) => {
+  expect(() => parse(...args)).toThrow(message);
+});
+
+test('--out is required', () => {
+  expect(() => parseReplayOptions(['a.jpg'], HERE)).toThrow(
+    '--out is required',
+  );
+});

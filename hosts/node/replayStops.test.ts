@@ -1,0 +1,133 @@
+import {existsSync, mkdirSync, readdirSync} from 'node:fs';
+import path from 'node:path';
+import {setTimeout as sleep} from 'node:timers/promises';
+import fc from 'fast-check';
+import {openWorkspace} from '../../core/inspection/openWorkspace';
+import {pathsOf} from '../../core/inspection/testing/site';
+import {lockFolder} from './dataFolder';
+import {DATABASE_FILE, createNodeHost} from './host';
+import {
+  REPLAY,
+  filesUnder,
+  manifestAt,
+  replay,
+  start,
+  writeStrips,
+} from './testing/command';
+import {scratchFolders} from './testing/scratch';
+
+const newFolder = scratchFolders();
+const KEPT = ['--out', 'out', '--data', 'data', '--edition', 'pro'];
+const OWN_FILES = [
+  DATABASE_FILE,
+  `${DATABASE_FILE}-journal`,
+  'lock',
+  'reserve/room',
+];
+
+let folder;
+let dataDir;
+let strips;
+beforeEach(() => {
+  folder = newFolder();
+  dataDir = path.join(folder, 'data');
+  strips = writeStrips(folder, 4);
+});
+
+const until = async (isSo, {child}) => {
+  while (!isSo() && child.exitCode === null) {
+    await sleep(1);
+  }
+};
+
+/** Opens the data, expects whole files for every row and no other, and counts images. */
+const countSoundImages = async () => {
+  const workspace = await openWorkspace(await createNodeHost({dataDir}), 'pro');
+  const stored = filesUnder(dataDir).filter(file => !OWN_FILES.includes(file));
+  const [project] = await workspace.listProjects('active');
+  const images = project ? await workspace.listImages(project.id) : [];
+  const zips = project ? await workspace.listExports(project.id) : [];
+  expect(stored).toEqual(
+    [...images.flatMap(pathsOf), ...zips.map(({filePath}) => filePath)].sort(),
+  );
+  if (project) {
+    // An export checks every file's size and CRC.
+    const {outcome} = await workspace.exportProject(project.id, {unit: 'C'});
+    expect(outcome).toBe('created');
+  }
+  await workspace.close();
+  for (const file of filesUnder(folder).filter(name => name.endsWith('.zip'))) {
+    expect(manifestAt(path.join(folder, file)).formatVersion).toBe(1);
+  }
+  return images.length;
+};
+
+test('kill -9 at random moments loses no saved image, and leaves no orphan', async () => {
+  // Each run is killed a random time after it opened the database, saved its
+  // n-th image, or began its ZIP.
+  const moments = [0, 1, 2, 3, 4, 1, 2, 3, 4, 4];
+  const delays = fc.sample(
+    fc.noBias(fc.integer({min: 0, max: 40})),
+    moments.length,
+  );
+  let count = 0;
+  const signals = [];
+  for (const [index, savedFirst] of moments.entries()) {
+    const run = start(folder, [...REPLAY, ...KEPT, ...strips]);
+    await until(
+      () =>
+        existsSync(path.join(dataDir, DATABASE_FILE)) &&
+        run.saved().length >= savedFirst,
+      run,
+    );
+    await sleep(delays[index]);
+    run.child.kill('SIGKILL');
+    const {saved, signal} = await run.ended;
+    signals.push(signal);
+    const added = (await countSoundImages()) - count;
+    // One more may have been stored just before its line could be printed.
+    expect([saved.length, saved.length + 1]).toContain(added);
+    count += added;
+  }
+  expect(signals).toContain('SIGKILL');
+  const {code, zip} = await replay(folder, ...KEPT);
+  expect(code).toBe(0);
+  expect(manifestAt(zip).images).toHaveLength(count);
+  expect(
+    readdirSync(path.dirname(zip)).filter(name => !name.endsWith('.zip')),
+  ).toEqual([]);
+}, 180_000);
+
+test('two commands on one data folder take turns', async () => {
+  mkdirSync(dataDir);
+  const unlock = await lockFolder(dataDir, () => {});
+  const runs = [0, 1].map(() => start(folder, [...REPLAY, ...KEPT, ...strips]));
+  for (const run of runs) {
+    await until(() => run.output.stderr.includes('Waiting'), run);
+  }
+  expect(readdirSync(dataDir)).toEqual(['lock']);
+  unlock();
+  const results = await Promise.all(runs.map(({ended}) => ended));
+  expect(results).toMatchObject([{code: 0}, {code: 0}]);
+  expect(results.map(({zip}) => manifestAt(zip).images.length).sort()).toEqual([
+    4, 8,
+  ]);
+  expect(await countSoundImages()).toBe(8);
+});
+
+test('Ctrl-C removes the temporary folder', async () => {
+  const temporary = newFolder();
+  const ours = () =>
+    readdirSync(temporary).filter(name => name.startsWith('thermal'));
+  const files = Array(200).fill(strips[0]);
+  const run = start(
+    folder,
+    [...REPLAY, '--out', 'out', '--edition', 'pro', ...files],
+    {TMPDIR: temporary},
+  );
+  await until(() => run.saved().length > 0, run);
+  expect(ours()).toHaveLength(1);
+  run.child.kill('SIGINT');
+  expect(await run.ended).toMatchObject({code: 130});
+  expect(ours()).toEqual([]);
+});

@@ -1,0 +1,75 @@
+import {spawn} from 'node:child_process';
+import {once} from 'node:events';
+import {readFileSync, readdirSync, writeFileSync} from 'node:fs';
+import path from 'node:path';
+import {
+  TINY_JPEG,
+  DEFAULT_SCENE,
+  exposeScene,
+} from '../../../core/camera/testing/scene';
+import {manifestOf} from '../../../core/inspection/testing/site';
+import {writeRadiometricJpeg} from '../../../core/radiometric/radiometricJpeg';
+import {FACTORY_RADIOMETRY} from '../../../core/thermal/radiometry';
+import {ROOT} from '../../../testing/needs';
+
+/** One process, unlike `npm run replay`, so that a signal reaches all of it. */
+export const REPLAY = [
+  process.execPath,
+  '--import',
+  'tsx',
+  'hosts/node/replay.ts',
+];
+
+/** Starts a command as npm would for a user who is in `folder`. */
+export const start = (folder, [program, ...args], env = {}) => {
+  const child = spawn(program, args, {
+    cwd: ROOT,
+    env: {...process.env, INIT_CWD: folder, ...env},
+  });
+  const output = {stdout: '', stderr: ''};
+  for (const name of Object.keys(output)) {
+    child[name].setEncoding('utf8').on('data', text => (output[name] += text));
+  }
+  const saved = () => output.stdout.match(/^Saved.*/gm) ?? [];
+  const ended = once(child, 'close').then(([code, signal]) => ({
+    code,
+    signal,
+    saved: saved(),
+    errors: output.stderr.split('\n').filter(Boolean),
+    zip: output.stdout.trimEnd().split('\n').at(-1),
+  }));
+  return {child, output, saved, ended};
+};
+
+export const replay = (folder, ...args) =>
+  start(folder, [...REPLAY, ...args]).ended;
+
+export const manifestAt = zip => manifestOf(readFileSync(zip));
+
+/** Writes radiometric files that are quick to draw. File n reads 20 + n °C. */
+export const writeStrips = (folder, count) =>
+  Array.from({length: count}, (_, n) => {
+    const scene = {
+      ...DEFAULT_SCENE,
+      width: 128,
+      height: 2,
+      backgroundC: 20 + n,
+    };
+    const thermogram = {...exposeScene(scene), radiometry: FACTORY_RADIOMETRY};
+    writeFileSync(
+      path.join(folder, `${n}.jpg`),
+      writeRadiometricJpeg(thermogram, TINY_JPEG),
+    );
+    return `${n}.jpg`;
+  });
+
+/** Every file under a folder, by its path from there. */
+export const filesUnder = folder =>
+  readdirSync(folder, {recursive: true, withFileTypes: true})
+    .filter(entry => entry.isFile())
+    .map(({parentPath, name}) =>
+      path
+        .relative(folder, path.join(parentPath, name))
+        .replaceAll(path.sep, '/'),
+    )
+    .sort();
