@@ -30,6 +30,15 @@ export const isShownInViewer = ({field}: ImageFile): boolean =>
 const needsShrinking = ({field, sizeBytes}: ImageFile): boolean =>
   field === 'visualJpgPath' && sizeBytes > SMALL_PHOTO_BYTES;
 
+const printSized = (skia: Host['skia'], photo: Uint8Array): Uint8Array => {
+  try {
+    return shrinkToJpeg(skia, photo, PHOTO_LONG_SIDE);
+  } catch {
+    // It is what the camera gave, and must not block the project for good.
+    return photo;
+  }
+};
+
 const imageElement = ({name, field}: ImageFile, base64: string): string => {
   const type = field === 'thermalPngPath' ? 'png' : 'jpeg';
   return `\n<img id="${name}" src="data:image/${type};base64,${base64}">`;
@@ -41,9 +50,7 @@ export const inlinePicture = (
   file: ImageFile,
   bytes: Uint8Array,
 ): Uint8Array => {
-  const picture = needsShrinking(file)
-    ? shrinkToJpeg(skia, bytes, PHOTO_LONG_SIDE)
-    : bytes;
+  const picture = needsShrinking(file) ? printSized(skia, bytes) : bytes;
   return strToU8(imageElement(file, base64.encode(picture)));
 };
 

@@ -1,0 +1,69 @@
+import {execFileSync} from 'node:child_process';
+import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import {capturePath} from '../../../testing/needs';
+import {createTestHost} from '../../../testing/testHost';
+import {ReplayCamera} from '../../camera/replayCamera';
+import {openWorkspace} from '../../inspection/openWorkspace';
+import {captureRequest, projectFields} from '../../inspection/testing/samples';
+
+export const grabFrom = async camera => {
+  await camera.connect();
+  await camera.startStream();
+  const frame = await camera.grabFrame();
+  await camera.disconnect();
+  return frame;
+};
+
+const realFrame = (skia, name) => {
+  const bytes = new Uint8Array(readFileSync(capturePath(`${name}.jpg`)));
+  const file = {name, size: bytes.length, read: async () => bytes};
+  return grabFrom(new ReplayCamera(skia, [file]));
+};
+
+/**
+ * A project in a new workspace. A shot is a capture request with notes and
+ * tags, and with the name of a real `capture` if its frame is to be one.
+ */
+export const projectWith = async (shots, fields = {}) => {
+  const host = await createTestHost();
+  const workspace = await openWorkspace(host, 'demo');
+  const {id} = await workspace.createProject(projectFields(fields));
+  for (const {capture, notes = '', tags = [], ...request} of shots) {
+    if (capture) {
+      request.frame = await realFrame(host.skia, capture);
+    }
+    const image = await workspace.capture(captureRequest(id, request));
+    await workspace.annotateImage(image.id, {notes, tags});
+  }
+  const exportZip = async (options = {}) => {
+    const result = await workspace.exportProject(id, {unit: 'C', ...options});
+    const stored = result.record?.filePath;
+    return {
+      ...result,
+      name: stored && path.basename(stored),
+      bytes: stored && (await host.files.read(stored)),
+    };
+  };
+  const images = await workspace.listImages(id);
+  return {host, workspace, id, images, exportZip};
+};
+
+/** A folder on disk that lasts as long as the test file. */
+export const scratchFolder = () => {
+  const root = mkdtempSync(path.join(tmpdir(), 'thermal-export-'));
+  afterAll(() => rmSync(root, {recursive: true}));
+  return {
+    /** Writes a file into an empty folder of its own, and gives its path. */
+    put: (name, bytes) => {
+      const file = path.join(mkdtempSync(`${root}/`), name);
+      writeFileSync(file, bytes);
+      return file;
+    },
+  };
+};
+
+/** What a program prints. Throws unless it exits with 0. */
+export const outputOf = (program, ...args) =>
+  execFileSync(program, args, {encoding: 'utf8'});
