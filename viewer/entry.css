@@ -19,19 +19,21 @@ article {
 
 .simulated {
   padding: 0 0.5em;
-  border: 1px solid #8a5a00;
+  border: 1px solid #7a4b00;
   border-radius: 4px;
-  background: #ffc53d;
+  background: #ffc233;
   font-weight: 500;
 }
 
 .pictures {
   display: flex;
+  flex-wrap: wrap;
+  row-gap: 0.5rem;
 }
 
 /* A portrait picture is as high as a landscape one is wide. */
 .frame {
-  --long-side: calc((100% - 5.5rem) / 2);
+  --long-side: max((100% - 5.6rem) / 2, 16rem);
 
   position: relative;
   flex: none;
@@ -51,7 +53,7 @@ article {
 }
 
 .no-photo {
-  flex: 1;
+  flex: 1 1 6rem;
   display: grid;
   place-items: center;
   border: 1px solid var(--hairline);
@@ -77,28 +79,25 @@ article {
 }
 
 .marker {
-  width: 1.6rem;
-  height: 1.6rem;
+  width: 1.75rem;
+  height: 1.75rem;
   fill: none;
-  stroke-width: 1.8;
+  stroke: #fff;
+  stroke-width: 1.3;
   stroke-linejoin: round;
   stroke-linecap: round;
 
   .edge {
-    stroke: #fff;
-    stroke-width: 3.8;
+    stroke: #000;
+    stroke-width: 3;
   }
 
   &.min {
-    stroke: #0b4fd0;
+    fill: #4da3ff;
   }
 
   &.max {
-    stroke: #e01010;
-  }
-
-  &.spot {
-    stroke: #000;
+    fill: #ff5247;
   }
 }
 
@@ -116,7 +115,15 @@ article {
     display: flex;
     align-items: center;
     gap: 0.25rem;
-    height: 1.6rem;
+    height: 1.75rem;
+  }
+
+  .min {
+    margin: -0.75rem -0.3rem 0 -0.3rem;
+  }
+
+  .max {
+    margin: 0.75rem -0.3rem 0 -0.3rem;
   }
 
   dd {

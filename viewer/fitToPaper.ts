@@ -4,7 +4,15 @@ import {byId} from './dom';
 const PAGE_HEIGHT_PX = (243 / 25.4) * 96;
 
 /** Ways to print long notes, the gentlest first. paper.css defines each. */
-const FITS = ['columns', 'run-in', 'run-in small', 'run-in tiny'];
+const FITS = [
+  'compact',
+  'columns',
+  'compact columns',
+  'run-in',
+  'compact run-in',
+  'compact run-in small',
+  'run-in tiny',
+];
 
 /**
  * Gives each entry the first fit under which it takes one page. Only measuring

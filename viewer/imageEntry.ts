@@ -11,6 +11,9 @@ import {factList, html, tagList, titled} from './dom';
 import {marker} from './markers';
 import {pictures} from './pictures';
 
+/** Importing this name would bring the whole camera into every export. */
+const SIMULATED_MODEL = 'Simulated';
+
 const readings = (image: NumberedImage, unit: Unit): HTMLElement =>
   html(
     'dl',
@@ -45,7 +48,7 @@ export const imageEntry = (image: NumberedImage, unit: Unit): HTMLElement =>
       'header',
       {},
       html('h2', {}, `Image ${fileNumber(image)}`),
-      image.cameraModel === 'Simulated' &&
+      image.cameraModel === SIMULATED_MODEL &&
         html('span', {class: 'simulated'}, 'Simulated'),
       html('span', {class: 'muted'}, image.thermalPngPath),
     ),

@@ -3,18 +3,18 @@ import {svg} from './dom';
 export const MARKER_NAMES = ['min', 'max', 'spot'] as const;
 export type MarkerName = (typeof MARKER_NAMES)[number];
 
-/** Each has its own shape, for a report printed in black and white. */
+/** As in the app. Each points at 0,0, and differs in black and white too. */
 const SHAPES: Record<MarkerName, string> = {
-  min: 'M0 9L7.8 -4.5H-7.8Z',
-  max: 'M0 -9L7.8 4.5H-7.8Z',
-  spot: 'M-5 0a5 5 0 1 0 10 0a5 5 0 1 0 -10 0M5 0h5M-5 0h-5M0 5v5M0 -5v-5',
+  min: 'M0 0L-6 11H6Z',
+  max: 'M0 0L-6 -11H6Z',
+  spot: 'M-6 0a6 6 0 1 0 12 0a6 6 0 1 0 -12 0M3 0h8M-3 0h-8M0 3v8M0 -3v-8',
 };
 
-/** Hollow, to leave the marked pixel in view, and edged to show on any colour. */
+/** Edged in black and white, to show on any colour. */
 export const marker = (name: MarkerName): SVGElement =>
   svg(
     'svg',
-    {class: `marker ${name}`, viewBox: '-12 -12 24 24', 'aria-hidden': 'true'},
+    {class: `marker ${name}`, viewBox: '-13 -13 26 26', 'aria-hidden': 'true'},
     svg('path', {class: 'edge', d: SHAPES[name]}),
     svg('path', {d: SHAPES[name]}),
   );

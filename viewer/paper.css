@@ -1,6 +1,6 @@
 /* The report: the project first, then one image on each page. */
 @page {
-  margin: 15mm 14mm;
+  margin: 15mm 11mm;
 
   @bottom-right {
     content: 'Page ' counter(page) ' of ' counter(pages);
@@ -24,10 +24,13 @@
   display: block;
 }
 
-/* Fits A4 and Letter alike, so what fitToPaper.ts measures holds on both. */
+/*
+ * Fits A4 and Letter alike, so what fitToPaper.ts measures holds on both.
+ * The padding is for a marker on a picture's edge.
+ */
 main {
-  width: 180mm;
-  padding: 0;
+  width: 186mm;
+  padding: 0 3mm;
 }
 
 .summary {
@@ -41,6 +44,10 @@ article {
   margin: 0;
   break-before: page;
   break-inside: avoid;
+}
+
+.compact .frame {
+  --long-side: 60mm;
 }
 
 .columns .notes {
@@ -69,6 +76,10 @@ article {
 .small :is(.notes, .tags) {
   font-size: 7pt;
   line-height: 1.25;
+}
+
+.tiny .frame {
+  --long-side: 45mm;
 }
 
 .tiny :is(.notes, .tags) {
