@@ -1,18 +1,8 @@
-import {
-  AlphaType,
-  ColorType,
-  FilterMode,
-  ImageFormat,
-  MipmapMode,
-  PaintStyle,
-  Skia,
-  TileMode,
-} from '@shopify/react-native-skia';
+import * as skia from '@shopify/react-native-skia';
 import {replayListing, viewerTemplate} from 'virtual:served';
 import {ReplayCamera} from '../../core/camera/replayCamera';
 import type {Host} from '../../core/host';
 import {createLocationSource} from '../../core/inspection/location';
-import type {SkiaKit} from '../../core/thermal/painter';
 import {base64} from './adapters/base64';
 import {openDatabase} from './adapters/database';
 import {createFiles} from './adapters/files';
@@ -20,17 +10,6 @@ import {keepAwake} from './adapters/keepAwake';
 import {positionService} from './adapters/position';
 import {toReplayFile} from './adapters/replayFile';
 import {createShare} from './adapters/share';
-
-const skia: SkiaKit = {
-  Skia,
-  AlphaType,
-  ColorType,
-  FilterMode,
-  ImageFormat,
-  MipmapMode,
-  PaintStyle,
-  TileMode,
-};
 
 export const createHost = (): Host => {
   const files = createFiles();
