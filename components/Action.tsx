@@ -18,7 +18,7 @@ export const Action: FC<ActionProps> = ({
   <Button
     mode={kind}
     accessibilityLabel={label}
-    contentStyle={styles.content}
+    contentStyle={kind === 'outlined' ? styles.outlined : styles.content}
     labelStyle={styles.label}
     {...rest}>
     {label}
@@ -26,6 +26,8 @@ export const Action: FC<ActionProps> = ({
 );
 
 const styles = StyleSheet.create({
-  content: {minHeight: TOUCH},
+  content: {minHeight: TOUCH + 2},
+  // Its border makes up the difference.
+  outlined: {minHeight: TOUCH},
   label: {fontSize: 15},
 });

@@ -5,7 +5,7 @@ import {CENTRE} from '../core/thermal/grid';
 import type {Thunk} from './createStore';
 import {liveChanged, liveReset, selectLive, selectPalette} from './live';
 import {told, warned} from './notice';
-import {recordsChanged} from './records';
+import {records, recordsChanged} from './records';
 import {selectEdition, selectLimits} from './settings';
 
 export const switchToSimulatedCamera =
@@ -74,6 +74,8 @@ export const captureImage =
       );
     }
     dispatch(recordsChanged);
+    // The shutter stays shut until the screen knows the new count.
+    await Promise.all(dispatch(records.util.getRunningQueriesThunk()));
     dispatch(liveChanged({saving: false}));
   };
 

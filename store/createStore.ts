@@ -20,7 +20,7 @@ import {SETTINGS_UPGRADES, SETTINGS_VERSION, settingsSlice} from './settings';
 export interface StoreState {
   settings: SettingsState;
   live: LiveState;
-  notice: Notice;
+  notice: Notice | null;
   records: ReturnType<typeof records.reducer>;
 }
 export type StoreDispatch = ThunkDispatch<StoreState, Services, UnknownAction>;

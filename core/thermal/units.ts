@@ -29,7 +29,7 @@ export const formatTemperature = (celsius: number, unit: Unit): string =>
 /** A number as people type it: "0,85", ".85", " 0.85 ", "−5". Else NaN. */
 export const parseNumber = (text: string): number => {
   const plain = text
-    .normalize('NFKC')
+    .replace(/[！-～]/g, wide => wide.normalize('NFKC'))
     .trim()
     .replace(/^[−–]/, '-')
     .replace(',', '.');

@@ -45,13 +45,11 @@ export const ImageTile: FC<ImageTileProps> = ({image, left}) => {
       ]}>
       <View style={styles.inner}>
         <StoredPicture path={image.thermalPngPath} />
-        <View>
-          <PictureLabel style={styles.small}>
-            {joinParts(`${image.number}`, time)}
-          </PictureLabel>
-          {isSimulated(image) && <SimulatedBanner />}
-        </View>
+        <PictureLabel style={styles.small}>
+          {joinParts(`${image.number}`, time)}
+        </PictureLabel>
         <View style={styles.labels}>
+          {isSimulated(image) && <SimulatedBanner />}
           {image.tags.length > 0 && (
             <PictureLabel style={styles.small}>
               {image.tags.join(', ')}

@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {Text} from 'react-native-paper';
+
 import {FactList} from '../../components/FactList';
 import {Group} from '../../components/Group';
 import {Muted} from '../../components/Muted';
@@ -38,6 +38,13 @@ export const ProjectFacts: FC<SummaryProps> = ({project}) => {
   const unit = useStoreSelector(selectUnit);
   return (
     <>
+      <FactList
+        title={strings.project}
+        facts={[
+          {label: strings.name, value: project.name},
+          {label: strings.tags, value: project.tags.join(', ')},
+        ].filter(({value}) => value)}
+      />
       {FIELD_GROUPS.map(({title, fields}) => (
         <FactList
           key={title}
@@ -45,11 +52,7 @@ export const ProjectFacts: FC<SummaryProps> = ({project}) => {
           facts={projectFacts(project, fields)}
         />
       ))}
-      {project.tags.length > 0 && (
-        <Group title={strings.tags}>
-          <Text variant="bodyMedium">{project.tags.join(', ')}</Text>
-        </Group>
-      )}
+
       <FactList
         title={strings.radiometry}
         facts={radiometryFacts(project.defaultRadiometry, unit)}

@@ -6,6 +6,8 @@ export const strings = {
   noImages: 'No images yet',
   noImagesDetail: 'Images appear here with their readings.',
   radiometry: 'Default radiometry',
+  project: 'Project',
+  name: 'Name',
   tags: 'Tags',
   images: (count: string): string => `${count} images`,
 };

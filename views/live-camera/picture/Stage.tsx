@@ -12,6 +12,8 @@ import {LiveScale} from './LiveScale';
 import {NotLive} from './NotLive';
 import {Spot} from './Spot';
 
+const SCALE_WIDTH = 64;
+
 const LiveReadouts: FC = () => (
   <Readouts readings={useReadings()} unit={useStoreSelector(selectUnit)} />
 );
@@ -24,6 +26,8 @@ export const Stage: FC<{onEditScale: () => void}> = ({onEditScale}) => {
   );
   const width = Math.min(room.width, room.height * ratio);
   const size = {width, height: width / ratio};
+  // Where there is room to spare, the picture steps out from under the scale.
+  const marginRight = Math.min(room.width - width, SCALE_WIDTH);
 
   return (
     <>
@@ -33,7 +37,7 @@ export const Stage: FC<{onEditScale: () => void}> = ({onEditScale}) => {
         style={styles.stage}
         onLayout={({nativeEvent}) => setRoom(nativeEvent.layout)}>
         {width > 0 && (
-          <View style={size}>
+          <View style={[size, {marginRight}]}>
             <LivePicture {...size} />
             <Extremes {...size} />
             <Spot {...size} />

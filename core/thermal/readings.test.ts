@@ -1,0 +1,58 @@
+import {LIMITS} from '../inspection/edition';
+import {formatReading, READING_NAMES, toReadings} from './readings';
+
+const read = frame =>
+  toReadings(
+    {
+      minC: 10,
+      maxC: 30,
+      avgC: 20,
+      spotC: 25,
+      partialAverage: false,
+      roughCalibration: false,
+      ...frame,
+    },
+    LIMITS.demo.range,
+  );
+const shown = (readings, unit) =>
+  READING_NAMES.map(name => formatReading(readings, name, unit));
+
+test('the limits themselves are in range', () => {
+  expect(read({minC: -20, maxC: 120})).toMatchObject({
+    minC: -20,
+    maxC: 120,
+    outOfRange: false,
+  });
+});
+
+test('each reading has its own state, and out of range is stored as null', () => {
+  const readings = read({minC: -20.02, maxC: 120.02});
+  expect(readings).toMatchObject({
+    minC: null,
+    maxC: null,
+    avgC: 20,
+    outOfRange: true,
+    rangeStates: {min: 'below', max: 'above', avg: 'in', spot: 'in'},
+  });
+  expect(shown(readings, 'C')).toEqual(['<−20', '>120', '20.0', '25.0']);
+  expect(shown(readings, 'F')).toEqual(['<−4', '>248', '68.0', '77.0']);
+});
+
+test('pixels that cannot be measured make only the average approximate', () => {
+  const readings = read({
+    minC: -Infinity,
+    maxC: Infinity,
+    spotC: Infinity,
+    partialAverage: true,
+  });
+  expect(shown(readings, 'C')).toEqual(['<−20', '>120', '≈20.0', '>120']);
+});
+
+test('a rough calibration marks every reading', () => {
+  expect(shown(read({roughCalibration: true}), 'C')).toEqual([
+    '≈10.0',
+    '≈30.0',
+    '≈20.0',
+    '≈25.0',
+  ]);
+});
