@@ -33,9 +33,12 @@ module.exports = {
       displayName: 'screens',
       preset: '@react-native/jest-preset',
       resolver: 'react-native-worklets/jest/resolver.js',
-      testEnvironment: '<rootDir>/testing/screens/environment.js',
       testMatch: ['<rootDir>/**/*.test.tsx'],
-      setupFiles: [...common.setupFiles, '<rootDir>/testing/screens/mocks.js'],
+      setupFiles: [
+        ...common.setupFiles,
+        '<rootDir>/testing/screens/canvasKit.js',
+        '<rootDir>/testing/screens/mocks.js',
+      ],
       moduleNameMapper: {
         '^react-native-navigation$': `${STAND_INS}/navigation.ts`,
         '^@react-native-menu/menu$': `${STAND_INS}/menu.tsx`,
