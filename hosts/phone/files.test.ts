@@ -1,0 +1,79 @@
+import './testing/mocks';
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+import {writeFile} from '../../core/storage/writeFile';
+import {describeFilesContract} from '../testing/filesContract';
+import {files} from './files';
+import {excludeFromBackup, ROOT} from './folder';
+import {disk} from './testing/fakeFs';
+import {DOCUMENTS, LIBRARY, onPhone, PLATFORMS} from './testing/phone';
+
+const put = (name, ...values) =>
+  writeFile(files, name, Uint8Array.from(values));
+const synced = () => disk.synced.map(file => path.relative(ROOT, file));
+
+describe.each(PLATFORMS)('%s', os => {
+  onPhone(os);
+
+  describeFilesContract('phone', () => files);
+
+  test('flushes a file, then each folder that leads to it', async () => {
+    await put('images/a/b.png', 1);
+    expect(synced()).toEqual([
+      'images/a/b.png',
+      'images/a',
+      'images',
+      '',
+      '..',
+    ]);
+  });
+
+  test('flushes the new name of a moved file', async () => {
+    await put('tmp/a', 1);
+    await files.move('tmp/a', 'exports/1/a.zip');
+    expect(synced()).toEqual(expect.arrayContaining(['exports/1', 'exports']));
+  });
+
+  test('never moves one file over another', async () => {
+    await put('tmp/a', 1);
+    await put('tmp/b', 2);
+    await expect(files.move('tmp/a', 'tmp/b')).rejects.toThrow('exists');
+    expect([...(await files.read('tmp/b'))]).toEqual([2]);
+  });
+
+  describe.each(['mkdir', 'writeFile', 'write', 'sync', 'moveFile'])(
+    'when %s fails',
+    call => {
+      const store = async () => {
+        await put('tmp/a', 1);
+        await files.move('tmp/a', 'images/a');
+      };
+
+      test('on a full disk, storage is short', async () => {
+        disk.fullFor.push(call);
+        await expect(store()).rejects.toMatchObject({code: 'storage_full'});
+      });
+
+      test('with room to spare, it is some other error', async () => {
+        disk.brokenFor.push(call);
+        await expect(store()).rejects.not.toMatchObject({code: 'storage_full'});
+      });
+    },
+  );
+
+  test('an address leads to its file, whatever the names hold', async () => {
+    await put('images/50% #щит?.png', 7);
+    const uri = await files.uriFor('images/50% #щит?.png');
+    expect(uri).toMatch(/^file:\/\/\/[!-~]+$/);
+    expect([...readFileSync(new URL(uri))]).toEqual([7]);
+  });
+
+  test('iOS alone needs the stored folders marked as not for backup', async () => {
+    await excludeFromBackup();
+    expect(disk.excludedFromBackup).toEqual(
+      os === 'ios'
+        ? [`${DOCUMENTS}/inspections`, `${LIBRARY}/Application Support`]
+        : [],
+    );
+  });
+});
