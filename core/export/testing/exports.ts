@@ -1,26 +1,22 @@
 import {execFileSync} from 'node:child_process';
-import {mkdtempSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import {mkdtempSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import {grabFile} from '../../../hosts/node/grabFile';
 import {capturePath} from '../../../testing/needs';
 import {createTestHost} from '../../../testing/testHost';
-import {ReplayCamera} from '../../camera/replayCamera';
 import {openWorkspace} from '../../inspection/openWorkspace';
 import {captureRequest, projectFields} from '../../inspection/testing/samples';
+import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
 
 export const grabFrom = async camera => {
   await camera.connect();
   await camera.startStream();
-  const frame = await camera.grabFrame();
-  await camera.disconnect();
-  return frame;
+  return camera.grabFrame().finally(() => camera.disconnect());
 };
 
-const realFrame = (skia, name) => {
-  const bytes = new Uint8Array(readFileSync(capturePath(`${name}.jpg`)));
-  const file = {name, size: bytes.length, read: async () => bytes};
-  return grabFrom(new ReplayCamera(skia, [file]));
-};
+const realFrame = (skia, name) =>
+  grabFile(skia, {name, path: capturePath(`${name}.jpg`)}, FACTORY_RADIOMETRY);
 
 /**
  * A project in a new workspace. A shot is a capture request with notes and
