@@ -1,3 +1,4 @@
+import difference from 'lodash-es/difference';
 import groupBy from 'lodash-es/groupBy';
 import type {Repository} from '../storage/repository';
 import {projectFacts} from './facts';
@@ -32,15 +33,19 @@ export const search = async (
     return [];
   }
   const projects = await repository.projects.list();
-  const imagesOf = groupBy(await repository.images.listAll(), 'projectId');
-
-  return projects.flatMap(project => {
-    const inProject = wordsIn(textsOf(project), words);
-    const wanted = words.filter(word => !inProject.includes(word));
-    const images = (imagesOf[project.id] ?? []).filter(({notes, tags}) => {
-      const inImage = wordsIn([notes, ...tags], words);
-      return inImage.length > 0 && wanted.every(word => inImage.includes(word));
-    });
-    return wanted.length === 0 || images.length > 0 ? [{project, images}] : [];
+  const lacking = new Map(
+    projects.map(project => [
+      project.id,
+      difference(words, wordsIn(textsOf(project), words)),
+    ]),
+  );
+  const matches = await repository.images.find(({projectId, notes, tags}) => {
+    const own = wordsIn([notes, ...tags], words);
+    const needed = lacking.get(projectId) ?? words;
+    return own.length > 0 && needed.every(word => own.includes(word));
   });
+  const imagesOf = groupBy(matches, 'projectId');
+  return projects
+    .filter(({id}) => id in imagesOf || lacking.get(id)?.length === 0)
+    .map(project => ({project, images: imagesOf[project.id] ?? []}));
 };

@@ -17,11 +17,16 @@ export interface FileCheck {
   crc32: number;
 }
 
+type AnnotatedImage = Pick<
+  NumberedImage,
+  'id' | 'projectId' | 'number' | keyof Annotation
+>;
+
 export interface ImageStore {
   /** In capture order. */
   list(projectId: string): Promise<NumberedImage[]>;
-  /** Of every project, each in capture order. */
-  listAll(): Promise<NumberedImage[]>;
+  /** Over every project, in capture order. */
+  find(matches: (image: AnnotatedImage) => boolean): Promise<NumberedImage[]>;
   /** Rejects as `add` would, if a project can take no image now. */
   assertFreeSlot(projectId: string): Promise<void>;
   /** The image takes over `folder`, which must hold its files. */
@@ -35,15 +40,36 @@ export interface ImageStore {
   remove(id: string): Promise<void>;
 }
 
-const numbered = (filter: string) => `SELECT *,
-  row_number() OVER (PARTITION BY projectId ORDER BY sequence) AS number
-  FROM images ${filter} ORDER BY projectId, sequence`;
+const NUMBER =
+  'row_number() OVER (PARTITION BY projectId ORDER BY sequence) AS number';
 
 export const readImages = (
   query: Query,
   projectId: string,
 ): Promise<NumberedImage[]> =>
-  select(query, numbered('WHERE projectId = ?'), [projectId]);
+  select(
+    query,
+    `SELECT *, ${NUMBER} FROM images WHERE projectId = ? ORDER BY sequence`,
+    [projectId],
+  );
+
+// Whole rows are read only for the matches: they cost far more than the text.
+const findImages = async (
+  query: Query,
+  matches: (image: AnnotatedImage) => boolean,
+): Promise<NumberedImage[]> => {
+  const all = await select<AnnotatedImage>(
+    query,
+    `SELECT id, projectId, notes, tagsJson, ${NUMBER} FROM images`,
+  );
+  const numbers = all.filter(matches).map(({id, number}) => [id, number]);
+  return select(
+    query,
+    `SELECT images.*, wanted.value AS number FROM json_each(?) AS wanted
+      JOIN images ON images.id = wanted.key ORDER BY sequence`,
+    [JSON.stringify(Object.fromEntries(numbers))],
+  );
+};
 
 const projectIdOf = async (query: Query, id: string): Promise<string> =>
   found(
@@ -74,7 +100,7 @@ export const createImageStore = (
 
   return {
     list: projectId => database.run(query => readImages(query, projectId)),
-    listAll: () => database.run(query => select(query, numbered(''))),
+    find: matches => database.run(query => findImages(query, matches)),
     assertFreeSlot: async projectId => {
       await database.run(query => nextNumber(query, projectId));
     },
