@@ -1,5 +1,6 @@
 import type {Grid, Point} from './grid';
 import {CODE_COLD, CODE_OVERFLOW, indexAt, pointAt, toCelsius} from './grid';
+import {tally} from './tally';
 
 /**
  * A frame's true temperatures, before an edition's range is applied. A pixel
@@ -17,29 +18,20 @@ export interface Measurement {
   partialAverage: boolean;
 }
 
+/** Ties go to the first pixel. */
 export const measure = (grid: Grid, spot: Point): Measurement => {
   const {codes} = grid;
-  let coldest = 0;
-  let hottest = 0;
-  let sum = 0;
-  let count = 0;
-  for (let i = 0; i < codes.length; i++) {
-    const code = codes[i];
-    coldest = code < codes[coldest] ? i : coldest;
-    hottest = code > codes[hottest] ? i : hottest;
-    if (code !== CODE_COLD && code !== CODE_OVERFLOW) {
-      sum += code;
-      count++;
-    }
-  }
+  const {coldest, hottest, cold, overflowed, sum} = tally(codes);
+  const solved = codes.length - cold - overflowed;
+  const commonest = overflowed > cold ? CODE_OVERFLOW : CODE_COLD;
   return {
     minC: toCelsius(codes[coldest]),
     maxC: toCelsius(codes[hottest]),
-    avgC: toCelsius(count > 0 ? sum / count : codes[hottest]),
+    avgC: toCelsius(solved > 0 ? sum / solved : commonest),
     spotC: toCelsius(codes[indexAt(grid, spot)]),
     coldest: pointAt(grid, coldest),
     hottest: pointAt(grid, hottest),
     spot,
-    partialAverage: count < codes.length,
+    partialAverage: solved < codes.length,
   };
 };

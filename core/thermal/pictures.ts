@@ -1,4 +1,9 @@
-import type {SkCanvas, SkData, SkImage} from '@shopify/react-native-skia';
+import type {
+  SkCanvas,
+  SkData,
+  SkImage,
+  SkRect,
+} from '@shopify/react-native-skia';
 import type {Size} from './grid';
 import type {SkiaKit} from './painter';
 
@@ -81,6 +86,13 @@ export const sizeOf = (image: SkImage): Size => ({
   height: image.height(),
 });
 
+export const rectOf = ({width, height}: Size): SkRect => ({
+  x: 0,
+  y: 0,
+  width,
+  height,
+});
+
 export const longSideOf = ({width, height}: Size): number =>
   Math.max(width, height);
 
@@ -107,8 +119,8 @@ export const shrinkToJpeg = (
     return drawJpeg(skia, size, canvas =>
       canvas.drawImageRectOptions(
         image,
-        {x: 0, y: 0, ...source},
-        {x: 0, y: 0, ...size},
+        rectOf(source),
+        rectOf(size),
         skia.FilterMode.Linear,
         skia.MipmapMode.Nearest,
       ),

@@ -27,48 +27,55 @@ uniform float2 scale;
 uniform float edgeReach;
 uniform float mode;
 
-const half3 LUMA = half3(0.299, 0.587, 0.114);
-const half EDGE_GAIN = 5.0;
-const half EDGE_NOISE = 0.004;
-const half EDGE_LIMIT = 0.6;
+const half EDGE_GAIN = 4.0;
+const half EDGE_NOISE = 0.005;
+const half EDGE_LIMIT = 0.55;
+const half DIM_LIGHT = 0.2;
 
-float4 bytesAt(float2 xs, float2 ys) {
-  return floor(0.5 + 255.0 * float4(
+float4 samplesAt(float2 xs, float2 ys) {
+  return float4(
     grid.eval(float2(xs.x, ys.x)).r, grid.eval(float2(xs.y, ys.x)).r,
-    grid.eval(float2(xs.x, ys.y)).r, grid.eval(float2(xs.y, ys.y)).r));
+    grid.eval(float2(xs.x, ys.y)).r, grid.eval(float2(xs.y, ys.y)).r);
 }
 
+// A phone's GPU samples at half precision, so high bytes are rounded. The error
+// in a low byte is a small part of one code.
 float interpolatedCode(float2 xy) {
   float2 place = clamp(xy * toGrid - 0.5, float2(0.0), lastCell);
   float2 near = floor(place);
-  float2 far = min(near + 1.0, lastCell);
-  float2 xs = 2.0 * float2(near.x, far.x) + 0.5;
-  float2 ys = float2(near.y, far.y) + 0.5;
-  float4 codes = bytesAt(xs, ys) + 256.0 * bytesAt(xs + 1.0, ys);
+  float2 xs = 2.0 * float2(near.x, min(near.x + 1.0, lastCell.x)) + 0.5;
+  float2 ys = near.y + float2(0.5, 1.5);
+  float4 codes = 255.0 * samplesAt(xs, ys) +
+    256.0 * floor(255.0 * samplesAt(xs + 1.0, ys) + 0.5);
   // A cold or overflowed pixel has no temperature to blend, so it stands for
   // the scale's end and does not flood its neighbours.
-  codes = mix(codes, scale.xxxx, step(codes, float4(${CODE_COLD})));
-  codes = mix(codes, scale.yyyy, step(float4(${CODE_OVERFLOW}), codes));
+  codes = mix(codes, scale.xxxx, step(codes, float4(${CODE_COLD + 0.5})));
+  codes = mix(codes, scale.yyyy, step(${CODE_OVERFLOW - 0.5}, codes));
   float2 share = place - near;
   float2 row = mix(codes.xy, codes.zw, share.y);
   return mix(row.x, row.y, share.x);
 }
 
+// At the grid's own size there is nothing to blend, which halves the CPU's work.
 float exactCode(float2 xy) {
-  float2 low = float2(2.0 * floor(xy.x) + 0.5, xy.y);
-  float2 bytes = float2(grid.eval(low).r, grid.eval(low + float2(1.0, 0.0)).r);
-  return dot(floor(0.5 + 255.0 * bytes), float2(1.0, 256.0));
+  float x = 2.0 * floor(xy.x);
+  float low = grid.eval(float2(x + 0.5, xy.y)).r;
+  float high = grid.eval(float2(x + 1.5, xy.y)).r;
+  return 255.0 * low + 256.0 * floor(255.0 * high + 0.5);
 }
 
-// How much lighter or darker the photo is than its surroundings.
+// How much lighter or darker the photo is than its surroundings, by its green,
+// which carries most of the brightness. Dim photos are boosted and harsh ones
+// held back, so that heat still shows between the edges.
 half edgeAt(float2 p) {
   float2 down = float2(edgeReach);
   float2 up = float2(edgeReach, -edgeReach);
-  half4 around = photo.eval(p + down) + photo.eval(p - down) +
-    photo.eval(p + up) + photo.eval(p - up);
-  half detail = dot((photo.eval(p) - 0.25 * around).rgb, LUMA);
-  half edge = EDGE_GAIN * (detail - clamp(detail, -EDGE_NOISE, EDGE_NOISE));
-  return clamp(edge, -EDGE_LIMIT, EDGE_LIMIT);
+  half around = 0.25 * (photo.eval(p + down).g + photo.eval(p - down).g +
+    photo.eval(p + up).g + photo.eval(p - up).g);
+  half detail = photo.eval(p).g - around;
+  detail -= clamp(detail, -EDGE_NOISE, EDGE_NOISE);
+  half edge = EDGE_GAIN * detail / (around + DIM_LIGHT);
+  return edge / (1.0 + abs(edge) / EDGE_LIMIT);
 }
 
 half4 main(float2 xy) {

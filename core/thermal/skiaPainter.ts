@@ -16,6 +16,7 @@ import {
   encodeJpeg,
   longSideOf,
   made,
+  rectOf,
   sizeOf,
   toData,
   withLongSide,
@@ -24,7 +25,8 @@ import {SHADER_SOURCE, toUniforms} from './shader';
 
 const STILL_LONG_SIDE = 640;
 
-interface Photo extends Size {
+interface Photo {
+  size: Size;
   shader: SkShader;
 }
 
@@ -58,7 +60,7 @@ const decodePhoto = (skia: SkiaKit, jpeg: Uint8Array): Photo | null =>
     const image = decodeImage(skia, jpeg);
     return (
       image && {
-        ...sizeOf(own(image)),
+        size: sizeOf(own(image)),
         shader: toShader(skia, image, skia.FilterMode.Linear),
       }
     );
@@ -101,7 +103,7 @@ export const createPainter = (skia: SkiaKit): Painter => {
       toUniforms({
         size,
         grid,
-        photo: photo ?? grid,
+        photo: photo?.size ?? grid,
         scale,
         mode: photo ? mode : 'thermal',
       }),
@@ -110,14 +112,14 @@ export const createPainter = (skia: SkiaKit): Painter => {
     );
     const paint = own(Skia.Paint());
     paint.setShader(own(shader));
-    canvas.drawRect({x: 0, y: 0, ...size}, paint);
+    canvas.drawRect(rectOf(size), paint);
   };
 
   return {
     record: (subject, style, size) =>
       disposing(own => {
         const recorder = own(Skia.PictureRecorder());
-        const canvas = recorder.beginRecording({x: 0, y: 0, ...size});
+        const canvas = recorder.beginRecording(rectOf(size));
         draw(canvas, own, subject, style, size);
         return recorder.finishRecordingAsPicture();
       }),
