@@ -1,3 +1,4 @@
+import once from 'lodash-es/once';
 import {readFile} from 'node:fs/promises';
 import {writeFile} from '../core/storage/writeFile';
 import {describeFilesContract} from '../hosts/testing/filesContract';
@@ -8,19 +9,41 @@ import {describeNeeding} from '../testing/needs';
 import {remoteHost, startHostPage} from './testing/hostPage/remote';
 import {setUpRig} from './testing/rig';
 
+const EMPTY_DATABASE = [
+  'PRAGMA writable_schema = ON',
+  'DELETE FROM sqlite_schema',
+  'PRAGMA writable_schema = RESET',
+  'PRAGMA user_version = 0',
+  'VACUUM',
+];
+
 describeNeeding(['chromium'], "the web host's adapters", () => {
   const rig = setUpRig(startHostPage);
-  const open = async (options = {}) => {
-    const visit = await rig.open(options);
+  const open = async (...options) => {
+    const visit = await rig.open(...options);
     return {...visit, ...(await remoteHost(visit.page))};
   };
+  // A page takes a second or more to load, so these suites empty one instead.
+  const openShared = once(() => open({}, {kept: true}));
 
-  describeFilesContract('web', async () => (await open()).files);
+  describeFilesContract('web', async () => {
+    const {files} = await openShared();
+    await Promise.all((await files.list('')).map(files.remove));
+    return files;
+  });
 
-  describeSqlContract('web', async () => (await open()).openDatabase());
+  describeSqlContract('web', async () => {
+    const {openDatabase} = await openShared();
+    const used = await openDatabase();
+    for (const sql of EMPTY_DATABASE) {
+      await used.execute(sql);
+    }
+    await used.close();
+    return openDatabase();
+  });
 
   describeShareContract('web', async () => {
-    const {page, files, call} = await open();
+    const {page, files, call} = await openShared();
     let download;
     return {
       files,

@@ -1,3 +1,4 @@
+import remove from 'lodash-es/remove';
 import path from 'node:path';
 import type {BrowserContextOptions} from 'playwright-core';
 import {ROOT} from '../../testing/needs';
@@ -50,17 +51,21 @@ export const setUpRig = (startServer = () => startWeb()) => {
   }, START_TIMEOUT_MS);
 
   afterEach(async () => {
-    const ended = visits.splice(0);
+    const checked = [...visits];
+    const ended = remove(visits, visit => !visit.kept);
     await Promise.all(ended.map(visit => visit.context.close()));
-    expect(ended.flatMap(visit => visit.outsideRequests())).toEqual([]);
-    expect(ended.flatMap(visit => visit.errors)).toEqual([]);
+    expect(checked.flatMap(visit => visit.outsideRequests())).toEqual([]);
+    expect(checked.flatMap(visit => visit.errors.splice(0))).toEqual([]);
   });
 
   afterAll(() => Promise.all([browser?.close(), server?.stop()]));
 
   return {
-    /** The app as freshly installed. Giving a `geolocation` also grants it. */
-    open: async (options: BrowserContextOptions = {}) => {
+    /**
+     * The app as freshly installed, until the test ends or, if `kept`, the last
+     * one does. Giving a `geolocation` also grants it.
+     */
+    open: async (options: BrowserContextOptions = {}, {kept = false} = {}) => {
       const {url} = server;
       const context = await browser.newContext({
         ...PHONE,
@@ -68,7 +73,7 @@ export const setUpRig = (startServer = () => startWeb()) => {
         ...options,
       });
       context.setDefaultTimeout(20_000);
-      const visit = {url, context, ...watch(context, url)};
+      const visit = {url, context, kept, ...watch(context, url)};
       visits.push(visit);
       const page = await context.newPage();
       await page.goto(url);
