@@ -41,7 +41,5 @@ export const exportProject = (
     return {outcome: 'created', record, imageCount: imageIds.length};
   };
 
-  return housekeeper.exclusively(() =>
-    housekeeper.withScratchFile(`${id}.part`, exportVia),
-  );
+  return housekeeper.exclusively(() => housekeeper.withScratchFile(exportVia));
 };

@@ -3,7 +3,7 @@ import {createTestHost} from '../../testing/testHost';
 import {FAULTS, withFaults} from '../storage/testing/faults';
 import {openWorkspace} from './openWorkspace';
 import {outcomeOf, projectFields} from './testing/samples';
-import {openSite, pathsOf, storedPaths} from './testing/site';
+import {HALF_WRITTEN, openSite, pathsOf, storedPaths} from './testing/site';
 
 jest.mock('../thermal/skiaPainter', () => require('./testing/quickPainter'));
 
@@ -144,7 +144,7 @@ test.each(FAULTS)('start-up survives %s at every step of its clean-up', fault =>
       // What a stop leaves between deleting a row and deleting its files.
       const {execute} = await sound.openDatabase();
       await execute('DELETE FROM images WHERE id = ?', [image.id]);
-      sound.files.contents.set('tmp/half.part', new Uint8Array(3));
+      sound.files.contents.set(HALF_WRITTEN, new Uint8Array(3));
       sound.files.contents.delete('reserve/room');
       await openWorkspace(host, 'demo');
       if (

@@ -12,7 +12,7 @@ import {scratchFolders} from '../../hosts/node/testing/scratch';
 import {createTestHost} from '../../testing/testHost';
 import {openWorkspace} from './openWorkspace';
 import {outcomeOf} from './testing/samples';
-import {openSite, pathsOf, storedPaths} from './testing/site';
+import {HALF_WRITTEN, openSite, pathsOf, storedPaths} from './testing/site';
 
 jest.mock('../thermal/skiaPainter', () => require('./testing/quickPainter'));
 
@@ -80,12 +80,22 @@ describe('with an image and a ZIP stored', () => {
     async (_, code, spoil) => {
       spoil();
       const spoilt = readFileSync(file);
-      host.files.contents.set('tmp/half.part', new Uint8Array(1));
+      host.files.contents.set(HALF_WRITTEN, new Uint8Array(1));
       expect(await outcomeOf(openWorkspace(host, 'demo'))).toBe(code);
       expect(readFileSync(file).equals(spoilt)).toBe(true);
-      expect(storedPaths(host.files)).toEqual([...paths, 'tmp/half.part']);
+      expect(storedPaths(host.files)).toEqual([...paths, HALF_WRITTEN]);
     },
   );
+});
+
+test('start-up leaves the user’s own files in a folder that it shares', async () => {
+  const host = await createTestHost();
+  const own = ['exports/a/b.zip', 'images/c.jpg', 'tmp/download.part'];
+  for (const name of [...own, HALF_WRITTEN]) {
+    host.files.contents.set(name, new Uint8Array(1));
+  }
+  await openWorkspace(host, 'demo');
+  expect(storedPaths(host.files)).toEqual(own);
 });
 
 test('a database that will not open gets a message with the cause', async () => {

@@ -2,14 +2,19 @@ import {Mutex} from 'async-mutex';
 import {AppError} from '../errors';
 import type {Files} from './files';
 import type {LeftoverStore} from './leftoverStore';
+import {newId} from './stamps';
 import {writeFile} from './writeFile';
 
-/** For files being written. Nothing in it outlasts a start. */
+// For files being written. Only names that were made here are cleared: on a
+// desktop, the app's folder may be one in which the user has a tmp of their own.
 const SCRATCH = 'tmp';
+const SCRATCH_NAME = /^inspection-[-0-9a-f]{36}\.part$/;
 
 // Deleting a row takes room for SQLite's journal. This file holds that room
 // back, so that the user of a full disk can still delete something.
 const RESERVE_FOLDER = 'reserve';
+const RESERVE_NAME = 'room';
+const RESERVE_PATH = `${RESERVE_FOLDER}/${RESERVE_NAME}`;
 const RESERVE_BYTES = 512 * 1024;
 
 // Tidying that fails is done by a later sweep. It must neither fail an action
@@ -39,7 +44,10 @@ export class Housekeeper {
 
   /** Clears what an interrupted run left behind. */
   async start(): Promise<void> {
-    await this.files.remove(SCRATCH).catch(leaveForLater);
+    const names = await this.files.list(SCRATCH).catch(() => []);
+    for (const name of names.filter(each => SCRATCH_NAME.test(each))) {
+      await this.files.remove(`${SCRATCH}/${name}`).catch(leaveForLater);
+    }
     await this.sweep();
     await this.keepReserve();
   }
@@ -68,7 +76,7 @@ export class Housekeeper {
         if (!(error instanceof AppError && error.code === 'storage_full')) {
           throw error;
         }
-        await this.files.remove(RESERVE_FOLDER);
+        await this.files.remove(RESERVE_PATH);
         await removeRows();
       });
     } finally {
@@ -79,10 +87,9 @@ export class Housekeeper {
 
   /** Runs a job with a path that is removed afterwards. */
   async withScratchFile<Result>(
-    name: string,
     job: (path: string) => Promise<Result>,
   ): Promise<Result> {
-    const path = `${SCRATCH}/${name}`;
+    const path = `${SCRATCH}/inspection-${newId()}.part`;
     try {
       return await job(path);
     } finally {
@@ -105,10 +112,10 @@ export class Housekeeper {
   private async keepReserve(): Promise<void> {
     const {files} = this;
     try {
-      if ((await files.list(RESERVE_FOLDER)).length === 0) {
-        await this.withScratchFile('room', async path => {
+      if (!(await files.list(RESERVE_FOLDER)).includes(RESERVE_NAME)) {
+        await this.withScratchFile(async path => {
           await writeFile(files, path, new Uint8Array(RESERVE_BYTES));
-          await files.move(path, `${RESERVE_FOLDER}/room`);
+          await files.move(path, RESERVE_PATH);
         });
       }
     } catch {

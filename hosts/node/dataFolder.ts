@@ -5,6 +5,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {hasCode} from './disk';
 
+export const LOCK_FILE = 'inspections.lock';
 const RETRY_MS = 100;
 
 /** A new folder, which is removed when the process ends. */
@@ -41,7 +42,7 @@ export const lockFolder = async (
   folder: string,
   onWait: () => void,
 ): Promise<() => void> => {
-  const lock = new Sqlite(path.join(folder, 'lock'), {timeout: 0});
+  const lock = new Sqlite(path.join(folder, LOCK_FILE), {timeout: 0});
   if (!tryLock(lock)) {
     onWait();
     do {

@@ -52,4 +52,7 @@ const main = (args: string[]): void => {
   }
 };
 
+// A reader that has had enough, such as `head`, must not stop the captures.
+process.stdout.on('error', () => {});
+
 main(process.argv.slice(2));

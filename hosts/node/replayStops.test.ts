@@ -4,7 +4,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import fc from 'fast-check';
 import {openWorkspace} from '../../core/inspection/openWorkspace';
 import {pathsOf} from '../../core/inspection/testing/site';
-import {lockFolder} from './dataFolder';
+import {LOCK_FILE, lockFolder} from './dataFolder';
 import {DATABASE_FILE, createNodeHost} from './host';
 import {
   REPLAY,
@@ -21,7 +21,7 @@ const KEPT = ['--out', 'out', '--data', 'data', '--edition', 'pro'];
 const OWN_FILES = [
   DATABASE_FILE,
   `${DATABASE_FILE}-journal`,
-  'lock',
+  LOCK_FILE,
   'reserve/room',
 ];
 
@@ -63,8 +63,8 @@ const countSoundImages = async () => {
 };
 
 test('kill -9 at random moments loses no saved image, and leaves no orphan', async () => {
-  // Each run is killed a random time after it opened the database, saved its
-  // n-th image, or began its ZIP.
+  // Each run is killed a random time after it made the database or saved its
+  // n-th image. After the fourth, it is writing its ZIP.
   const moments = [0, 1, 2, 3, 4, 1, 2, 3, 4, 4];
   const delays = fc.sample(
     fc.noBias(fc.integer({min: 0, max: 40})),
@@ -105,7 +105,7 @@ test('two commands on one data folder take turns', async () => {
   for (const run of runs) {
     await until(() => run.output.stderr.includes('Waiting'), run);
   }
-  expect(readdirSync(dataDir)).toEqual(['lock']);
+  expect(readdirSync(dataDir)).toEqual([LOCK_FILE]);
   unlock();
   const results = await Promise.all(runs.map(({ended}) => ended));
   expect(results).toMatchObject([{code: 0}, {code: 0}]);
@@ -113,6 +113,13 @@ test('two commands on one data folder take turns', async () => {
     4, 8,
   ]);
   expect(await countSoundImages()).toBe(8);
+});
+
+test('a reader that stops reading does not stop the work', async () => {
+  const run = start(folder, [...REPLAY, ...KEPT, ...strips]);
+  run.child.stdout.destroy();
+  expect(await run.ended).toMatchObject({code: 0, errors: []});
+  expect(await countSoundImages()).toBe(4);
 });
 
 test('Ctrl-C removes the temporary folder', async () => {

@@ -1,6 +1,7 @@
 import {strFromU8, unzipSync} from 'fflate';
 import {createTestHost} from '../../../testing/testHost';
 import {TINY_JPEG} from '../../camera/testing/scene';
+import {newId} from '../../storage/stamps';
 import {openWorkspace} from '../openWorkspace';
 import {captureRequest, projectFields, tinyFrame} from './samples';
 
@@ -20,6 +21,9 @@ export const openSite = async (overrides = {}, edition = 'demo') => {
       workspace.exportProject(id, {unit: 'C', ...options}),
   };
 };
+
+/** What a stop in the middle of an export leaves. */
+export const HALF_WRITTEN = `tmp/inspection-${newId()}.part`;
 
 export const pathsOf = image =>
   [image.radiometricPath, image.thermalPngPath, image.visualJpgPath].filter(
