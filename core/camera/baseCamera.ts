@@ -16,6 +16,7 @@ import type {
   ThermalCamera,
 } from './camera';
 import {CameraError} from './camera';
+import {disconnectedError} from './pendingCalls';
 
 export const NO_CAMERA: CameraStatus = {
   state: 'disconnected',
@@ -95,7 +96,7 @@ export abstract class BaseCamera implements ThermalCamera {
       throw new CameraError('calibrating', 'The camera is calibrating.');
     }
     if (this.status.state !== 'streaming') {
-      throw new CameraError('disconnected', 'The camera is disconnected.');
+      throw disconnectedError();
     }
   }
 

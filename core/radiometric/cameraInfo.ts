@@ -1,5 +1,6 @@
 import {strFromU8, strToU8} from 'fflate';
 import mapValues from 'lodash-es/mapValues';
+import round from 'lodash-es/round';
 import type {Size} from '../thermal/grid';
 import type {Radiometry} from '../thermal/radiometry';
 import {viewOf} from './bytes';
@@ -58,6 +59,16 @@ const isUsable = (calibration: Calibration): boolean => {
   );
 };
 
+/** Rounds away what 32-bit floats added, to give back the values that were set. */
+const toRadiometry = (stored: Conditions): Radiometry => ({
+  emissivity: round(stored.emissivity, 6),
+  reflectedC: round(stored.reflectedK - ZERO_C_IN_K, 4),
+  distanceM: round(stored.distanceM, 4),
+  airC: round(stored.airK - ZERO_C_IN_K, 4),
+  // Most cameras store a fraction, and a few store percent.
+  humidityPct: round(stored.humidity * (stored.humidity > 2 ? 1 : 100), 4),
+});
+
 export const readCameraInfo = ({bytes}: FffRecord): CameraInfo => {
   const {little} = readRecordHead(bytes);
   if (bytes.length < CONSTANTS.r2 + 4) {
@@ -74,22 +85,11 @@ export const readCameraInfo = ({bytes}: FffRecord): CameraInfo => {
   if (!isUsable(calibration)) {
     throw damaged('its calibration makes no sense');
   }
-  const {emissivity, distanceM, reflectedK, airK, humidity} = mapValues(
-    CONDITIONS,
-    float,
-  );
   return {
     model: text(MODEL),
     serial: text(SERIAL),
     calibration,
-    radiometry: {
-      emissivity,
-      reflectedC: reflectedK - ZERO_C_IN_K,
-      distanceM,
-      airC: airK - ZERO_C_IN_K,
-      // Most cameras store a fraction, and a few store percent.
-      humidityPct: humidity > 2 ? humidity : humidity * 100,
-    },
+    radiometry: toRadiometry(mapValues(CONDITIONS, float)),
   };
 };
 

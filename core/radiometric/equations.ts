@@ -32,7 +32,7 @@ export interface Calibration {
   clipBottomK: number;
 }
 
-/** Radiometry in the units and precision of a file. */
+/** Radiometry in the units of the equations and of a file. */
 export interface Conditions {
   emissivity: number;
   distanceM: number;
@@ -41,13 +41,12 @@ export interface Conditions {
   humidity: number;
 }
 
-/** The equations use these too, so a saved file re-measures to the same grid. */
 export const toConditions = (radiometry: Radiometry): Conditions => ({
-  emissivity: Math.fround(radiometry.emissivity),
-  distanceM: Math.fround(radiometry.distanceM),
-  reflectedK: Math.fround(radiometry.reflectedC + ZERO_C_IN_K),
-  airK: Math.fround(radiometry.airC + ZERO_C_IN_K),
-  humidity: Math.fround(radiometry.humidityPct / 100),
+  emissivity: radiometry.emissivity,
+  distanceM: radiometry.distanceM,
+  reflectedK: radiometry.reflectedC + ZERO_C_IN_K,
+  airK: radiometry.airC + ZERO_C_IN_K,
+  humidity: radiometry.humidityPct / 100,
 });
 
 /** The counts that a black body would give. */

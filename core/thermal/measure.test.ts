@@ -1,0 +1,87 @@
+import fc from 'fast-check';
+import {
+  CENTRE,
+  CODE_COLD,
+  CODE_OVERFLOW,
+  indexAt,
+  pointAt,
+  toCelsius,
+  toCode,
+} from './grid';
+import {measure} from './measure';
+
+const row = (...celsius) => ({
+  width: celsius.length,
+  height: 1,
+  codes: Uint16Array.from(celsius, toCode),
+});
+
+const naive = (grid, spot) => {
+  const codes = [...grid.codes];
+  const [min, max] = [Math.min(...codes), Math.max(...codes)];
+  const solved = codes.filter(code => Number.isFinite(toCelsius(code)));
+  const overflowed = codes.filter(code => code === CODE_OVERFLOW).length;
+  const unsolvedC = overflowed > codes.length / 2 ? Infinity : -Infinity;
+  return {
+    minC: toCelsius(min),
+    maxC: toCelsius(max),
+    avgC: solved.length
+      ? toCelsius(solved.reduce((a, b) => a + b) / solved.length)
+      : unsolvedC,
+    spotC: toCelsius(codes[indexAt(grid, spot)]),
+    coldest: pointAt(grid, codes.indexOf(min)),
+    hottest: pointAt(grid, codes.indexOf(max)),
+    spot,
+    partialAverage: solved.length < codes.length,
+  };
+};
+
+const anyCode = fc.integer({min: CODE_COLD, max: CODE_OVERFLOW});
+const extremes = fc.constantFrom(CODE_COLD, CODE_OVERFLOW);
+const nearExtremes = fc.constantFrom(CODE_COLD + 1, CODE_OVERFLOW - 1);
+const mixes = fc.constantFrom(
+  anyCode,
+  extremes,
+  fc.oneof(anyCode, extremes, nearExtremes),
+  fc.oneof({arbitrary: fc.constant(CODE_COLD), weight: 6}, anyCode),
+);
+const side = fc.integer({min: 1, max: 9});
+const grids = fc
+  .tuple(side, side, mixes)
+  .chain(([width, height, code]) =>
+    fc
+      .array(code, {minLength: width * height, maxLength: width * height})
+      .map(codes => ({width, height, codes: Uint16Array.from(codes)})),
+  );
+const share = fc.double({min: 0, max: 1, noNaN: true});
+
+describe('measure', () => {
+  test('agrees with a naive version on any grid', () => {
+    fc.assert(
+      fc.property(grids, fc.record({x: share, y: share}), (grid, spot) => {
+        expect(measure(grid, spot)).toEqual(naive(grid, spot));
+      }),
+      {numRuns: 1500},
+    );
+  });
+
+  test('leaves cold and overflowed pixels out of the average', () => {
+    expect(measure(row(NaN, 10, 900, 30), CENTRE)).toMatchObject({
+      minC: -Infinity,
+      maxC: Infinity,
+      avgC: 20,
+      spotC: Infinity,
+      partialAverage: true,
+    });
+  });
+
+  test('follows the majority when no pixel has a solution', () => {
+    expect(measure(row(NaN, NaN, 900), CENTRE).avgC).toBe(-Infinity);
+    expect(measure(row(NaN, 900, 900), CENTRE).avgC).toBe(Infinity);
+  });
+
+  test('sums the largest grid exactly', () => {
+    const codes = new Uint16Array(4_000_000).fill(toCode(700));
+    expect(measure({width: 2000, height: 2000, codes}, CENTRE).avgC).toBe(700);
+  });
+});
