@@ -6,12 +6,14 @@ import {Message} from '../../components/Message';
 import {countOf, formatSize, joinParts} from '../../helpers/format';
 import {shareZip} from '../../store/exportActions';
 import {useStoreDispatch} from '../../store/hooks';
+import {records} from '../../store/records';
 import {strings} from './strings';
 import {useExport} from './useExport';
 
 export const ExportStatus: FC<{projectId: string}> = ({projectId}) => {
   const dispatch = useStoreDispatch();
   const [state, run] = useExport(projectId);
+  const {data: zips, isFetching} = records.useExportsQuery(projectId);
 
   switch (state.outcome) {
     case 'working':
@@ -29,7 +31,18 @@ export const ExportStatus: FC<{projectId: string}> = ({projectId}) => {
         </Message>
       );
     case 'created': {
-      const {filePath, sizeBytes} = state.record;
+      const {id, filePath, sizeBytes} = state.record;
+      if (!isFetching && zips?.every(zip => zip.id !== id)) {
+        return (
+          <Message icon="trash-can-outline" title={strings.deleted}>
+            <Action
+              kind="contained"
+              label={strings.again}
+              onPress={() => run()}
+            />
+          </Message>
+        );
+      }
       const contents = joinParts(
         countOf(state.imageCount, 'image'),
         formatSize(sizeBytes),
@@ -57,7 +70,7 @@ export const ExportStatus: FC<{projectId: string}> = ({projectId}) => {
           <Action
             kind="contained"
             label={strings.exportOthers}
-            onPress={() => run(state.images.map(({id}) => id))}
+            onPress={() => run(state.images.map(image => image.id))}
           />
         </Message>
       );

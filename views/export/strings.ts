@@ -8,6 +8,8 @@ export const strings = {
   howToOpen:
     'On a computer, open viewer/index.html in the ZIP to see the images and print the report.',
   share: 'Share',
+  deleted: 'ZIP deleted',
+  again: 'Create a new ZIP',
   failed: 'No ZIP was created',
   retry: 'Retry',
   damaged: 'Some images are damaged',

@@ -1,0 +1,160 @@
+// Two whole jobs on real captures, each from an empty app to the printed report.
+import {readFileSync, rmSync} from 'node:fs';
+import {pathToFileURL} from 'node:url';
+import {outputOf, scratchFolder} from '../core/export/testing/exports';
+import {describeNeeding, SHARED} from '../testing/needs';
+import {inspectorAt, replayFolder} from './testing/inspector';
+import {setUpRig} from './testing/rig';
+import {startWeb} from './testing/server';
+
+const NEEDS = ['../shared', 'chromium', 'pdftotext', 'unzip'];
+
+/** The reference radiometry, as an inspector would type it in °C. */
+const RADIOMETRY = {
+  Emissivity: '0,85',
+  'Reflected temperature (°C)': '10',
+  'Distance (m)': ' 5 ',
+  'Air temperature (°C)': '25',
+  'Humidity (%)': '70',
+};
+
+const expectedOf = name =>
+  JSON.parse(readFileSync(`${SHARED}/reference/expected.json`, 'utf8')).files[
+    `${name}.jpg`
+  ].override;
+
+const setUpJob = captures => {
+  let folder;
+  const scratch = scratchFolder();
+  const rig = setUpRig(() =>
+    startWeb(['--replay', (folder = replayFolder(captures))]),
+  );
+  afterAll(() => rmSync(folder, {recursive: true}));
+
+  return async options => {
+    const visit = await rig.open(options);
+    const printReport = async ({entries}, filter) => {
+      const viewer = await visit.context.newPage();
+      const address = pathToFileURL(
+        scratch.put('index.html', entries['viewer/index.html']),
+      ).href;
+      await viewer.goto(address);
+      visit.requests.splice(visit.requests.indexOf(address), 1);
+      await filter(viewer);
+      return outputOf(
+        'pdftotext',
+        scratch.put('report.pdf', await viewer.pdf()),
+        '-',
+      );
+    };
+    return {...visit, user: inspectorAt(visit.page), printReport};
+  };
+};
+
+describeNeeding(NEEDS, 'an electrical inspection in °C', () => {
+  const captures = [
+    'c2-breaker-panel',
+    'infracam-hot-neutral-wire',
+    't420-steam-valves',
+  ];
+  const start = setUpJob(captures);
+
+  test('goes from an empty app to the report', async () => {
+    const {page, user, screenshot, printReport} = await start();
+    await user.createProject({
+      'Project name': 'Schaltschrank Süd',
+      Site: 'Hall 2',
+    });
+    await user.tap('Capture');
+    await user.tap(/^Radiometry/);
+    await user.type('Reflected temperature (°C)', '298');
+    await user.tap('Done');
+    await user.see('Reflected temperature must be from −50 to 200 °C');
+    for (const [name, text] of Object.entries(RADIOMETRY)) {
+      await user.type(name, text);
+    }
+    await user.tap('Done');
+    await user.tap('MSX');
+    await user.read(`MAX ${expectedOf(captures[0]).maxC.toFixed(1)} °C`);
+    await screenshot('electrical-live');
+    for (const count of [1, 2, 3]) {
+      await user.shoot(count);
+    }
+    await user.tap('Back');
+    await user.tap(/^Image 2,/);
+    await user.type('Notes', 'Loose neutral.');
+    await user.type('Tags', 'Neutral, urgent');
+    await screenshot('electrical-image');
+    await user.tap('Back');
+    await user.button(/^Image 2,.*urgent$/).waitFor();
+
+    await page.reload();
+    await user.tap(/^Schaltschrank Süd, 3\/5/);
+    await user.button(/^Image 3,/).waitFor();
+    await screenshot('electrical-project');
+    const zip = await user.exportZip();
+    expect(outputOf('unzip', '-t', zip.file)).toContain('No errors detected');
+    zip.manifest.images.forEach((image, index) => {
+      const {minC, meanC} = expectedOf(captures[index]);
+      expect(Math.abs(image.minC - minC)).toBeLessThan(0.02);
+      expect(Math.abs(image.avgC - meanC)).toBeLessThan(0.02);
+    });
+
+    const report = await printReport(zip, viewer =>
+      viewer.getByLabel('Text').fill('LOOSE'),
+    );
+    expect(report).toContain('1 of 3 images');
+    expect(report).toContain('Loose neutral.');
+  }, 120_000);
+});
+
+describeNeeding(NEEDS, 'a building survey in °F', () => {
+  const start = setUpJob(['b60-tower-facade', 'e60-underfloor-heating']);
+
+  test('goes from an empty app to the report, past a second tab', async () => {
+    const {page, context, url, user, screenshot, printReport} = await start({
+      colorScheme: 'dark',
+    });
+    await user.tap('Settings');
+    await user.tap('°F');
+    await user.tap('Save');
+    await user.createProject({
+      'Project name': 'Tower survey',
+      Emissivity: '.85',
+      'Reflected temperature (°F)': '50',
+      'Distance (m)': '5',
+      'Air temperature (°F)': '77',
+      'Humidity (%)': '70',
+    });
+    await user.tap('Capture');
+    await user.read('MIN <−4 °F');
+    await user.read(/^AVG ≈/);
+    await screenshot('building-live');
+    await user.shoot(1);
+
+    const second = await context.newPage();
+    await second.goto(url);
+    await second.getByText('Open in another tab').waitFor();
+    await second.close();
+
+    const floorMaxF = (
+      expectedOf('e60-underfloor-heating').maxC * 1.8 +
+      32
+    ).toFixed(1);
+    await user.read(`MAX ${floorMaxF} °F`);
+    await user.shoot(2);
+
+    await page.reload();
+    await user.tap(/^Tower survey, 2\/5/);
+    const zip = await user.exportZip();
+    expect(zip.manifest).toMatchObject({
+      unit: 'F',
+      images: [{minC: null, reflectedC: 10}, {airC: 25}],
+    });
+    const report = await printReport(zip, viewer =>
+      viewer.getByLabel('Max above').fill('70'),
+    );
+    expect(report).toContain('1 of 2 images');
+    expect(report).toContain(`${floorMaxF} °F`);
+  }, 120_000);
+});
