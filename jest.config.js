@@ -14,7 +14,12 @@ const TRANSPILED = [
 const STAND_INS = '<rootDir>/hosts/web/standIns';
 
 const common = {
-  transformIgnorePatterns: [`node_modules/(?!(${TRANSPILED.join('|')})/)`],
+  transformIgnorePatterns: [
+    `node_modules/(?!(${TRANSPILED.join('|')})/)`,
+    // Jest loads these itself, and Babel cannot transform its own plugin while loading it.
+    'react-native-worklets/plugin/',
+    'serialRunner',
+  ],
   setupFiles: ['<rootDir>/testing/seed.ts'],
 };
 
