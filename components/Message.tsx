@@ -1,5 +1,5 @@
 import type {FC, ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Icon, Text} from 'react-native-paper';
 import {useRoles} from '../helpers/theme';
 import {Muted} from './Muted';
@@ -30,7 +30,7 @@ export const Message: FC<MessageProps> = ({icon, title, detail, children}) => {
         {title}
       </Text>
       {detail ? <Muted style={styles.centred}>{detail}</Muted> : null}
-      {children}
+      {children && <View style={styles.next}>{children}</View>}
     </ScrollView>
   );
 };
@@ -44,5 +44,6 @@ const styles = StyleSheet.create({
     gap: 12,
   },
   title: {fontSize: 18},
+  next: {minWidth: '70%', maxWidth: '100%', paddingTop: 4, gap: 12},
   centred: {textAlign: 'center', maxWidth: '100%'},
 });

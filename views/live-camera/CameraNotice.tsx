@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {ActivityIndicator} from 'react-native';
+import {ActivityIndicator, StyleSheet} from 'react-native';
 import {ThemeProvider} from 'react-native-paper';
 import {Action} from '../../components/Action';
 import {ChromeText} from '../../components/ChromeText';
@@ -49,7 +49,7 @@ const StateMessage: FC = () => {
         icon="usb-c-port"
         title={strings.connectTitle}
         detail={host.createCamera ? strings.models : strings.noSupport}>
-        <ChromeText>
+        <ChromeText style={styles.state}>
           {unplugged ? strings.unplugged : strings.disconnected}
         </ChromeText>
         {findHandheld || (
@@ -82,3 +82,5 @@ export const CameraNotice: FC = () => (
     <StateMessage />
   </ThemeProvider>
 );
+
+const styles = StyleSheet.create({state: {textAlign: 'center'}});

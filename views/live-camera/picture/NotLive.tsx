@@ -31,6 +31,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: 72,
     backgroundColor: CHROME.strip,
+    pointerEvents: 'none',
   },
   text: {
     fontSize: 18,

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {ViewStyle} from 'react-native';
 import {Readouts} from '../../../components/thermal/Readouts';
 import type {Size} from '../../../core/thermal/grid';
 import {useStoreSelector} from '../../../store/hooks';
@@ -27,7 +28,13 @@ export const Stage: FC<{onEditScale: () => void}> = ({onEditScale}) => {
   const width = Math.min(room.width, room.height * ratio);
   const size = {width, height: width / ratio};
   // Where there is room to spare, the picture steps out from under the scale.
-  const marginRight = Math.min(room.width - width, SCALE_WIDTH);
+  const spare = room.width - width;
+  const frameStyle: ViewStyle = {
+    ...size,
+    position: 'absolute',
+    left: Math.max(spare - SCALE_WIDTH, 0) / 2,
+    top: (room.height - size.height) / 2,
+  };
 
   return (
     <>
@@ -37,24 +44,24 @@ export const Stage: FC<{onEditScale: () => void}> = ({onEditScale}) => {
         style={styles.stage}
         onLayout={({nativeEvent}) => setRoom(nativeEvent.layout)}>
         {width > 0 && (
-          <View style={[size, {marginRight}]}>
+          <View style={frameStyle}>
             <LivePicture {...size} />
-            <Extremes {...size} />
+
             <Spot {...size} />
           </View>
         )}
-        <NotLive />
         <LiveScale onEdit={onEditScale} />
+        {/* Over the scale, which must not hide the hottest pixel. */}
+        <View style={[styles.markers, frameStyle]}>
+          <Extremes {...size} />
+        </View>
+        <NotLive />
       </View>
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  stage: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    overflow: 'hidden',
-  },
+  stage: {flex: 1, overflow: 'hidden'},
+  markers: {pointerEvents: 'none'},
 });
