@@ -1,5 +1,6 @@
 import {SimulatedCamera} from '../core/camera/simulated/simulatedCamera';
-import {grabFrom, projectWith} from '../core/export/testing/exports';
+import {grabOnce} from '../core/camera/grabOnce';
+import {projectWith} from '../core/export/testing/exports';
 import {TEXT_FIELDS} from '../core/inspection/project';
 import {tinyFrame} from '../core/inspection/testing/samples';
 import {loadSkia} from '../hosts/node/skia';
@@ -113,7 +114,7 @@ describeNeeding(['chromium', 'pdftotext'], 'the viewer', () => {
   });
 
   test('an image from the simulated camera says so', async () => {
-    const frame = await grabFrom(new SimulatedCamera(await loadSkia()));
+    const frame = await grabOnce(new SimulatedCamera(await loadSkia()));
     const {page} = await openViewer(await projectWith([{frame}, {}]));
     const headers = await page.locator('article header').allInnerTexts();
     expect(headers.map(text => text.includes('Simulated'))).toEqual([

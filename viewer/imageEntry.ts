@@ -1,5 +1,6 @@
 import {fileNumber} from '../core/export/manifest';
 import {captureFacts, radiometryFacts} from '../core/inspection/facts';
+import {isSimulated} from '../core/inspection/image';
 import type {NumberedImage} from '../core/inspection/workspace';
 import {
   formatReadingWithUnit,
@@ -10,9 +11,6 @@ import type {Unit} from '../core/thermal/units';
 import {factList, html, tagList, titled} from './dom';
 import {marker} from './markers';
 import {pictures} from './pictures';
-
-/** Importing this name would bring the whole camera into every export. */
-const SIMULATED_MODEL = 'Simulated';
 
 const readings = (image: NumberedImage, unit: Unit): HTMLElement =>
   html(
@@ -48,8 +46,7 @@ export const imageEntry = (image: NumberedImage, unit: Unit): HTMLElement =>
       'header',
       {},
       html('h2', {}, `Image ${fileNumber(image)}`),
-      image.cameraModel === SIMULATED_MODEL &&
-        html('span', {class: 'simulated'}, 'Simulated'),
+      isSimulated(image) && html('span', {class: 'simulated'}, 'Simulated'),
       html('span', {class: 'muted'}, image.thermalPngPath),
     ),
     pictures(image, unit),

@@ -10,7 +10,8 @@ import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
 import {countingSkia} from '../thermal/testing/skia';
 import {ReplayCamera} from './replayCamera';
 import {describeCameraContract} from './testing/cameraContract';
-import {grabOnce, startStreaming} from './testing/grab';
+import {grabOnce} from './grabOnce';
+import {startStreaming} from './testing/grab';
 import {TINY_JPEG} from './testing/scene';
 
 let skia;

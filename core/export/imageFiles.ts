@@ -1,14 +1,8 @@
 import groupBy from 'lodash-es/groupBy';
 import type {DamagedImage, NumberedImage} from '../inspection/workspace';
-import type {Files} from '../storage/files';
+import type {FileCheck, Files} from '../storage/files';
 import type {PathField} from './manifest';
 import {IMAGE_FILES, pathInZip} from './manifest';
-
-/** What a file measured when it was saved. */
-export interface FileCheck {
-  sizeBytes: number;
-  crc32: number;
-}
 
 export interface ImageFile extends FileCheck {
   image: NumberedImage;

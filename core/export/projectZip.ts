@@ -7,7 +7,8 @@ import type {
   ExportOptions,
   NumberedImage,
 } from '../inspection/workspace';
-import type {FaultyFile, FileCheck, ImageFile} from './imageFiles';
+import type {FileCheck} from '../storage/files';
+import type {FaultyFile, ImageFile} from './imageFiles';
 import {damagedImages, listImageFiles, readImageFile} from './imageFiles';
 import {createManifest} from './manifest';
 import {

@@ -1,6 +1,6 @@
 import type {GrabbedFrame} from '../camera/camera';
 import {crc32} from '../export/crc32';
-import type {FileCheck} from '../storage/imageStore';
+import type {StoredFile} from '../storage/imageStore';
 import {newId} from '../storage/stamps';
 import {writeFile} from '../storage/writeFile';
 import type {Painter} from '../thermal/painter';
@@ -47,7 +47,7 @@ export const capture = async (
     await repository.images.assertFreeSlot(image.projectId);
     const contents = drawFiles(painter, request.frame, image);
     return housekeeper.fill(folder, async () => {
-      const checks: FileCheck[] = [];
+      const checks: StoredFile[] = [];
       for (const [path, bytes] of contents) {
         await writeFile(host.files, path, bytes);
         checks.push({path, sizeBytes: bytes.length, crc32: crc32(bytes)});

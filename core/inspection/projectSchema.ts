@@ -8,7 +8,7 @@ import {radiometrySchema} from '../thermal/radiometry';
 import type {Unit} from '../thermal/units';
 import type {ProjectFields} from './project';
 import {INSPECTION_TYPES, TEXT_FIELD_LABELS} from './project';
-import {tagsSchema, textSchema} from './text';
+import {tagsSchema, textSchema} from './textSchema';
 
 /** Guards the editor and storage. `unit` is that of typed text and messages. */
 export const projectSchema = (unit: Unit = 'C'): ObjectSchema<ProjectFields> =>

@@ -5,7 +5,7 @@ import {loadSkia} from '../../hosts/node/skia';
 import {capturePath, describeNeeding} from '../../testing/needs';
 import {ReplayCamera} from '../camera/replayCamera';
 import {SimulatedCamera} from '../camera/simulated/simulatedCamera';
-import {grabFrom} from '../export/testing/exports';
+import {grabOnce} from '../camera/grabOnce';
 import {readRadiometricJpeg} from '../radiometric/radiometricJpeg';
 import {RADIOMETRY_QUANTITIES} from '../thermal/radiometry';
 import {toReadings} from '../thermal/readings';
@@ -41,24 +41,18 @@ const replaying = (skia, bytes) =>
     {name: 'a', size: bytes.length, read: async () => bytes},
   ]);
 
-const grabWith = (camera, radiometry, spot) => {
-  camera.setRadiometry(radiometry);
-  camera.setSpot(spot);
-  return grabFrom(camera);
-};
-
 const expectSameReadings = async createCamera => {
   const camera = createCamera(await loadSkia());
   await fc.assert(
     fc.asyncProperty(settings, async ({edition, radiometry, spot, scale}) => {
       const {host, workspace, id, capture} = await openSite({}, edition);
-      const frame = await grabWith(camera, radiometry, spot);
+      const frame = await grabOnce(camera, radiometry, spot);
       await capture({frame, scale});
       const [image] = await workspace.listImages(id);
 
       // Only what was stored is used from here: the file, and the spot's place.
       const file = await host.files.read(image.radiometricPath);
-      const again = await grabWith(
+      const again = await grabOnce(
         replaying(host.skia, file),
         readRadiometricJpeg(host.skia, file).radiometry,
         {x: image.spotX, y: image.spotY},

@@ -3,7 +3,7 @@ import groupBy from 'lodash-es/groupBy';
 import type {Repository} from '../storage/repository';
 import {projectFacts} from './facts';
 import type {Project} from './project';
-import {foldCase, queryWords} from './text';
+import {queryWords, wordsIn} from './text';
 import type {SearchResult} from './workspace';
 
 /** The date is found both as it is shown and as yyyy-mm-dd. */
@@ -13,11 +13,6 @@ const textsOf = (project: Project): string[] => [
   ...projectFacts(project).map(({value}) => value),
   ...project.tags,
 ];
-
-const wordsIn = (texts: string[], words: string[]): string[] => {
-  const folded = foldCase(texts.join('\n'));
-  return words.filter(word => folded.includes(word));
-};
 
 /**
  * A project matches if its fields hold every word. An image matches if its

@@ -4,7 +4,7 @@ import {gunzipSync} from 'node:zlib';
 import {loadSkia} from '../../hosts/node/skia';
 import {capturePath, describeNeeding, SHARED} from '../../testing/needs';
 import {ReplayCamera} from '../camera/replayCamera';
-import {grabOnce} from '../camera/testing/grab';
+import {grabOnce} from '../camera/grabOnce';
 import {LIMITS} from '../inspection/edition';
 import {CODE_COLD, toCelsius} from '../thermal/grid';
 import {formatReading, READING_NAMES, toReadings} from '../thermal/readings';

@@ -8,7 +8,7 @@ import {capturePath, describeNeeding} from '../../testing/needs';
 import {ReplayCamera} from '../camera/replayCamera';
 import {createScene} from '../camera/simulated/scene';
 import {SimulatedCamera} from '../camera/simulated/simulatedCamera';
-import {grabOnce} from '../camera/testing/grab';
+import {grabOnce} from '../camera/grabOnce';
 import {TINY_JPEG} from '../camera/testing/scene';
 import {measure} from '../thermal/measure';
 import {decodePixels} from '../thermal/testing/skia';

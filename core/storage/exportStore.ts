@@ -2,7 +2,7 @@ import omit from 'lodash-es/omit';
 import type {Project} from '../inspection/project';
 import type {ExportRecord, NumberedImage} from '../inspection/workspace';
 import type {Database} from './database';
-import type {FileCheck} from './imageStore';
+import type {StoredFile} from './imageStore';
 import {readImages} from './imageStore';
 import {readProject} from './projectStore';
 import {found, insert, select} from './rows';
@@ -12,7 +12,7 @@ export interface ProjectRows {
   project: Project;
   images: NumberedImage[];
   /** By stored path. */
-  checks: Map<string, FileCheck>;
+  checks: Map<string, StoredFile>;
 }
 
 export interface ExportStore {
@@ -28,7 +28,7 @@ export const createExportStore = (database: Database): ExportStore => ({
   readRows: projectId =>
     database.run(async query => {
       const summary = await readProject(query, projectId);
-      const checks = await query<FileCheck>(
+      const checks = await query<StoredFile>(
         `SELECT path, sizeBytes, crc32 FROM imageFiles
           JOIN images ON images.id = imageId WHERE projectId = ?`,
         [projectId],

@@ -26,3 +26,9 @@ export interface Files {
   /** An address from which an `Image` can show the file. */
   uriFor(path: string): Promise<string>;
 }
+
+/** What a file measured when it was saved. */
+export interface FileCheck {
+  sizeBytes: number;
+  crc32: number;
+}

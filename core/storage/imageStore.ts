@@ -7,14 +7,12 @@ import {imageSchema} from '../inspection/imageSchema';
 import type {NumberedImage} from '../inspection/workspace';
 import {checked} from './checked';
 import type {Database, Query} from './database';
+import type {FileCheck} from './files';
 import {markChanged, readProject} from './projectStore';
 import {found, insert, select, update} from './rows';
 
-/** What a file held when it was captured. */
-export interface FileCheck {
+export interface StoredFile extends FileCheck {
   path: string;
-  sizeBytes: number;
-  crc32: number;
 }
 
 type AnnotatedImage = Pick<
@@ -33,7 +31,7 @@ export interface ImageStore {
   add(
     image: ThermalImage,
     folder: string,
-    checks: FileCheck[],
+    checks: StoredFile[],
   ): Promise<NumberedImage>;
   annotate(id: string, annotation: Annotation): Promise<void>;
   isExported(id: string): Promise<boolean>;

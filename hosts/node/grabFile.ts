@@ -1,5 +1,6 @@
 import {readFile, stat} from 'node:fs/promises';
 import type {GrabbedFrame} from '../../core/camera/camera';
+import {grabOnce} from '../../core/camera/grabOnce';
 import {ReplayCamera} from '../../core/camera/replayCamera';
 import type {SkiaKit} from '../../core/thermal/painter';
 import type {Radiometry} from '../../core/thermal/radiometry';
@@ -24,12 +25,5 @@ export const grabFile = async (
     return wholeBytes(bytes);
   };
   const camera = new ReplayCamera(skia, [{name, size: entry?.size ?? 0, read}]);
-  camera.setRadiometry(radiometry);
-  try {
-    await camera.connect();
-    await camera.startStream();
-    return await camera.grabFrame();
-  } finally {
-    await camera.disconnect();
-  }
+  return grabOnce(camera, radiometry);
 };

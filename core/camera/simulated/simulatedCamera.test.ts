@@ -2,7 +2,8 @@ import {loadSkia} from '../../../hosts/node/skia';
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
 import {countingSkia, decodePixels} from '../../thermal/testing/skia';
 import {describeCameraContract} from '../testing/cameraContract';
-import {grabOnce, startStreaming} from '../testing/grab';
+import {grabOnce} from '../grabOnce';
+import {startStreaming} from '../testing/grab';
 import {AUTO_NUC_MS, SimulatedCamera} from './simulatedCamera';
 
 let skia;

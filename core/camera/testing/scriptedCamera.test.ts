@@ -1,5 +1,6 @@
 import {describeCameraContract} from './cameraContract';
-import {grabOnce, startStreaming} from './grab';
+import {grabOnce} from '../grabOnce';
+import {startStreaming} from './grab';
 import {ScriptedCamera} from './scriptedCamera';
 
 describeCameraContract('The scripted camera', () => ({

@@ -5,15 +5,10 @@ import path from 'node:path';
 import {grabFile} from '../../../hosts/node/grabFile';
 import {capturePath} from '../../../testing/needs';
 import {createTestHost} from '../../../testing/testHost';
+import {grabOnce} from '../../camera/grabOnce';
 import {openWorkspace} from '../../inspection/openWorkspace';
 import {captureRequest, projectFields} from '../../inspection/testing/samples';
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
-
-export const grabFrom = async camera => {
-  await camera.connect();
-  await camera.startStream();
-  return camera.grabFrame().finally(() => camera.disconnect());
-};
 
 const realFrame = (skia, name) =>
   grabFile(skia, {name, path: capturePath(`${name}.jpg`)}, FACTORY_RADIOMETRY);

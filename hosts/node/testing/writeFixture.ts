@@ -3,7 +3,7 @@
 import {mkdirSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {SimulatedCamera} from '../../../core/camera/simulated/simulatedCamera';
-import {grabFrom} from '../../../core/export/testing/exports';
+import {grabOnce} from '../../../core/camera/grabOnce';
 import {openWorkspace} from '../../../core/inspection/openWorkspace';
 import {
   captureRequest,
@@ -30,8 +30,7 @@ const main = async () => {
       tags: ['yearly'],
     }),
   );
-  const camera = new SimulatedCamera(host.skia);
-  camera.setRadiometry({
+  const frame = await grabOnce(new SimulatedCamera(host.skia), {
     emissivity: 0.85,
     reflectedC: -5,
     distanceM: 2,
@@ -40,7 +39,7 @@ const main = async () => {
   });
   const image = await workspace.capture(
     captureRequest(id, {
-      frame: await grabFrom(camera),
+      frame,
       palette: 'gray',
       scale: {mode: 'fix', lowC: -20, highC: 120},
       fix: {lat: 48.1, lon: 11.5, accuracyM: 12, takenAt: Date.now()},

@@ -1,0 +1,32 @@
+import {array, string} from 'yup';
+import type {ArraySchema, StringSchema} from 'yup';
+import {distinctTags} from './text';
+
+/** The limit counts characters, so an emoji is one and not two. */
+export const textSchema = (
+  label: string,
+  limit: number,
+): StringSchema<string, object, string, 'd'> =>
+  string()
+    .defined()
+    .default('')
+    .test(
+      'length',
+      `${label} can have at most ${limit} characters`,
+      text =>
+        text.length <= limit ||
+        (text.length <= 2 * limit && [...text].length <= limit),
+    );
+
+const MAX_TAGS = 30;
+const MAX_TAG_LENGTH = 80;
+
+export const tagsSchema: ArraySchema<string[], object, string[], 'd'> = array(
+  textSchema('A tag', MAX_TAG_LENGTH),
+)
+  .defined()
+  .default((): string[] => [])
+  .transform((tags: (string | undefined)[]) =>
+    distinctTags(tags.map(tag => tag ?? '')),
+  )
+  .max(MAX_TAGS, `There can be at most ${MAX_TAGS} tags`);
