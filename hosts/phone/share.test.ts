@@ -11,7 +11,9 @@ import {onPhone, PLATFORMS} from './testing/phone';
 jest.useFakeTimers();
 
 const shareAndWait = async stored => {
-  await Promise.all([share(stored), jest.advanceTimersByTimeAsync(5000)]);
+  const sharing = share(stored);
+  await Promise.allSettled([sharing, jest.advanceTimersByTimeAsync(5000)]);
+  return sharing;
 };
 
 describe.each(PLATFORMS)('%s', os => {
