@@ -29,28 +29,16 @@ export const MeasuredPicture: FC<MeasuredPictureProps> = ({image, unit}) => {
   const [view, setView] = useState<'thermal' | 'photo'>('thermal');
   const aspectRatio = image.gridWidth / image.gridHeight;
   const maxWidth = useWindowDimensions().height * HEIGHT_SHARE * aspectRatio;
+  const shape = {aspectRatio, maxWidth};
   return (
     <View style={styles.ground}>
       {isSimulated(image) && <SimulatedBanner />}
       <Readouts readings={image} unit={unit} />
       <View>
-        <View style={[styles.picture, {aspectRatio, maxWidth}]}>
+        <View style={[styles.picture, shape]}>
           <StoredPicture
             path={view === 'photo' ? image.visualJpgPath : image.thermalPngPath}
           />
-          {MARKERS.map(kind => (
-            <View
-              key={kind}
-              style={[
-                styles.anchor,
-                {
-                  left: `${image[`${kind}X`] * 100}%`,
-                  top: `${image[`${kind}Y`] * 100}%`,
-                },
-              ]}>
-              <Marker kind={kind} />
-            </View>
-          ))}
         </View>
         {view === 'thermal' && (
           <View style={styles.scale}>
@@ -69,6 +57,21 @@ export const MeasuredPicture: FC<MeasuredPictureProps> = ({image, unit}) => {
             />
           </View>
         )}
+        <View style={[styles.picture, styles.markers, shape]}>
+          {MARKERS.map(kind => (
+            <View
+              key={kind}
+              style={[
+                styles.anchor,
+                {
+                  left: `${image[`${kind}X`] * 100}%`,
+                  top: `${image[`${kind}Y`] * 100}%`,
+                },
+              ]}>
+              <Marker kind={kind} />
+            </View>
+          ))}
+        </View>
       </View>
       <Segments
         options={[
@@ -90,6 +93,7 @@ export const MeasuredPicture: FC<MeasuredPictureProps> = ({image, unit}) => {
 const styles = StyleSheet.create({
   ground: {backgroundColor: CHROME.ground},
   picture: {width: '100%', alignSelf: 'center'},
+  markers: {position: 'absolute', top: 0},
   anchor: {position: 'absolute'},
   scale: {position: 'absolute', top: 8, right: 8, bottom: 8},
   views: {margin: 8},

@@ -58,6 +58,15 @@ test.each([
   },
 );
 
+test('Cancel puts the radiometry back', async () => {
+  const {camera} = await startLive();
+  await tap(/^Radiometry/);
+  await type('Emissivity', '0.7');
+  expect(camera.settings.radiometry.emissivity).toBe(0.7);
+  await tap('Cancel');
+  expect(camera.settings.radiometry).toEqual(FACTORY_RADIOMETRY);
+});
+
 test('the ± control makes a temperature negative', async () => {
   const {camera} = await startLive();
   await tap(/^Radiometry/);

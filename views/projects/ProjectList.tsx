@@ -8,10 +8,10 @@ import {ProjectRow} from './ProjectRow';
 interface ProjectListProps {
   status: ProjectStatus;
   empty: ReactElement;
-  footer?: ReactElement;
+  header?: ReactElement;
 }
 
-export const ProjectList: FC<ProjectListProps> = ({status, empty, footer}) => (
+export const ProjectList: FC<ProjectListProps> = ({status, empty, header}) => (
   <Loaded query={records.useProjectsQuery(status)}>
     {projects => (
       <FlatList
@@ -19,7 +19,7 @@ export const ProjectList: FC<ProjectListProps> = ({status, empty, footer}) => (
         keyExtractor={({id}) => id}
         renderItem={({item}) => <ProjectRow project={item} />}
         ListEmptyComponent={empty}
-        ListFooterComponent={footer}
+        ListHeaderComponent={header}
         contentContainerStyle={styles.content}
       />
     )}

@@ -62,7 +62,7 @@ export const Projects: FC = () => {
             }
           />
         }
-        footer={
+        header={
           archivedCount > 0 ? (
             <Row
               title={strings.archivedTitle}

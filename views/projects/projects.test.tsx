@@ -31,7 +31,7 @@ test('deleting asks first, says what would be lost, and removes the files', asyn
   const {files} = await startApp({projects: [{images: [{}, {}]}]});
   await chooseFromMenu('Panel A', 'Delete');
   expect(
-    screen.getByText(/its 2 images.*2 images are in no ZIP yet/s),
+    screen.getByText(/2 images\..*2 images are in no ZIP yet/s),
   ).toBeOnTheScreen();
   await tap('Cancel');
 
@@ -41,7 +41,9 @@ test('deleting asks first, says what would be lost, and removes the files', asyn
   await tap('Back');
   await tap('Back');
   await chooseFromMenu('Panel A', 'Delete');
-  expect(screen.getByText(/its 1 ZIP/)).not.toHaveTextContent(/no ZIP yet/);
+  expect(screen.getByText(/2 images and 1 ZIP/)).not.toHaveTextContent(
+    /no ZIP yet/,
+  );
   await tap('Delete');
   expect(screen.getByText('Create your first project')).toBeOnTheScreen();
   expect(files()).toEqual([]);

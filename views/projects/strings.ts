@@ -30,7 +30,7 @@ export const strings = {
     zipCount,
   }: ProjectContents): string =>
     [
-      `This removes the project, its ${countOf(imageCount, 'image')} and its ${countOf(zipCount, 'ZIP')} from this phone for good.`,
+      `This removes the project and its files from this phone for good: ${countOf(imageCount, 'image')}${zipCount > 0 ? ` and ${countOf(zipCount, 'ZIP')}` : ''}.`,
       unexportedCount > 0 &&
         `${countOf(unexportedCount, 'image')} ${unexportedCount === 1 ? 'is' : 'are'} in no ZIP yet.`,
     ]

@@ -55,6 +55,10 @@ export const RadiometrySheet: FC<RadiometrySheetProps> = ({
     <Sheet
       title={strings.radiometry}
       onDone={form.submitForm}
+      onCancel={() => {
+        dispatch(liveChanged(initialValues));
+        onClose();
+      }}
       onClose={onClose}>
       <FormikProvider value={form}>
         <RadiometryFields name="radiometry" unit={unit} />

@@ -28,6 +28,7 @@ export const ScaleSheet: FC<{onClose: () => void}> = ({onClose}) => {
     <Sheet
       title={strings.fixedScale}
       onDone={form.submitForm}
+      onCancel={onClose}
       onClose={onClose}>
       <FormikProvider value={form}>
         <NumberField name="lowC" quantity={quantities.lowC} unit={unit} />

@@ -11,7 +11,13 @@ import {Text} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Action} from '../../../components/Action';
 import {useBackGuard} from '../../../helpers/navigation';
-import {FONTS, GUTTER, RADIUS, useRoles} from '../../../helpers/theme';
+import {
+  CHROME_TEXT_SCALE,
+  FONTS,
+  GUTTER,
+  RADIUS,
+  useRoles,
+} from '../../../helpers/theme';
 import {strings} from '../strings';
 
 /** The most of the screen that a sheet takes, so that the readings stay in view. */
@@ -21,12 +27,20 @@ interface SheetProps {
   title: string;
   /** Done, a tap outside, or the system's Back. It may refuse to close. */
   onDone: () => void;
+  /** Puts back what the sheet changed, and closes it. */
+  onCancel?: () => void;
   /** The sheet was dragged away. */
   onClose: () => void;
   children: ReactNode;
 }
 
-export const Sheet: FC<SheetProps> = ({title, onDone, onClose, children}) => {
+export const Sheet: FC<SheetProps> = ({
+  title,
+  onDone,
+  onCancel,
+  onClose,
+  children,
+}) => {
   const {background, muted} = useRoles();
   const {top, bottom} = useSafeAreaInsets();
   const {height} = useWindowDimensions();
@@ -60,10 +74,26 @@ export const Sheet: FC<SheetProps> = ({title, onDone, onClose, children}) => {
           stickyHeaderIndices={[0]}>
           <View style={{backgroundColor: background}}>
             <View style={styles.header}>
-              <Text role="heading" style={styles.title}>
+              <Text
+                role="heading"
+                maxFontSizeMultiplier={CHROME_TEXT_SCALE}
+                style={styles.title}>
                 {title}
               </Text>
-              <Action kind="text" label={strings.done} onPress={done} />
+              {onCancel && (
+                <Action
+                  kind="text"
+                  label={strings.cancel}
+                  maxFontSizeMultiplier={CHROME_TEXT_SCALE}
+                  onPress={onCancel}
+                />
+              )}
+              <Action
+                kind="text"
+                label={strings.done}
+                maxFontSizeMultiplier={CHROME_TEXT_SCALE}
+                onPress={done}
+              />
             </View>
           </View>
           <View style={[styles.body, {paddingBottom: bottom + GUTTER}]}>
