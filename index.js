@@ -10,6 +10,7 @@ Navigation.setDefaultOptions({
   topBar: {visible: false},
   statusBar: {style: 'light', drawBehind: true, backgroundColor: 'transparent'},
   layout: {
+    orientation: ['portrait'],
     backgroundColor: CHROME.ground,
     componentBackgroundColor: CHROME.ground,
   },

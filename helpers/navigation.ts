@@ -51,18 +51,7 @@ export const useNavigator = (): Navigator => {
   return useMemo(
     () => ({
       open: (name, passProps) =>
-        move(() =>
-          Navigation.push(id, {
-            component: {
-              name,
-              passProps,
-              options:
-                name === 'LiveCamera'
-                  ? {layout: {orientation: ['portrait']}}
-                  : {},
-            },
-          }),
-        ),
+        move(() => Navigation.push(id, {component: {name, passProps}})),
       back: () => move(() => Navigation.pop(id)),
     }),
     [id],

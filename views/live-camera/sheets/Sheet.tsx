@@ -64,6 +64,8 @@ export const Sheet: FC<SheetProps> = ({
         accessibilityLabel={null}
         enablePanDownToClose
         keyboardBlurBehavior="restore"
+        // The navigation library already makes room for the keyboard on Android.
+        android_keyboardInputMode="adjustResize"
         topInset={top}
         maxDynamicContentSize={height * HEIGHT_SHARE}
         backgroundStyle={[styles.ground, {backgroundColor: background}]}
