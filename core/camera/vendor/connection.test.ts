@@ -1,6 +1,7 @@
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
 import {describeCameraContract} from '../testing/cameraContract';
 import {createRig, outcome, wait} from './testing/rig';
+import {RELEASE_LIMIT_MS, SDK_CONNECT_LIMIT_MS} from './tuning';
 
 describeCameraContract('The vendor camera', () => {
   const {camera, native} = createRig();
@@ -195,6 +196,35 @@ describe('connecting', () => {
     await stream();
     native.fails.disconnect = 'Gone';
     expect(await outcome(camera.disconnect())).toBeUndefined();
+  });
+
+  describe('when a native call never returns', () => {
+    beforeEach(async () => {
+      native.takesMs.connect = 600_000;
+      await outcome(camera.connect('handheld'));
+    });
+
+    test('disconnect stops waiting for it', async () => {
+      const released = camera.disconnect();
+      expect(await outcome(released, RELEASE_LIMIT_MS)).toBeUndefined();
+    });
+
+    test('the next connect says so, and works once the call is over', async () => {
+      await expectFailure(camera.connect(), 'timeout', 60_000);
+      expect(camera.status.errorMessage).toContain('restart the app');
+
+      native.takesMs = {};
+      await wait(600_000);
+      await stream();
+      expect(camera.status.state).toBe('streaming');
+    });
+  });
+
+  test('a connect outwaits one that runs to the SDK’s own limit', async () => {
+    native.takesMs.connect = SDK_CONNECT_LIMIT_MS;
+    await outcome(camera.connect());
+    native.takesMs = {};
+    expect(await outcome(camera.connect(), 60_000)).toBeUndefined();
   });
 
   test('a second connect takes the place of the first', async () => {

@@ -2,7 +2,11 @@ import type {CameraLink} from '../camera';
 import {CameraError} from '../camera';
 import type {NativeCamera} from './nativeCamera';
 import type {NativeSession} from './nativeSession';
-import {SDK_CONNECT_LIMIT_MS, WIFI_JOIN_LIMIT_MS} from './tuning';
+import {
+  DISCOVERY_START_LIMIT_MS,
+  SDK_CONNECT_LIMIT_MS,
+  WIFI_JOIN_LIMIT_MS,
+} from './tuning';
 
 type CameraInfo = Awaited<ReturnType<NativeCamera['connect']>>;
 
@@ -27,7 +31,11 @@ const discover = async (
     onFound(id);
   });
   session.on('lost', id => present.delete(id));
-  await session.during(session.native.discover(session.id, source));
+  await session.within(
+    DISCOVERY_START_LIMIT_MS,
+    'The last connection has not ended. Switch the camera off, or restart the app.',
+    session.native.discover(session.id, source),
+  );
   return () =>
     session.during(
       new Promise(resolve => {

@@ -1,6 +1,7 @@
 import EventEmitter from 'eventemitter3';
 import {CameraError} from '../camera';
 import type {NativeCamera} from './nativeCamera';
+import {RELEASE_LIMIT_MS} from './tuning';
 
 type EventType =
   | 'found'
@@ -78,13 +79,23 @@ export class NativeSession {
     }
   }
 
-  /** Resolves once the wrapper has let go of the camera and of its Wi-Fi. */
+  /**
+   * Resolves once the wrapper has let go of the camera and of its Wi-Fi, or has
+   * had its time. It then still lets go as soon as it can.
+   */
   async end(reason: CameraError): Promise<void> {
     this.endedWith = reason;
     this.subscription.remove();
     this.events.emit('end', reason);
     this.events.removeAllListeners();
-    // The wrapper tries every step of its teardown, so a failure leaves no work.
-    await this.native.disconnect().catch(() => {});
+    await new Promise<void>(resolve => {
+      const timer = setTimeout(resolve, RELEASE_LIMIT_MS);
+      const done = () => {
+        clearTimeout(timer);
+        resolve();
+      };
+      // The wrapper tries every step of its teardown, so a failure leaves no work.
+      this.native.disconnect().then(done, done);
+    });
   }
 }

@@ -14,6 +14,9 @@ export const PHOTO_LONG_SIDE = {live: 640, kept: 1440};
 export const SDK_CONNECT_LIMIT_MS = 20_000;
 /** Joining a camera's Wi-Fi includes the user's answers to system prompts. */
 export const WIFI_JOIN_LIMIT_MS = 90_000;
+/** A step that hangs in the SDK holds up all later ones, so these two give up. */
+export const RELEASE_LIMIT_MS = 10_000;
+export const DISCOVERY_START_LIMIT_MS = SDK_CONNECT_LIMIT_MS;
 export const GRAB_LIMIT_MS = 5_000;
 /** An unplug may break the stream just before it is reported as an unplug. */
 export const UNPLUG_GRACE_MS = 500;
