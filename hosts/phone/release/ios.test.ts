@@ -90,6 +90,16 @@ test('the fonts that are declared are those that are bundled', () => {
   expect(info.UIAppFonts).toEqual([...bundled, 'MaterialDesignIcons.ttf']);
 });
 
+test('the app has the scene delegate without which iOS 27 will not launch it', () => {
+  const [scene] =
+    info.UIApplicationSceneManifest.UISceneConfigurations
+      .UIWindowSceneSessionRoleApplication;
+  const [, name] = /class (\w+):.*UIWindowSceneDelegate/.exec(
+    read('ThermalInspection/AppDelegate.swift'),
+  );
+  expect(scene.UISceneDelegateClassName).toBe(`$(PRODUCT_MODULE_NAME).${name}`);
+});
+
 test('the navigation library is left to style the status bar', () => {
   expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
 });
