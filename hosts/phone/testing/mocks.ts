@@ -17,6 +17,7 @@ jest.mock('react-native', () => ({
 }));
 jest.mock('@dr.pogodin/react-native-fs', () => require('./fakeFs'));
 jest.mock('react-native-share', () => require('./fakeShare'));
+jest.mock('@op-engineering/op-sqlite', () => require('./fakeSqlite'));
 jest.mock('@react-native-community/geolocation', () =>
   require('./fakeGeolocation'),
 );
