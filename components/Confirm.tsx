@@ -1,6 +1,11 @@
 import {useEffect} from 'react';
 import type {FC} from 'react';
-import {Keyboard, ScrollView, StyleSheet} from 'react-native';
+import {
+  Keyboard,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+} from 'react-native';
 import {Dialog, Portal, Text} from 'react-native-paper';
 import {useRoles} from '../helpers/theme';
 import {Action} from './Action';
@@ -25,11 +30,12 @@ export const Confirm: FC<ConfirmProps> = ({
   onCancel,
 }) => {
   const {error} = useRoles();
+  const maxHeight = useWindowDimensions().height * 0.8;
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.text}>
+      <Dialog visible onDismiss={onCancel} style={{maxHeight}}>
+        <ScrollView style={styles.scroll} contentContainerStyle={styles.text}>
           <Text variant="titleLarge" role="heading">
             {title}
           </Text>
@@ -62,7 +68,7 @@ export const ConfirmDiscard: FC<
 );
 
 const styles = StyleSheet.create({
-  dialog: {maxHeight: '90%'},
+  scroll: {flexGrow: 0},
   text: {paddingHorizontal: 24, paddingBottom: 16, gap: 12},
   actions: {
     flexWrap: 'wrap',

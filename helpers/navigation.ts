@@ -34,15 +34,18 @@ export interface Navigator {
   back(): Promise<void>;
 }
 
-let moving = false;
+/** A move that Android cuts short never reports back, so none blocks for longer. */
+const LONGEST_MOVE_MS = 1000;
+
+let movingUntil = 0;
 
 /** One move at a time, so that a double tap opens or closes one screen. */
 const move = async (command: () => Promise<unknown>): Promise<void> => {
-  if (!moving) {
-    moving = true;
+  if (Date.now() >= movingUntil) {
+    movingUntil = Date.now() + LONGEST_MOVE_MS;
     // A move fails only when its screen has already gone.
     await command().catch(() => {});
-    moving = false;
+    movingUntil = 0;
   }
 };
 

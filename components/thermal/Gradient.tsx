@@ -16,7 +16,13 @@ const PaletteGradient: FC<GradientProps> = ({palette, towards}) => {
   const {stops} = PALETTES[palette];
   const up = towards === 'top';
   return (
-    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+    // A viewBox, because a phone keeps a percentage at the size that it first drew.
+    <Svg
+      width="100%"
+      height="100%"
+      viewBox="0 0 1 1"
+      preserveAspectRatio="none"
+      style={StyleSheet.absoluteFill}>
       <Defs>
         <LinearGradient id={id} x1={0} y1={up ? 1 : 0} x2={up ? 0 : 1} y2={0}>
           {stops.map((colour, index) => (
@@ -28,7 +34,7 @@ const PaletteGradient: FC<GradientProps> = ({palette, towards}) => {
           ))}
         </LinearGradient>
       </Defs>
-      <Rect width="100%" height="100%" fill={`url(#${id})`} />
+      <Rect width={1} height={1} fill={`url(#${id})`} />
     </Svg>
   );
 };

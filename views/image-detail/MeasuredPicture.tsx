@@ -28,8 +28,10 @@ interface MeasuredPictureProps {
 export const MeasuredPicture: FC<MeasuredPictureProps> = ({image, unit}) => {
   const [view, setView] = useState<'thermal' | 'photo'>('thermal');
   const aspectRatio = image.gridWidth / image.gridHeight;
-  const maxWidth = useWindowDimensions().height * HEIGHT_SHARE * aspectRatio;
-  const shape = {aspectRatio, maxWidth};
+  const room = useWindowDimensions();
+  // In numbers, because a phone applies aspectRatio before maxWidth, and would crop.
+  const width = Math.min(room.width, room.height * HEIGHT_SHARE * aspectRatio);
+  const shape = {width, height: width / aspectRatio};
   return (
     <View style={styles.ground}>
       {isSimulated(image) && <SimulatedBanner />}
@@ -92,7 +94,7 @@ export const MeasuredPicture: FC<MeasuredPictureProps> = ({image, unit}) => {
 
 const styles = StyleSheet.create({
   ground: {backgroundColor: CHROME.ground},
-  picture: {width: '100%', alignSelf: 'center'},
+  picture: {alignSelf: 'center'},
   markers: {position: 'absolute', top: 0},
   anchor: {position: 'absolute'},
   scale: {position: 'absolute', top: 8, right: 8, bottom: 8},

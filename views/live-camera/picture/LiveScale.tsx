@@ -86,6 +86,7 @@ export const LiveScale: FC<ScaleProps> = ({onEdit}) => {
           ]}
           value={scale.mode}
           onChange={choose}
+          upright
           style={styles.modes}
         />
       </View>
@@ -103,7 +104,7 @@ const styles = StyleSheet.create({
     gap: 8,
     pointerEvents: 'box-none',
   },
-  modes: {flexDirection: 'column', backgroundColor: CHROME.strip},
+  modes: {backgroundColor: CHROME.strip},
   button: {
     minWidth: TOUCH,
     minHeight: TOUCH,

@@ -8,7 +8,10 @@ import {
   View,
 } from 'react-native';
 import {Text} from 'react-native-paper';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import {Action} from '../../../components/Action';
 import {useBackGuard} from '../../../helpers/navigation';
 import {
@@ -43,7 +46,11 @@ export const Sheet: FC<SheetProps> = ({
 }) => {
   const {background, muted} = useRoles();
   const {top, bottom} = useSafeAreaInsets();
-  const {height} = useWindowDimensions();
+  // On Android the frame shrinks when the keyboard opens, and the window does not.
+  const maxHeight = Math.min(
+    useWindowDimensions().height * HEIGHT_SHARE,
+    useSafeAreaFrame().height - top,
+  );
   const done = () => {
     Keyboard.dismiss();
     onDone();
@@ -56,7 +63,7 @@ export const Sheet: FC<SheetProps> = ({
         aria-hidden
         focusable={false}
         onPress={done}
-        style={StyleSheet.absoluteFill}
+        style={styles.backdrop}
       />
       <BottomSheet
         accessible={false}
@@ -67,7 +74,7 @@ export const Sheet: FC<SheetProps> = ({
         // The navigation library already makes room for the keyboard on Android.
         android_keyboardInputMode="adjustResize"
         topInset={top}
-        maxDynamicContentSize={height * HEIGHT_SHARE}
+        maxDynamicContentSize={maxHeight}
         backgroundStyle={[styles.ground, {backgroundColor: background}]}
         handleIndicatorStyle={{backgroundColor: muted}}
         onClose={onClose}>
@@ -108,6 +115,8 @@ export const Sheet: FC<SheetProps> = ({
 };
 
 const styles = StyleSheet.create({
+  // On Android a gesture passes through a view with no colour, and would move the spot.
+  backdrop: {position: 'absolute', inset: 0, backgroundColor: '#00000001'},
   ground: {borderRadius: RADIUS},
   header: {
     flexDirection: 'row',
