@@ -10,6 +10,8 @@ const SETTINGS = [
   'PRAGMA fullfsync = ON',
   // WAL needs room even to open, and DELETE does not flush the step that commits.
   'PRAGMA journal_mode = TRUNCATE',
+  // Older versions of Android give SQLite no folder for temporary files.
+  'PRAGMA temp_store = MEMORY',
 ];
 
 /** Only reads, so that a database which is refused stays as it was. */

@@ -8,7 +8,7 @@ import {
   radiometrySchema,
 } from '../../thermal/radiometry';
 import {decodeFrame} from './decodeFrame';
-import {FakeNativeCamera} from './testing/fakeNativeCamera';
+import {FakeNativeCamera, jpegOf} from './testing/fakeNativeCamera';
 
 const roundTrip = async (radiometry, tamper = frame => frame) => {
   const request = {
@@ -64,4 +64,17 @@ test('a value that the SDK changed is the SDK’s, tidy and fit to store', async
     distanceM: 0.2,
   });
   expect(radiometrySchema().isValidSync(radiometry)).toBe(true);
+});
+
+test('a JPEG may have bytes after its end, but may not lack its end', async () => {
+  const withPhoto = bytes =>
+    roundTrip(FACTORY_RADIOMETRY, frame => ({
+      ...frame,
+      photo: base64.encode(bytes),
+    }));
+  const padded = Uint8Array.of(...jpegOf(1), 0, 0, 0);
+  expect((await withPhoto(padded)).photoJpeg).toEqual(padded);
+  await expect(withPhoto(jpegOf(1).slice(0, -2))).rejects.toThrow(
+    'not a whole JPEG',
+  );
 });

@@ -2,6 +2,7 @@ import clamp from 'lodash-es/clamp';
 import mapValues from 'lodash-es/mapValues';
 import round from 'lodash-es/round';
 import type {Base64} from '../../host';
+import {assertComplete, readSegments} from '../../radiometric/jpeg';
 import type {Subject} from '../../thermal/painter';
 import type {Radiometry} from '../../thermal/radiometry';
 import {RADIOMETRY_QUANTITIES} from '../../thermal/radiometry';
@@ -31,8 +32,9 @@ const tidyRadiometry = (readBack: Radiometry, sent: Radiometry): Radiometry =>
   });
 
 const wholeJpeg = (bytes: Uint8Array, what: string): Uint8Array => {
-  const markerAt = (at: number) => (bytes[at] << 8) | bytes[at + 1];
-  if (markerAt(0) !== 0xffd8 || markerAt(bytes.length - 2) !== 0xffd9) {
+  try {
+    assertComplete(bytes, readSegments(bytes));
+  } catch {
     throw new Error(`The ${what} is not a whole JPEG.`);
   }
   return bytes;
