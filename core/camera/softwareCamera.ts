@@ -54,8 +54,9 @@ export abstract class SoftwareCamera extends BaseCamera {
     const exposure = this.expose();
     const frame = this.toFrame(exposure);
     const {radiometry} = frame;
+    const takenAt = new Date();
     return this.grabbed(frame, preview =>
-      writeRadiometricJpeg({...exposure, radiometry}, preview()),
+      writeRadiometricJpeg({...exposure, radiometry}, preview(), takenAt),
     );
   }
 

@@ -47,6 +47,8 @@ const CONSTANTS: Record<Exclude<keyof Calibration, 'o'>, number> = {
 };
 /** The one constant that is a signed integer. */
 const PLANCK_O = 0x308;
+/** Unix seconds, milliseconds, and the minutes to subtract for local time. */
+const TIME = 0x384;
 const MODEL = {at: 0xd4, length: 32};
 const SERIAL = {at: 0x104, length: 16};
 
@@ -96,6 +98,7 @@ export const readCameraInfo = ({bytes}: FffRecord): CameraInfo => {
 export const writeCameraInfo = (
   {model, serial, calibration, radiometry}: CameraInfo,
   size: Size,
+  takenAt: Date,
 ): FffRecord => {
   const bytes = new Uint8Array(RECORD_BYTES);
   const view = viewOf(bytes);
@@ -113,6 +116,9 @@ export const writeCameraInfo = (
   setFloats(CONDITIONS, toConditions(radiometry));
   setFloats(CONSTANTS, calibration);
   view.setInt32(PLANCK_O, calibration.o, true);
+  view.setUint32(TIME, Math.floor(takenAt.getTime() / 1000), true);
+  view.setUint32(TIME + 4, takenAt.getMilliseconds(), true);
+  view.setInt16(TIME + 8, takenAt.getTimezoneOffset(), true);
   setText(MODEL, model);
   setText(SERIAL, serial);
   return {type: RECORD_TYPES.cameraInfo, subtype: 1, bytes};

@@ -74,11 +74,12 @@ export const readRadiometricJpeg = (
 export const writeRadiometricJpeg = (
   {counts, photoJpeg, ...info}: Thermogram,
   previewJpeg: Uint8Array,
+  takenAt: Date,
 ): Uint8Array =>
   insertChunks(
     previewJpeg,
     writeFff([
-      writeCameraInfo(info, counts),
+      writeCameraInfo(info, counts, takenAt),
       writeRawData(counts),
       ...(photoJpeg ? writePhoto(photoJpeg, counts) : []),
     ]),

@@ -128,6 +128,11 @@ const expectExiftoolToRead = (file, {counts, model}) => {
     RawThermalImageHeight: counts.height,
     CameraModel: model,
   });
+  const written = tags.DateTimeOriginal.replace(
+    /^(\d+):(\d+):(\d+) /,
+    '$1-$2-$3T',
+  );
+  expect(Math.abs(Date.now() - Date.parse(written))).toBeLessThan(600_000);
   expect(countsByExiftool(file).equals(bytesOf(counts.values))).toBe(true);
   return tags;
 };

@@ -5,7 +5,6 @@ import path from 'node:path';
 import {grabFile} from '../../../hosts/node/grabFile';
 import {capturePath} from '../../../testing/needs';
 import {createTestHost} from '../../../testing/testHost';
-import {grabOnce} from '../../camera/grabOnce';
 import {openWorkspace} from '../../inspection/openWorkspace';
 import {captureRequest, projectFields} from '../../inspection/testing/samples';
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';

@@ -58,7 +58,7 @@ export const writeStrips = (folder, count) =>
     const thermogram = {...exposeScene(scene), radiometry: FACTORY_RADIOMETRY};
     writeFileSync(
       path.join(folder, `${n}.jpg`),
-      writeRadiometricJpeg(thermogram, TINY_JPEG),
+      writeRadiometricJpeg(thermogram, TINY_JPEG, new Date()),
     );
     return `${n}.jpg`;
   });
