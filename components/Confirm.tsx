@@ -7,6 +7,7 @@ import {
   useWindowDimensions,
 } from 'react-native';
 import {Dialog, Portal, Text} from 'react-native-paper';
+import {useShieldedLayer} from '../helpers/tapShield';
 import {useRoles} from '../helpers/theme';
 import {Action} from './Action';
 import {strings} from './strings';
@@ -31,6 +32,7 @@ export const Confirm: FC<ConfirmProps> = ({
 }) => {
   const {error} = useRoles();
   const maxHeight = useWindowDimensions().height * 0.8;
+  useShieldedLayer();
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>

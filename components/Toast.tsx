@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useEffect} from 'react';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {Snackbar} from 'react-native-paper';
@@ -9,20 +9,33 @@ import type {Notice} from '../store/notice';
 import {noticeDismissed, selectNotice} from '../store/notice';
 import {strings} from './strings';
 
-const Bar: FC<Notice> = ({text, problem, until}) => {
+const NEWS_MS = 2500;
+const READING_MS = 1000;
+
+/** News goes by itself. A problem stays until it is dismissed or its screen is left. */
+const Bar: FC<Notice> = ({id, text, problem}) => {
   const dispatch = useStoreDispatch();
-  // A notice that began on another screen has only the rest of its time.
-  const duration = useMemo(() => Math.max(until - Date.now(), 0), [until]);
+
+  useEffect(() => {
+    const shownAt = Date.now();
+    return () => {
+      // A problem that there was no time to read goes on to the next screen.
+      if (!problem || Date.now() - shownAt > READING_MS) {
+        dispatch(noticeDismissed(id));
+      }
+    };
+  }, [dispatch, id, problem]);
+
   return (
     <Snackbar
       visible
-      duration={duration}
+      duration={problem ? Infinity : NEWS_MS}
       action={
         problem
           ? {label: strings.dismiss, contentStyle: styles.dismiss}
           : undefined
       }
-      onDismiss={() => dispatch(noticeDismissed)}
+      onDismiss={() => dispatch(noticeDismissed(id))}
       pointerEvents={problem ? 'auto' : 'none'}
       wrapperStyle={styles.wrapper}>
       {text}
@@ -32,7 +45,7 @@ const Bar: FC<Notice> = ({text, problem, until}) => {
 
 export const Toast: FC = () => {
   const notice = useStoreSelector(selectNotice);
-  return useInFront() && notice && <Bar key={notice.until} {...notice} />;
+  return useInFront() && notice && <Bar key={notice.id} {...notice} />;
 };
 
 const styles = StyleSheet.create({

@@ -70,6 +70,44 @@ describeNeeding(['chromium'], 'on the simulated camera', () => {
     await user.read('SPOT >120 °C');
   });
 
+  test("a double tap's second half lands on nothing", async () => {
+    const {page, user} = await goLive({viewport: {width: 360, height: 640}});
+    const doubleTap = async control => {
+      await control.click({trial: true});
+      const {x, y, width, height} = await control.boundingBox();
+      await page.mouse.click(x + width / 2, y + height / 2, {
+        clickCount: 2,
+        delay: 30,
+      });
+    };
+
+    // Lava lies over the shutter, and Back over the next screen's Back.
+    await user.tap(/^Palette/);
+    await doubleTap(page.getByRole('radio', {name: 'Lava'}));
+    await user.button('Palette: Lava').waitFor();
+    await doubleTap(user.button('Back'));
+    await user.button('Capture').click({trial: true});
+    await user.see('0/5 images');
+  });
+
+  test('a date is picked, and Back closes only the picker', async () => {
+    const {page} = await rig.open();
+    const user = inspectorAt(page);
+    await user.tap('New project');
+    await user.tap(/^Inspection date/);
+    await user.button('Set date').waitFor();
+    await page.goBack();
+    await user.tap(/^Inspection date/);
+    const now = new Date();
+    await page
+      .getByTestId(
+        `react-native-paper-dates-day-${now.getFullYear()}-${now.getMonth()}-15`,
+      )
+      .click();
+    await user.tap('Set date');
+    await user.button(/^Inspection date, 15 /).waitFor();
+  });
+
   test('double taps, going back mid-save and a reload mid-export lose and double nothing', async () => {
     const {page, user} = await goLive();
     const clickInOneGo = names =>

@@ -7,6 +7,7 @@ import {
   useState,
 } from 'react';
 import {Navigation} from 'react-native-navigation';
+import {raiseShield} from './tapShield';
 
 /** Every screen's name and props. */
 export interface Screens {
@@ -43,6 +44,7 @@ let movingUntil = 0;
 const move = async (command: () => Promise<unknown>): Promise<void> => {
   if (Date.now() >= movingUntil) {
     movingUntil = Date.now() + LONGEST_MOVE_MS;
+    raiseShield();
     // A move fails only when its screen has already gone.
     await command().catch(() => {});
     movingUntil = 0;

@@ -12,9 +12,11 @@ import {
 import {Provider} from 'react-redux';
 import {persistStore} from 'redux-persist';
 import {PersistGate} from 'redux-persist/integration/react';
+import {Cover} from '../components/Cover';
 import type {Host} from '../core/host';
 import type {ScreenName, Screens} from '../helpers/navigation';
 import {ScreenId} from '../helpers/navigation';
+import {useShieldIsUp} from '../helpers/tapShield';
 import {THEMES} from '../helpers/theme';
 import {createStore} from '../store/createStore';
 import {createServices} from '../store/services';
@@ -39,6 +41,8 @@ const SCREENS: {[Name in ScreenName]: FC<Screens[Name]>} = {
   Search,
   Settings,
 };
+
+const TapShield: FC = () => useShieldIsUp() && <Cover />;
 
 const Themed: FC<{children: ReactNode}> = ({children}) => (
   <PaperProvider
@@ -66,6 +70,7 @@ export const registerScreens = (host: Host): void => {
           </Provider>
         </KeyboardProvider>
       </SafeAreaProvider>
+      <TapShield />
     </GestureHandlerRootView>
   );
 

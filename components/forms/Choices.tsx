@@ -41,5 +41,5 @@ export const Choices = <Value,>({
 const styles = StyleSheet.create({
   choices: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingTop: 4},
   chip: {borderRadius: RADIUS, maxWidth: '100%'},
-  text: {marginVertical: 14},
+  text: {marginVertical: 14, minWidth: 20},
 });

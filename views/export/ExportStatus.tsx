@@ -4,14 +4,13 @@ import {ProgressBar} from 'react-native-paper';
 import {Action} from '../../components/Action';
 import {Message} from '../../components/Message';
 import {countOf, formatSize, joinParts} from '../../helpers/format';
-import {shareZip} from '../../store/exportActions';
-import {useStoreDispatch} from '../../store/hooks';
 import {records} from '../../store/records';
 import {strings} from './strings';
+import {useShare} from './useShare';
 import {useExport} from './useExport';
 
 export const ExportStatus: FC<{projectId: string}> = ({projectId}) => {
-  const dispatch = useStoreDispatch();
+  const share = useShare();
   const [state, run] = useExport(projectId);
   const {data: zips, isFetching} = records.useExportsQuery(projectId);
 
@@ -56,7 +55,7 @@ export const ExportStatus: FC<{projectId: string}> = ({projectId}) => {
             kind="contained"
             icon="share-variant"
             label={strings.share}
-            onPress={() => dispatch(shareZip(filePath))}
+            onPress={() => share(filePath)}
           />
         </Message>
       );

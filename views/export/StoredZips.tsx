@@ -7,14 +7,13 @@ import {Group} from '../../components/Group';
 import {Row} from '../../components/Row';
 import {formatMoment, formatSize, joinParts} from '../../helpers/format';
 import {TOUCH, useRoles} from '../../helpers/theme';
-import {shareZip} from '../../store/exportActions';
-import {useStoreDispatch} from '../../store/hooks';
 import {records} from '../../store/records';
 import {strings} from './strings';
+import {useShare} from './useShare';
 
 /** Every ZIP of the project that is still here, to share again or to delete. */
 export const StoredZips: FC<{projectId: string}> = ({projectId}) => {
-  const dispatch = useStoreDispatch();
+  const share = useShare();
   const {muted} = useRoles();
   const zips = records.useExportsQuery(projectId).data ?? [];
   const [deleteExport] = records.useDeleteExportMutation();
@@ -37,7 +36,7 @@ export const StoredZips: FC<{projectId: string}> = ({projectId}) => {
               style={styles.delete}
             />
           }
-          onPress={() => dispatch(shareZip(filePath))}
+          onPress={() => share(filePath)}
         />
       ))}
       {doomed && (

@@ -1,13 +1,13 @@
 import {useFormikContext} from 'formik';
-import debounce from 'lodash-es/debounce';
 import isEqual from 'lodash-es/isEqual';
-import {useEffect, useEffectEvent, useState} from 'react';
+import throttle from 'lodash-es/throttle';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {AppState} from 'react-native';
 import {annotationSchema} from '../../core/inspection/annotationSchema';
 import type {Annotation} from '../../core/inspection/image';
 import {records} from '../../store/records';
 
-const PAUSE_MS = 400;
+const INTERVAL_MS = 500;
 
 export interface Autosave {
   state: 'saved' | 'saving' | 'unsaved';
@@ -15,10 +15,11 @@ export interface Autosave {
   save(): Promise<boolean>;
 }
 
-/** Saves the form at each pause in typing, and when the app leaves the screen. */
+/** Saves the form as it is typed in, and at once when the app leaves the screen. */
 export const useAutosave = (id: string): Autosave => {
   const {values, isValid} = useFormikContext<Annotation>();
   const [annotate, {isError}] = records.useAnnotateImageMutation();
+  const [initialValues] = useState(values);
   const [saved, setSaved] = useState(values);
   const [writing, setWriting] = useState(0);
   const settled = writing === 0 && isEqual(values, saved);
@@ -40,15 +41,23 @@ export const useAutosave = (id: string): Autosave => {
   };
 
   const saveLatest = useEffectEvent(save);
+  const saveSoon = useRef<() => unknown>(undefined);
   useEffect(() => {
-    const soon = debounce(() => saveLatest(), PAUSE_MS);
-    void soon();
-    const listener = AppState.addEventListener('change', () => soon.flush());
+    const throttled = throttle(() => saveLatest(), INTERVAL_MS);
+    const listener = AppState.addEventListener('change', () =>
+      throttled.flush(),
+    );
+    saveSoon.current = throttled;
     return () => {
-      soon.cancel();
+      throttled.cancel();
       listener.remove();
     };
-  }, [values]);
+  }, []);
+  useEffect(() => {
+    if (values !== initialValues) {
+      saveSoon.current?.();
+    }
+  }, [values, initialValues]);
 
   if (settled) {
     return {state: 'saved', save};

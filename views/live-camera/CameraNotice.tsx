@@ -36,7 +36,8 @@ const StateMessage: FC = () => {
           label={strings.retry}
           onPress={() => session.connect()}
         />
-        {backToUsb(strings.useUsb) || findHandheld}
+        {backToUsb(strings.useUsb)}
+        {failure.code !== 'bad_file' && findHandheld}
       </Message>
     );
   }

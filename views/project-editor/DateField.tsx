@@ -1,24 +1,18 @@
-import {formatISO} from 'date-fns/formatISO';
-import {parseISO} from 'date-fns/parseISO';
 import {useField} from 'formik';
 import {useState} from 'react';
 import type {FC} from 'react';
-import {
-  DatePickerModal,
-  enGB,
-  registerTranslation,
-} from 'react-native-paper-dates';
 import {Action} from '../../components/Action';
 import {FieldFrame} from '../../components/forms/FieldFrame';
 import {formatDay} from '../../core/inspection/facts';
-import {strings} from './strings';
-
-const LOCALE = 'en-GB';
-registerTranslation(LOCALE, enGB);
+import {DatePicker} from './DatePicker';
 
 export const DateField: FC<{name: string; label: string}> = ({name, label}) => {
   const [{value}, {error}, {setValue}] = useField<string>(name);
   const [picking, setPicking] = useState(false);
+  const close = (day = value) => {
+    setPicking(false);
+    void setValue(day);
+  };
   return (
     <FieldFrame label={label} error={error}>
       <Action
@@ -27,24 +21,7 @@ export const DateField: FC<{name: string; label: string}> = ({name, label}) => {
         accessibilityLabel={`${label}, ${formatDay(value)}`}
         onPress={() => setPicking(true)}
       />
-      {picking && (
-        <DatePickerModal
-          visible
-          mode="single"
-          locale={LOCALE}
-          label={label}
-          saveLabel={strings.pickDate}
-          startWeekOnMonday
-          date={parseISO(value)}
-          onDismiss={() => setPicking(false)}
-          onConfirm={({date}) => {
-            setPicking(false);
-            if (date) {
-              void setValue(formatISO(date, {representation: 'date'}));
-            }
-          }}
-        />
-      )}
+      {picking && <DatePicker label={label} day={value} onClose={close} />}
     </FieldFrame>
   );
 };

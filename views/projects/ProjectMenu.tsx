@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from 'react-native-paper';
 import {Confirm} from '../../components/Confirm';
 import type {Project} from '../../core/inspection/project';
+import {raiseShield} from '../../helpers/tapShield';
 import {TOUCH, useRoles} from '../../helpers/theme';
 import {useStoreDispatch} from '../../store/hooks';
 import {told} from '../../store/notice';
@@ -52,9 +53,10 @@ export const ProjectMenu: FC<{project: Project}> = ({
             attributes: {destructive: true},
           },
         ]}
-        onPressAction={({nativeEvent}) =>
-          nativeEvent.event === 'move' ? move() : setAsking(true)
-        }>
+        onPressAction={({nativeEvent}) => {
+          raiseShield();
+          return nativeEvent.event === 'move' ? move() : setAsking(true);
+        }}>
         <View
           accessible
           accessibilityRole="button"

@@ -51,6 +51,8 @@ body {
 input,
 textarea {
   outline: none;
+  /* Room for a field's label and error when it is scrolled into view. */
+  scroll-margin-block: 64px;
 }
 
 textarea {

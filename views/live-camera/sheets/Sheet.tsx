@@ -1,19 +1,15 @@
 import BottomSheet, {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import type {FC, ReactNode} from 'react';
-import {
-  Keyboard,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import {Keyboard, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Text} from 'react-native-paper';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {Action} from '../../../components/Action';
+import {Cover} from '../../../components/Cover';
 import {useBackGuard} from '../../../helpers/navigation';
+import {useShieldedLayer} from '../../../helpers/tapShield';
 import {
   CHROME_TEXT_SCALE,
   FONTS,
@@ -56,15 +52,11 @@ export const Sheet: FC<SheetProps> = ({
     onDone();
   };
   useBackGuard(true, done);
+  useShieldedLayer();
 
   return (
     <>
-      <Pressable
-        aria-hidden
-        focusable={false}
-        onPress={done}
-        style={styles.backdrop}
-      />
+      <Cover onPress={done} />
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
@@ -115,8 +107,6 @@ export const Sheet: FC<SheetProps> = ({
 };
 
 const styles = StyleSheet.create({
-  // On Android a gesture passes through a view with no colour, and would move the spot.
-  backdrop: {position: 'absolute', inset: 0, backgroundColor: '#00000001'},
   ground: {borderRadius: RADIUS},
   header: {
     flexDirection: 'row',
