@@ -17,7 +17,7 @@ export const formatMoment = (iso: string): string => {
 export const countOf = (count: number, noun: string): string =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
 
-export const formatSize = (bytes: number): string =>
+export const formatFileSize = (bytes: number): string =>
   bytes < 1e6
     ? `${Math.ceil(bytes / 1e3)} kB`
     : `${(bytes / 1e6).toFixed(1)} MB`;

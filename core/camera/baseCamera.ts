@@ -6,7 +6,7 @@ import {measure} from '../thermal/measure';
 import type {Radiometry} from '../thermal/radiometry';
 import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
 import type {
-  CameraEvents,
+  CameraListeners,
   CameraLink,
   CameraState,
   CameraStatus,
@@ -34,7 +34,7 @@ export abstract class BaseCamera implements ThermalCamera {
   protected radiometry = FACTORY_RADIOMETRY;
   protected autoNuc = true;
   private spot = CENTRE;
-  private readonly events = new EventEmitter<keyof CameraEvents>();
+  private readonly events = new EventEmitter<keyof CameraListeners>();
 
   abstract connect(link?: CameraLink): Promise<void>;
   abstract startStream(): Promise<void>;
@@ -42,9 +42,9 @@ export abstract class BaseCamera implements ThermalCamera {
   abstract grabFrame(): Promise<GrabbedFrame>;
   abstract disconnect(): Promise<void>;
 
-  on<Name extends keyof CameraEvents>(
+  on<Name extends keyof CameraListeners>(
     name: Name,
-    listener: CameraEvents[Name],
+    listener: CameraListeners[Name],
   ): () => void {
     this.events.on(name, listener);
     return () => this.events.off(name, listener);

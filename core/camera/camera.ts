@@ -64,7 +64,7 @@ export interface GrabbedFrame
   radiometricJpeg(preview: () => Uint8Array): Uint8Array;
 }
 
-export interface CameraEvents {
+export interface CameraListeners {
   state: (status: CameraStatus) => void;
   /** Only while the state is `streaming`. Late frames are dropped, not queued. */
   frame: (frame: Frame) => void;
@@ -73,9 +73,9 @@ export interface CameraEvents {
 export interface ThermalCamera {
   readonly status: CameraStatus;
   /** Returns the function that removes the listener. */
-  on<Name extends keyof CameraEvents>(
+  on<Name extends keyof CameraListeners>(
     name: Name,
-    listener: CameraEvents[Name],
+    listener: CameraListeners[Name],
   ): () => void;
   /**
    * Resolves once a camera is ready to stream, still in state `connecting`.

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {ProgressBar} from 'react-native-paper';
 import {Action} from '../../components/Action';
 import {Message} from '../../components/Message';
-import {countOf, formatSize, joinParts} from '../../helpers/format';
+import {countOf, formatFileSize, joinParts} from '../../helpers/format';
 import {records} from '../../store/records';
 import {strings} from './strings';
 import {useShare} from './useShare';
@@ -44,7 +44,7 @@ export const ExportStatus: FC<{projectId: string}> = ({projectId}) => {
       }
       const contents = joinParts(
         countOf(state.imageCount, 'image'),
-        formatSize(sizeBytes),
+        formatFileSize(sizeBytes),
       );
       return (
         <Message

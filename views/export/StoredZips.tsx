@@ -5,7 +5,7 @@ import {Icon, IconButton} from 'react-native-paper';
 import {Confirm} from '../../components/Confirm';
 import {Group} from '../../components/Group';
 import {Row} from '../../components/Row';
-import {formatMoment, formatSize, joinParts} from '../../helpers/format';
+import {formatMoment, formatFileSize, joinParts} from '../../helpers/format';
 import {TOUCH, useRoles} from '../../helpers/theme';
 import {records} from '../../store/records';
 import {strings} from './strings';
@@ -26,7 +26,9 @@ export const StoredZips: FC<{projectId: string}> = ({projectId}) => {
         <Row
           key={id}
           title={filePath.slice(filePath.lastIndexOf('/') + 1)}
-          lines={[joinParts(formatSize(sizeBytes), formatMoment(createdAt))]}
+          lines={[
+            joinParts(formatFileSize(sizeBytes), formatMoment(createdAt)),
+          ]}
           leading={<Icon source="share-variant" size={24} color={muted} />}
           trailing={
             <IconButton
