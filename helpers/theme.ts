@@ -67,7 +67,7 @@ const fonts = mapValues(MD3LightTheme.fonts, font => ({
   letterSpacing: 0,
 })) as MD3Theme['fonts'];
 
-const toPaper = (base: MD3Theme, roles: Roles): Theme => ({
+const toPaper = (base: MD3Theme, roles: Roles, inverse: Roles): Theme => ({
   ...base,
   roles,
   fonts,
@@ -90,6 +90,9 @@ const toPaper = (base: MD3Theme, roles: Roles): Theme => ({
     outline: roles.muted,
     outlineVariant: roles.hairline,
     error: roles.error,
+    inverseSurface: inverse.raised,
+    inverseOnSurface: inverse.text,
+    inversePrimary: inverse.action,
     backdrop: '#00000099',
     elevation: {
       ...mapValues(base.colors.elevation, () => roles.raised),
@@ -99,8 +102,8 @@ const toPaper = (base: MD3Theme, roles: Roles): Theme => ({
 });
 
 export const THEMES = {
-  light: toPaper(MD3LightTheme, LIGHT),
-  dark: toPaper(MD3DarkTheme, DARK),
+  light: toPaper(MD3LightTheme, LIGHT, DARK),
+  dark: toPaper(MD3DarkTheme, DARK, LIGHT),
 };
 
 export const useRoles = (): Roles => useTheme<Theme>().roles;
