@@ -53,11 +53,16 @@ export const readSegments = (jpeg: Uint8Array): Segment[] => {
 
 /** Scans escape their own 0xFF bytes, so this pair can only be the end marker. */
 export const assertComplete = (jpeg: Uint8Array, segments: Segment[]): void => {
-  let at = jpeg.indexOf(0xff, segments[segments.length - 1].end);
-  while (at >= 0 && jpeg[at + 1] !== END_OF_IMAGE) {
-    at = jpeg.indexOf(0xff, at + 1);
+  // From the end, where it nearly always is: this runs on every live frame.
+  const scanStart = segments[segments.length - 1].end;
+  let at = jpeg.length - 2;
+  while (
+    at >= scanStart &&
+    (jpeg[at] !== 0xff || jpeg[at + 1] !== END_OF_IMAGE)
+  ) {
+    at--;
   }
-  if (at < 0) {
+  if (at < scanStart) {
     throw cutShort();
   }
 };
