@@ -12,7 +12,11 @@ export const DeleteImage: FC<{id: string}> = ({id}) => {
   const {back} = useNavigator();
   const dispatch = useStoreDispatch();
   const [asking, setAsking] = useState(false);
-  const exported = records.useImageExportedQuery(id).data ?? false;
+  const {
+    data: exported = false,
+    isSuccess,
+    isError,
+  } = records.useImageExportedQuery(id, {skip: !asking});
   const [deleteImage] = records.useDeleteImageMutation();
 
   const remove = async () => {
@@ -31,7 +35,7 @@ export const DeleteImage: FC<{id: string}> = ({id}) => {
         label={strings.delete}
         onPress={() => setAsking(true)}
       />
-      {asking && (
+      {asking && (isSuccess || isError) && (
         <Confirm
           title={strings.deleteTitle}
           message={strings.deleteMessage(exported)}
