@@ -1,12 +1,9 @@
+import type {MarkerName} from '../core/thermal/markers';
+import {ARROW_PATHS} from '../core/thermal/markers';
 import {svg} from './dom';
 
-export const MARKER_NAMES = ['min', 'max', 'spot'] as const;
-export type MarkerName = (typeof MARKER_NAMES)[number];
-
-/** As in the app. Each points at 0,0, and differs in black and white too. */
 const SHAPES: Record<MarkerName, string> = {
-  min: 'M0 0L-6 11H6Z',
-  max: 'M0 0L-6 -11H6Z',
+  ...ARROW_PATHS,
   spot: 'M-6 0a6 6 0 1 0 12 0a6 6 0 1 0 -12 0M3 0h8M-3 0h-8M0 3v8M0 -3v-8',
 };
 

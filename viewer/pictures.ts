@@ -1,9 +1,10 @@
 import type {NumberedImage} from '../core/inspection/workspace';
+import {MARKER_NAMES, markerPlace} from '../core/thermal/markers';
 import {PALETTES} from '../core/thermal/palettes';
 import type {Unit} from '../core/thermal/units';
 import {formatDegrees, unitSign} from '../core/thermal/units';
 import {byId, html, svg} from './dom';
-import {marker, MARKER_NAMES} from './markers';
+import {marker} from './markers';
 
 /** Takes a picture from the page's data. Its size is set before it has loaded. */
 const framed = (
@@ -22,8 +23,7 @@ const thermalPicture = (image: NumberedImage): HTMLElement => {
   const frame = framed(image, image.thermalPngPath, alt);
   for (const name of MARKER_NAMES) {
     const mark = frame.appendChild(marker(name));
-    mark.style.left = `${image[`${name}X`] * 100}%`;
-    mark.style.top = `${image[`${name}Y`] * 100}%`;
+    Object.assign(mark.style, markerPlace(image, name));
   }
   return frame;
 };

@@ -7,6 +7,7 @@ import type {Radiometry} from '../thermal/radiometry';
 import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
 import type {
   CameraListeners,
+  CameraError,
   CameraLink,
   CameraState,
   CameraStatus,
@@ -15,8 +16,7 @@ import type {
   RawFrame,
   ThermalCamera,
 } from './camera';
-import {CameraError} from './camera';
-import {disconnectedError} from './pendingCalls';
+import {calibratingError, disconnectedError} from './camera';
 
 export const NO_CAMERA: CameraStatus = {
   state: 'disconnected',
@@ -93,7 +93,7 @@ export abstract class BaseCamera implements ThermalCamera {
 
   protected assertStreaming(): void {
     if (this.status.state === 'calibrating') {
-      throw new CameraError('calibrating', 'The camera is calibrating.');
+      throw calibratingError();
     }
     if (this.status.state !== 'streaming') {
       throw disconnectedError();

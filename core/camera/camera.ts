@@ -1,3 +1,4 @@
+import {messageOf} from '../errors';
 import type {Point} from '../thermal/grid';
 import type {Measurement} from '../thermal/measure';
 import type {Subject} from '../thermal/painter';
@@ -31,6 +32,21 @@ export class CameraError extends Error {
     super(message);
   }
 }
+
+/** Anything thrown as a `CameraError`, with `code` unless it has one of its own. */
+export const asCameraError = (
+  error: unknown,
+  code: CameraErrorCode,
+): CameraError =>
+  error instanceof CameraError
+    ? error
+    : new CameraError(code, messageOf(error));
+
+export const disconnectedError = (): CameraError =>
+  new CameraError('disconnected', 'The camera is disconnected.');
+
+export const calibratingError = (): CameraError =>
+  new CameraError('calibrating', 'The camera is calibrating.');
 
 export interface CameraStatus {
   state: CameraState;

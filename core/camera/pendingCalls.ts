@@ -1,7 +1,5 @@
-import {CameraError} from './camera';
-
-export const disconnectedError = (): CameraError =>
-  new CameraError('disconnected', 'The camera is disconnected.');
+import type {CameraError} from './camera';
+import {disconnectedError} from './camera';
 
 /** The calls that a camera has yet to answer, so that a disconnect can end them. */
 export class PendingCalls {

@@ -6,8 +6,7 @@ import {
 } from '../radiometric/radiometricJpeg';
 import type {SkiaKit} from '../thermal/painter';
 import type {GrabbedFrame} from './camera';
-import {CameraError} from './camera';
-import {disconnectedError} from './pendingCalls';
+import {CameraError, disconnectedError} from './camera';
 import type {Exposure} from './softwareCamera';
 import {SoftwareCamera} from './softwareCamera';
 

@@ -5,7 +5,8 @@ import {writeRadiometricJpeg} from '../radiometric/radiometricJpeg';
 import type {Radiometry} from '../thermal/radiometry';
 import {BaseCamera} from './baseCamera';
 import type {CameraError, GrabbedFrame, RawFrame} from './camera';
-import {disconnectedError, PendingCalls} from './pendingCalls';
+import {disconnectedError} from './camera';
+import {PendingCalls} from './pendingCalls';
 
 /** The rate of the supported cameras, 8.7 Hz. */
 export const FRAME_MS = 115;

@@ -23,6 +23,12 @@ export const LIMITS: Record<Edition, Limits> = {
   },
 };
 
+export const atProjectLimit = (activeCount: number, limits: Limits): boolean =>
+  activeCount >= limits.activeProjects;
+
+export const atImageLimit = (imageCount: number, limits: Limits): boolean =>
+  imageCount >= limits.imagesPerProject;
+
 export const projectLimitMessage = ({activeProjects}: Limits): string =>
   `Demo allows ${activeProjects} active projects. Archive or delete one.`;
 

@@ -1,7 +1,7 @@
 import {AppError} from '../errors';
 import {annotationSchema} from '../inspection/annotationSchema';
 import type {Limits} from '../inspection/edition';
-import {imageLimitMessage} from '../inspection/edition';
+import {atImageLimit, imageLimitMessage} from '../inspection/edition';
 import type {Annotation, ThermalImage} from '../inspection/image';
 import {imageSchema} from '../inspection/imageSchema';
 import type {NumberedImage} from '../inspection/workspace';
@@ -90,7 +90,7 @@ export const createImageStore = (
         'This project is archived. Unarchive it to capture.',
       );
     }
-    if (imageCount >= limits.imagesPerProject) {
+    if (atImageLimit(imageCount, limits)) {
       throw new AppError('image_limit', imageLimitMessage(limits));
     }
     return imageCount + 1;

@@ -1,6 +1,6 @@
 import {AppError} from '../errors';
 import type {Limits} from '../inspection/edition';
-import {projectLimitMessage} from '../inspection/edition';
+import {atProjectLimit, projectLimitMessage} from '../inspection/edition';
 import type {
   Project,
   ProjectFields,
@@ -72,7 +72,7 @@ export const createProjectStore = (
     const [{active}] = await query<{active: number}>(
       "SELECT count(*) AS active FROM projects WHERE status = 'active'",
     );
-    if (active >= limits.activeProjects) {
+    if (atProjectLimit(active, limits)) {
       throw new AppError('project_limit', projectLimitMessage(limits));
     }
   };

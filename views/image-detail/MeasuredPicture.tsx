@@ -10,12 +10,12 @@ import {ScaleBar} from '../../components/thermal/ScaleBar';
 import {SimulatedBanner} from '../../components/thermal/SimulatedBanner';
 import type {ThermalImage} from '../../core/inspection/image';
 import {isSimulated} from '../../core/inspection/image';
+import {MARKER_NAMES, markerPlace} from '../../core/thermal/markers';
 import type {Unit} from '../../core/thermal/units';
 import {formatDegrees} from '../../core/thermal/units';
 import {CHROME} from '../../helpers/theme';
 import {strings} from './strings';
 
-const MARKERS = ['min', 'max', 'spot'] as const;
 /** The most of the window's height that the picture takes, so that the notes show too. */
 const HEIGHT_SHARE = 0.6;
 
@@ -60,16 +60,8 @@ export const MeasuredPicture: FC<MeasuredPictureProps> = ({image, unit}) => {
           </View>
         )}
         <View style={[styles.picture, styles.markers, shape]}>
-          {MARKERS.map(kind => (
-            <View
-              key={kind}
-              style={[
-                styles.anchor,
-                {
-                  left: `${image[`${kind}X`] * 100}%`,
-                  top: `${image[`${kind}Y`] * 100}%`,
-                },
-              ]}>
+          {MARKER_NAMES.map(kind => (
+            <View key={kind} style={[styles.anchor, markerPlace(image, kind)]}>
               <Marker kind={kind} />
             </View>
           ))}

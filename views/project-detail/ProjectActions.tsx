@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {Action} from '../../components/Action';
 import {Footer} from '../../components/Footer';
-import {imageLimitMessage} from '../../core/inspection/edition';
+import {atImageLimit, imageLimitMessage} from '../../core/inspection/edition';
 import type {ProjectSummary} from '../../core/inspection/project';
 import {useNavigator} from '../../helpers/navigation';
 import {useStoreSelector} from '../../store/hooks';
@@ -15,8 +15,7 @@ export const ProjectActions: FC<{project: ProjectSummary}> = ({project}) => {
   const blocked =
     project.status === 'archived'
       ? strings.archived
-      : project.imageCount >= limits.imagesPerProject &&
-        imageLimitMessage(limits);
+      : atImageLimit(project.imageCount, limits) && imageLimitMessage(limits);
 
   return (
     <Footer reason={blocked}>

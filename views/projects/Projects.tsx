@@ -6,7 +6,10 @@ import {Message} from '../../components/Message';
 import {Page} from '../../components/Page';
 import {Row} from '../../components/Row';
 import {BarIcon, TopBar} from '../../components/TopBar';
-import {projectLimitMessage} from '../../core/inspection/edition';
+import {
+  atProjectLimit,
+  projectLimitMessage,
+} from '../../core/inspection/edition';
 import {countOf} from '../../helpers/format';
 import {useNavigator} from '../../helpers/navigation';
 import {useRoles} from '../../helpers/theme';
@@ -22,7 +25,7 @@ export const Projects: FC = () => {
   const limits = useStoreSelector(selectLimits);
   const active = records.useProjectsQuery('active').data;
   const archivedCount = records.useProjectsQuery('archived').data?.length ?? 0;
-  const full = (active?.length ?? 0) >= limits.activeProjects;
+  const full = atProjectLimit(active?.length ?? 0, limits);
 
   return (
     <Page

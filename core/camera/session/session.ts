@@ -1,11 +1,10 @@
 import EventEmitter from 'eventemitter3';
-import {messageOf} from '../../errors';
 import type {Point} from '../../thermal/grid';
 import {CENTRE} from '../../thermal/grid';
 import type {Radiometry} from '../../thermal/radiometry';
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
 import type {CameraLink, Frame, GrabbedFrame, ThermalCamera} from '../camera';
-import {CameraError} from '../camera';
+import {asCameraError, CameraError} from '../camera';
 import type {SessionEvent} from './state';
 import {CLOSED, nextState, patienceMs, wantsCamera} from './state';
 
@@ -138,9 +137,8 @@ export class CameraSession {
       }
     } catch (error) {
       if (this.attempt === attempt) {
-        const code =
-          error instanceof CameraError ? error.code : 'connection_failed';
-        this.send({type: 'fail', failure: {code, message: messageOf(error)}});
+        const {code, message} = asCameraError(error, 'connection_failed');
+        this.send({type: 'fail', failure: {code, message}});
       }
     }
   }

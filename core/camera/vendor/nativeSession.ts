@@ -12,9 +12,6 @@ type EventType =
   | 'streamError'
   | 'disconnected';
 
-export const cameraGone = (): CameraError =>
-  new CameraError('disconnected', 'The camera is disconnected.');
-
 /** The module is one for the whole app, so the count is too. */
 let sessionCount = 0;
 

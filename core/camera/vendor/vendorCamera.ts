@@ -1,14 +1,14 @@
 import clamp from 'lodash-es/clamp';
 import noop from 'lodash-es/noop';
-import {messageOf, storageFull} from '../../errors';
+import {storageFull} from '../../errors';
 import type {Base64} from '../../host';
 import type {Radiometry} from '../../thermal/radiometry';
 import {BaseCamera} from '../baseCamera';
 import type {CameraLink, GrabbedFrame} from '../camera';
-import {CameraError} from '../camera';
+import {asCameraError, CameraError, disconnectedError} from '../camera';
 import {CONNECT_BY} from './connection';
 import type {NativeCamera} from './nativeCamera';
-import {cameraGone, NativeSession} from './nativeSession';
+import {NativeSession} from './nativeSession';
 import {NUC_INTERVAL_S, QUARTER_TURNS} from './tuning';
 import {VendorStream} from './vendorStream';
 
@@ -25,14 +25,6 @@ export interface VendorPlatform {
 
 const FUSION_DISTANCE_M = {min: 0.1, max: 10};
 
-const asCameraError = (
-  error: unknown,
-  code: 'connection_failed' | 'stream_failed',
-): CameraError =>
-  error instanceof CameraError
-    ? error
-    : new CameraError(code, messageOf(error));
-
 /** A FLIR ONE or FLIR ONE Edge, through the wrappers round FLIR's SDK. */
 export class VendorCamera extends BaseCamera {
   private session: NativeSession | null = null;
@@ -46,7 +38,7 @@ export class VendorCamera extends BaseCamera {
 
   async connect(link: CameraLink = 'usb'): Promise<void> {
     const {native, requestNearbyAccess, isEmulated} = this.platform;
-    this.endSession(cameraGone());
+    this.endSession(disconnectedError());
     const session = new NativeSession(native);
     this.session = session;
     session.on('disconnected', () => this.disconnect());
@@ -130,7 +122,7 @@ export class VendorCamera extends BaseCamera {
   }
 
   disconnect(): Promise<void> {
-    this.endSession(cameraGone());
+    this.endSession(disconnectedError());
     const {released} = this;
     this.enter('disconnected');
     return released;
@@ -138,7 +130,7 @@ export class VendorCamera extends BaseCamera {
 
   private connected(): VendorStream {
     if (!this.stream) {
-      throw cameraGone();
+      throw disconnectedError();
     }
     return this.stream;
   }

@@ -1,7 +1,7 @@
 import once from 'lodash-es/once';
 import type {Base64} from '../../host';
 import type {RawFrame} from '../camera';
-import {CameraError} from '../camera';
+import {calibratingError} from '../camera';
 import type {DecodedFrame} from './decodeFrame';
 import {FrameReader} from './frameReader';
 import type {FrameRequest} from './nativeCamera';
@@ -65,9 +65,7 @@ export class VendorStream {
   private followNuc(state: string): void {
     this.nucState = state;
     if (this.calibrating) {
-      this.reader.rejectGrabs(
-        new CameraError('calibrating', 'The camera is calibrating.'),
-      );
+      this.reader.rejectGrabs(calibratingError());
       this.client.enter('calibrating');
     } else {
       this.client.enter(this.hasStreamed ? 'streaming' : 'connecting');

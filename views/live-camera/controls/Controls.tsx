@@ -2,7 +2,10 @@ import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ChromeText} from '../../../components/ChromeText';
 import {Segments} from '../../../components/Segments';
-import {imageLimitMessage} from '../../../core/inspection/edition';
+import {
+  atImageLimit,
+  imageLimitMessage,
+} from '../../../core/inspection/edition';
 import type {ProjectSummary} from '../../../core/inspection/project';
 import {IMAGE_MODES, MODE_LABELS} from '../../../core/thermal/modes';
 import type {Radiometry} from '../../../core/thermal/radiometry';
@@ -26,7 +29,7 @@ export const Controls: FC<ControlsProps> = ({project, radiometry, onOpen}) => {
   const dispatch = useStoreDispatch();
   const limits = useStoreSelector(selectLimits);
   const hasPhoto = useHasPhoto();
-  const full = project.imageCount >= limits.imagesPerProject;
+  const full = atImageLimit(project.imageCount, limits);
 
   return (
     <View style={styles.controls}>
