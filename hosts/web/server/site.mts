@@ -89,5 +89,8 @@ export const buildSite = async (
   outDir: string,
   options: SiteOptions,
 ): Promise<void> => {
+  // Vite takes this from the caller's shell. Under "test", which Jest sets, the
+  // worklets library would replace the page's requestAnimationFrame with timers.
+  process.env.NODE_ENV = 'production';
   await build(configFor(outDir, options));
 };
