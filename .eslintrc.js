@@ -10,13 +10,35 @@ const LAYERS = {
   core: [],
 };
 
-const zones = Object.entries(LAYERS).map(([layer, allowed]) => ({
-  target: `./${layer}`,
-  from: [...Object.keys(LAYERS), 'testing', 'e2e', 'bench']
-    .filter(other => other !== layer && !allowed.includes(other))
-    .map(other => `./${other}`),
-  message: `${layer}/ may import only from: ${allowed.join(', ') || 'itself'}.`,
-}));
+/** Inside core/, each part may import only those after it. */
+const CORE = [
+  'workspace',
+  'host.ts',
+  'export',
+  'storage',
+  'camera',
+  'model',
+  'radiometric',
+  'thermal',
+  'base64.ts',
+  'crc32.ts',
+  'errors.ts',
+];
+
+const zones = [
+  ...Object.entries(LAYERS).map(([layer, allowed]) => ({
+    target: `./${layer}`,
+    from: [...Object.keys(LAYERS), 'testing', 'e2e', 'bench']
+      .filter(other => other !== layer && !allowed.includes(other))
+      .map(other => `./${other}`),
+    message: `${layer}/ may import only from: ${allowed.join(', ') || 'itself'}.`,
+  })),
+  ...CORE.slice(1).map((part, index) => ({
+    target: `./core/${part}`,
+    from: CORE.slice(0, index + 1).map(above => `./core/${above}`),
+    message: `core/${part} may import only what is below it.`,
+  })),
+];
 
 const TESTS = ['**/*.test.*', '**/testing/**', 'e2e/**'];
 

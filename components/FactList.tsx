@@ -1,7 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Text} from 'react-native-paper';
-import type {Fact} from '../core/inspection/facts';
+import type {Fact} from '../core/model/facts';
 import {Group} from './Group';
 import {Muted} from './Muted';
 

@@ -1,15 +1,9 @@
+import type {Base64} from './base64';
 import type {ThermalCamera} from './camera/camera';
-import type {LocationSource} from './inspection/location';
+import type {LocationSource} from './model/location';
 import type {Files} from './storage/files';
 import type {SqlDriver} from './storage/sql';
 import type {SkiaKit} from './thermal/painter';
-
-/** One native call each way: base64 in JavaScript costs 170 ms per MB on Hermes. */
-export interface Base64 {
-  encode(bytes: Uint8Array): string;
-  /** The result spans its whole buffer, as Skia needs on a phone. */
-  decode(text: string): Uint8Array;
-}
 
 /** All that the app needs from a platform. Nothing else asks where it runs. */
 export interface Host {

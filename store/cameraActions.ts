@@ -1,6 +1,6 @@
 import {SimulatedCamera} from '../core/camera/simulated/simulatedCamera';
 import {messageOf} from '../core/errors';
-import {formatImageCount} from '../core/inspection/edition';
+import {formatImageCount} from '../core/model/edition';
 import {CENTRE} from '../core/thermal/grid';
 import type {Thunk} from './createStore';
 import {liveChanged, liveReset, selectLive, selectPalette} from './live';

@@ -1,5 +1,6 @@
 import {messageOf} from '../core/errors';
-import type {ExportOptions, ExportResult} from '../core/inspection/workspace';
+import type {ExportOptions} from '../core/export/projectZip';
+import type {ExportResult} from '../core/workspace/workspace';
 import type {Thunk} from './createStore';
 import {warned} from './notice';
 import {recordsChanged} from './records';

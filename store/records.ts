@@ -1,9 +1,9 @@
 import {createApi} from '@reduxjs/toolkit/query/react';
 import type {BaseQueryFn} from '@reduxjs/toolkit/query/react';
 import {messageOf} from '../core/errors';
-import type {Annotation} from '../core/inspection/image';
-import type {ProjectFields, ProjectStatus} from '../core/inspection/project';
-import type {Workspace} from '../core/inspection/workspace';
+import type {Annotation} from '../core/model/image';
+import type {ProjectFields, ProjectStatus} from '../core/model/project';
+import type {Workspace} from '../core/workspace/workspace';
 import {warned} from './notice';
 import type {Services} from './services';
 import type {SettingsState} from './settings';

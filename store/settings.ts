@@ -1,10 +1,10 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import type {MigrationManifest} from 'redux-persist';
-import type {Edition, Limits} from '../core/inspection/edition';
-import {LIMITS} from '../core/inspection/edition';
-import type {Preferences} from '../core/inspection/preferences';
-import {FACTORY_PREFERENCES} from '../core/inspection/preferences';
+import type {Edition, Limits} from '../core/model/edition';
+import {LIMITS} from '../core/model/edition';
+import type {Preferences} from '../core/model/preferences';
+import {FACTORY_PREFERENCES} from '../core/model/preferences';
 import type {Unit} from '../core/thermal/units';
 
 export interface SettingsState extends Preferences {

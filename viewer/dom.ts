@@ -1,4 +1,4 @@
-import type {Fact} from '../core/inspection/facts';
+import type {Fact} from '../core/model/facts';
 
 type Attributes = Record<string, string | number>;
 /** A string always becomes a text node: nothing here is parsed as markup. */

@@ -1,6 +1,6 @@
 import round from 'lodash-es/round';
-import type {ThermalImage} from '../core/inspection/image';
-import {foldCase, holdsAllWords, queryWords} from '../core/inspection/text';
+import type {ThermalImage} from '../core/model/image';
+import {foldCase, holdsAllWords, queryWords} from '../core/model/text';
 import type {Unit} from '../core/thermal/units';
 import {formatNumber, toUnit, unitSign} from '../core/thermal/units';
 

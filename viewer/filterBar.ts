@@ -1,5 +1,5 @@
 import type {Manifest} from '../core/export/manifest';
-import {distinctTags} from '../core/inspection/text';
+import {distinctTags} from '../core/model/text';
 import {parseNumber, unitSign} from '../core/thermal/units';
 import {html} from './dom';
 import type {Filter} from './filter';

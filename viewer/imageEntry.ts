@@ -1,7 +1,7 @@
 import {fileNumber} from '../core/export/manifest';
-import {captureFacts, radiometryFacts} from '../core/inspection/facts';
-import {isSimulated} from '../core/inspection/image';
-import type {NumberedImage} from '../core/inspection/workspace';
+import {captureFacts, radiometryFacts} from '../core/model/facts';
+import type {NumberedImage} from '../core/model/image';
+import {isSimulated} from '../core/model/image';
 import {
   formatReadingWithUnit,
   READING_LABELS,

@@ -1,4 +1,4 @@
-import type {NumberedImage} from '../core/inspection/workspace';
+import type {NumberedImage} from '../core/model/image';
 import {MARKER_NAMES, markerPlace} from '../core/thermal/markers';
 import {PALETTES} from '../core/thermal/palettes';
 import type {Unit} from '../core/thermal/units';

@@ -3,8 +3,8 @@ import {
   formatSiteTime,
   projectFacts,
   radiometryFacts,
-} from '../core/inspection/facts';
-import {FIELD_GROUPS} from '../core/inspection/project';
+} from '../core/model/facts';
+import {FIELD_GROUPS} from '../core/model/project';
 import {factList, html, tagList, titled, userText} from './dom';
 
 export const projectFields = ({

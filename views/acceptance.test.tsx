@@ -2,7 +2,7 @@
 // browser, and is in e2e/.
 import {fireEvent, screen} from '@testing-library/react-native';
 import {unzipSync} from 'fflate';
-import {createLocationSource} from '../core/inspection/location';
+import {createLocationSource} from '../core/model/location';
 import {
   button,
   chooseFromMenu,

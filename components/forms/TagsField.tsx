@@ -1,7 +1,7 @@
 import {useField} from 'formik';
 import {useState} from 'react';
 import type {FC} from 'react';
-import {splitTags} from '../../core/inspection/text';
+import {splitTags} from '../../core/model/text';
 import {strings} from '../strings';
 import {TextField} from './TextField';
 

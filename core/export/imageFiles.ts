@@ -1,5 +1,5 @@
 import groupBy from 'lodash-es/groupBy';
-import type {DamagedImage, NumberedImage} from '../inspection/workspace';
+import type {DamagedImage, NumberedImage} from '../model/image';
 import type {FileCheck, Files} from '../storage/files';
 import type {PathField} from './manifest';
 import {IMAGE_FILES, pathInZip} from './manifest';

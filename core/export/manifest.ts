@@ -1,7 +1,7 @@
 import pick from 'lodash-es/pick';
-import type {Project} from '../inspection/project';
-import {TEXT_FIELDS} from '../inspection/project';
-import type {NumberedImage} from '../inspection/workspace';
+import type {NumberedImage} from '../model/image';
+import type {Project} from '../model/project';
+import {TEXT_FIELDS} from '../model/project';
 import type {Unit} from '../thermal/units';
 
 export interface ExportedProject extends Omit<Project, 'defaultRadiometry'> {

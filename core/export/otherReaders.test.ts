@@ -1,6 +1,6 @@
 import {format} from 'date-fns/format';
 import {describeNeeding} from '../../testing/needs';
-import {projectFields} from '../inspection/testing/samples';
+import {projectFields} from '../workspace/testing/samples';
 import {outputOf, projectWith, scratchFolder} from './testing/exports';
 
 const READ_WITH_PYTHON = `

@@ -1,5 +1,5 @@
 import {strFromU8, unzipSync} from 'fflate';
-import {tinyFrame} from '../inspection/testing/samples';
+import {tinyFrame} from '../workspace/testing/samples';
 import {drawJpeg, decodeImage} from '../thermal/pictures';
 import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
 import {loadSkia} from '../../hosts/node/skia';

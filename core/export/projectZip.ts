@@ -1,16 +1,13 @@
 import {strToU8} from 'fflate';
 import sumBy from 'lodash-es/sumBy';
-import type {Host} from '../host';
-import type {Project} from '../inspection/project';
-import type {
-  DamagedImage,
-  ExportOptions,
-  NumberedImage,
-} from '../inspection/workspace';
-import type {FileCheck} from '../storage/files';
+import type {DamagedImage, NumberedImage} from '../model/image';
+import type {Project} from '../model/project';
+import type {FileCheck, Files} from '../storage/files';
+import type {Unit} from '../thermal/units';
 import type {FaultyFile, ImageFile} from './imageFiles';
 import {damagedImages, listImageFiles, readImageFile} from './imageFiles';
 import {createManifest} from './manifest';
+import type {PictureTools} from './viewerPage';
 import {
   inlinePicture,
   inlinePictureBytes,
@@ -20,10 +17,19 @@ import {
 import {assertFitsZip} from './zipRecords';
 import {ZipWriter} from './zipWriter';
 
-export type ExportTools = Pick<
-  Host,
-  'files' | 'skia' | 'base64' | 'viewerTemplate'
->;
+export interface ExportTools extends PictureTools {
+  files: Files;
+  /** The built viewer, before a project's data is put into it. */
+  viewerTemplate: string;
+}
+
+export interface ExportOptions {
+  unit: Unit;
+  /** Damaged images that the user has agreed to leave out. */
+  leaveOut?: string[];
+  /** The share of the work that is done, 0–1. */
+  onProgress?: (share: number) => void;
+}
 
 export interface ProjectSnapshot {
   project: Project;

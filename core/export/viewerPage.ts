@@ -1,9 +1,15 @@
 // How a project goes into the viewer's page. The viewer reads it back by id.
 import {strToU8} from 'fflate';
-import type {Host} from '../host';
+import type {Base64} from '../base64';
+import type {SkiaKit} from '../thermal/painter';
 import {shrinkToJpeg} from '../thermal/pictures';
 import type {ImageFile} from './imageFiles';
 import type {Manifest} from './manifest';
+
+export interface PictureTools {
+  skia: SkiaKit;
+  base64: Base64;
+}
 
 const DATA_SLOT = '<!-- project data -->';
 
@@ -30,7 +36,7 @@ export const isShownInViewer = ({field}: ImageFile): boolean =>
 const needsShrinking = ({field, sizeBytes}: ImageFile): boolean =>
   field === 'visualJpgPath' && sizeBytes > SMALL_PHOTO_BYTES;
 
-const printSized = (skia: Host['skia'], photo: Uint8Array): Uint8Array => {
+const printSized = (skia: SkiaKit, photo: Uint8Array): Uint8Array => {
   try {
     return shrinkToJpeg(skia, photo, PHOTO_LONG_SIDE);
   } catch {
@@ -46,7 +52,7 @@ const imageElement = ({name, field}: ImageFile, base64: string): string => {
 
 /** A thermal picture goes in as it is, since its colours are its temperatures. */
 export const inlinePicture = (
-  {skia, base64}: Pick<Host, 'skia' | 'base64'>,
+  {skia, base64}: PictureTools,
   file: ImageFile,
   bytes: Uint8Array,
 ): Uint8Array => {

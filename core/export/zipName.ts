@@ -1,6 +1,6 @@
 import {lightFormat} from 'date-fns/lightFormat';
 import deburr from 'lodash-es/deburr';
-import type {Project} from '../inspection/project';
+import type {Project} from '../model/project';
 
 // At 4 bytes each at most, the whole name stays within a file system's 255.
 const MAX_SLUG_CHARACTERS = 40;

@@ -1,5 +1,5 @@
 import type {FileWriter} from '../storage/files';
-import {crc32} from './crc32';
+import {crc32} from '../crc32';
 import type {ZipEntry} from './zipRecords';
 import {
   assertFitsZip,

@@ -5,7 +5,7 @@ import {loadSkia} from '../../hosts/node/skia';
 import {capturePath, describeNeeding, SHARED} from '../../testing/needs';
 import {ReplayCamera} from '../camera/replayCamera';
 import {grabOnce} from '../camera/grabOnce';
-import {LIMITS} from '../inspection/edition';
+import {LIMITS} from '../model/edition';
 import {CODE_COLD, toCelsius} from '../thermal/grid';
 import {formatReading, READING_NAMES, toReadings} from '../thermal/readings';
 import {decodePixels} from '../thermal/testing/skia';

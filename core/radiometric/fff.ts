@@ -1,5 +1,5 @@
 import {strToU8} from 'fflate';
-import {crc32} from '../export/crc32';
+import {crc32} from '../crc32';
 import type {Size} from '../thermal/grid';
 import {concat, startsWith, viewOf} from './bytes';
 import {damaged} from './refusal';

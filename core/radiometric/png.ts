@@ -1,5 +1,5 @@
 import {strFromU8, strToU8, Unzlib, zlibSync} from 'fflate';
-import {crc32} from '../export/crc32';
+import {crc32} from '../crc32';
 import type {Size} from '../thermal/grid';
 import {concat, viewOf} from './bytes';
 import {damaged, Refusal} from './refusal';

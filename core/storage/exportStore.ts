@@ -1,6 +1,7 @@
 import omit from 'lodash-es/omit';
-import type {Project} from '../inspection/project';
-import type {ExportRecord, NumberedImage} from '../inspection/workspace';
+import type {ExportRecord} from '../model/exportRecord';
+import type {NumberedImage} from '../model/image';
+import type {Project} from '../model/project';
 import type {Database} from './database';
 import type {StoredFile} from './imageStore';
 import {readImages} from './imageStore';

@@ -2,7 +2,7 @@ import {Mutex} from 'async-mutex';
 import {AppError} from '../errors';
 import type {Files} from './files';
 import type {LeftoverStore} from './leftoverStore';
-import {newId} from './stamps';
+import {newId} from '../model/stamps';
 import {writeFile} from './writeFile';
 
 // For files being written. Only names that were made here are cleared: on a

@@ -1,11 +1,10 @@
 import {AppError} from '../errors';
-import {annotationSchema} from '../inspection/annotationSchema';
-import type {Limits} from '../inspection/edition';
-import {atImageLimit, imageLimitMessage} from '../inspection/edition';
-import type {Annotation, ThermalImage} from '../inspection/image';
-import {imageSchema} from '../inspection/imageSchema';
-import type {NumberedImage} from '../inspection/workspace';
-import {checked} from './checked';
+import {annotationSchema} from '../model/annotationSchema';
+import {checked} from '../model/checked';
+import type {Limits} from '../model/edition';
+import {atImageLimit, imageLimitMessage} from '../model/edition';
+import type {Annotation, NumberedImage, ThermalImage} from '../model/image';
+import {imageSchema} from '../model/imageSchema';
 import type {Database, Query} from './database';
 import type {FileCheck} from './files';
 import {markChanged, readProject} from './projectStore';

@@ -1,18 +1,18 @@
 import {AppError} from '../errors';
-import type {Limits} from '../inspection/edition';
-import {atProjectLimit, projectLimitMessage} from '../inspection/edition';
+import {checked} from '../model/checked';
+import type {Limits} from '../model/edition';
+import {atProjectLimit, projectLimitMessage} from '../model/edition';
 import type {
   Project,
+  ProjectContents,
   ProjectFields,
   ProjectStatus,
   ProjectSummary,
-} from '../inspection/project';
-import {projectSchema} from '../inspection/projectSchema';
-import type {ProjectContents} from '../inspection/workspace';
-import {checked} from './checked';
+} from '../model/project';
+import {projectSchema} from '../model/projectSchema';
+import {newId, timestamp} from '../model/stamps';
 import type {Database, Query} from './database';
 import {found, insert, select, update} from './rows';
-import {newId, timestamp} from './stamps';
 
 export interface ProjectStore {
   /** The latest change first. Without a status, all of them. */

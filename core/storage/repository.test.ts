@@ -1,10 +1,10 @@
 import {openSqlite} from '../../hosts/node/sqlite';
-import {LIMITS} from '../inspection/edition';
+import {LIMITS} from '../model/edition';
 import {
   imageRecord,
   outcomeOf,
   projectFields,
-} from '../inspection/testing/samples';
+} from '../workspace/testing/samples';
 import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
 import {openRepository} from './repository';
 

@@ -1,5 +1,5 @@
 import {AppError, messageOf} from '../errors';
-import type {Limits} from '../inspection/edition';
+import type {Limits} from '../model/edition';
 import {Database, unreadableDatabase} from './database';
 import type {ExportStore} from './exportStore';
 import {createExportStore} from './exportStore';

@@ -1,4 +1,4 @@
-import {LIMITS} from '../inspection/edition';
+import {LIMITS} from '../model/edition';
 import {formatReading, READING_NAMES, toReadings} from './readings';
 
 const read = frame =>

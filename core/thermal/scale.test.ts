@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {LIMITS} from '../inspection/edition';
+import {LIMITS} from '../model/edition';
 import {toCelsius} from './grid';
 import {fixAt, fixedScaleSchema, scaleFor} from './scale';
 import {formatDegrees, UNITS} from './units';

@@ -1,4 +1,4 @@
-import type {Base64} from '../../core/host';
+import type {Base64} from '../../core/base64';
 import {wholeBytes} from './files';
 
 export const base64: Base64 = {

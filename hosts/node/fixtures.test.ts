@@ -1,7 +1,7 @@
 import {cpSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-import {openWorkspace} from '../../core/inspection/openWorkspace';
-import {captureRequest} from '../../core/inspection/testing/samples';
+import {openWorkspace} from '../../core/workspace/openWorkspace';
+import {captureRequest} from '../../core/workspace/testing/samples';
 import {MIGRATIONS} from '../../core/storage/migrations';
 import {createNodeHost} from './host';
 import {manifestAt} from './testing/command';

@@ -1,5 +1,5 @@
-import type {LocationSource} from '../../core/inspection/location';
-import {createLocationSource} from '../../core/inspection/location';
+import type {LocationSource} from '../../core/model/location';
+import {createLocationSource} from '../../core/model/location';
 
 /** A desktop has no receiver: nothing is refused, and no fix ever comes. */
 export const createLocation = (): LocationSource =>

@@ -1,7 +1,7 @@
 // npm run replay. It exits with 0 if all was stored and exported, with 1 if
 // anything was not, and with 2 if the command line is wrong.
 import {messageOf} from '../../core/errors';
-import {openWorkspace} from '../../core/inspection/openWorkspace';
+import {openWorkspace} from '../../core/workspace/openWorkspace';
 import {lockFolder, temporaryFolder} from './dataFolder';
 import {makeFolder, writing} from './disk';
 import {createNodeHost} from './host';

@@ -3,10 +3,10 @@ import {parseArgs} from 'node:util';
 import mapValues from 'lodash-es/mapValues';
 import pickBy from 'lodash-es/pickBy';
 import {messageOf} from '../../core/errors';
-import type {Edition} from '../../core/inspection/edition';
-import {EDITIONS} from '../../core/inspection/edition';
-import {blankProject, projectSchema} from '../../core/inspection/projectSchema';
-import {checked} from '../../core/storage/checked';
+import type {Edition} from '../../core/model/edition';
+import {EDITIONS} from '../../core/model/edition';
+import {blankProject, projectSchema} from '../../core/model/projectSchema';
+import {checked} from '../../core/model/checked';
 import {quantitySchema} from '../../core/thermal/quantity';
 import type {Radiometry} from '../../core/thermal/radiometry';
 import {

@@ -1,9 +1,9 @@
 import {messageOf} from '../../core/errors';
 import type {Host} from '../../core/host';
-import {formatImageCount} from '../../core/inspection/edition';
-import type {Project} from '../../core/inspection/project';
-import {blankProject} from '../../core/inspection/projectSchema';
-import type {Workspace} from '../../core/inspection/workspace';
+import {formatImageCount} from '../../core/model/edition';
+import type {Project} from '../../core/model/project';
+import {blankProject} from '../../core/model/projectSchema';
+import type {Workspace} from '../../core/workspace/workspace';
 import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
 import {
   READING_LABELS,

@@ -2,8 +2,8 @@ import {existsSync, mkdirSync, readdirSync} from 'node:fs';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import fc from 'fast-check';
-import {openWorkspace} from '../../core/inspection/openWorkspace';
-import {pathsOf} from '../../core/inspection/testing/site';
+import {openWorkspace} from '../../core/workspace/openWorkspace';
+import {pathsOf} from '../../core/workspace/testing/site';
 import {LOCK_FILE, lockFolder} from './dataFolder';
 import {DATABASE_FILE, createNodeHost} from './host';
 import {

@@ -1,5 +1,5 @@
 import {DevSettings, PermissionsAndroid, Platform} from 'react-native';
-import {VendorCamera} from '../../core/camera/vendor/vendorCamera';
+import {VendorCamera} from '../../core/camera/flir/vendorCamera';
 import type {Host} from '../../core/host';
 import NativeVendorCamera from '../../modules/vendor-camera/src/NativeVendorCamera';
 import {base64} from './base64';

@@ -1,6 +1,6 @@
 import * as skia from '@shopify/react-native-skia';
 import type {Host} from '../../core/host';
-import {createLocationSource} from '../../core/inspection/location';
+import {createLocationSource} from '../../core/model/location';
 import {base64} from './base64';
 import {cameraFactory} from './camera';
 import {openDatabase} from './database';

@@ -1,5 +1,5 @@
 import './testing/mocks';
-import {createLocationSource} from '../../core/inspection/location';
+import {createLocationSource} from '../../core/model/location';
 import {describeLocationContract} from '../testing/locationContract';
 import {createPositionService} from './position';
 import {changeSetting, world} from './testing/fakeGeolocation';

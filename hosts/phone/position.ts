@@ -1,5 +1,5 @@
 import {Platform} from 'react-native';
-import type {PositionService} from '../../core/inspection/location';
+import type {PositionService} from '../../core/model/location';
 import {createAndroidPositions} from './positionAndroid';
 import {createIosPositions} from './positionIos';
 

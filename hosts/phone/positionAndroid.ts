@@ -1,7 +1,7 @@
 import Geolocation from '@react-native-community/geolocation';
 import noop from 'lodash-es/noop';
 import {PermissionsAndroid} from 'react-native';
-import type {PositionService} from '../../core/inspection/location';
+import type {PositionService} from '../../core/model/location';
 import {SILENCE_MS, toFix, watchPosition} from './positionWatch';
 
 const COARSE = 'android.permission.ACCESS_COARSE_LOCATION';

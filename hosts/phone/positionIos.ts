@@ -1,6 +1,6 @@
 import Geolocation from '@react-native-community/geolocation';
 import once from 'lodash-es/once';
-import type {PositionService} from '../../core/inspection/location';
+import type {PositionService} from '../../core/model/location';
 import {watchPosition} from './positionWatch';
 
 const prompt = (): Promise<unknown> =>

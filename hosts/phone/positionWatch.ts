@@ -1,6 +1,6 @@
 import Geolocation from '@react-native-community/geolocation';
 import type {GeolocationResponse} from '@react-native-community/geolocation';
-import type {Fix} from '../../core/inspection/location';
+import type {Fix} from '../../core/model/location';
 
 /** Well inside the 60 s for which a fix may be used. */
 export const SILENCE_MS = 15_000;

@@ -1,4 +1,4 @@
-import type {Fix} from '../../core/inspection/location';
+import type {Fix} from '../../core/model/location';
 
 export type Place = Omit<Fix, 'takenAt'>;
 

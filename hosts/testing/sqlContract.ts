@@ -1,10 +1,10 @@
-import {LIMITS} from '../../core/inspection/edition';
+import {LIMITS} from '../../core/model/edition';
 import {
   imageRecord,
   outcomeOf,
   projectFields,
   tinyFrame,
-} from '../../core/inspection/testing/samples';
+} from '../../core/workspace/testing/samples';
 import {MIGRATIONS} from '../../core/storage/migrations';
 import type {Repository} from '../../core/storage/repository';
 import {openRepository} from '../../core/storage/repository';

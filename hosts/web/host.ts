@@ -2,7 +2,7 @@ import * as skia from '@shopify/react-native-skia';
 import {replayListing, viewerTemplate} from 'virtual:served';
 import {ReplayCamera} from '../../core/camera/replayCamera';
 import type {Host} from '../../core/host';
-import {createLocationSource} from '../../core/inspection/location';
+import {createLocationSource} from '../../core/model/location';
 import {base64} from './adapters/base64';
 import {openDatabase} from './adapters/database';
 import {createFiles} from './adapters/files';

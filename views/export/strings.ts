@@ -1,4 +1,4 @@
-import type {DamagedImage} from '../../core/inspection/workspace';
+import type {DamagedImage} from '../../core/model/image';
 
 export const strings = {
   title: 'Export',

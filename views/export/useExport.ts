@@ -1,6 +1,6 @@
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {messageOf} from '../../core/errors';
-import type {ExportResult} from '../../core/inspection/workspace';
+import type {ExportResult} from '../../core/workspace/workspace';
 import {exportProject, shareZip} from '../../store/exportActions';
 import {useStoreDispatch} from '../../store/hooks';
 import {told, warned} from '../../store/notice';

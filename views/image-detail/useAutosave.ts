@@ -3,8 +3,8 @@ import isEqual from 'lodash-es/isEqual';
 import throttle from 'lodash-es/throttle';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {AppState} from 'react-native';
-import {annotationSchema} from '../../core/inspection/annotationSchema';
-import type {Annotation} from '../../core/inspection/image';
+import {annotationSchema} from '../../core/model/annotationSchema';
+import type {Annotation} from '../../core/model/image';
 import {records} from '../../store/records';
 
 const INTERVAL_MS = 500;

@@ -3,7 +3,7 @@ import type {FC} from 'react';
 import {Page} from '../../components/Page';
 import {PendingPage} from '../../components/PendingPage';
 import {SimulatedBanner} from '../../components/thermal/SimulatedBanner';
-import type {ProjectSummary} from '../../core/inspection/project';
+import type {ProjectSummary} from '../../core/model/project';
 import type {Screens} from '../../helpers/navigation';
 import {useStoreSelector} from '../../store/hooks';
 import {selectLive} from '../../store/live';

@@ -4,7 +4,7 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import {storageFull} from '../../core/errors';
-import {createLocationSource} from '../../core/inspection/location';
+import {createLocationSource} from '../../core/model/location';
 import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
 import {
   button,

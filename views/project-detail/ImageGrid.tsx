@@ -2,7 +2,7 @@ import type {FC} from 'react';
 import {FlatList} from 'react-native';
 import {Loaded} from '../../components/Loaded';
 import {Message} from '../../components/Message';
-import type {ProjectSummary} from '../../core/inspection/project';
+import type {ProjectSummary} from '../../core/model/project';
 import {records} from '../../store/records';
 import {ImageTile} from './ImageTile';
 import {ProjectFacts, ProjectHeadline} from './Summary';

@@ -4,9 +4,9 @@ import {StoredPicture} from '../../components/StoredPicture';
 import {strings} from '../../components/strings';
 import {PictureLabel} from '../../components/thermal/PictureLabel';
 import {SimulatedBanner} from '../../components/thermal/SimulatedBanner';
-import {formatSiteClock} from '../../core/inspection/facts';
-import {isSimulated} from '../../core/inspection/image';
-import type {NumberedImage} from '../../core/inspection/workspace';
+import {formatSiteClock} from '../../core/model/facts';
+import type {NumberedImage} from '../../core/model/image';
+import {isSimulated} from '../../core/model/image';
 import {
   formatReadingWithUnit,
   READING_LABELS,

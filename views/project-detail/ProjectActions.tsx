@@ -1,8 +1,8 @@
 import type {FC} from 'react';
 import {Action} from '../../components/Action';
 import {Footer} from '../../components/Footer';
-import {atImageLimit, imageLimitMessage} from '../../core/inspection/edition';
-import type {ProjectSummary} from '../../core/inspection/project';
+import {atImageLimit, imageLimitMessage} from '../../core/model/edition';
+import type {ProjectSummary} from '../../core/model/project';
 import {useNavigator} from '../../helpers/navigation';
 import {useStoreSelector} from '../../store/hooks';
 import {selectLimits} from '../../store/settings';

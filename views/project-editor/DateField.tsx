@@ -3,7 +3,7 @@ import {useState} from 'react';
 import type {FC} from 'react';
 import {Action} from '../../components/Action';
 import {FieldFrame} from '../../components/forms/FieldFrame';
-import {formatDay} from '../../core/inspection/facts';
+import {formatDay} from '../../core/model/facts';
 import {DatePicker} from './DatePicker';
 
 export const DateField: FC<{name: string; label: string}> = ({name, label}) => {

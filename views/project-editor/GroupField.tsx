@@ -1,12 +1,12 @@
 import type {FC} from 'react';
 import {ChoiceField} from '../../components/forms/ChoiceField';
 import {TextField} from '../../components/forms/TextField';
-import type {GroupedField} from '../../core/inspection/project';
+import type {GroupedField} from '../../core/model/project';
 import {
   FIELD_LABELS,
   INSPECTION_TYPE_LABELS,
   INSPECTION_TYPES,
-} from '../../core/inspection/project';
+} from '../../core/model/project';
 import {DateField} from './DateField';
 
 const TYPE_OPTIONS = INSPECTION_TYPES.map(value => ({

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import type {FC} from 'react';
 import {PendingPage} from '../../components/PendingPage';
-import {blankProject} from '../../core/inspection/projectSchema';
+import {blankProject} from '../../core/model/projectSchema';
 import type {Screens} from '../../helpers/navigation';
 import {useStoreSelector} from '../../store/hooks';
 import {records} from '../../store/records';

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {TEXT_FIELD_LABELS} from '../../core/inspection/project';
+import {TEXT_FIELD_LABELS} from '../../core/model/project';
 import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
 import {pressHardwareBack} from '../../testing/screens';
 import {

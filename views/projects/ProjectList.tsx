@@ -1,7 +1,7 @@
 import type {FC, ReactElement} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {Loaded} from '../../components/Loaded';
-import type {ProjectStatus} from '../../core/inspection/project';
+import type {ProjectStatus} from '../../core/model/project';
 import {records} from '../../store/records';
 import {ProjectRow} from './ProjectRow';
 

@@ -4,7 +4,7 @@ import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from 'react-native-paper';
 import {Confirm} from '../../components/Confirm';
-import type {Project} from '../../core/inspection/project';
+import type {Project} from '../../core/model/project';
 import {raiseShield} from '../../helpers/tapShield';
 import {TOUCH, useRoles} from '../../helpers/theme';
 import {useStoreDispatch} from '../../store/hooks';

@@ -1,8 +1,8 @@
 import type {FC} from 'react';
 import {Row} from '../../components/Row';
 import {Thumbnail} from '../../components/Thumbnail';
-import {formatImageCount} from '../../core/inspection/edition';
-import type {ProjectSummary} from '../../core/inspection/project';
+import {formatImageCount} from '../../core/model/edition';
+import type {ProjectSummary} from '../../core/model/project';
 import {formatMoment, joinParts} from '../../helpers/format';
 import {useNavigator} from '../../helpers/navigation';
 import {useStoreSelector} from '../../store/hooks';

@@ -6,10 +6,7 @@ import {Message} from '../../components/Message';
 import {Page} from '../../components/Page';
 import {Row} from '../../components/Row';
 import {BarIcon, TopBar} from '../../components/TopBar';
-import {
-  atProjectLimit,
-  projectLimitMessage,
-} from '../../core/inspection/edition';
+import {atProjectLimit, projectLimitMessage} from '../../core/model/edition';
 import {countOf} from '../../helpers/format';
 import {useNavigator} from '../../helpers/navigation';
 import {useRoles} from '../../helpers/theme';

@@ -1,4 +1,4 @@
-import type {ProjectContents} from '../../core/inspection/workspace';
+import type {ProjectContents} from '../../core/model/project';
 import {countOf} from '../../helpers/format';
 
 export const strings = {

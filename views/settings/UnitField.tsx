@@ -2,7 +2,7 @@ import {useFormikContext} from 'formik';
 import type {FC} from 'react';
 import {Choices} from '../../components/forms/Choices';
 import {FieldFrame} from '../../components/forms/FieldFrame';
-import type {Preferences} from '../../core/inspection/preferences';
+import type {Preferences} from '../../core/model/preferences';
 import {settleEntries} from '../../core/thermal/quantity';
 import {RADIOMETRY_QUANTITIES} from '../../core/thermal/radiometry';
 import type {Unit} from '../../core/thermal/units';

@@ -2,11 +2,11 @@ import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {AppState} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import {ScriptedCamera} from '../../core/camera/testing/scriptedCamera';
-import {openWorkspace} from '../../core/inspection/openWorkspace';
+import {openWorkspace} from '../../core/workspace/openWorkspace';
 import {
   captureRequest,
   projectFields,
-} from '../../core/inspection/testing/samples';
+} from '../../core/workspace/testing/samples';
 import {resetScreens, ScreenStack} from '../../testing/screens';
 import {createTestHost} from '../../testing/testHost';
 import {registerScreens} from '../registerScreens';

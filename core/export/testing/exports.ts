@@ -5,8 +5,8 @@ import path from 'node:path';
 import {grabFile} from '../../../hosts/node/grabFile';
 import {capturePath} from '../../../testing/needs';
 import {createTestHost} from '../../../testing/testHost';
-import {openWorkspace} from '../../inspection/openWorkspace';
-import {captureRequest, projectFields} from '../../inspection/testing/samples';
+import {openWorkspace} from '../../workspace/openWorkspace';
+import {captureRequest, projectFields} from '../../workspace/testing/samples';
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
 
 const realFrame = (skia, name) =>

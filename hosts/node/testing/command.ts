@@ -7,7 +7,7 @@ import {
   DEFAULT_SCENE,
   exposeScene,
 } from '../../../core/camera/testing/scene';
-import {manifestOf} from '../../../core/inspection/testing/site';
+import {manifestOf} from '../../../core/workspace/testing/site';
 import {writeRadiometricJpeg} from '../../../core/radiometric/radiometricJpeg';
 import {FACTORY_RADIOMETRY} from '../../../core/thermal/radiometry';
 import {ROOT} from '../../../testing/needs';

@@ -4,11 +4,11 @@ import {mkdirSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {SimulatedCamera} from '../../../core/camera/simulated/simulatedCamera';
 import {grabOnce} from '../../../core/camera/grabOnce';
-import {openWorkspace} from '../../../core/inspection/openWorkspace';
+import {openWorkspace} from '../../../core/workspace/openWorkspace';
 import {
   captureRequest,
   projectFields,
-} from '../../../core/inspection/testing/samples';
+} from '../../../core/workspace/testing/samples';
 import {MIGRATIONS} from '../../../core/storage/migrations';
 import {DATABASE_FILE, createNodeHost} from '../host';
 

@@ -1,5 +1,5 @@
 import {strFromU8, strToU8} from 'fflate';
-import type {Base64} from '../../../core/host';
+import type {Base64} from '../../../core/base64';
 
 // `btoa` and `atob` speak Latin-1, one character a byte.
 const LATIN_1 = true;

@@ -1,4 +1,4 @@
-import type {Fix, PositionService} from '../../../core/inspection/location';
+import type {Fix, PositionService} from '../../../core/model/location';
 
 /** A watch reports only movement, so it is begun anew well within a fix's life. */
 const RENEW_MS = 20_000;

@@ -2,11 +2,8 @@ import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ChromeText} from '../../../components/ChromeText';
 import {Segments} from '../../../components/Segments';
-import {
-  atImageLimit,
-  imageLimitMessage,
-} from '../../../core/inspection/edition';
-import type {ProjectSummary} from '../../../core/inspection/project';
+import {atImageLimit, imageLimitMessage} from '../../../core/model/edition';
+import type {ProjectSummary} from '../../../core/model/project';
 import {IMAGE_MODES, MODE_LABELS} from '../../../core/thermal/modes';
 import type {Radiometry} from '../../../core/thermal/radiometry';
 import {CHROME} from '../../../helpers/theme';

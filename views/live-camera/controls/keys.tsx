@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from 'react-native-paper';
 import {ChromeText} from '../../../components/ChromeText';
 import {Gradient} from '../../../components/thermal/Gradient';
-import {radiometryFacts} from '../../../core/inspection/facts';
+import {radiometryFacts} from '../../../core/model/facts';
 import {isLowEmissivity} from '../../../core/thermal/emissivity';
 import {PALETTES} from '../../../core/thermal/palettes';
 import type {Radiometry} from '../../../core/thermal/radiometry';

@@ -1,7 +1,7 @@
 import {strFromU8, unzipSync} from 'fflate';
 import {createTestHost} from '../../../testing/testHost';
 import {TINY_JPEG} from '../../camera/testing/scene';
-import {newId} from '../../storage/stamps';
+import {newId} from '../../model/stamps';
 import {openWorkspace} from '../openWorkspace';
 import {captureRequest, projectFields, tinyFrame} from './samples';
 

@@ -1,17 +1,19 @@
 import type {GrabbedFrame} from '../camera/camera';
-import type {ImageMode} from '../thermal/modes';
-import type {PaletteName} from '../thermal/palettes';
-import type {ScaleSetting} from '../thermal/scale';
-import type {Unit} from '../thermal/units';
-import type {Limits} from './edition';
-import type {Annotation, ThermalImage} from './image';
-import type {Fix} from './location';
+import type {ExportOptions} from '../export/projectZip';
+import type {Limits} from '../model/edition';
+import type {ExportRecord} from '../model/exportRecord';
+import type {Annotation, DamagedImage, NumberedImage} from '../model/image';
+import type {Fix} from '../model/location';
 import type {
   Project,
+  ProjectContents,
   ProjectFields,
   ProjectStatus,
   ProjectSummary,
-} from './project';
+} from '../model/project';
+import type {ImageMode} from '../thermal/modes';
+import type {PaletteName} from '../thermal/palettes';
+import type {ScaleSetting} from '../thermal/scale';
 
 export interface CaptureRequest {
   projectId: string;
@@ -22,46 +24,10 @@ export interface CaptureRequest {
   fix: Fix | null;
 }
 
-/** An image with its place in its project's capture order, from 1. */
-export interface NumberedImage extends ThermalImage {
-  number: number;
-}
-
-export interface ExportRecord {
-  id: string;
-  projectId: string;
-  filePath: string;
-  createdAt: string;
-  sizeBytes: number;
-}
-
-export interface ExportOptions {
-  unit: Unit;
-  /** Damaged images that the user has agreed to leave out. */
-  leaveOut?: string[];
-  /** The share of the work that is done, 0–1. */
-  onProgress?: (share: number) => void;
-}
-
-export interface DamagedImage {
-  id: string;
-  number: number;
-  /** For the user: "its thermal picture is missing". */
-  problem: string;
-}
-
 export type ExportResult =
   | {outcome: 'created'; record: ExportRecord; imageCount: number}
   /** No ZIP was made. Every damaged image is listed. */
   | {outcome: 'damaged'; images: DamagedImage[]};
-
-/** What deleting a project would take with it. */
-export interface ProjectContents {
-  imageCount: number;
-  /** Images that are in no ZIP yet. */
-  unexportedCount: number;
-  zipCount: number;
-}
 
 export interface SearchResult {
   project: ProjectSummary;

@@ -73,3 +73,11 @@ export interface ProjectSummary extends Project {
   /** The thermal picture of the latest image. */
   coverPath: string | null;
 }
+
+/** What deleting a project would take with it. */
+export interface ProjectContents {
+  imageCount: number;
+  /** Images that are in no ZIP yet. */
+  unexportedCount: number;
+  zipCount: number;
+}

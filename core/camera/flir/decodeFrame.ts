@@ -1,7 +1,7 @@
 import clamp from 'lodash-es/clamp';
 import mapValues from 'lodash-es/mapValues';
 import round from 'lodash-es/round';
-import type {Base64} from '../../host';
+import type {Base64} from '../../base64';
 import {assertComplete, readSegments} from '../../radiometric/jpeg';
 import type {Subject} from '../../thermal/painter';
 import type {Radiometry} from '../../thermal/radiometry';

@@ -2,9 +2,9 @@ import type {GrabbedFrame} from '../../camera/camera';
 import {CENTRE, toCode} from '../../thermal/grid';
 import {measure} from '../../thermal/measure';
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
-import {LIMITS} from '../edition';
+import {LIMITS} from '../../model/edition';
 import {imageFromFrame} from '../imageFromFrame';
-import {blankProject} from '../projectSchema';
+import {blankProject} from '../../model/projectSchema';
 import type {CaptureRequest} from '../workspace';
 
 export const projectFields = (change = {}) => ({

@@ -1,9 +1,9 @@
 import difference from 'lodash-es/difference';
 import groupBy from 'lodash-es/groupBy';
 import type {Repository} from '../storage/repository';
-import {projectFacts} from './facts';
-import type {Project} from './project';
-import {queryWords, wordsIn} from './text';
+import {projectFacts} from '../model/facts';
+import type {Project} from '../model/project';
+import {queryWords, wordsIn} from '../model/text';
 import type {SearchResult} from './workspace';
 
 /** The date is found both as it is shown and as yyyy-mm-dd. */

@@ -1,13 +1,13 @@
 import type {GrabbedFrame} from '../camera/camera';
-import {crc32} from '../export/crc32';
+import {crc32} from '../crc32';
+import type {NumberedImage, ThermalImage} from '../model/image';
+import {newId} from '../model/stamps';
 import type {StoredFile} from '../storage/imageStore';
-import {newId} from '../storage/stamps';
 import {writeFile} from '../storage/writeFile';
 import type {Painter} from '../thermal/painter';
 import type {Context} from './context';
-import type {ThermalImage} from './image';
 import {imageFromFrame} from './imageFromFrame';
-import type {CaptureRequest, NumberedImage} from './workspace';
+import type {CaptureRequest} from './workspace';
 
 /** The bytes of an image's files, by their paths. */
 const drawFiles = (

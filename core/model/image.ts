@@ -46,3 +46,15 @@ export const SIMULATED_MODEL = 'Simulated';
 /** Its temperatures were made up by the simulated camera. */
 export const isSimulated = ({cameraModel}: ThermalImage): boolean =>
   cameraModel === SIMULATED_MODEL;
+
+/** An image with its place in its project's capture order, from 1. */
+export interface NumberedImage extends ThermalImage {
+  number: number;
+}
+
+export interface DamagedImage {
+  id: string;
+  number: number;
+  /** For the user: "its thermal picture is missing". */
+  problem: string;
+}

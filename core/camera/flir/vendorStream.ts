@@ -1,5 +1,5 @@
 import once from 'lodash-es/once';
-import type {Base64} from '../../host';
+import type {Base64} from '../../base64';
 import type {RawFrame} from '../camera';
 import {calibratingError} from '../camera';
 import type {DecodedFrame} from './decodeFrame';

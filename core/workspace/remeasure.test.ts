@@ -10,7 +10,7 @@ import {readRadiometricJpeg} from '../radiometric/radiometricJpeg';
 import {RADIOMETRY_QUANTITIES} from '../thermal/radiometry';
 import {toReadings} from '../thermal/readings';
 import {scaleFor} from '../thermal/scale';
-import {EDITIONS} from './edition';
+import {EDITIONS} from '../model/edition';
 import {openSite} from './testing/site';
 
 jest.mock('../thermal/skiaPainter', () => require('./testing/quickPainter'));

@@ -1,11 +1,11 @@
-import {checked} from '../storage/checked';
-import {timestamp} from '../storage/stamps';
+import {checked} from '../model/checked';
+import {timestamp} from '../model/stamps';
 import {toReadings} from '../thermal/readings';
 import type {TemperatureRange} from '../thermal/scale';
 import {fixedScaleSchema, scaleFor} from '../thermal/scale';
-import type {ThermalImage} from './image';
-import {imageSchema, positionSchema} from './imageSchema';
-import type {Fix} from './location';
+import type {ThermalImage} from '../model/image';
+import {imageSchema, positionSchema} from '../model/imageSchema';
+import type {Fix} from '../model/location';
 import type {CaptureRequest} from './workspace';
 
 const NO_POSITION = {lat: null, lon: null, gpsAccuracyM: null};

@@ -1,5 +1,5 @@
+import type {Base64} from '../../base64';
 import {messageOf} from '../../errors';
-import type {Base64} from '../../host';
 import {CameraError} from '../camera';
 import type {DecodedFrame} from './decodeFrame';
 import {decodeFrame} from './decodeFrame';

@@ -2,7 +2,7 @@ import type {Host} from '../host';
 import type {Housekeeper} from '../storage/housekeeper';
 import type {Repository} from '../storage/repository';
 import type {Painter} from '../thermal/painter';
-import type {Limits} from './edition';
+import type {Limits} from '../model/edition';
 
 export type WorkspaceHost = Pick<
   Host,

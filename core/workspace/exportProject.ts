@@ -1,8 +1,10 @@
+import type {ExportOptions} from '../export/projectZip';
 import {writeProjectZip} from '../export/projectZip';
 import {zipName} from '../export/zipName';
-import {newId, timestamp} from '../storage/stamps';
+import type {ExportRecord} from '../model/exportRecord';
+import {newId, timestamp} from '../model/stamps';
 import type {Context} from './context';
-import type {ExportOptions, ExportRecord, ExportResult} from './workspace';
+import type {ExportResult} from './workspace';
 
 /**
  * Writes a project's ZIP under a temporary name, moves it into a folder of its

@@ -1,7 +1,7 @@
 import clamp from 'lodash-es/clamp';
 import noop from 'lodash-es/noop';
+import type {Base64} from '../../base64';
 import {storageFull} from '../../errors';
-import type {Base64} from '../../host';
 import type {Radiometry} from '../../thermal/radiometry';
 import {BaseCamera} from '../baseCamera';
 import type {CameraLink, GrabbedFrame} from '../camera';

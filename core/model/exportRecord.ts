@@ -1,0 +1,7 @@
+export interface ExportRecord {
+  id: string;
+  projectId: string;
+  filePath: string;
+  createdAt: string;
+  sizeBytes: number;
+}
