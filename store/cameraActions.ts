@@ -1,7 +1,6 @@
 import {SimulatedCamera} from '../core/camera/simulated/simulatedCamera';
 import {messageOf} from '../core/errors';
 import {formatImageCount} from '../core/model/edition';
-import {CENTRE} from '../core/thermal/grid';
 import type {Thunk} from './createStore';
 import {liveChanged, liveReset, selectLive, selectPalette} from './live';
 import {told, warned} from './notice';
@@ -47,7 +46,7 @@ export const captureImage =
   (projectId: string): Thunk<Promise<void>> =>
   async (dispatch, getState, {host, session, workspace}) => {
     const state = getState();
-    const {mode, scale, gps, saving} = selectLive(state);
+    const {mode, scale, points, gps, saving} = selectLive(state);
     if (saving) {
       return;
     }
@@ -59,9 +58,13 @@ export const captureImage =
       const {number} = await stored.capture({
         projectId,
         frame,
-        mode,
-        palette: selectPalette(state),
-        scale,
+        choices: {
+          radiometry: frame.radiometry,
+          points,
+          scale,
+          palette: selectPalette(state),
+          mode,
+        },
         fix,
       });
       const count = formatImageCount(number, selectLimits(state));
@@ -93,7 +96,6 @@ export const leaveProject =
   (): Thunk =>
   (dispatch, _getState, {host, session}) => {
     session.replaceCamera(host.createCamera?.() ?? null);
-    session.configure({spot: CENTRE});
     host.location.stop();
     dispatch(liveReset());
   };

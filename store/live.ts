@@ -2,6 +2,8 @@ import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
 import type {ImageMode} from '../core/thermal/modes';
 import type {PaletteName} from '../core/thermal/palettes';
+import type {Points} from '../core/thermal/points';
+import {FIRST_POINTS} from '../core/thermal/points';
 import type {Radiometry} from '../core/thermal/radiometry';
 import type {ScaleSetting} from '../core/thermal/scale';
 import type {SettingsState} from './settings';
@@ -14,6 +16,7 @@ export interface LiveState {
   /** Null stands for the project's default. */
   radiometry: Radiometry | null;
   scale: ScaleSetting;
+  points: Points;
   gps: boolean;
   simulated: boolean;
   /** A system prompt of the app's own is showing. */
@@ -26,6 +29,7 @@ const initialState: LiveState = {
   palette: null,
   radiometry: null,
   scale: {mode: 'auto'},
+  points: FIRST_POINTS,
   gps: false,
   simulated: false,
   prompting: false,

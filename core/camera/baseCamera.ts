@@ -1,22 +1,18 @@
 import {formatISO} from 'date-fns/formatISO';
 import EventEmitter from 'eventemitter3';
-import type {Point} from '../thermal/grid';
-import {CENTRE} from '../thermal/grid';
-import {measure} from '../thermal/measure';
 import type {Radiometry} from '../thermal/radiometry';
 import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
 import type {
-  CameraListeners,
   CameraError,
   CameraLink,
+  CameraListeners,
   CameraState,
   CameraStatus,
-  Frame,
   GrabbedFrame,
   RawFrame,
   ThermalCamera,
 } from './camera';
-import {calibratingError, disconnectedError} from './camera';
+import {calibratingError, disconnectedError, measured} from './camera';
 
 export const NO_CAMERA: CameraStatus = {
   state: 'disconnected',
@@ -33,7 +29,6 @@ export abstract class BaseCamera implements ThermalCamera {
   status = NO_CAMERA;
   protected radiometry = FACTORY_RADIOMETRY;
   protected autoNuc = true;
-  private spot = CENTRE;
   private readonly events = new EventEmitter<keyof CameraListeners>();
 
   abstract connect(link?: CameraLink): Promise<void>;
@@ -52,10 +47,6 @@ export abstract class BaseCamera implements ThermalCamera {
 
   setRadiometry(radiometry: Radiometry): void {
     this.radiometry = radiometry;
-  }
-
-  setSpot(spot: Point): void {
-    this.spot = spot;
   }
 
   setAutoNuc(on: boolean): void {
@@ -101,18 +92,6 @@ export abstract class BaseCamera implements ThermalCamera {
   }
 
   protected emitFrame(raw: RawFrame): void {
-    this.events.emit('frame', this.measured(raw));
-  }
-
-  protected grabbed(
-    raw: RawFrame,
-    radiometricJpeg: GrabbedFrame['radiometricJpeg'],
-  ): GrabbedFrame {
-    const {model, serial, lastNucAt} = this.status;
-    return {...this.measured(raw), model, serial, lastNucAt, radiometricJpeg};
-  }
-
-  private measured(raw: RawFrame): Frame {
-    return {...raw, ...measure(raw.grid, this.spot)};
+    this.events.emit('frame', measured(raw));
   }
 }

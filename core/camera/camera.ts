@@ -1,6 +1,6 @@
 import {messageOf} from '../errors';
-import type {Point} from '../thermal/grid';
 import type {Measurement} from '../thermal/measure';
+import {measure} from '../thermal/measure';
 import type {Subject} from '../thermal/painter';
 import type {Radiometry} from '../thermal/radiometry';
 
@@ -70,9 +70,16 @@ export interface RawFrame extends Subject {
 
 export type Frame = RawFrame & Measurement;
 
+export const measured = (raw: RawFrame): Frame => ({
+  ...raw,
+  ...measure(raw.grid),
+});
+
 /** A frame to keep. */
 export interface GrabbedFrame
   extends Frame, Pick<CameraStatus, 'model' | 'serial' | 'lastNucAt'> {
+  /** Clockwise quarter turns from the picture in the radiometric JPEG to the grid. */
+  fileTurns: number;
   /**
    * This frame's radiometric JPEG. A camera whose SDK makes none calls
    * `preview` for the JPEG that ordinary picture viewers will show.
@@ -104,9 +111,8 @@ export interface ThermalCamera {
   startStream(): Promise<void>;
   /** Starts a NUC. The state is `calibrating` for as long as the camera says. */
   runNuc(): Promise<void>;
-  /** The three setters may be called in any state, and outlast a reconnect. */
+  /** The setters may be called in any state, and outlast a reconnect. */
   setRadiometry(radiometry: Radiometry): void;
-  setSpot(spot: Point): void;
   setAutoNuc(on: boolean): void;
   /**
    * One whole frame, computed under the radiometry last set. Rejects with a

@@ -1,5 +1,3 @@
-import type {Point} from '../thermal/grid';
-import {CENTRE} from '../thermal/grid';
 import type {Radiometry} from '../thermal/radiometry';
 import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
 import type {GrabbedFrame, ThermalCamera} from './camera';
@@ -8,10 +6,8 @@ import type {GrabbedFrame, ThermalCamera} from './camera';
 export const grabOnce = async (
   camera: ThermalCamera,
   radiometry: Radiometry = FACTORY_RADIOMETRY,
-  spot: Point = CENTRE,
 ): Promise<GrabbedFrame> => {
   camera.setRadiometry(radiometry);
-  camera.setSpot(spot);
   try {
     await camera.connect();
     await camera.startStream();

@@ -1,33 +1,22 @@
 import {messageOf} from '../errors';
-import type {Thermogram} from '../radiometric/radiometricJpeg';
-import {
-  assertReadableSize,
-  readRadiometricJpeg,
-} from '../radiometric/radiometricJpeg';
 import type {SkiaKit} from '../thermal/painter';
 import type {GrabbedFrame} from './camera';
 import {CameraError, disconnectedError} from './camera';
-import type {Exposure} from './softwareCamera';
+import type {Exposure} from './exposure';
+import {identityOf} from './exposure';
 import {SoftwareCamera} from './softwareCamera';
-
-export interface ReplayFile {
-  name: string;
-  size: number;
-  read(): Promise<Uint8Array>;
-}
-
-/** Some cameras leave a name empty, or write a lone asterisk. */
-const named = (text: string): string => text.trim().replace(/^\*$/, '');
+import type {SourceFile} from './sourceFile';
+import {readSourceFile} from './sourceFile';
 
 /** Plays FLIR radiometric JPEGs, and steps to the next one after each capture. */
 export class ReplayCamera extends SoftwareCamera {
   private index = 0;
-  private playing?: Thermogram;
+  private playing?: Exposure;
   private stepping?: Promise<void>;
 
   constructor(
     private readonly skia: SkiaKit,
-    private readonly files: ReplayFile[],
+    private readonly files: SourceFile[],
   ) {
     super();
   }
@@ -74,13 +63,10 @@ export class ReplayCamera extends SoftwareCamera {
   private load(): Promise<void> {
     return this.calls.after(
       this.read(this.files[this.index]),
-      thermogram => {
-        this.playing = thermogram;
+      exposure => {
+        this.playing = exposure;
         this.stepping = undefined;
-        this.opened({
-          model: named(thermogram.model) || 'Unknown camera',
-          serial: named(thermogram.serial),
-        });
+        this.opened(identityOf(exposure));
       },
       cause => {
         const error = new CameraError('bad_file', messageOf(cause));
@@ -91,15 +77,10 @@ export class ReplayCamera extends SoftwareCamera {
     );
   }
 
-  private async read(file: ReplayFile | undefined): Promise<Thermogram> {
+  private async read(file: SourceFile | undefined): Promise<Exposure> {
     if (!file) {
       throw new Error('There are no files to replay.');
     }
-    try {
-      assertReadableSize(file.size);
-      return readRadiometricJpeg(this.skia, await file.read());
-    } catch (error) {
-      throw new Error(`${file.name}: ${messageOf(error)}`);
-    }
+    return readSourceFile(this.skia, file);
   }
 }

@@ -1,21 +1,13 @@
-import type {Calibration, Converter} from '../radiometric/equations';
-import {createConverter} from '../radiometric/equations';
-import type {Thermogram} from '../radiometric/radiometricJpeg';
-import {writeRadiometricJpeg} from '../radiometric/radiometricJpeg';
-import type {Radiometry} from '../thermal/radiometry';
 import {BaseCamera} from './baseCamera';
-import type {CameraError, GrabbedFrame, RawFrame} from './camera';
+import type {CameraError, GrabbedFrame} from './camera';
 import {disconnectedError} from './camera';
+import type {Exposure} from './exposure';
+import {frameOf, grabExposure} from './exposure';
 import {PendingCalls} from './pendingCalls';
 
 /** The rate of the supported cameras, 8.7 Hz. */
 export const FRAME_MS = 115;
 export const NUC_MS = 1000;
-
-/** What is in front of a camera, before any radiometry is applied. */
-export interface Exposure extends Omit<Thermogram, 'radiometry'> {
-  roughCalibration?: boolean;
-}
 
 /** A camera with no SDK behind it: it turns counts into frames and files itself. */
 export abstract class SoftwareCamera extends BaseCamera {
@@ -23,11 +15,6 @@ export abstract class SoftwareCamera extends BaseCamera {
   private isOpen = false;
   private frameTimer?: ReturnType<typeof setInterval>;
   private nucTimer?: ReturnType<typeof setTimeout>;
-  private solved?: {
-    calibration: Calibration;
-    radiometry: Radiometry;
-    convert: Converter;
-  };
 
   /** Only called while connected. */
   protected abstract expose(): Exposure;
@@ -52,13 +39,8 @@ export abstract class SoftwareCamera extends BaseCamera {
 
   async grabFrame(): Promise<GrabbedFrame> {
     this.assertStreaming();
-    const exposure = this.expose();
-    const frame = this.toFrame(exposure);
-    const {radiometry} = frame;
-    const takenAt = new Date();
-    return this.grabbed(frame, preview =>
-      writeRadiometricJpeg({...exposure, radiometry}, preview(), takenAt),
-    );
+    const {lastNucAt} = this.status;
+    return {...grabExposure(this.expose(), this.radiometry), lastNucAt};
   }
 
   async disconnect(): Promise<void> {
@@ -91,26 +73,12 @@ export abstract class SoftwareCamera extends BaseCamera {
 
   protected tick(): void {
     if (this.status.state === 'streaming') {
-      this.emitFrame(this.toFrame(this.expose()));
+      this.emitFrame(frameOf(this.expose(), this.radiometry));
     }
   }
 
   protected calibrate(): void {
     this.nucTimer = setTimeout(() => this.enter('streaming'), NUC_MS);
     this.enter('calibrating');
-  }
-
-  private toFrame(exposure: Exposure): RawFrame {
-    const {counts, calibration, photoJpeg, roughCalibration = false} = exposure;
-    const {radiometry} = this;
-    if (
-      this.solved?.calibration !== calibration ||
-      this.solved.radiometry !== radiometry
-    ) {
-      const convert = createConverter(calibration, radiometry);
-      this.solved = {calibration, radiometry, convert};
-    }
-    const grid = this.solved.convert(counts);
-    return {grid, photoJpeg, radiometry, roughCalibration};
   }
 }

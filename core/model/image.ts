@@ -1,3 +1,4 @@
+import type {PlaceFields} from '../thermal/markers';
 import type {ImageMode} from '../thermal/modes';
 import type {PaletteName} from '../thermal/palettes';
 import type {Radiometry} from '../thermal/radiometry';
@@ -10,7 +11,8 @@ export interface Annotation {
   tags: string[];
 }
 
-export interface ThermalImage extends Readings, Radiometry, Annotation {
+export interface ThermalImage
+  extends Readings, PlaceFields, Radiometry, Annotation {
   id: string;
   projectId: string;
   /** ISO time with the UTC offset of the place of capture. */
@@ -20,13 +22,6 @@ export interface ThermalImage extends Readings, Radiometry, Annotation {
   scaleMode: ScaleMode;
   scaleLowC: number;
   scaleHighC: number;
-  /** The spot, the coldest and the hottest pixel, each 0–1 on the grid. */
-  spotX: number;
-  spotY: number;
-  minX: number;
-  minY: number;
-  maxX: number;
-  maxY: number;
   gridWidth: number;
   gridHeight: number;
   cameraModel: string;

@@ -3,10 +3,11 @@ import path from 'node:path';
 import {gunzipSync} from 'node:zlib';
 import {loadSkia} from '../../hosts/node/skia';
 import {capturePath, describeNeeding, SHARED} from '../../testing/needs';
-import {ReplayCamera} from '../camera/replayCamera';
 import {grabOnce} from '../camera/grabOnce';
+import {ReplayCamera} from '../camera/replayCamera';
 import {LIMITS} from '../model/edition';
 import {CODE_COLD, toCelsius} from '../thermal/grid';
+import {FIRST_POINTS} from '../thermal/points';
 import {formatReading, READING_NAMES, toReadings} from '../thermal/readings';
 import {decodePixels} from '../thermal/testing/skia';
 import {readRadiometricJpeg} from './radiometricJpeg';
@@ -108,6 +109,7 @@ describeNeeding(['../shared'], 'real captures', () => {
   ])('show %s, with %s, as out of range at one end', async (name, _, texts) => {
     const readings = toReadings(
       await replay(name, about.override),
+      FIRST_POINTS,
       LIMITS.demo.range,
     );
     const shown = Object.fromEntries(

@@ -2,13 +2,14 @@ import {execFileSync} from 'node:child_process';
 import {readdirSync, readFileSync} from 'node:fs';
 import {inflateSync} from 'node:zlib';
 import fc from 'fast-check';
+import omit from 'lodash-es/omit';
 import pickBy from 'lodash-es/pickBy';
 import {loadSkia} from '../../hosts/node/skia';
 import {capturePath, describeNeeding} from '../../testing/needs';
+import {grabOnce} from '../camera/grabOnce';
 import {ReplayCamera} from '../camera/replayCamera';
 import {createScene} from '../camera/simulated/scene';
 import {SimulatedCamera} from '../camera/simulated/simulatedCamera';
-import {grabOnce} from '../camera/grabOnce';
 import {TINY_JPEG} from '../camera/testing/scene';
 import {measure} from '../thermal/measure';
 import {decodePixels} from '../thermal/testing/skia';
@@ -49,25 +50,20 @@ describe('a saved file', () => {
     );
   });
 
-  test("re-measures to its frame's readings, under any radiometry and spot", () => {
-    const share = fc.integer({min: 0, max: 100}).map(value => value / 100);
+  test("re-measures to its frame's readings, under any radiometry", () => {
     return fc.assert(
-      fc.asyncProperty(
-        anyRadiometry,
-        fc.record({x: share, y: share}),
-        async (radiometry, spot) => {
-          const frame = await grabOnce(simulated, radiometry, spot);
-          const stored = readRadiometricJpeg(skia, fileOf(frame));
-          const grid = createConverter(
-            stored.calibration,
-            stored.radiometry,
-          )(stored.counts);
-          expect(bytesOf(grid.codes).equals(bytesOf(frame.grid.codes))).toBe(
-            true,
-          );
-          expect(frame).toMatchObject(measure(grid, spot));
-        },
-      ),
+      fc.asyncProperty(anyRadiometry, async radiometry => {
+        const frame = await grabOnce(simulated, radiometry);
+        const stored = readRadiometricJpeg(skia, fileOf(frame));
+        const grid = createConverter(
+          stored.calibration,
+          stored.radiometry,
+        )(stored.counts);
+        expect(bytesOf(grid.codes).equals(bytesOf(frame.grid.codes))).toBe(
+          true,
+        );
+        expect(frame).toMatchObject(omit(measure(grid), 'celsiusAt'));
+      }),
       {numRuns: 15},
     );
   });

@@ -3,10 +3,12 @@ import type {ExportRecord} from '../model/exportRecord';
 import type {NumberedImage} from '../model/image';
 import type {Project} from '../model/project';
 import type {Database} from './database';
-import type {StoredFile} from './imageStore';
+import type {StoredFile} from './files';
 import {readImages} from './imageStore';
 import {readProject} from './projectStore';
-import {found, insert, select} from './rows';
+import type {SqlRow} from './sql';
+import {found, whole} from './table';
+import {EXPORTS} from './tables';
 
 /** A project as it stood at one moment. */
 export interface ProjectRows {
@@ -41,23 +43,27 @@ export const createExportStore = (database: Database): ExportStore => ({
       };
     }),
   list: projectId =>
-    database.run(query =>
-      select(
-        query,
-        'SELECT * FROM exports WHERE projectId = ? ORDER BY sequence DESC',
-        [projectId],
-      ),
+    database.run(async query =>
+      (
+        await query<SqlRow>(
+          'SELECT * FROM exports WHERE projectId = ? ORDER BY sequence DESC',
+          [projectId],
+        )
+      ).map(row => whole(EXPORTS.read(row))),
     ),
   add: (record, folder, imageIds) =>
     database.transact(async query => {
-      await insert(query, 'exports', {...record, folder});
+      await EXPORTS.insert(query, record, {folder});
       for (const imageId of imageIds) {
-        await insert(query, 'exportedImages', {imageId, exportId: record.id});
+        await query('INSERT INTO exportedImages VALUES (?, ?)', [
+          imageId,
+          record.id,
+        ]);
       }
     }),
   remove: id =>
     database.transact(async query => {
-      found('exports', await query('SELECT 1 FROM exports WHERE id = ?', [id]));
+      found('ZIP', await query('SELECT 1 FROM exports WHERE id = ?', [id]));
       await query('DELETE FROM exports WHERE id = ?', [id]);
     }),
 });

@@ -32,3 +32,7 @@ export interface FileCheck {
   sizeBytes: number;
   crc32: number;
 }
+
+export interface StoredFile extends FileCheck {
+  path: string;
+}

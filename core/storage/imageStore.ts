@@ -4,19 +4,16 @@ import {checked} from '../model/checked';
 import type {Limits} from '../model/edition';
 import {atImageLimit, imageLimitMessage} from '../model/edition';
 import type {Annotation, NumberedImage, ThermalImage} from '../model/image';
-import {imageSchema} from '../model/imageSchema';
 import type {Database, Query} from './database';
-import type {FileCheck} from './files';
+import type {StoredFile} from './files';
 import {markChanged, readProject} from './projectStore';
-import {found, insert, select, update} from './rows';
-
-export interface StoredFile extends FileCheck {
-  path: string;
-}
+import type {SqlRow} from './sql';
+import {found, whole} from './table';
+import {FILE_CHECKS, IMAGES} from './tables';
 
 type AnnotatedImage = Pick<
   NumberedImage,
-  'id' | 'projectId' | 'number' | keyof Annotation
+  'id' | 'projectId' | keyof Annotation
 >;
 
 export interface ImageStore {
@@ -40,37 +37,44 @@ export interface ImageStore {
 const NUMBER =
   'row_number() OVER (PARTITION BY projectId ORDER BY sequence) AS number';
 
-export const readImages = (
+const toImage = (row: SqlRow): NumberedImage => ({
+  ...whole(IMAGES.read(row)),
+  number: row.number as number,
+});
+
+export const readImages = async (
   query: Query,
   projectId: string,
-): Promise<NumberedImage[]> =>
-  select(
-    query,
+): Promise<NumberedImage[]> => {
+  const rows = await query<SqlRow>(
     `SELECT *, ${NUMBER} FROM images WHERE projectId = ? ORDER BY sequence`,
     [projectId],
   );
+  return rows.map(toImage);
+};
 
 // Whole rows are read only for the matches: they cost far more than the text.
 const findImages = async (
   query: Query,
   matches: (image: AnnotatedImage) => boolean,
 ): Promise<NumberedImage[]> => {
-  const all = await select<AnnotatedImage>(
-    query,
+  const all = await query<SqlRow>(
     `SELECT id, projectId, notes, tagsJson, ${NUMBER} FROM images`,
   );
-  const numbers = all.filter(matches).map(({id, number}) => [id, number]);
-  return select(
-    query,
+  const numbers = all
+    .filter(row => matches(IMAGES.read(row).fields as AnnotatedImage))
+    .map(({id, number}) => [id, number]);
+  const rows = await query<SqlRow>(
     `SELECT images.*, wanted.value AS number FROM json_each(?) AS wanted
       JOIN images ON images.id = wanted.key ORDER BY sequence`,
     [JSON.stringify(Object.fromEntries(numbers))],
   );
+  return rows.map(toImage);
 };
 
 const projectIdOf = async (query: Query, id: string): Promise<string> =>
   found(
-    'images',
+    'image',
     await query<{projectId: string}>(
       'SELECT projectId FROM images WHERE id = ?',
       [id],
@@ -101,13 +105,12 @@ export const createImageStore = (
     assertFreeSlot: async projectId => {
       await database.run(query => nextNumber(query, projectId));
     },
-    add: (draft, folder, checks) =>
+    add: (image, folder, checks) =>
       database.transact(async query => {
-        const image = checked(imageSchema, draft);
         const number = await nextNumber(query, image.projectId);
-        await insert(query, 'images', {...image, folder});
+        await IMAGES.insert(query, image, {folder});
         for (const check of checks) {
-          await insert(query, 'imageFiles', {imageId: image.id, ...check});
+          await FILE_CHECKS.insert(query, check, {imageId: image.id});
         }
         await markChanged(query, image.projectId);
         return {...image, number};
@@ -116,7 +119,7 @@ export const createImageStore = (
       database.transact(async query => {
         const change = checked(annotationSchema, annotation);
         await markChanged(query, await projectIdOf(query, id));
-        await update(query, 'images', id, change);
+        await IMAGES.update(query, id, change);
       }),
     isExported: id =>
       database.run(async query => {

@@ -12,7 +12,9 @@ import type {
 import {projectSchema} from '../model/projectSchema';
 import {newId, timestamp} from '../model/stamps';
 import type {Database, Query} from './database';
-import {found, insert, select, update} from './rows';
+import type {SqlRow} from './sql';
+import {found, whole} from './table';
+import {PROJECTS} from './tables';
 
 export interface ProjectStore {
   /** The latest change first. Without a status, all of them. */
@@ -41,13 +43,18 @@ const CONTENTS = `SELECT
 
 const fieldsSchema = projectSchema();
 
+const toSummary = (row: SqlRow): ProjectSummary => ({
+  ...whole(PROJECTS.read(row)),
+  imageCount: row.imageCount as number,
+  coverPath: row.coverPath as string | null,
+});
+
 export const readProject = async (
   query: Query,
   id: string,
 ): Promise<ProjectSummary> =>
-  found(
-    'projects',
-    await select<ProjectSummary>(query, `${SUMMARIES} WHERE id = ?`, [id]),
+  toSummary(
+    found('project', await query<SqlRow>(`${SUMMARIES} WHERE id = ?`, [id])),
   );
 
 const nextRevision = async (query: Query): Promise<number> => {
@@ -59,10 +66,12 @@ const nextRevision = async (query: Query): Promise<number> => {
 
 /** Dates a change to a project or to one of its images. */
 export const markChanged = async (query: Query, id: string): Promise<void> =>
-  update(query, 'projects', id, {
-    revision: await nextRevision(query),
-    updatedAt: timestamp(),
-  });
+  PROJECTS.update(
+    query,
+    id,
+    {updatedAt: timestamp()},
+    {revision: await nextRevision(query)},
+  );
 
 export const createProjectStore = (
   database: Database,
@@ -79,17 +88,18 @@ export const createProjectStore = (
 
   return {
     list: status =>
-      database.run(query =>
-        select(
-          query,
-          `${SUMMARIES} WHERE status = coalesce(?, status) ORDER BY revision DESC`,
-          [status ?? null],
-        ),
+      database.run(async query =>
+        (
+          await query<SqlRow>(
+            `${SUMMARIES} WHERE status = coalesce(?, status) ORDER BY revision DESC`,
+            [status ?? null],
+          )
+        ).map(toSummary),
       ),
     get: id => database.run(query => readProject(query, id)),
     getContents: id =>
       database.run(async query =>
-        found('projects', await select<ProjectContents>(query, CONTENTS, [id])),
+        found('project', await query<ProjectContents>(CONTENTS, [id])),
       ),
     create: fields =>
       database.transact(async query => {
@@ -103,13 +113,13 @@ export const createProjectStore = (
         };
         await assertFreeSlot(query);
         const revision = await nextRevision(query);
-        await insert(query, 'projects', {...project, revision});
+        await PROJECTS.insert(query, project, {revision});
         return project;
       }),
     update: (id, fields) =>
       database.transact(async query => {
         await readProject(query, id);
-        await update(query, 'projects', id, checked(fieldsSchema, fields));
+        await PROJECTS.update(query, id, checked(fieldsSchema, fields));
         await markChanged(query, id);
       }),
     setStatus: (id, status) =>
@@ -118,7 +128,7 @@ export const createProjectStore = (
         if (status === 'active' && project.status !== 'active') {
           await assertFreeSlot(query);
         }
-        await update(query, 'projects', id, {status});
+        await PROJECTS.update(query, id, {status});
       }),
     remove: id =>
       database.transact(async query => {

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import {
-  CENTRE,
   CODE_COLD,
   CODE_OVERFLOW,
   indexAt,
@@ -31,7 +30,6 @@ const naive = (grid, spot) => {
     spotC: toCelsius(codes[indexAt(grid, spot)]),
     coldest: pointAt(grid, codes.indexOf(min)),
     hottest: pointAt(grid, codes.indexOf(max)),
-    spot,
     partialAverage: solved.length < codes.length,
   };
 };
@@ -59,29 +57,29 @@ describe('measure', () => {
   test('agrees with a naive version on any grid', () => {
     fc.assert(
       fc.property(grids, fc.record({x: share, y: share}), (grid, spot) => {
-        expect(measure(grid, spot)).toEqual(naive(grid, spot));
+        const {celsiusAt, ...figures} = measure(grid);
+        expect({...figures, spotC: celsiusAt(spot)}).toEqual(naive(grid, spot));
       }),
       {numRuns: 1500},
     );
   });
 
   test('leaves cold and overflowed pixels out of the average', () => {
-    expect(measure(row(NaN, 10, 900, 30), CENTRE)).toMatchObject({
+    expect(measure(row(NaN, 10, 900, 30))).toMatchObject({
       minC: -Infinity,
       maxC: Infinity,
       avgC: 20,
-      spotC: Infinity,
       partialAverage: true,
     });
   });
 
   test('follows the majority when no pixel has a solution', () => {
-    expect(measure(row(NaN, NaN, 900), CENTRE).avgC).toBe(-Infinity);
-    expect(measure(row(NaN, 900, 900), CENTRE).avgC).toBe(Infinity);
+    expect(measure(row(NaN, NaN, 900)).avgC).toBe(-Infinity);
+    expect(measure(row(NaN, 900, 900)).avgC).toBe(Infinity);
   });
 
   test('sums the largest grid exactly', () => {
     const codes = new Uint16Array(4_000_000).fill(toCode(700));
-    expect(measure({width: 2000, height: 2000, codes}, CENTRE).avgC).toBe(700);
+    expect(measure({width: 2000, height: 2000, codes}).avgC).toBe(700);
   });
 });

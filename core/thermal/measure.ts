@@ -10,16 +10,16 @@ export interface Measurement {
   minC: number;
   maxC: number;
   avgC: number;
-  spotC: number;
   coldest: Point;
   hottest: Point;
-  spot: Point;
+  /** The temperature under a measuring point: the spot, or any other. */
+  celsiusAt(point: Point): number;
   /** The average leaves out cold or overflowed pixels. */
   partialAverage: boolean;
 }
 
 /** Ties go to the first pixel. */
-export const measure = (grid: Grid, spot: Point): Measurement => {
+export const measure = (grid: Grid): Measurement => {
   const {codes} = grid;
   const {coldest, hottest, cold, overflowed, sum} = tally(codes);
   const solved = codes.length - cold - overflowed;
@@ -28,10 +28,9 @@ export const measure = (grid: Grid, spot: Point): Measurement => {
     minC: toCelsius(codes[coldest]),
     maxC: toCelsius(codes[hottest]),
     avgC: toCelsius(solved > 0 ? sum / solved : commonest),
-    spotC: toCelsius(codes[indexAt(grid, spot)]),
     coldest: pointAt(grid, coldest),
     hottest: pointAt(grid, hottest),
-    spot,
+    celsiusAt: point => toCelsius(codes[indexAt(grid, point)]),
     partialAverage: solved < codes.length,
   };
 };

@@ -1,17 +1,19 @@
 import {LIMITS} from '../model/edition';
+import {FIRST_POINTS} from './points';
 import {formatReading, READING_NAMES, toReadings} from './readings';
 
-const read = frame =>
+const read = ({spotC = 25, ...frame}) =>
   toReadings(
     {
       minC: 10,
       maxC: 30,
       avgC: 20,
-      spotC: 25,
+      celsiusAt: () => spotC,
       partialAverage: false,
       roughCalibration: false,
       ...frame,
     },
+    FIRST_POINTS,
     LIMITS.demo.range,
   );
 const shown = (readings, unit) =>

@@ -1,9 +1,12 @@
+import {fieldsFor} from './fieldsFor';
 import type {Measurement} from './measure';
+import type {Points} from './points';
+import {POINT_NAMES} from './points';
 import type {TemperatureRange} from './scale';
 import type {Unit} from './units';
 import {formatDegrees, formatNumber, toUnit, unitSign} from './units';
 
-export const READING_NAMES = ['min', 'max', 'avg', 'spot'] as const;
+export const READING_NAMES = ['min', 'max', 'avg', ...POINT_NAMES] as const;
 export type ReadingName = (typeof READING_NAMES)[number];
 export type RangeState = 'below' | 'in' | 'above';
 
@@ -14,57 +17,63 @@ export const READING_LABELS: Record<ReadingName, string> = {
   spot: 'SPOT',
 };
 
-/** What is shown and stored of a frame. A value out of range is null. */
-export interface Readings {
-  minC: number | null;
-  maxC: number | null;
-  avgC: number | null;
-  spotC: number | null;
-  rangeStates: Record<ReadingName, RangeState>;
+/**
+ * What is shown and stored of a frame. A value is null when it is out of range.
+ * It is null too for a point that was not set, which has no state either.
+ */
+export interface Readings extends Record<`${ReadingName}C`, number | null> {
+  rangeStates: Partial<Record<ReadingName, RangeState>>;
   outOfRange: boolean;
-  approximate: Record<ReadingName, boolean>;
+  approximate: Partial<Record<ReadingName, boolean>>;
   /** The range that was applied, which gives "below" and "above" their figures. */
   rangeLowC: number;
   rangeHighC: number;
 }
 
-const byName = <T>(
-  value: (name: ReadingName) => T,
-): Record<ReadingName, T> => ({
-  min: value('min'),
-  max: value('max'),
-  avg: value('avg'),
-  spot: value('spot'),
-});
+const stateOf = (
+  celsius: number,
+  {lowC, highC}: TemperatureRange,
+): RangeState => {
+  if (celsius > highC) {
+    return 'above';
+  }
+  return celsius >= lowC ? 'in' : 'below';
+};
 
 /** Applies an edition's range to a frame. The limits themselves are in range. */
 export const toReadings = (
   frame: Measurement & {roughCalibration: boolean},
-  {lowC, highC}: TemperatureRange,
+  points: Points,
+  range: TemperatureRange,
 ): Readings => {
-  const rangeStates = byName((name): RangeState => {
-    const celsius = frame[`${name}C`];
-    if (celsius > highC) {
-      return 'above';
-    }
-    return celsius >= lowC ? 'in' : 'below';
-  });
-  const values = byName(name =>
-    rangeStates[name] === 'in' ? frame[`${name}C`] : null,
+  const trueC = {
+    min: frame.minC,
+    max: frame.maxC,
+    avg: frame.avgC,
+    ...fieldsFor(
+      POINT_NAMES,
+      '',
+      name => points[name] && frame.celsiusAt(points[name]),
+    ),
+  };
+  const taken = READING_NAMES.filter(name => trueC[name] !== undefined);
+  const rangeStates = fieldsFor(taken, '', name =>
+    stateOf(trueC[name]!, range),
   );
   return {
-    minC: values.min,
-    maxC: values.max,
-    avgC: values.avg,
-    spotC: values.spot,
+    ...fieldsFor(READING_NAMES, 'C', name =>
+      rangeStates[name] === 'in' ? trueC[name]! : null,
+    ),
     rangeStates,
-    outOfRange: READING_NAMES.some(name => rangeStates[name] !== 'in'),
-    approximate: byName(
+    outOfRange: taken.some(name => rangeStates[name] !== 'in'),
+    approximate: fieldsFor(
+      taken,
+      '',
       name =>
         frame.roughCalibration || (name === 'avg' && frame.partialAverage),
     ),
-    rangeLowC: lowC,
-    rangeHighC: highC,
+    rangeLowC: range.lowC,
+    rangeHighC: range.highC,
   };
 };
 

@@ -114,7 +114,7 @@ test.each([
       }),
     },
   ],
-  ['NaN in the spot', {frame: tinyFrame(undefined, {spot: {x: NaN, y: 0}})}],
+  ['NaN in the spot', {points: {spot: {x: NaN, y: 0}}}],
   ['an unknown palette', {palette: 'sepia'}],
 ])('%s is refused before anything is written', async (_, request) => {
   expect(await outcomeOf(site.capture(request))).toBe('invalid_input');

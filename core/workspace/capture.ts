@@ -2,7 +2,8 @@ import type {GrabbedFrame} from '../camera/camera';
 import {crc32} from '../crc32';
 import type {NumberedImage, ThermalImage} from '../model/image';
 import {newId} from '../model/stamps';
-import type {StoredFile} from '../storage/imageStore';
+import type {StoredFile} from '../storage/files';
+import {IMAGES} from '../storage/tables';
 import {writeFile} from '../storage/writeFile';
 import type {Painter} from '../thermal/painter';
 import type {Context} from './context';
@@ -42,6 +43,7 @@ export const capture = async (
   const folder = `images/${id}`;
   // Before waiting for a turn, so that the image has the time of the shutter.
   const image = imageFromFrame(request, limits.range, {id, folder});
+  IMAGES.toRow(image);
 
   return housekeeper.exclusively(async () => {
     await repository.images.assertFreeSlot(image.projectId);

@@ -1,49 +1,50 @@
+import inRange from 'lodash-es/inRange';
 import {checked} from '../model/checked';
-import {timestamp} from '../model/stamps';
-import {toReadings} from '../thermal/readings';
-import type {TemperatureRange} from '../thermal/scale';
-import {fixedScaleSchema, scaleFor} from '../thermal/scale';
 import type {ThermalImage} from '../model/image';
-import {imageSchema, positionSchema} from '../model/imageSchema';
 import type {Fix} from '../model/location';
+import {timestamp} from '../model/stamps';
+import {toPlaceFields} from '../thermal/markers';
+import type {TemperatureRange} from '../thermal/scale';
+import {fixedScaleSchema} from '../thermal/scale';
+import {createAnalyser} from './analyse';
 import type {CaptureRequest} from './workspace';
-
-const NO_POSITION = {lat: null, lon: null, gpsAccuracyM: null};
 
 /** As much of a fix as makes sense: a bad one never costs the image. */
 const positionOf = (fix: Fix | null) =>
-  (fix &&
-    [fix.accuracyM, null]
-      .map(gpsAccuracyM => ({lat: fix.lat, lon: fix.lon, gpsAccuracyM}))
-      .find(position => positionSchema.isValidSync(position))) ??
-  NO_POSITION;
+  fix && Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180
+    ? {
+        lat: fix.lat,
+        lon: fix.lon,
+        gpsAccuracyM: inRange(fix.accuracyM ?? NaN, Infinity)
+          ? fix.accuracyM
+          : null,
+      }
+    : {lat: null, lon: null, gpsAccuracyM: null};
 
 /** The record of an image taken now. All its figures come from the one frame. */
 export const imageFromFrame = (
-  {projectId, frame, mode, palette, scale, fix}: CaptureRequest,
+  {projectId, frame, choices, fix}: CaptureRequest,
   range: TemperatureRange,
   {id, folder}: {id: string; folder: string},
 ): ThermalImage => {
-  if (scale.mode === 'fix') {
-    checked(fixedScaleSchema(range, 'C'), scale);
+  if (choices.scale.mode === 'fix') {
+    checked(fixedScaleSchema(range, 'C'), choices.scale);
   }
-  const {lowC, highC} = scaleFor(scale, frame, range);
-  return checked(imageSchema, {
+  const {readings, places, style, scaleMode} = createAnalyser(range)(
+    frame,
+    choices,
+  );
+  return {
     id,
     projectId,
     capturedAt: timestamp(),
-    mode: frame.photoJpeg ? mode : 'thermal',
-    palette,
-    scaleMode: scale.mode,
-    scaleLowC: lowC,
-    scaleHighC: highC,
-    ...toReadings(frame, range),
-    spotX: frame.spot.x,
-    spotY: frame.spot.y,
-    minX: frame.coldest.x,
-    minY: frame.coldest.y,
-    maxX: frame.hottest.x,
-    maxY: frame.hottest.y,
+    mode: style.mode,
+    palette: style.palette,
+    scaleMode,
+    scaleLowC: style.scale.lowC,
+    scaleHighC: style.scale.highC,
+    ...readings,
+    ...toPlaceFields(places),
     gridWidth: frame.grid.width,
     gridHeight: frame.grid.height,
     ...frame.radiometry,
@@ -56,5 +57,5 @@ export const imageFromFrame = (
     radiometricPath: `${folder}/radiometric.jpg`,
     thermalPngPath: `${folder}/thermal.png`,
     visualJpgPath: frame.photoJpeg && `${folder}/visual.jpg`,
-  } satisfies ThermalImage);
+  };
 };

@@ -46,8 +46,8 @@ const expectSameReadings = async createCamera => {
   await fc.assert(
     fc.asyncProperty(settings, async ({edition, radiometry, spot, scale}) => {
       const {host, workspace, id, capture} = await openSite({}, edition);
-      const frame = await grabOnce(camera, radiometry, spot);
-      await capture({frame, scale});
+      const frame = await grabOnce(camera, radiometry);
+      await capture({frame, scale, points: {spot}});
       const [image] = await workspace.listImages(id);
 
       // Only what was stored is used from here: the file, and the spot's place.
@@ -55,13 +55,12 @@ const expectSameReadings = async createCamera => {
       const again = await grabOnce(
         replaying(host.skia, file),
         readRadiometricJpeg(host.skia, file).radiometry,
-        {x: image.spotX, y: image.spotY},
       );
       const {range} = workspace.limits;
       const {lowC, highC} = scaleFor(scale, again, range);
       expect(image).toMatchObject({
         ...radiometry,
-        ...toReadings(again, range),
+        ...toReadings(again, {spot: {x: image.spotX, y: image.spotY}}, range),
         ...{scaleLowC: lowC, scaleHighC: highC},
         ...{maxX: again.hottest.x, maxY: again.hottest.y},
       });

@@ -11,16 +11,12 @@ import type {
   ProjectStatus,
   ProjectSummary,
 } from '../model/project';
-import type {ImageMode} from '../thermal/modes';
-import type {PaletteName} from '../thermal/palettes';
-import type {ScaleSetting} from '../thermal/scale';
+import type {Choices} from '../thermal/choices';
 
 export interface CaptureRequest {
   projectId: string;
   frame: GrabbedFrame;
-  mode: ImageMode;
-  palette: PaletteName;
-  scale: ScaleSetting;
+  choices: Choices;
   fix: Fix | null;
 }
 

@@ -1,13 +1,13 @@
 import {readFile, stat} from 'node:fs/promises';
 import type {GrabbedFrame} from '../../core/camera/camera';
-import {grabOnce} from '../../core/camera/grabOnce';
-import {ReplayCamera} from '../../core/camera/replayCamera';
+import {grabExposure} from '../../core/camera/exposure';
+import {readSourceFile} from '../../core/camera/sourceFile';
 import type {SkiaKit} from '../../core/thermal/painter';
 import type {Radiometry} from '../../core/thermal/radiometry';
 import {unlessMissing} from './disk';
 import {wholeBytes} from './files';
 
-/** A file's frame, taken as the live screen takes it. An error names the file. */
+/** A file's frame under a radiometry. An error names the file. */
 export const grabFile = async (
   skia: SkiaKit,
   {name, path}: {name: string; path: string},
@@ -24,6 +24,6 @@ export const grabFile = async (
     }
     return wholeBytes(bytes);
   };
-  const camera = new ReplayCamera(skia, [{name, size: entry?.size ?? 0, read}]);
-  return grabOnce(camera, radiometry);
+  const file = {name, size: entry?.size ?? 0, read};
+  return grabExposure(await readSourceFile(skia, file), radiometry);
 };

@@ -3,13 +3,14 @@ import type {Host} from '../../core/host';
 import {formatImageCount} from '../../core/model/edition';
 import type {Project} from '../../core/model/project';
 import {blankProject} from '../../core/model/projectSchema';
-import type {Workspace} from '../../core/workspace/workspace';
+import {FIRST_CHOICES} from '../../core/thermal/choices';
 import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
 import {
+  formatReading,
   READING_LABELS,
   READING_NAMES,
-  formatReading,
 } from '../../core/thermal/readings';
+import type {Workspace} from '../../core/workspace/workspace';
 import {grabFile} from './grabFile';
 import type {ReplayOptions} from './replayOptions';
 
@@ -79,9 +80,7 @@ export const replayProject = async (
         .capture({
           projectId: project.id,
           frame: await grabFile(host.skia, file, radiometry),
-          mode: 'thermal',
-          palette: 'iron',
-          scale: {mode: 'auto'},
+          choices: FIRST_CHOICES,
           fix: null,
         })
         .catch(blame(file.name));

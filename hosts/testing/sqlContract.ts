@@ -44,7 +44,7 @@ export const describeSqlContract = (
           id: zipId,
           projectId: id,
           filePath: 'a',
-          createdAt: 'b',
+          createdAt: '2027-01-06T10:00:00.000+01:00',
           sizeBytes: 4e9,
         },
         `exports/${zipId}`,

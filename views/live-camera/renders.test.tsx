@@ -19,7 +19,7 @@ jest.mock('react/jsx-runtime', () => {
 jest.mock('../../core/thermal/skiaPainter', () => ({
   createPainter: () => ({
     record: frame => {
-      mockPictures.recorded.push(frame.spotC);
+      mockPictures.recorded.push(frame.maxC);
       return {dispose: () => mockPictures.disposed++};
     },
     dispose: () => {},

@@ -23,7 +23,11 @@ const liveFrame = ({state, frame}: CameraSession): Frame | null =>
 export const useReadings = (): Readings | null => {
   const frame = useSession(liveFrame);
   const {range} = useStoreSelector(selectLimits);
-  return useMemo(() => frame && toReadings(frame, range), [frame, range]);
+  const {points} = useStoreSelector(selectLive);
+  return useMemo(
+    () => frame && toReadings(frame, points, range),
+    [frame, points, range],
+  );
 };
 
 export const useHasPhoto = (): boolean =>

@@ -5,7 +5,12 @@ import {storageFull} from '../../errors';
 import type {Radiometry} from '../../thermal/radiometry';
 import {BaseCamera} from '../baseCamera';
 import type {CameraLink, GrabbedFrame} from '../camera';
-import {asCameraError, CameraError, disconnectedError} from '../camera';
+import {
+  asCameraError,
+  CameraError,
+  disconnectedError,
+  measured,
+} from '../camera';
 import {CONNECT_BY} from './connection';
 import type {NativeCamera} from './nativeCamera';
 import {NativeSession} from './nativeSession';
@@ -30,6 +35,7 @@ export class VendorCamera extends BaseCamera {
   private session: NativeSession | null = null;
   /** There from when a camera is connected. */
   private stream: VendorStream | null = null;
+  private link: CameraLink = 'usb';
   private released: Promise<void> = Promise.resolve();
 
   constructor(private readonly platform: VendorPlatform) {
@@ -41,6 +47,7 @@ export class VendorCamera extends BaseCamera {
     this.endSession(disconnectedError());
     const session = new NativeSession(native);
     this.session = session;
+    this.link = link;
     session.on('disconnected', () => this.disconnect());
     session.on('discoveryError', cause => {
       if (!this.stream) {
@@ -112,7 +119,15 @@ export class VendorCamera extends BaseCamera {
     try {
       const {frame, radiometricJpeg} = await this.connected().grab();
       this.assertStreaming();
-      return this.grabbed(frame, () => radiometricJpeg);
+      const {model, serial, lastNucAt} = this.status;
+      return {
+        ...measured(frame),
+        model,
+        serial,
+        lastNucAt,
+        fileTurns: QUARTER_TURNS[this.link],
+        radiometricJpeg: () => radiometricJpeg,
+      };
     } catch (error) {
       const saveFailed = (error as CameraError).code === 'stream_failed';
       throw saveFailed && (await this.platform.isDiskFull(error))

@@ -1,6 +1,4 @@
 import EventEmitter from 'eventemitter3';
-import type {Point} from '../../thermal/grid';
-import {CENTRE} from '../../thermal/grid';
 import type {Radiometry} from '../../thermal/radiometry';
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
 import type {CameraLink, Frame, GrabbedFrame, ThermalCamera} from '../camera';
@@ -10,7 +8,6 @@ import {CLOSED, nextState, patienceMs, wantsCamera} from './state';
 
 export interface CameraSettings {
   radiometry: Radiometry;
-  spot: Point;
   autoNuc: boolean;
 }
 
@@ -24,7 +21,6 @@ export class CameraSession {
   frame: Frame | null = null;
   settings: CameraSettings = {
     radiometry: FACTORY_RADIOMETRY,
-    spot: CENTRE,
     autoNuc: true,
   };
 
@@ -69,9 +65,6 @@ export class CameraSession {
     this.settings = {...this.settings, ...change};
     if (change.radiometry) {
       this.camera?.setRadiometry(change.radiometry);
-    }
-    if (change.spot) {
-      this.camera?.setSpot(change.spot);
     }
     if (change.autoNuc !== undefined) {
       this.camera?.setAutoNuc(change.autoNuc);

@@ -1,4 +1,5 @@
-import {CENTRE, indexAt, toCelsius} from '../../thermal/grid';
+import omit from 'lodash-es/omit';
+import {indexAt, toCelsius} from '../../thermal/grid';
 import {measure} from '../../thermal/measure';
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
 import type {ThermalCamera} from '../camera';
@@ -33,6 +34,15 @@ const refusal = async call => {
   const error = await answer(call.catch(reason => reason));
   expect(error).toBeInstanceOf(CameraError);
   return error.code;
+};
+
+const expectOwnReadings = frame => {
+  const {grid} = frame;
+  expect(frame).toMatchObject(omit(measure(grid), 'celsiusAt'));
+  const spot = {x: 0.1, y: 0.9};
+  expect(frame.celsiusAt(spot)).toBe(
+    toCelsius(grid.codes[indexAt(grid, spot)]),
+  );
 };
 
 /** What every `ThermalCamera` promises. */
@@ -94,20 +104,14 @@ export const describeCameraContract = (
       const [frame] = frames;
       const {width, height, codes} = frame.grid;
       expect(codes.buffer.byteLength).toBe(width * height * 2);
-      expect(frame).toMatchObject(measure(frame.grid, CENTRE));
+      expectOwnReadings(frame);
     });
 
-    test('the spot and the radiometry apply to the following frames', async () => {
+    test('the radiometry applies to the following frames', async () => {
       await stream();
-      const spot = {x: 0.1, y: 0.9};
-      camera.setSpot(spot);
       camera.setRadiometry(PAINTED);
       await wait(500);
       const frame = frames.at(-1);
-      expect(frame.spot).toEqual(spot);
-      expect(frame.spotC).toBe(
-        toCelsius(frame.grid.codes[indexAt(frame.grid, spot)]),
-      );
       expect(frame.radiometry.emissivity).toBeCloseTo(PAINTED.emissivity);
     });
 
@@ -117,20 +121,17 @@ export const describeCameraContract = (
       const frame = await answer(camera.grabFrame());
       expect(frame.radiometry.emissivity).toBeCloseTo(PAINTED.emissivity);
       expect(frame.radiometry.reflectedC).toBeCloseTo(PAINTED.reflectedC);
-      expect(frame).toMatchObject(measure(frame.grid, CENTRE));
+      expectOwnReadings(frame);
       expect(frame.model).toBe(camera.status.model);
       const file = frame.radiometricJpeg(() => TINY_JPEG);
       expect([file[0], file[1]]).toEqual([0xff, 0xd8]);
     });
 
     test('settings made while disconnected outlast a reconnect', async () => {
-      const spot = {x: 0.25, y: 0.75};
       camera.setRadiometry(PAINTED);
-      camera.setSpot(spot);
       await stream();
       await answer(camera.disconnect());
       await stream();
-      expect(frames.at(-1).spot).toEqual(spot);
       expect(frames.at(-1).radiometry.emissivity).toBeCloseTo(
         PAINTED.emissivity,
       );

@@ -1,6 +1,6 @@
 import {CENTRE, indexAt} from '../../thermal/grid';
+import type {Exposure} from '../exposure';
 import {CALIBRATION, sense} from '../simulated/sensor';
-import type {Exposure} from '../softwareCamera';
 
 /**
  * Temperatures as they read under the factory radiometry. −Infinity gives a

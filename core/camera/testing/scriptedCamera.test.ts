@@ -1,5 +1,6 @@
-import {describeCameraContract} from './cameraContract';
+import {CENTRE} from '../../thermal/grid';
 import {grabOnce} from '../grabOnce';
+import {describeCameraContract} from './cameraContract';
 import {startStreaming} from './grab';
 import {ScriptedCamera} from './scriptedCamera';
 
@@ -13,10 +14,11 @@ describe('the scripted camera', () => {
   test('shows exactly the temperatures of its scene', async () => {
     const points = [{x: 0, y: 0, celsius: -20}];
     const scene = {spotC: 150, points, photo: false, roughCalibration: true};
-    expect(await grabOnce(new ScriptedCamera({scene}))).toMatchObject({
+    const frame = await grabOnce(new ScriptedCamera({scene}));
+    expect(frame.celsiusAt(CENTRE)).toBe(150);
+    expect(frame).toMatchObject({
       minC: -20,
       maxC: 150,
-      spotC: 150,
       photoJpeg: null,
       roughCalibration: true,
     });
@@ -100,6 +102,6 @@ describe('the scripted camera', () => {
     await settled();
     camera.show({spotC: 40});
     release();
-    expect((await grabbing).spotC).toBe(40);
+    expect((await grabbing).maxC).toBe(40);
   });
 });

@@ -1,10 +1,11 @@
 import type {GrabbedFrame} from '../../camera/camera';
-import {CENTRE, toCode} from '../../thermal/grid';
+import {LIMITS} from '../../model/edition';
+import {blankProject} from '../../model/projectSchema';
+import {FIRST_CHOICES} from '../../thermal/choices';
+import {toCode} from '../../thermal/grid';
 import {measure} from '../../thermal/measure';
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
-import {LIMITS} from '../../model/edition';
 import {imageFromFrame} from '../imageFromFrame';
-import {blankProject} from '../../model/projectSchema';
 import type {CaptureRequest} from '../workspace';
 
 export const projectFields = (change = {}) => ({
@@ -19,26 +20,28 @@ export const tinyFrame = (celsius = [10, 20.5, 60], change = {}) => {
   const grid = {width: 3, height: 1, codes: Uint16Array.from(celsius, toCode)};
   return {
     grid,
-    ...measure(grid, CENTRE),
+    ...measure(grid),
     photoJpeg: null,
     radiometry: FACTORY_RADIOMETRY,
     roughCalibration: false,
     model: 'Test camera',
     serial: '0042',
     lastNucAt: null,
+    fileTurns: 0,
     radiometricJpeg: preview => preview(),
     ...change,
   } satisfies GrabbedFrame;
 };
 
-export const captureRequest = (projectId, change = {}): CaptureRequest => ({
+/** `change` may name any choice too. */
+export const captureRequest = (
   projectId,
-  frame: tinyFrame(),
-  mode: 'thermal',
-  palette: 'iron',
-  scale: {mode: 'auto'},
-  fix: null,
-  ...change,
+  {frame = tinyFrame(), fix = null, ...choices} = {},
+): CaptureRequest => ({
+  projectId,
+  frame,
+  choices: {...FIRST_CHOICES, ...choices},
+  fix,
 });
 
 /** An image's record alone, with its files under `images/<id>`. */

@@ -1,7 +1,7 @@
-import type {ReplayFile} from '../../../core/camera/replayCamera';
 import type {ListedFile} from 'virtual:served';
+import type {SourceFile} from '../../../core/camera/sourceFile';
 
-export const toReplayFile = ({name, size, url}: ListedFile): ReplayFile => ({
+export const toReplayFile = ({name, size, url}: ListedFile): SourceFile => ({
   name,
   size,
   read: async () => {

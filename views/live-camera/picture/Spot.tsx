@@ -13,7 +13,8 @@ import {PictureLabel} from '../../../components/thermal/PictureLabel';
 import type {Point, Size} from '../../../core/thermal/grid';
 import {formatReadingWithUnit} from '../../../core/thermal/readings';
 import {TOUCH} from '../../../helpers/theme';
-import {useServices, useStoreSelector} from '../../../store/hooks';
+import {useStoreDispatch, useStoreSelector} from '../../../store/hooks';
+import {liveChanged, selectLive} from '../../../store/live';
 import {selectUnit} from '../../../store/settings';
 import {strings} from '../strings';
 import {useReadings} from '../useSession';
@@ -35,12 +36,13 @@ const SpotReadout: FC = () => {
 
 /** The measuring point. A touch on it drags it, and a touch elsewhere fetches it. */
 export const Spot: FC<Size> = ({width, height}) => {
-  const {session} = useServices();
-  const at = useSharedValue(session.settings.spot);
+  const dispatch = useStoreDispatch();
+  const {points} = useStoreSelector(selectLive);
+  const at = useSharedValue(points.spot);
   const grip = useSharedValue({x: 0, y: 0});
 
   const drag = useMemo(() => {
-    const tellCamera = (spot: Point) => session.configure({spot});
+    const keep = (spot: Point) => dispatch(liveChanged({points: {spot}}));
     const follow = ({x, y}: Point) => {
       'worklet';
       const spot = {
@@ -48,7 +50,7 @@ export const Spot: FC<Size> = ({width, height}) => {
         y: clamp((y + grip.value.y) / height, 0, 1),
       };
       at.value = spot;
-      scheduleOnRN(tellCamera, spot);
+      scheduleOnRN(keep, spot);
     };
     return Gesture.Pan()
       .withTestId('spot')
@@ -62,7 +64,7 @@ export const Spot: FC<Size> = ({width, height}) => {
         follow(touch);
       })
       .onUpdate(follow);
-  }, [session, at, grip, width, height]);
+  }, [dispatch, at, grip, width, height]);
 
   // Above the finger where there is room, and never off the picture.
   const labelPlace = useAnimatedStyle(() => {

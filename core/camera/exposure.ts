@@ -1,0 +1,52 @@
+import memoizeOne from 'memoize-one';
+import {createConverter} from '../radiometric/equations';
+import type {Thermogram} from '../radiometric/radiometricJpeg';
+import {writeRadiometricJpeg} from '../radiometric/radiometricJpeg';
+import type {Radiometry} from '../thermal/radiometry';
+import type {CameraStatus, GrabbedFrame, RawFrame} from './camera';
+import {measured} from './camera';
+
+/** What a sensor saw, before any radiometry is applied. */
+export interface Exposure extends Omit<Thermogram, 'radiometry'> {
+  roughCalibration?: boolean;
+}
+
+/** Some cameras leave a name empty, or write a lone asterisk. */
+const named = (text: string): string => text.trim().replace(/^\*$/, '');
+
+export const identityOf = ({
+  model,
+  serial,
+}: Exposure): Pick<CameraStatus, 'model' | 'serial'> => ({
+  model: named(model) || 'Unknown camera',
+  serial: named(serial),
+});
+
+const converterFor = memoizeOne(createConverter);
+
+/** What a camera's SDK would make of an exposure. */
+export const frameOf = (
+  {counts, calibration, photoJpeg, roughCalibration = false}: Exposure,
+  radiometry: Radiometry,
+): RawFrame => ({
+  grid: converterFor(calibration, radiometry)(counts),
+  photoJpeg,
+  radiometry,
+  roughCalibration,
+});
+
+/** An exposure as a frame to keep, with a radiometric file of our own writing. */
+export const grabExposure = (
+  exposure: Exposure,
+  radiometry: Radiometry,
+): GrabbedFrame => {
+  const takenAt = new Date();
+  return {
+    ...measured(frameOf(exposure, radiometry)),
+    ...identityOf(exposure),
+    lastNucAt: null,
+    fileTurns: 0,
+    radiometricJpeg: preview =>
+      writeRadiometricJpeg({...exposure, radiometry}, preview(), takenAt),
+  };
+};

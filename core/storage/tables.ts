@@ -1,0 +1,98 @@
+import mapValues from 'lodash-es/mapValues';
+import type {ExportRecord} from '../model/exportRecord';
+import type {ThermalImage} from '../model/image';
+import type {Project} from '../model/project';
+import {INSPECTION_TYPES, TEXT_FIELDS} from '../model/project';
+import {fieldsFor} from '../thermal/fieldsFor';
+import {MARKER_NAMES} from '../thermal/markers';
+import {IMAGE_MODES} from '../thermal/modes';
+import {PALETTE_NAMES} from '../thermal/palettes';
+import type {Radiometry} from '../thermal/radiometry';
+import {RADIOMETRY_QUANTITIES} from '../thermal/radiometry';
+import {READING_NAMES} from '../thermal/readings';
+import type {Columns} from './columns';
+import {
+  between,
+  BOOLEAN,
+  json,
+  listOf,
+  MOMENT,
+  NUMBER,
+  oneOf,
+  orNull,
+  recordOf,
+  someOf,
+  TEXT,
+} from './columns';
+import type {StoredFile} from './files';
+import {Table} from './table';
+
+const FRACTION = between(0, 1);
+const TAGS = json(listOf(TEXT));
+
+const RADIOMETRY: Columns<Radiometry> = mapValues(
+  RADIOMETRY_QUANTITIES,
+  ({min, max}) => between(min, max),
+);
+
+export const PROJECTS = new Table<Project>('projects', {
+  id: TEXT,
+  status: oneOf(['active', 'archived'] as const),
+  name: TEXT,
+  ...fieldsFor(TEXT_FIELDS, '', () => TEXT),
+  inspectionType: oneOf(INSPECTION_TYPES),
+  inspectionDate: MOMENT,
+  defaultRadiometry: json(recordOf(RADIOMETRY)),
+  tags: TAGS,
+  createdAt: MOMENT,
+  updatedAt: MOMENT,
+});
+
+export const IMAGES = new Table<ThermalImage>('images', {
+  id: TEXT,
+  projectId: TEXT,
+  capturedAt: MOMENT,
+  mode: oneOf(IMAGE_MODES),
+  palette: oneOf(PALETTE_NAMES),
+  scaleMode: oneOf(['auto', 'fix'] as const),
+  scaleLowC: NUMBER,
+  scaleHighC: NUMBER,
+  ...fieldsFor(READING_NAMES, 'C', () => orNull(NUMBER)),
+  rangeStates: json(
+    someOf(READING_NAMES, oneOf(['below', 'in', 'above'] as const)),
+  ),
+  outOfRange: json(BOOLEAN),
+  approximate: json(someOf(READING_NAMES, BOOLEAN)),
+  rangeLowC: NUMBER,
+  rangeHighC: NUMBER,
+  ...fieldsFor(MARKER_NAMES, 'X', () => orNull(FRACTION)),
+  ...fieldsFor(MARKER_NAMES, 'Y', () => orNull(FRACTION)),
+  gridWidth: between(1, 0xffff),
+  gridHeight: between(1, 0xffff),
+  ...RADIOMETRY,
+  cameraModel: TEXT,
+  cameraSerial: TEXT,
+  nucAtCapture: orNull(MOMENT),
+  lat: orNull(between(-90, 90)),
+  lon: orNull(between(-180, 180)),
+  gpsAccuracyM: orNull(NUMBER),
+  notes: TEXT,
+  tags: TAGS,
+  radiometricPath: TEXT,
+  thermalPngPath: TEXT,
+  visualJpgPath: orNull(TEXT),
+});
+
+export const FILE_CHECKS = new Table<StoredFile>('imageFiles', {
+  path: TEXT,
+  sizeBytes: NUMBER,
+  crc32: NUMBER,
+});
+
+export const EXPORTS = new Table<ExportRecord>('exports', {
+  id: TEXT,
+  projectId: TEXT,
+  filePath: TEXT,
+  createdAt: MOMENT,
+  sizeBytes: NUMBER,
+});

@@ -1,0 +1,24 @@
+import type {ImageMode} from './modes';
+import type {PaletteName} from './palettes';
+import type {Points} from './points';
+import {FIRST_POINTS} from './points';
+import type {Radiometry} from './radiometry';
+import {FACTORY_RADIOMETRY} from './radiometry';
+import type {ScaleSetting} from './scale';
+
+/** All that the user decides about how a frame is measured and shown. */
+export interface Choices {
+  radiometry: Radiometry;
+  points: Points;
+  scale: ScaleSetting;
+  palette: PaletteName;
+  mode: ImageMode;
+}
+
+export const FIRST_CHOICES: Choices = {
+  radiometry: FACTORY_RADIOMETRY,
+  points: FIRST_POINTS,
+  scale: {mode: 'auto'},
+  palette: 'iron',
+  mode: 'thermal',
+};
