@@ -8,9 +8,8 @@ import {
   withLongSide,
 } from '../thermal/pictures';
 import type {Orientation} from './orientation';
-import {uprightSize} from './orientation';
+import {turnedSize} from './orientation';
 import type {StoredPhoto} from './photoRecords';
-import {damaged} from './refusal';
 
 const MAX_LONG_SIDE = 1920;
 
@@ -24,27 +23,31 @@ const YCBCR_TO_RGB = [
 
 const SWAP_AXES = [0, 1, 0, 1, 0, 0, 0, 0, 1];
 
-/** The part of the photo that the stored thermal picture covers, turned upright. */
+/**
+ * The part of the photo that the thermal picture covers, turned upright.
+ * Null if the photo cannot be decoded.
+ */
 export const alignPhoto = (
   skia: SkiaKit,
   {encoded, isYCbCr, zoom, offsetX, offsetY}: StoredPhoto,
-  thermal: Size,
+  uprightThermal: Size,
   orientation: Orientation,
-): Uint8Array =>
+): Uint8Array | null =>
   disposing(own => {
     const {Skia} = skia;
     const image = decodeImage(skia, encoded);
     if (!image) {
-      throw damaged('its photo cannot be decoded');
+      return null;
     }
     own(image);
     const paint = own(Skia.Paint());
     if (isYCbCr) {
       paint.setColorFilter(own(Skia.ColorFilter.MakeMatrix(YCBCR_TO_RGB)));
     }
+    const thermal = turnedSize(uprightThermal, orientation);
     const width = image.width() / zoom;
     const covered = {width, height: (width * thermal.height) / thermal.width};
-    const upright = uprightSize(covered, orientation);
+    const upright = turnedSize(covered, orientation);
     const size = withLongSide(
       upright,
       Math.min(longSideOf(upright), MAX_LONG_SIDE),

@@ -4,6 +4,7 @@ import round from 'lodash-es/round';
 import type {Size} from '../thermal/grid';
 import type {Radiometry} from '../thermal/radiometry';
 import {viewOf} from './bytes';
+import {checkCalibration} from './checkCalibration';
 import type {Calibration, Conditions} from './equations';
 import {toConditions, ZERO_C_IN_K} from './equations';
 import type {FffRecord} from './fff';
@@ -52,15 +53,6 @@ const TIME = 0x384;
 const MODEL = {at: 0xd4, length: 32};
 const SERIAL = {at: 0x104, length: 16};
 
-const isUsable = (calibration: Calibration): boolean => {
-  const {r1, r2, b, windowTransmission} = calibration;
-  return (
-    Object.values(calibration).every(Number.isFinite) &&
-    Math.min(r1, r2, b, windowTransmission) > 0 &&
-    windowTransmission <= 1
-  );
-};
-
 /** Rounds away what 32-bit floats added, to give back the values that were set. */
 const toRadiometry = (stored: Conditions): Radiometry => ({
   emissivity: round(stored.emissivity, 6),
@@ -80,17 +72,13 @@ export const readCameraInfo = ({bytes}: FffRecord): CameraInfo => {
   const float = (at: number) => view.getFloat32(at, little);
   const text = ({at, length}: typeof MODEL) =>
     strFromU8(bytes.subarray(at, at + length), true).split('\0')[0];
-  const calibration = {
-    ...mapValues(CONSTANTS, float),
-    o: view.getInt32(PLANCK_O, little),
-  };
-  if (!isUsable(calibration)) {
-    throw damaged('its calibration makes no sense');
-  }
   return {
     model: text(MODEL),
     serial: text(SERIAL),
-    calibration,
+    calibration: checkCalibration({
+      ...mapValues(CONSTANTS, float),
+      o: view.getInt32(PLANCK_O, little),
+    }),
     radiometry: toRadiometry(mapValues(CONDITIONS, float)),
   };
 };

@@ -10,7 +10,8 @@ import {CODE_COLD, toCelsius} from '../thermal/grid';
 import {FIRST_POINTS} from '../thermal/points';
 import {formatReading, READING_NAMES, toReadings} from '../thermal/readings';
 import {decodePixels} from '../thermal/testing/skia';
-import {readRadiometricJpeg} from './radiometricJpeg';
+import {createConverter} from './equations';
+import {readRadiometricJpeg, readThermalData} from './radiometricJpeg';
 import {replayFile} from './testing/buildFile';
 
 const TOLERANCE_C = 0.02;
@@ -100,6 +101,22 @@ describeNeeding(['../shared'], 'real captures', () => {
       );
       expect(exported).toHaveLength(grid.codes.length);
       expect(errors.filter(error => !(error <= TOLERANCE_C))).toEqual([]);
+    },
+  );
+
+  test.each([
+    ['beech', 35, 348, 36.9],
+    ['beech', 340, 146, 10.0],
+    ['maple', 240, 320, 18.9],
+  ])(
+    "agree with FLIR's app on the Edge Pro's %s at %i, %i",
+    (name, x, y, shownC) => {
+      const {counts, calibration, radiometry} = readThermalData(
+        readFileSync(path.join(SHARED, `edge/edge-pro-${name}.jpg`)),
+      );
+      const {width, codes} = createConverter(calibration, radiometry)(counts);
+      const celsius = toCelsius(codes[y * width + x]);
+      expect(Math.abs(celsius - shownC)).toBeLessThanOrEqual(0.06);
     },
   );
 

@@ -65,7 +65,8 @@ export const readFff = (fff: Uint8Array): FindRecord => {
     }
     const bytes = fff.subarray(start, start + length);
     const crc = u32(slot + SLOT.crc);
-    if (crc !== 0 && crc !== crc32(bytes)) {
+    // Good files come with a stale checksum on the calibration, so its values are judged instead.
+    if (type !== RECORD_TYPES.cameraInfo && crc !== 0 && crc !== crc32(bytes)) {
       throw damaged('a record fails its checksum');
     }
     return {type, subtype: view.getUint16(slot + SLOT.subtype, little), bytes};

@@ -1,7 +1,7 @@
 import {strToU8} from 'fflate';
 import type {Size} from '../thermal/grid';
 import {concat, startsWith, viewOf} from './bytes';
-import {cutShort, damaged, noTemperatureData} from './refusal';
+import {cutShort, damaged, noTemperatureData, Refusal} from './refusal';
 
 export const JPEG_START = Uint8Array.of(0xff, 0xd8);
 export const APP1 = 0xe1;
@@ -9,6 +9,9 @@ const APP0 = 0xe0;
 const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
+
+/** Real files have a few dozen, and each one read takes memory. */
+const MAX_SEGMENTS = 1000;
 
 const CHUNK_TAG = strToU8('FLIR\0');
 const CHUNK_HEAD = 8;
@@ -29,6 +32,9 @@ export const readSegments = (jpeg: Uint8Array): Segment[] => {
   let at = JPEG_START.length;
   let marker;
   do {
+    if (segments.length === MAX_SEGMENTS) {
+      throw new Refusal(`The file has over ${MAX_SEGMENTS} JPEG segments.`);
+    }
     const start = at;
     while (jpeg[at] === 0xff) {
       at++;
@@ -67,10 +73,11 @@ export const assertComplete = (jpeg: Uint8Array, segments: Segment[]): void => {
   }
 };
 
+/** Refuses a JPEG that is cut short. */
 export const jpegSize = (jpeg: Uint8Array): Size => {
-  const frame = readSegments(jpeg).find(({marker}) =>
-    FRAME_MARKERS.includes(marker),
-  );
+  const segments = readSegments(jpeg);
+  assertComplete(jpeg, segments);
+  const frame = segments.find(({marker}) => FRAME_MARKERS.includes(marker));
   if (!frame || frame.body.length < 5) {
     throw damaged('a JPEG in it has no size');
   }
@@ -86,7 +93,7 @@ export const joinChunks = (segments: Segment[]): Uint8Array => {
     .sort((a, b) => a.number - b.number);
   if (chunks.length === 0) {
     throw noTemperatureData(
-      'it is a plain JPEG, perhaps re-saved by an editor or a chat app',
+      "this JPEG holds no FLIR temperature data. Either another maker's camera took it, or an editor or a chat app re-saved it",
     );
   }
   if (

@@ -50,17 +50,16 @@ export const readOrientation = (segments: Segment[]): Orientation => {
   return UPRIGHT;
 };
 
-export const uprightSize = (
-  {width, height}: Size,
-  {swap}: Orientation,
-): Size => (swap ? {width: height, height: width} : {width, height});
+/** From stored to upright, or back. */
+export const turnedSize = ({width, height}: Size, {swap}: Orientation): Size =>
+  swap ? {width: height, height: width} : {width, height};
 
 export const uprightCounts = (
   counts: Counts,
   orientation: Orientation,
 ): Counts => {
   const {swap, flipX, flipY} = orientation;
-  const {width, height} = uprightSize(counts, orientation);
+  const {width, height} = turnedSize(counts, orientation);
   const values = new Uint16Array(width * height);
   for (let y = 0; y < height; y++) {
     const row = flipY ? height - 1 - y : y;

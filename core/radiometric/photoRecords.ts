@@ -1,9 +1,9 @@
 import type {Size} from '../thermal/grid';
 import {concat, startsWith, viewOf} from './bytes';
-import type {FffRecord} from './fff';
+import type {FffRecord, FindRecord} from './fff';
 import {RECORD_HEAD_BYTES, RECORD_TYPES, writeRecordHead} from './fff';
 import {JPEG_START, jpegSize} from './jpeg';
-import {PNG_START, pngSize} from './png';
+import {PNG_START, readPng} from './png';
 import {Refusal} from './refusal';
 
 const MAX_PIXELS = 50_000_000;
@@ -44,24 +44,37 @@ const readAlignment = (record: FffRecord | undefined): Alignment => {
     : WHOLE_WIDTH;
 };
 
-/** Null for a photo that is neither JPEG nor PNG: the temperatures still count. */
-export const readPhoto = (
-  photo: FffRecord,
-  alignment: FffRecord | undefined,
-): StoredPhoto | null => {
-  const body = photo.bytes.subarray(RECORD_HEAD_BYTES);
+const readPhotoRecords = (find: FindRecord): StoredPhoto | null => {
+  const record = find(RECORD_TYPES.photo);
+  if (!record) {
+    return null;
+  }
+  const body = record.bytes.subarray(RECORD_HEAD_BYTES);
   const isPng = startsWith(body, PNG_START);
   if (!isPng && !startsWith(body, JPEG_START)) {
     return null;
   }
   // A decoder takes memory by the picture's own header, whatever the record says.
-  const {width, height} = isPng ? pngSize(body) : jpegSize(body);
-  if (width * height > MAX_PIXELS) {
-    throw new Refusal(
-      `Its photo of ${width} × ${height} is over ${MAX_PIXELS / 1e6} million pixels.`,
-    );
+  const {width, height} = isPng ? readPng(body) : jpegSize(body);
+  return width * height > MAX_PIXELS
+    ? null
+    : {
+        encoded: body.slice(),
+        isYCbCr: isPng,
+        ...readAlignment(find(RECORD_TYPES.alignment)),
+      };
+};
+
+/** Null for a photo that is missing, damaged or too large: the temperatures still count. */
+export const readPhoto = (find: FindRecord): StoredPhoto | null => {
+  try {
+    return readPhotoRecords(find);
+  } catch (error) {
+    if (error instanceof Refusal) {
+      return null;
+    }
+    throw error;
   }
-  return {encoded: body.slice(), isYCbCr: isPng, ...readAlignment(alignment)};
 };
 
 /** The records of a photo that covers exactly what the thermal picture covers. */

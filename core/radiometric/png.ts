@@ -15,20 +15,22 @@ const FILTER_UP = 2;
 /** Deflate expands at most a thousandfold, so one step yields at most 17 MB. */
 const INFLATE_STEP = 16_384;
 
+/** Cameras write one for each 8 KB, and each one read takes memory. */
+const MAX_CHUNKS = 10_000;
+
 const broken = (): Refusal => damaged('a PNG in it is broken');
 
-export const pngSize = (png: Uint8Array): Size => {
+/** Refuses a PNG with a chunk that is cut short or fails its checksum. */
+export const readPng = (png: Uint8Array): Size & {compressed: Uint8Array} => {
   if (png.length < HEADER_END) {
     throw broken();
   }
   const view = viewOf(png);
-  return {width: view.getUint32(16), height: view.getUint32(20)};
-};
-
-const compressedRows = (png: Uint8Array): Uint8Array => {
-  const view = viewOf(png);
   const parts: Uint8Array[] = [];
-  for (let at = PNG_START.length; at + 12 <= png.length;) {
+  for (let at = PNG_START.length, chunks = 1; at + 12 <= png.length; chunks++) {
+    if (chunks > MAX_CHUNKS) {
+      throw new Refusal(`A PNG in it has over ${MAX_CHUNKS} chunks.`);
+    }
     const end = at + 8 + view.getUint32(at);
     if (end + 4 > png.length) {
       throw broken();
@@ -45,7 +47,11 @@ const compressedRows = (png: Uint8Array): Uint8Array => {
     }
     at = end + 4;
   }
-  return concat(parts);
+  return {
+    width: view.getUint32(16),
+    height: view.getUint32(20),
+    compressed: concat(parts),
+  };
 };
 
 /** Inflates in steps, to stop as soon as the data outgrows its stated size. */
@@ -90,7 +96,7 @@ const PREDICTORS: (typeof paeth)[] = [
 
 /** The bytes of the samples, in the order stored. `size` is what they must fill. */
 export const decodeGrey16 = (png: Uint8Array, size: Size): Uint8Array => {
-  const {width, height} = pngSize(png);
+  const {width, height, compressed} = readPng(png);
   if (width !== size.width || height !== size.height) {
     throw damaged('its temperature data has two different sizes');
   }
@@ -100,7 +106,7 @@ export const decodeGrey16 = (png: Uint8Array, size: Size): Uint8Array => {
     );
   }
   const stride = width * PIXEL_BYTES;
-  const rows = inflateExactly(compressedRows(png), (stride + 1) * height);
+  const rows = inflateExactly(compressed, (stride + 1) * height);
   const samples = new Uint8Array(stride * height);
   for (let y = 0, from = 0, to = 0; y < height; y++) {
     const predict = PREDICTORS[rows[from++]];

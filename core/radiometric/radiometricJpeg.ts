@@ -4,6 +4,7 @@ import {startsWith} from './bytes';
 import type {CameraInfo} from './cameraInfo';
 import {readCameraInfo, writeCameraInfo} from './cameraInfo';
 import type {Counts} from './equations';
+import type {FindRecord} from './fff';
 import {readFff, RECORD_TYPES, writeFff} from './fff';
 import {
   assertComplete,
@@ -12,6 +13,7 @@ import {
   JPEG_START,
   readSegments,
 } from './jpeg';
+import type {Orientation} from './orientation';
 import {readOrientation, uprightCounts} from './orientation';
 import {readPhoto, writePhoto} from './photoRecords';
 import {readRawData, writeRawData} from './rawData';
@@ -26,6 +28,8 @@ export interface Thermogram extends CameraInfo {
   photoJpeg: Uint8Array | null;
 }
 
+export type ThermalData = Omit<Thermogram, 'photoJpeg'>;
+
 /** To be called before a file is read into memory. */
 export const assertReadableSize = (sizeBytes: number): void => {
   if (sizeBytes > MAX_MEGABYTES * 1024 * 1024) {
@@ -33,21 +37,30 @@ export const assertReadableSize = (sizeBytes: number): void => {
   }
 };
 
+/** A file's records, and the turn that makes their pictures upright. */
+interface Container {
+  find: FindRecord;
+  orientation: Orientation;
+}
+
 /**
- * Throws a `Refusal` for a file that cannot be used. Only EXIF turns the data:
- * an editor that turned the visible JPEG and reset the tag has not said which way.
+ * Only EXIF turns the data: an editor that turned the visible JPEG and reset
+ * the tag has not said which way.
  */
-export const readRadiometricJpeg = (
-  skia: SkiaKit,
-  file: Uint8Array,
-): Thermogram => {
+const openContainer = (file: Uint8Array): Container => {
   assertReadableSize(file.length);
   if (!startsWith(file, JPEG_START)) {
     throw noTemperatureData(file.length ? 'it is not a JPEG' : 'it is empty');
   }
   const segments = readSegments(file);
   assertComplete(file, segments);
-  const find = readFff(joinChunks(segments));
+  return {
+    find: readFff(joinChunks(segments)),
+    orientation: readOrientation(segments),
+  };
+};
+
+const thermalDataIn = ({find, orientation}: Container): ThermalData => {
   const rawData = find(RECORD_TYPES.rawData);
   const cameraInfo = find(RECORD_TYPES.cameraInfo);
   if (!rawData || !cameraInfo) {
@@ -55,15 +68,28 @@ export const readRadiometricJpeg = (
       `it holds no ${rawData ? 'calibration' : 'thermal picture'}`,
     );
   }
-  const counts = readRawData(rawData);
-  const orientation = readOrientation(segments);
-  const photoRecord = find(RECORD_TYPES.photo);
-  const photo =
-    photoRecord && readPhoto(photoRecord, find(RECORD_TYPES.alignment));
   return {
     ...readCameraInfo(cameraInfo),
-    counts: uprightCounts(counts, orientation),
-    photoJpeg: photo ? alignPhoto(skia, photo, counts, orientation) : null,
+    counts: uprightCounts(readRawData(rawData), orientation),
+  };
+};
+
+/** Leaves the photo unread. Throws a `Refusal` for a file that cannot be used. */
+export const readThermalData = (file: Uint8Array): ThermalData =>
+  thermalDataIn(openContainer(file));
+
+/** Throws a `Refusal` for a file that cannot be used. A bad photo only leaves it without one. */
+export const readRadiometricJpeg = (
+  skia: SkiaKit,
+  file: Uint8Array,
+): Thermogram => {
+  const container = openContainer(file);
+  const {find, orientation} = container;
+  const data = thermalDataIn(container);
+  const photo = readPhoto(find);
+  return {
+    ...data,
+    photoJpeg: photo && alignPhoto(skia, photo, data.counts, orientation),
   };
 };
 

@@ -11,6 +11,8 @@ import {decodeGrey16, encodeGrey16, PNG_START} from './png';
 import {damaged, Refusal} from './refusal';
 
 const MAX_PIXELS = 4_000_000;
+/** The grid is drawn from a texture twice as wide, and 8192 is a common limit. */
+const MAX_SIDE = 4096;
 const ORDER_MARK = 2;
 const SUBTYPES = {bigEndian: 1, littleEndian: 2, png: 3};
 const JPEG_LS_START = Uint8Array.of(0xff, 0xd8, 0xff, 0xf7);
@@ -33,9 +35,9 @@ export const readRawData = ({subtype, bytes}: FffRecord): Counts => {
   if (length === 0) {
     throw damaged('its thermal picture has no pixels');
   }
-  if (length > MAX_PIXELS) {
+  if (length > MAX_PIXELS || Math.max(width, height) > MAX_SIDE) {
     throw new Refusal(
-      `Its thermal picture of ${width} × ${height} is over ${MAX_PIXELS / 1e6} million pixels.`,
+      `Its thermal picture of ${width} × ${height} is too large: the limits are ${MAX_SIDE} pixels a side and ${MAX_PIXELS / 1e6} million in all.`,
     );
   }
   const body = bytes.subarray(RECORD_HEAD_BYTES);

@@ -1,6 +1,6 @@
 import {loadSkia} from '../../hosts/node/skia';
 import {colourGap, decodePixels, paintBlocks} from '../thermal/testing/skia';
-import {readRadiometricJpeg} from './radiometricJpeg';
+import {readRadiometricJpeg, readThermalData} from './radiometricJpeg';
 import {
   alignment,
   buildFile,
@@ -8,6 +8,7 @@ import {
   COUNTS,
   exif,
   photo,
+  png,
   rawData,
 } from './testing/buildFile';
 
@@ -163,8 +164,35 @@ describe('the photo', () => {
     expect(decodePixels(skia, read({records}).photoJpeg)).toMatchObject(SIZE);
   });
 
-  test('is null when absent or of an unknown kind', () => {
+  test('is null when absent', () => {
     expect(read().photoJpeg).toBeNull();
-    expect(read({records: withPhoto(Buffer.alloc(99))}).photoJpeg).toBeNull();
+  });
+
+  const whole = (format = 'JPEG') =>
+    paintBlocks(skia, SIZE, 'red', cells, format);
+  // prettier-ignore
+  test.each([
+    ['is of an unknown kind', () => [photo(Buffer.alloc(99))]],
+    ['fails its checksum', () => [{...photo(whole()), crc: 1}]],
+    ['reaches past the end of the file', () => [{...photo(whole()), length: 1e6}]],
+    ['has an alignment that fails its checksum', () => [photo(whole()), {...placed, crc: 1}]],
+    ['is a JPEG with a broken head', () => [photo(whole().fill(0, 2, 40))]],
+    ['is a JPEG that is cut short', () => [photo(whole().subarray(0, -100))]],
+    ['is a PNG that is cut short', () => [photo(whole('PNG').subarray(0, -100))]],
+    ['cannot be decoded', () => [photo(png(4, 4, Buffer.alloc(9), 3))]],
+    ['is absurdly large', () => [photo(png(30_000, 30_000, Buffer.alloc(9)))]],
+  ])('is all that is lost when it %s', (_, photoRecords) => {
+    const records = [rawData(), cameraInfo(), ...photoRecords()];
+    expect(read({records})).toEqual({...read(), photoJpeg: null});
+  });
+
+  test('is all that `readThermalData` leaves out', () => {
+    const file = buildFile({
+      records: withPhoto(whole(), placed),
+      arrange: chunks => [exif(6), ...chunks],
+    });
+    const {photoJpeg, ...rest} = readRadiometricJpeg(skia, file);
+    expect(photoJpeg).not.toBeNull();
+    expect(readThermalData(file)).toStrictEqual(rest);
   });
 });

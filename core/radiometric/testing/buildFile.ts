@@ -47,7 +47,7 @@ const head = (mark, width, height, little) =>
 
 const u32 = value => pack(4, false, [[0, 'Uint32', value]]);
 
-const pngChunk = (type, data) => {
+export const pngChunk = (type, data) => {
   const body = Buffer.concat([Buffer.from(type), data]);
   return Buffer.concat([u32(data.length), body, u32(crc32(body))]);
 };
@@ -99,11 +99,12 @@ export const rawData = ({
 export const cameraInfo = ({
   little = true,
   floats = {},
+  planckO = -6395,
   model = 'E60',
 } = {}) => {
   const bytes = pack(2108, little, [
     [0, 'Uint16', 2],
-    [0x308, 'Int32', -6395],
+    [0x308, 'Int32', planckO],
     ...Object.entries({...EXAMPLE_FLOATS, ...floats}).map(([at, value]) => [
       Number(at),
       'Float32',
@@ -148,14 +149,15 @@ const container = (records, little) => {
   // The first slot is an unused one.
   const headBytes = 96 + records.length * 32;
   let start = headBytes;
-  const slots = records.flatMap(({type, subtype, bytes, crc = 0}, i) => {
+  const slots = records.flatMap((record, i) => {
+    const {type, subtype, bytes, crc = 0, length = bytes.length} = record;
     const slot = 96 + i * 32;
     start += bytes.length;
     return [
       [slot, 'Uint16', type],
       [slot + 2, 'Uint16', subtype],
       [slot + 0x0c, 'Uint32', start - bytes.length],
-      [slot + 0x10, 'Uint32', bytes.length],
+      [slot + 0x10, 'Uint32', length],
       [slot + 0x1c, 'Uint32', crc],
     ];
   });
