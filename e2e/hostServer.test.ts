@@ -1,4 +1,10 @@
-import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {
+  mkdirSync,
+  mkdtempSync,
+  rmSync,
+  symlinkSync,
+  writeFileSync,
+} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {startWeb} from './testing/server';
@@ -8,14 +14,36 @@ const BUILD_TIMEOUT_MS = 180_000;
 describe('npm run web', () => {
   let folder;
   let server;
+  const inSite = name => path.join(folder, 'site', name);
 
   beforeAll(async () => {
     folder = mkdtempSync(path.join(tmpdir(), 'thermal-replay-'));
     mkdirSync(path.join(folder, 'site/folder.jpg'), {recursive: true});
-    for (const name of ['B 50%.JPG', 'a.jpg', 'c.jpeg', 'notes.txt']) {
-      writeFileSync(path.join(folder, 'site', name), name);
+    mkdirSync(path.join(folder, 'site-2'));
+    for (const name of [
+      'B 50%.JPG',
+      'a.jpg',
+      'c.jpeg',
+      'notes.txt',
+      '._a.jpg',
+      'folder.jpg/inside.jpg',
+      '../site-2/outside.jpg',
+      'swapped.jpg',
+    ]) {
+      writeFileSync(inSite(name), name);
     }
-    server = await startWeb(['--replay', 'site'], folder);
+    for (const [name, target] of Object.entries({
+      'd.jpg': 'folder.jpg/inside.jpg',
+      '.hidden-link.jpg': 'a.jpg',
+      'to-hidden.jpg': '._a.jpg',
+      'to-outside.jpg': '../site-2/outside.jpg',
+      'to-nothing.jpg': 'nothing.jpg',
+      'to-itself.jpg': 'to-itself.jpg',
+    })) {
+      symlinkSync(target, inSite(name));
+    }
+    symlinkSync('site', path.join(folder, 'linked-site'));
+    server = await startWeb(['--replay', 'linked-site'], folder);
   }, BUILD_TIMEOUT_MS);
 
   afterAll(async () => {
@@ -29,12 +57,28 @@ describe('npm run web', () => {
     expect(await (await get('')).text()).toContain('Thermal Inspection');
   });
 
-  test("serves the replay folder's JPEGs in order, and nothing else of it", async () => {
-    const names = [0, 1, 2].map(async at => (await get(`replay/${at}`)).text());
-    expect(await Promise.all(names)).toEqual(['a.jpg', 'B 50%.JPG', 'c.jpeg']);
-    for (const address of ['replay/3', 'replay/4', 'replay/notes.txt']) {
-      expect((await get(address)).status).toBe(404);
+  test("serves the replay folder's JPEGs in order, but no hidden file and nothing outside it", async () => {
+    const served = [];
+    for (const address of [...Array(12).keys(), 'notes.txt']) {
+      const response = await get(`replay/${address}`);
+      if (response.status !== 404) {
+        served.push(await response.text());
+      }
     }
+    expect(served).toEqual([
+      'a.jpg',
+      'B 50%.JPG',
+      'c.jpeg',
+      'folder.jpg/inside.jpg',
+      'swapped.jpg',
+    ]);
+  });
+
+  test('stops serving a file that has become a link to the outside', async () => {
+    expect(await (await get('replay/4')).text()).toBe('swapped.jpg');
+    rmSync(inSite('swapped.jpg'));
+    symlinkSync('../site-2/outside.jpg', inSite('swapped.jpg'));
+    expect((await get('replay/4')).status).toBe(404);
   });
 
   test.each([

@@ -1,4 +1,5 @@
-import {createReadStream, readdirSync, statSync} from 'node:fs';
+import {createReadStream, readdirSync, realpathSync, statSync} from 'node:fs';
+import type {ServerResponse} from 'node:http';
 import path from 'node:path';
 import type {Plugin} from 'vite';
 import type {ListedFile} from 'virtual:served';
@@ -9,21 +10,50 @@ export interface ReplayFolder {
   plugin: Plugin;
 }
 
-const statOf = (file: string) => statSync(file, {throwIfNoEntry: false});
+/**
+ * Where a name in the folder really leads, if that is a file in the folder and
+ * is not hidden. A broken or circular link leads nowhere.
+ */
+const servablePath = (folder: string, name: string): string | null => {
+  try {
+    const target = realpathSync(path.join(folder, name));
+    const inside = path.join(realpathSync(folder), path.sep);
+    const steps = [name, ...target.slice(inside.length).split(path.sep)];
+    const isHidden = steps.some(step => step.startsWith('.'));
+    return target.startsWith(inside) && !isHidden && statSync(target).isFile()
+      ? target
+      : null;
+  } catch {
+    return null;
+  }
+};
 
 const listJpegs = (folder: string): ListedFile[] =>
   readdirSync(folder)
-    .filter(name => /\.jpe?g$/i.test(name))
+    .filter(name => /\.jpe?g$/i.test(name) && servablePath(folder, name))
     .sort(new Intl.Collator('en').compare)
-    .flatMap((name, index) => {
-      const stats = statOf(path.join(folder, name));
-      return stats?.isFile()
-        ? {name, size: stats.size, url: `/replay/${index}`}
-        : [];
-    });
+    .map((name, index) => ({
+      name,
+      size: statSync(path.join(folder, name)).size,
+      url: `/replay/${index}`,
+    }));
+
+const sendJpeg = (response: ServerResponse, file: string | null): void => {
+  const refuse = () => {
+    response.statusCode = 404;
+    response.end('It can no longer be read.');
+  };
+  response.setHeader('Cache-Control', 'no-store');
+  if (file === null) {
+    refuse();
+  } else {
+    response.setHeader('Content-Type', 'image/jpeg');
+    createReadStream(file).on('error', refuse).pipe(response);
+  }
+};
 
 export const openReplayFolder = (folder: string): ReplayFolder => {
-  if (!statOf(folder)?.isDirectory()) {
+  if (!statSync(folder, {throwIfNoEntry: false})?.isDirectory()) {
     throw new Error(`--replay needs a folder, and ${folder} is not one.`);
   }
   const listing = listJpegs(folder);
@@ -41,14 +71,8 @@ export const openReplayFolder = (folder: string): ReplayFolder => {
           if (!file) {
             return next();
           }
-          response.setHeader('Content-Type', 'image/jpeg');
-          response.setHeader('Cache-Control', 'no-store');
-          createReadStream(path.join(folder, file.name))
-            .on('error', () => {
-              response.statusCode = 404;
-              response.end('It can no longer be read.');
-            })
-            .pipe(response);
+          // Asked again, since a link may have taken the file's place.
+          sendJpeg(response, servablePath(folder, file.name));
         }),
     },
   };
