@@ -1,13 +1,14 @@
 import type {ReactNode} from 'react';
-import {ActivityIndicator, StyleSheet} from 'react-native';
-import {useRoles} from '../helpers/theme';
+import type {RecordsError} from '../store/records';
 import {Action} from './Action';
 import {Message} from './Message';
+import {RescueAction} from './RescueAction';
+import {Spinner} from './Spinner';
 import {strings} from './strings';
 
 export interface Query<Data> {
   data?: Data;
-  error?: {message?: string};
+  error?: RecordsError;
   refetch: () => unknown;
 }
 
@@ -21,7 +22,6 @@ export const Loaded = <Data,>({
   query,
   children,
 }: LoadedProps<Data>): ReactNode => {
-  const {muted} = useRoles();
   if (query.error) {
     return (
       <Message
@@ -29,18 +29,9 @@ export const Loaded = <Data,>({
         title={strings.loadFailed}
         detail={query.error.message}>
         <Action label={strings.retry} onPress={query.refetch} />
+        {query.error.isDatabaseFailure && <RescueAction />}
       </Message>
     );
   }
-  return query.data === undefined ? (
-    <ActivityIndicator
-      aria-label={strings.loading}
-      color={muted}
-      style={styles.spinner}
-    />
-  ) : (
-    children(query.data)
-  );
+  return query.data === undefined ? <Spinner /> : children(query.data);
 };
-
-const styles = StyleSheet.create({spinner: {flex: 1, padding: 24}});

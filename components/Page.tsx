@@ -8,12 +8,20 @@ interface PageProps {
   topBar: ReactNode;
   /** Stays under the thumb while the rest scrolls. Toasts appear above it. */
   footer?: ReactNode;
+  /** Takes the place of the floating toast. */
+  toast?: ReactNode;
   black?: boolean;
   children: ReactNode;
 }
 
 /** The frame of every screen, clear of the system's bars. */
-export const Page: FC<PageProps> = ({topBar, footer, black, children}) => {
+export const Page: FC<PageProps> = ({
+  topBar,
+  footer,
+  toast = <Toast />,
+  black,
+  children,
+}) => {
   const {background} = useRoles();
   const {top, bottom, left, right} = useSafeAreaInsets();
   const sides = {paddingLeft: left, paddingRight: right};
@@ -30,7 +38,7 @@ export const Page: FC<PageProps> = ({topBar, footer, black, children}) => {
       <View style={[styles.fill, sides]}>
         <View style={styles.fill}>
           {children}
-          <Toast />
+          {toast}
         </View>
         {footer}
       </View>

@@ -15,7 +15,6 @@ interface SegmentsProps<Value> {
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
-  upright?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,10 +23,9 @@ export const Segments = <Value extends string>({
   options,
   value,
   onChange,
-  upright,
   style,
 }: SegmentsProps<Value>): ReactNode => (
-  <View style={[styles.segments, !upright && styles.row, style]}>
+  <View style={[styles.segments, style]}>
     {options.map(option => {
       const chosen = option.value === value;
       return (
@@ -39,11 +37,7 @@ export const Segments = <Value extends string>({
           disabled={option.disabled}
           rippleColor={CHROME.pressed}
           onPress={() => onChange(option.value)}
-          style={[
-            styles.segment,
-            !upright && styles.spread,
-            chosen && styles.chosen,
-          ]}>
+          style={[styles.segment, chosen && styles.chosen]}>
           <ChromeText
             style={[
               chosen && styles.chosenText,
@@ -58,15 +52,14 @@ export const Segments = <Value extends string>({
 );
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row'},
-  // Only in a row: on a phone, growing children stretch a column to all the height there is.
-  spread: {flexGrow: 1},
   segments: {
+    flexDirection: 'row',
     borderRadius: RADIUS,
     overflow: 'hidden',
     backgroundColor: CHROME.raised,
   },
   segment: {
+    flexGrow: 1,
     minWidth: TOUCH,
     minHeight: TOUCH,
     paddingHorizontal: 4,

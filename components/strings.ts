@@ -19,5 +19,13 @@ export const strings = {
     'Reflections dominate at this emissivity. Stick electrical tape on the surface and measure the tape at 0.96.',
   simulated: 'Simulated',
   noReading: 'no reading',
+  share: 'Share',
+  rescue: 'Export all files as they are',
+  imageDeleted: 'Image deleted',
+  deleteImageTitle: (number: number): string => `Delete image ${number}?`,
+  deleteImageMessage:
+    'This removes the image, its files, readings and notes from this phone for good.',
+  zipsKeepImage:
+    'A ZIP on this phone may still hold it. You can delete ZIPs on the Export screen.',
   imageTitle: (number: number): string => `Image ${number}`,
 };

@@ -5,6 +5,7 @@ export type AppErrorCode =
   | 'project_archived'
   | 'not_found'
   | 'invalid_input'
+  | 'not_adjustable'
   | 'database_newer'
   | 'database_unreadable'
   | 'export_too_large';
@@ -24,3 +25,11 @@ export const storageFull = (): AppError =>
 
 export const messageOf = (error: unknown): string =>
   (error as Partial<Error> | undefined)?.message ?? String(error);
+
+/** The database cannot be relied on, though the image files may be whole. */
+export const isDatabaseFailure = (error: unknown): boolean =>
+  error instanceof AppError && error.code.startsWith('database_');
+
+/** An error's message, ending in one full stop. */
+export const asSentence = (error: unknown): string =>
+  `${messageOf(error).replace(/\.$/, '')}.`;

@@ -35,7 +35,7 @@ describeNeeding(['chromium'], 'the shader in WebGL', () => {
     for (const [mode, palette, size] of cases) {
       const sample = [
         photo,
-        {mode, palette, scale: {lowC: 20, highC: 35}},
+        {mode, palette, stopsC: [20, 24, 26, 29, 35]},
         size,
       ];
       const node = drawSample(skia, 'Make', ...sample);

@@ -18,6 +18,8 @@ export interface Screens {
   ProjectDetail: {projectId: string};
   LiveCamera: {projectId: string};
   ImageDetail: {projectId: string; imageId: string};
+  Adjust: {projectId: string; imageId: string};
+  Rescue: object;
   Export: {projectId: string};
   Search: object;
   Settings: object;

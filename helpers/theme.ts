@@ -17,8 +17,6 @@ export const CHROME = {
   muted: '#b0b3b8',
   disabled: '#6b6e75',
   pressed: '#ffffff40',
-  hot: '#ff5247',
-  cold: '#4da3ff',
   warning: '#ffc233',
 };
 

@@ -1,11 +1,13 @@
 import {SimulatedCamera} from '../core/camera/simulated/simulatedCamera';
-import {messageOf} from '../core/errors';
+import {asSentence, messageOf} from '../core/errors';
 import {formatImageCount} from '../core/model/edition';
+import type {Choices} from '../core/thermal/choices';
+import {capture} from '../core/workspace/capture';
 import type {Thunk} from './createStore';
-import {liveChanged, liveReset, selectLive, selectPalette} from './live';
-import {told, warned} from './notice';
-import {records, recordsChanged} from './records';
-import {selectEdition, selectLimits} from './settings';
+import {liveChanged, liveReset, selectLive} from './live';
+import {announce, reportProblem} from './notice';
+import {selectLimits} from './settings';
+import {changeRecords} from './workspaceActions';
 
 export const switchToSimulatedCamera =
   (): Thunk =>
@@ -18,7 +20,9 @@ export const switchToSimulatedCamera =
 export const runNuc =
   (): Thunk<Promise<void>> =>
   async (dispatch, _getState, {session}) => {
-    await session.runNuc().catch(error => dispatch(warned(messageOf(error))));
+    await session
+      .runNuc()
+      .catch(error => dispatch(reportProblem(messageOf(error))));
   };
 
 export const switchGps =
@@ -31,7 +35,7 @@ export const switchGps =
     }
     const switchOff = (reason: string) => {
       dispatch(liveChanged({gps: false}));
-      dispatch(warned(`${reason} Images are saved without GPS.`));
+      dispatch(reportProblem(`${reason} Images are saved without GPS.`));
     };
     await host.location
       .start(() => switchOff('Location access is denied.'))
@@ -41,45 +45,30 @@ export const switchGps =
     dispatch(liveChanged({prompting: false}));
   };
 
-/** The shutter. What is on screen at the tap decides the picture's style. */
+/** The shutter. It stays shut until the screen knows the new count. */
 export const captureImage =
-  (projectId: string): Thunk<Promise<void>> =>
-  async (dispatch, getState, {host, session, workspace}) => {
-    const state = getState();
-    const {mode, scale, points, gps, saving} = selectLive(state);
+  (projectId: string, choices: Choices): Thunk<Promise<void>> =>
+  async (dispatch, getState, {host, session}) => {
+    const {gps, saving} = selectLive(getState());
     if (saving) {
       return;
     }
-    dispatch(liveChanged({saving: true}));
+    dispatch(liveChanged({saving: true, savedId: null}));
     try {
       const fix = host.location.getFix();
       const frame = await session.grabFrame();
-      const stored = await workspace(selectEdition(state));
-      const {number} = await stored.capture({
-        projectId,
-        frame,
-        choices: {
-          radiometry: frame.radiometry,
-          points,
-          scale,
-          palette: selectPalette(state),
-          mode,
-        },
-        fix,
-      });
-      const count = formatImageCount(number, selectLimits(state));
-      dispatch(told(`Saved ${count}${gps && !fix ? ', with no GPS fix' : ''}`));
-    } catch (error) {
-      dispatch(
-        warned(
-          `${messageOf(error).replace(/\.$/, '')}. The image was not saved.`,
+      const {image, imageCount} = await dispatch(
+        changeRecords(workspace =>
+          capture(workspace, {projectId, frame, choices, fix}),
         ),
       );
+      const saved = `Saved ${formatImageCount(imageCount, selectLimits(getState()))}`;
+      dispatch(liveChanged({saving: false, savedId: image.id}));
+      dispatch(announce(gps && !fix ? `${saved}, with no GPS fix` : saved));
+    } catch (error) {
+      dispatch(liveChanged({saving: false}));
+      dispatch(reportProblem(`${asSentence(error)} The image was not saved.`));
     }
-    dispatch(recordsChanged);
-    // The shutter stays shut until the screen knows the new count.
-    await Promise.all(dispatch(records.util.getRunningQueriesThunk()));
-    dispatch(liveChanged({saving: false}));
   };
 
 export const setForeground =

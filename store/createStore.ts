@@ -11,7 +11,7 @@ import {messageOf, storageFull} from '../core/errors';
 import type {LiveState} from './live';
 import {liveSlice} from './live';
 import type {Notice} from './notice';
-import {noticeSlice, warned} from './notice';
+import {noticeSlice, reportProblem} from './notice';
 import {records} from './records';
 import type {Services} from './services';
 import type {SettingsState} from './settings';
@@ -49,7 +49,7 @@ export const createStore = (services: Services): Store<StoreState> => {
           // By default a slow read is given up on, and the defaults saved over it.
           timeout: 0,
           writeFailHandler: (error): void => {
-            store.dispatch(warned(describeWriteFailure(error)));
+            store.dispatch(reportProblem(describeWriteFailure(error)));
           },
         },
         settingsSlice.reducer,

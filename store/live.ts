@@ -1,39 +1,27 @@
 import {createSlice} from '@reduxjs/toolkit';
 import type {PayloadAction} from '@reduxjs/toolkit';
-import type {ImageMode} from '../core/thermal/modes';
-import type {PaletteName} from '../core/thermal/palettes';
-import type {Points} from '../core/thermal/points';
-import {FIRST_POINTS} from '../core/thermal/points';
-import type {Radiometry} from '../core/thermal/radiometry';
-import type {ScaleSetting} from '../core/thermal/scale';
-import type {SettingsState} from './settings';
+import type {Choices} from '../core/thermal/choices';
 
-/** What the user chose on the live screen. It lasts until they leave the project. */
+/** The state of the live screen. It lasts until the user leaves the project. */
 export interface LiveState {
-  mode: ImageMode;
-  /** Null stands for the default from Settings. */
-  palette: PaletteName | null;
-  /** Null stands for the project's default. */
-  radiometry: Radiometry | null;
-  scale: ScaleSetting;
-  points: Points;
+  /** What was chosen when the screen last closed. */
+  keptChoices: Omit<Choices, 'radiometry'> | null;
   gps: boolean;
   simulated: boolean;
   /** A system prompt of the app's own is showing. */
   prompting: boolean;
   saving: boolean;
+  /** The image of the last press of the shutter, if that was stored. */
+  savedId: string | null;
 }
 
 const initialState: LiveState = {
-  mode: 'thermal',
-  palette: null,
-  radiometry: null,
-  scale: {mode: 'auto'},
-  points: FIRST_POINTS,
+  keptChoices: null,
   gps: false,
   simulated: false,
   prompting: false,
   saving: false,
+  savedId: null,
 };
 
 export const liveSlice = createSlice({
@@ -50,8 +38,3 @@ export const liveSlice = createSlice({
 
 export const {liveChanged, liveReset} = liveSlice.actions;
 export const selectLive = liveSlice.selectSlice;
-
-export const selectPalette = (state: {
-  live: LiveState;
-  settings: SettingsState;
-}): PaletteName => state.live.palette ?? state.settings.defaultPalette;

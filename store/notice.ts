@@ -20,9 +20,9 @@ export const noticeSlice = createSlice({
 
 const {noticeRaised} = noticeSlice.actions;
 
-export const told = (text: string): PayloadAction<Notice> =>
+export const announce = (text: string): PayloadAction<Notice> =>
   noticeRaised({id: nanoid(), text, problem: false});
-export const warned = (text: string): PayloadAction<Notice> =>
+export const reportProblem = (text: string): PayloadAction<Notice> =>
   noticeRaised({id: nanoid(), text, problem: true});
 
 export const {noticeDismissed} = noticeSlice.actions;

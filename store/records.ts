@@ -1,31 +1,49 @@
 import {createApi} from '@reduxjs/toolkit/query/react';
 import type {BaseQueryFn} from '@reduxjs/toolkit/query/react';
-import {messageOf} from '../core/errors';
+import {isDatabaseFailure, messageOf} from '../core/errors';
 import type {Annotation} from '../core/model/image';
 import type {ProjectFields, ProjectStatus} from '../core/model/project';
+import type {Radiometry} from '../core/thermal/radiometry';
+import {restoreCaptured} from '../core/workspace/adjust';
+import {search} from '../core/workspace/search';
 import type {Workspace} from '../core/workspace/workspace';
-import {warned} from './notice';
+import {reportProblem} from './notice';
 import type {Services} from './services';
 import type {SettingsState} from './settings';
 import {selectEdition} from './settings';
 
+type Job<Result> = (workspace: Workspace) => Promise<Result>;
 type Call<Arg, Result> = (workspace: Workspace, arg: Arg) => Promise<Result>;
 
-/** Runs a call on the workspace. A change that fails is always shown. */
-const baseQuery: BaseQueryFn<
-  (workspace: Workspace) => Promise<unknown>,
-  unknown,
-  {message: string}
-> = async (call, {extra, getState, dispatch, type}) => {
-  try {
+export interface RecordsError {
+  message?: string;
+  isDatabaseFailure?: boolean;
+}
+
+export const inWorkspace =
+  <Result>(job: Job<Result>) =>
+  async (
+    _dispatch: unknown,
+    getState: () => unknown,
+    services: unknown,
+  ): Promise<Result> => {
     const edition = selectEdition(getState() as {settings: SettingsState});
-    const workspace = await (extra as Services).workspace(edition);
-    return {data: (await call(workspace)) ?? null};
+    return job(await (services as Services).workspace(edition));
+  };
+
+/** A change that fails is always shown. */
+const baseQuery: BaseQueryFn<Job<unknown>, unknown, RecordsError> = async (
+  job,
+  {dispatch, type},
+) => {
+  try {
+    return {data: (await dispatch(inWorkspace(job))) ?? null};
   } catch (error) {
+    const message = messageOf(error);
     if (type === 'mutation') {
-      dispatch(warned(messageOf(error)));
+      dispatch(reportProblem(message));
     }
-    return {error: {message: messageOf(error)}};
+    return {error: {message, isDatabaseFailure: isDatabaseFailure(error)}};
   }
 };
 
@@ -47,31 +65,45 @@ export const records = createApi({
         invalidatesTags: ['stored'],
       });
     return {
-      projects: read((w, status: ProjectStatus) => w.listProjects(status)),
-      project: read((w, id: string) => w.getProject(id)),
-      projectContents: read((w, id: string) => w.getProjectContents(id)),
-      images: read((w, projectId: string) => w.listImages(projectId)),
-      imageExported: read((w, id: string) => w.isImageExported(id)),
-      exports: read((w, projectId: string) => w.listExports(projectId)),
-      search: read((w, query: string) => w.search(query)),
+      projects: read(({projects}, status: ProjectStatus) =>
+        projects.list(status),
+      ),
+      project: read(({projects}, id: string) => projects.get(id)),
+      images: read(({images}, projectId: string) =>
+        images.ofProject(projectId),
+      ),
+      zips: read(({zips}, projectId: string) => zips.list(projectId)),
+      search: read(search),
+      // No change can strand an image, so this is asked once.
+      strandedImages: build.query<number, void>({
+        query: () => workspace => workspace.housekeeper.countStrandedImages(),
+      }),
 
-      createProject: write((w, fields: ProjectFields) =>
-        w.createProject(fields),
+      createProject: write(({projects}, fields: ProjectFields) =>
+        projects.create(fields),
       ),
-      updateProject: write((w, a: {id: string; fields: ProjectFields}) =>
-        w.updateProject(a.id, a.fields),
+      updateProject: write(
+        ({projects}, {id, fields}: {id: string; fields: ProjectFields}) =>
+          projects.update(id, fields),
       ),
-      setProjectStatus: write((w, a: {id: string; status: ProjectStatus}) =>
-        w.setProjectStatus(a.id, a.status),
+      setProjectStatus: write(
+        ({projects}, {id, status}: {id: string; status: ProjectStatus}) =>
+          projects.setStatus(id, status),
       ),
-      deleteProject: write((w, id: string) => w.deleteProject(id)),
-      annotateImage: write((w, a: {id: string; annotation: Annotation}) =>
-        w.annotateImage(a.id, a.annotation),
+      setLiveRadiometry: write(
+        ({projects}, {id, radiometry}: {id: string; radiometry: Radiometry}) =>
+          projects.setLiveRadiometry(id, radiometry),
       ),
-      deleteImage: write((w, id: string) => w.deleteImage(id)),
-      deleteExport: write((w, id: string) => w.deleteExport(id)),
+      deleteProject: write(({projects}, id: string) => projects.remove(id)),
+      annotateImage: write(
+        (
+          {images},
+          {id, annotation}: {id: string; annotation: Partial<Annotation>},
+        ) => images.annotate(id, annotation),
+      ),
+      restoreCaptured: write(restoreCaptured),
+      deleteImage: write(({images}, id: string) => images.remove(id)),
+      deleteZip: write(({zips}, id: string) => zips.remove(id)),
     };
   },
 });
-
-export const recordsChanged = records.util.invalidateTags(['stored']);

@@ -1,8 +1,8 @@
 import {CameraSession} from '../core/camera/session/session';
 import type {Host} from '../core/host';
 import type {Edition} from '../core/model/edition';
-import {openWorkspace} from '../core/workspace/openWorkspace';
 import type {Workspace} from '../core/workspace/workspace';
+import {openWorkspace} from '../core/workspace/workspace';
 
 /** The long-lived things that are not state. */
 export interface Services {

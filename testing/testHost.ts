@@ -21,6 +21,8 @@ export const createTestHost = async (
     files: new MemoryFiles(),
     openDatabase: async () => ({execute, close: async () => {}}),
     skia: overrides.skia ?? (await loadSkia()),
+    readDatabase: async () => ({}),
+    pause: async () => {},
     base64,
     viewerTemplate: overrides.viewerTemplate ?? builtViewer(),
     location: createLocation(),

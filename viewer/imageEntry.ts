@@ -1,27 +1,35 @@
+import type {ExportedImage} from '../core/export/manifest';
 import {fileNumber} from '../core/export/manifest';
-import {captureFacts, radiometryFacts} from '../core/model/facts';
-import type {NumberedImage} from '../core/model/image';
-import {isSimulated} from '../core/model/image';
 import {
-  formatReadingWithUnit,
-  READING_LABELS,
-  READING_NAMES,
-} from '../core/thermal/readings';
+  adjustmentFacts,
+  captureFacts,
+  radiometryFacts,
+} from '../core/model/facts';
+import {isSimulated} from '../core/model/image';
+import {figuresOf, figureWithUnit} from '../core/thermal/figures';
+import {READING_NAMES} from '../core/thermal/readings';
 import type {Unit} from '../core/thermal/units';
 import {factList, html, tagList, titled} from './dom';
 import {marker} from './markers';
 import {pictures} from './pictures';
 
-const readings = (image: NumberedImage, unit: Unit): HTMLElement =>
+const readings = (image: ExportedImage, unit: Unit): HTMLElement =>
   html(
     'dl',
     {class: 'readings'},
-    ...READING_NAMES.map(name =>
+    ...figuresOf(image, unit).map(figure =>
       html(
         'div',
         {},
-        html('dt', {}, name !== 'avg' && marker(name), READING_LABELS[name]),
-        html('dd', {}, formatReadingWithUnit(image, name, unit)),
+        html(
+          'dt',
+          {},
+          figure.name !== 'avg' &&
+            figure.name !== 'delta' &&
+            marker(figure.name),
+          figure.label,
+        ),
+        html('dd', {}, figureWithUnit(figure, unit)),
       ),
     ),
   );
@@ -38,7 +46,7 @@ const notes = (text: string): HTMLElement =>
       ),
   );
 
-export const imageEntry = (image: NumberedImage, unit: Unit): HTMLElement =>
+export const imageEntry = (image: ExportedImage, unit: Unit): HTMLElement =>
   html(
     'article',
     {},
@@ -47,7 +55,6 @@ export const imageEntry = (image: NumberedImage, unit: Unit): HTMLElement =>
       {},
       html('h2', {}, `Image ${fileNumber(image)}`),
       isSimulated(image) && html('span', {class: 'simulated'}, 'Simulated'),
-      html('span', {class: 'muted'}, image.thermalPngPath),
     ),
     pictures(image, unit),
     readings(image, unit),
@@ -56,7 +63,13 @@ export const imageEntry = (image: NumberedImage, unit: Unit): HTMLElement =>
     html(
       'div',
       {class: 'groups'},
-      titled('Radiometry', factList(radiometryFacts(image, unit))),
+      titled(
+        'Radiometry',
+        factList([
+          ...radiometryFacts(image, unit),
+          ...adjustmentFacts(image, image.capturedRadiometry, unit),
+        ]),
+      ),
       titled('Capture', factList(captureFacts(image, unit))),
     ),
     image.notes !== '' && titled('Notes', notes(image.notes)),

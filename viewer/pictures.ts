@@ -1,5 +1,6 @@
-import type {NumberedImage} from '../core/model/image';
-import {MARKER_NAMES, markerPlace} from '../core/thermal/markers';
+import type {ExportedImage} from '../core/export/manifest';
+import type {MarkerName} from '../core/thermal/markers';
+import {placesOf} from '../core/thermal/markers';
 import {PALETTES} from '../core/thermal/palettes';
 import type {Unit} from '../core/thermal/units';
 import {formatDegrees, unitSign} from '../core/thermal/units';
@@ -8,7 +9,7 @@ import {marker} from './markers';
 
 /** Takes a picture from the page's data. Its size is set before it has loaded. */
 const framed = (
-  {gridWidth, gridHeight}: NumberedImage,
+  {gridWidth, gridHeight}: ExportedImage,
   path: string,
   alt: string,
 ): HTMLElement => {
@@ -18,18 +19,18 @@ const framed = (
   return frame;
 };
 
-const thermalPicture = (image: NumberedImage): HTMLElement => {
+const thermalPicture = (image: ExportedImage): HTMLElement => {
   const alt = `Thermal picture ${image.number}`;
-  const frame = framed(image, image.thermalPngPath, alt);
-  for (const name of MARKER_NAMES) {
-    const mark = frame.appendChild(marker(name));
-    Object.assign(mark.style, markerPlace(image, name));
+  const frame = framed(image, image.thermalPngPath!, alt);
+  for (const [name, {x, y}] of Object.entries(placesOf(image))) {
+    const mark = frame.appendChild(marker(name as MarkerName));
+    Object.assign(mark.style, {left: `${x * 100}%`, top: `${y * 100}%`});
   }
   return frame;
 };
 
 /** SVG, because printing drops backgrounds. */
-const scale = (image: NumberedImage, unit: Unit): HTMLElement => {
+const scale = (image: ExportedImage, unit: Unit): HTMLElement => {
   const {stops} = PALETTES[image.palette];
   const id = `scale-${image.number}`;
   const end = (celsius: number) =>
@@ -55,11 +56,11 @@ const scale = (image: NumberedImage, unit: Unit): HTMLElement => {
   );
 };
 
-export const pictures = (image: NumberedImage, unit: Unit): HTMLElement =>
+export const pictures = (image: ExportedImage, unit: Unit): HTMLElement =>
   html(
     'div',
     {class: 'pictures'},
-    thermalPicture(image),
+    image.thermalPngPath !== null && thermalPicture(image),
     scale(image, unit),
     image.visualJpgPath
       ? framed(image, image.visualJpgPath, `Photo ${image.number}`)

@@ -20,6 +20,7 @@ import {useShieldIsUp} from '../helpers/tapShield';
 import {THEMES} from '../helpers/theme';
 import {createStore} from '../store/createStore';
 import {createServices} from '../store/services';
+import {Adjust} from './adjust/Adjust';
 import {Export} from './export/Export';
 import {ImageDetail} from './image-detail/ImageDetail';
 import {LiveCamera} from './live-camera/LiveCamera';
@@ -27,6 +28,7 @@ import {ProjectDetail} from './project-detail/ProjectDetail';
 import {ProjectEditor} from './project-editor/ProjectEditor';
 import {Archived} from './projects/Archived';
 import {Projects} from './projects/Projects';
+import {Rescue} from './rescue/Rescue';
 import {Search} from './search/Search';
 import {Settings} from './settings/Settings';
 
@@ -37,7 +39,9 @@ const SCREENS: {[Name in ScreenName]: FC<Screens[Name]>} = {
   ProjectDetail,
   LiveCamera,
   ImageDetail,
+  Adjust,
   Export,
+  Rescue,
   Search,
   Settings,
 };

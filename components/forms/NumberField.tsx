@@ -1,11 +1,12 @@
 import {useField} from 'formik';
+import {useRef} from 'react';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {IconButton} from 'react-native-paper';
 import type {Entry, Quantity} from '../../core/thermal/quantity';
 import {formatAmount, suffixOf} from '../../core/thermal/quantity';
 import type {Unit} from '../../core/thermal/units';
-import {flipSign} from '../../core/thermal/units';
+import {flipSign, isSigned} from '../../core/thermal/units';
 import {RADIUS, TOUCH} from '../../helpers/theme';
 import {strings} from '../strings';
 import {TextBox} from './TextBox';
@@ -21,6 +22,18 @@ export const NumberField: FC<NumberFieldProps> = ({name, quantity, unit}) => {
   const text =
     typeof value === 'number' ? formatAmount(quantity, value, unit) : value;
   const suffix = suffixOf(quantity, unit);
+  // Typing replaces a field's whole text, which must not undo the ± before it.
+  const minusPressed = useRef(false);
+  const type = (typed: string) => {
+    const keepsMinus = minusPressed.current && !isSigned(typed);
+    minusPressed.current = false;
+    void setValue(keepsMinus ? flipSign(typed) : typed);
+  };
+  const changeSign = () => {
+    const flipped = flipSign(text);
+    minusPressed.current = isSigned(flipped);
+    void setValue(flipped);
+  };
   return (
     <TextBox
       name={name}
@@ -29,7 +42,7 @@ export const NumberField: FC<NumberFieldProps> = ({name, quantity, unit}) => {
       returnKeyType="done"
       selectTextOnFocus
       value={text}
-      onChangeText={typed => setValue(typed)}
+      onChangeText={type}
       beside={
         // The number pad of iOS has no minus.
         quantity.min < 0 && (
@@ -37,7 +50,7 @@ export const NumberField: FC<NumberFieldProps> = ({name, quantity, unit}) => {
             icon="plus-minus-variant"
             mode="contained"
             accessibilityLabel={strings.changeSign}
-            onPress={() => setValue(flipSign(text))}
+            onPress={changeSign}
             style={styles.sign}
           />
         )

@@ -1,62 +1,76 @@
+import mapValues from 'lodash-es/mapValues';
+import omit from 'lodash-es/omit';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
-import type {ReadingName, Readings} from '../../core/thermal/readings';
+import type {FigureName} from '../../core/thermal/figures';
 import {
-  formatReading,
-  READING_LABELS,
-  READING_NAMES,
-} from '../../core/thermal/readings';
+  blankFigures,
+  describeFigure,
+  figuresOf,
+  NO_FIGURE,
+} from '../../core/thermal/figures';
+import {MARKER_SHAPES} from '../../core/thermal/markers';
+import type {Readings} from '../../core/thermal/readings';
 import type {Unit} from '../../core/thermal/units';
 import {unitSign} from '../../core/thermal/units';
 import {CHROME} from '../../helpers/theme';
 import {ChromeText} from '../ChromeText';
 import {strings} from '../strings';
 
-const LABEL_COLOURS: Partial<Record<ReadingName, string>> = {
-  min: CHROME.cold,
-  max: CHROME.hot,
+const LABEL_COLOURS: Partial<Record<FigureName, string>> = {
+  ...mapValues(omit(MARKER_SHAPES, 'spot'), 'colour'),
+  delta: CHROME.text,
 };
 
 interface ReadoutsProps {
   /** Null when there is nothing current to show. */
   readings: Readings | null;
+  withReference: boolean;
   unit: Unit;
 }
 
-/** MIN, MAX, AVG and SPOT, each in a column that never moves. */
-export const Readouts: FC<ReadoutsProps> = ({readings, unit}) => (
+/** Each figure in a column that does not move with its value. */
+export const Readouts: FC<ReadoutsProps> = ({
+  readings,
+  withReference,
+  unit,
+}) => (
   <View style={styles.readouts}>
-    {READING_NAMES.map(name => {
-      const label = READING_LABELS[name];
-      const figure = readings && formatReading(readings, name, unit);
-      const spoken = figure ? `${figure} ${unitSign(unit)}` : strings.noReading;
-      return (
+    {(readings ? figuresOf(readings, unit) : blankFigures(withReference)).map(
+      figure => (
         <View
-          key={name}
+          key={figure.name}
           accessible
           role="img"
-          aria-label={`${label} ${spoken}`}
+          aria-label={
+            figure.text
+              ? describeFigure(figure, unit)
+              : `${figure.label} ${strings.noReading}`
+          }
           style={styles.column}>
           <ChromeText
             caption
-            style={{color: LABEL_COLOURS[name] ?? CHROME.muted}}>
-            {label} <ChromeText caption>{unitSign(unit)}</ChromeText>
+            style={{color: LABEL_COLOURS[figure.name] ?? CHROME.muted}}>
+            {figure.label} <ChromeText caption>{unitSign(unit)}</ChromeText>
           </ChromeText>
-          <ChromeText adjustsFontSizeToFit style={styles.figure}>
-            {figure ?? '–'}
+          <ChromeText
+            adjustsFontSizeToFit
+            style={[styles.figure, withReference && styles.narrow]}>
+            {figure.text ?? NO_FIGURE}
           </ChromeText>
         </View>
-      );
-    })}
+      ),
+    )}
   </View>
 );
 
 const styles = StyleSheet.create({
   readouts: {
     flexDirection: 'row',
-    paddingVertical: 6,
+    paddingVertical: 4,
     backgroundColor: CHROME.ground,
   },
   column: {flex: 1, alignItems: 'center'},
-  figure: {fontSize: 22},
+  figure: {fontSize: 22, lineHeight: 28},
+  narrow: {fontSize: 17},
 });

@@ -1,58 +1,77 @@
+import omit from 'lodash-es/omit';
 import pick from 'lodash-es/pick';
-import type {NumberedImage} from '../model/image';
+import type {PathField, ThermalImage} from '../model/image';
+import {capturedRendition, PATH_FIELDS} from '../model/image';
 import type {Project} from '../model/project';
 import {TEXT_FIELDS} from '../model/project';
+import {deltaOf} from '../thermal/delta';
+import {fieldsFor} from '../thermal/fieldsFor';
+import type {Radiometry} from '../thermal/radiometry';
+import {radiometryOf} from '../thermal/radiometry';
 import type {Unit} from '../thermal/units';
 
-export interface ExportedProject extends Omit<Project, 'defaultRadiometry'> {
+export interface ExportedProject extends Omit<
+  Project,
+  'defaultRadiometry' | 'liveRadiometry'
+> {
   defaultRadiometryJson: string;
 }
 
+const INTERNAL_FIELDS = ['quarterTurns', 'gridNotes', 'asCaptured'] as const;
+
+/** Paths are relative to the ZIP's root, and null for a file that it lacks. */
+export interface ExportedImage
+  extends
+    Omit<ThermalImage, PathField | (typeof INTERNAL_FIELDS)[number]>,
+    Record<PathField, string | null> {
+  deltaC: number | null;
+  capturedRadiometry: Radiometry;
+}
+
+/** An image that is incomplete or missing. */
+export interface Damage {
+  number: number;
+  /** For the user: "its photo is missing". */
+  problem: string;
+}
+
+export const describeDamage = ({number, problem}: Damage): string =>
+  `Image ${number}: ${problem}.`;
+
 /** project.json. Temperatures are in °C; `unit` is the one to show them in. */
 export interface Manifest {
-  formatVersion: 1;
+  formatVersion: 2;
   exportedAt: string;
   unit: Unit;
   project: ExportedProject;
-  /** In capture order, with paths relative to the ZIP's root. */
-  images: NumberedImage[];
+  /** In capture order. */
+  images: ExportedImage[];
+  damaged: Damage[];
 }
 
-/** An image's files, by the field that holds each one's path. */
-export const IMAGE_FILES = {
-  radiometricPath: {ending: 'radiometric.jpg', label: 'radiometric file'},
-  thermalPngPath: {ending: 'thermal.png', label: 'thermal picture'},
-  visualJpgPath: {ending: 'visual.jpg', label: 'photo'},
-};
-export type PathField = keyof typeof IMAGE_FILES;
+export const MANIFEST_NAME = 'project.json';
 
 /** "03". It starts the names of an image's files. */
-export const fileNumber = ({number}: Pick<NumberedImage, 'number'>): string =>
+export const fileNumber = ({number}: Pick<ThermalImage, 'number'>): string =>
   String(number).padStart(2, '0');
 
-export const pathInZip = (image: NumberedImage, field: PathField): string =>
-  `images/${fileNumber(image)}-${IMAGE_FILES[field].ending}`;
-
-export const createManifest = (
-  project: Project,
-  images: NumberedImage[],
-  exportedAt: string,
-  unit: Unit,
-): Manifest => ({
-  formatVersion: 1,
-  exportedAt,
-  unit,
-  project: {
-    // Named one by one, since a project summary also holds a stored path.
-    ...pick(project, 'id', 'name', 'status', ...TEXT_FIELDS),
-    ...pick(project, 'inspectionType', 'inspectionDate'),
-    defaultRadiometryJson: JSON.stringify(project.defaultRadiometry),
-    ...pick(project, 'tags', 'createdAt', 'updatedAt'),
-  },
-  images: images.map(image => ({
-    ...image,
-    radiometricPath: pathInZip(image, 'radiometricPath'),
-    thermalPngPath: pathInZip(image, 'thermalPngPath'),
-    visualJpgPath: image.visualJpgPath && pathInZip(image, 'visualJpgPath'),
-  })),
+export const exportedProject = (project: Project): ExportedProject => ({
+  // Named one by one, since a project summary also holds a stored path.
+  ...pick(project, 'id', 'name', 'status', ...TEXT_FIELDS),
+  ...pick(project, 'inspectionType', 'inspectionDate'),
+  defaultRadiometryJson: JSON.stringify(project.defaultRadiometry),
+  ...pick(project, 'tags', 'createdAt', 'updatedAt'),
 });
+
+export const exportedImage = (
+  image: ThermalImage,
+  pathOf: (field: PathField) => string | null,
+): ExportedImage => {
+  const delta = deltaOf(image);
+  return {
+    ...omit(image, INTERNAL_FIELDS),
+    deltaC: delta && !delta.bound ? delta.celsius : null,
+    capturedRadiometry: radiometryOf(capturedRendition(image)),
+    ...fieldsFor(PATH_FIELDS, '', pathOf),
+  };
+};

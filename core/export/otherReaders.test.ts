@@ -33,7 +33,7 @@ describeNeeding(
       ['../a:b*?', 'a-b'],
       ['🔥', '[0-9a-f]{8}'],
     ])('of a project named %s', async (name, slug) => {
-      await made.workspace.updateProject(made.id, projectFields({name}));
+      await made.workspace.projects.update(made.id, projectFields({name}));
       const zip = await made.exportZip();
       expect(zip.name).toMatch(new RegExp(`^project-${slug}-\\d{8}\\.zip$`));
       const file = folder.put(zip.name, zip.bytes);

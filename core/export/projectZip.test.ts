@@ -1,8 +1,10 @@
 import {strFromU8, unzipSync} from 'fflate';
-import {tinyFrame} from '../workspace/testing/samples';
-import {drawJpeg, decodeImage} from '../thermal/pictures';
-import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
+import omit from 'lodash-es/omit';
 import {loadSkia} from '../../hosts/node/skia';
+import {createTestHost} from '../../testing/testHost';
+import {decodeImage, drawJpeg} from '../thermal/pictures';
+import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
+import {tinyFrame} from '../workspace/testing/samples';
 import {writeProjectZip} from './projectZip';
 import {projectWith} from './testing/exports';
 
@@ -44,14 +46,21 @@ test('holds project.json, each stored file unchanged, and the viewer', async () 
 
   const manifest = manifestOf(entries);
   expect(Object.keys(manifest).join()).toBe(
-    'formatVersion,exportedAt,unit,project,images',
+    'formatVersion,exportedAt,unit,project,images,damaged',
   );
-  expect(manifest).toMatchObject({formatVersion: 1, unit: 'F'});
+  expect(manifest).toMatchObject({formatVersion: 2, unit: 'F', damaged: []});
   expect(manifest.images[0].maxC).toBe(60);
   expect(manifest.images[1].visualJpgPath).toBeNull();
   const {radiometricPath, thermalPngPath, visualJpgPath, ...rest} = images[2];
   const exported = manifest.images[2];
-  expect(exported).toMatchObject(rest);
+  expect(exported).toMatchObject({
+    ...omit(rest, 'quarterTurns', 'gridNotes', 'asCaptured'),
+    referenceX: null,
+    referenceC: null,
+    deltaC: null,
+    adjustedAt: null,
+    capturedRadiometry: FACTORY_RADIOMETRY,
+  });
   for (const [name, stored] of [
     [exported.radiometricPath, radiometricPath],
     [exported.thermalPngPath, thermalPngPath],
@@ -72,8 +81,11 @@ test('project.json has every field of the project, and its radiometry as text', 
     ...fields,
     defaultRadiometry: JSON.parse(defaultRadiometryJson),
     imageCount: 0,
+    zipCount: 1,
     coverPath: null,
-  }).toEqual(await workspace.getProject(id));
+    liveRadiometry: null,
+    unreadableFields: [],
+  }).toEqual(await workspace.projects.get(id));
   expect(JSON.parse(defaultRadiometryJson)).toEqual(FACTORY_RADIOMETRY);
 });
 
@@ -94,13 +106,13 @@ test('a photo that Skia cannot decode is exported as the camera gave it', async 
 });
 
 test('progress rises by each file from 0 to 1', async () => {
-  const shares = [];
-  await (await threeImages()).exportZip({onProgress: s => shares.push(s)});
-  expect(shares).toEqual([...new Set(shares)].sort((a, b) => a - b));
-  expect([shares[0], shares.at(-1), shares.length]).toEqual([0, 1, 14]);
+  const steps = [];
+  await (await threeImages()).exportZip({onProgress: s => steps.push(s)});
+  expect(steps).toEqual([...new Set(steps)].sort((a, b) => a - b));
+  expect([steps[0], steps.at(-1), steps.length]).toEqual([0, 1, 17]);
 });
 
-test('every damaged image is named, and the rest keep their numbers', async () => {
+test('damage costs only the damaged files, and is listed', async () => {
   const {host, images, exportZip} = await threeImages();
   const {contents} = host.files;
   const [first, , third] = images;
@@ -108,56 +120,69 @@ test('every damaged image is named, and the rest keep their numbers', async () =
   contents.delete(first.visualJpgPath);
   contents.set(third.thermalPngPath, new Uint8Array(5));
 
-  expect(await exportZip()).toMatchObject({
-    outcome: 'damaged',
+  const entries = unzipSync((await exportZip({acceptDamage: true})).bytes);
+  expect(Object.keys(entries).filter(name => name.startsWith('im'))).toEqual([
+    'images/01-thermal.png',
+    'images/02-radiometric.jpg',
+    'images/02-thermal.png',
+    'images/03-radiometric.jpg',
+    'images/03-visual.jpg',
+  ]);
+  expect(manifestOf(entries)).toMatchObject({
     images: [
+      {number: 1, maxC: 60, radiometricPath: null, visualJpgPath: null},
+      {number: 2},
+      {number: 3, thermalPngPath: null},
+    ],
+    damaged: [
       {
-        id: first.id,
         number: 1,
         problem: 'its radiometric file is damaged and its photo is missing',
       },
-      {id: third.id, number: 3, problem: 'its thermal picture is damaged'},
+      {number: 3, problem: 'its thermal picture is damaged'},
     ],
   });
-
-  const {bytes} = await exportZip({leaveOut: [first.id, third.id]});
-  const entries = unzipSync(bytes);
-  expect(Object.keys(entries).filter(name => name.startsWith('im'))).toEqual([
-    'images/02-radiometric.jpg',
-    'images/02-thermal.png',
-  ]);
-  expect(manifestOf(entries).images).toMatchObject([{number: 2}]);
 });
 
-test.each([
-  ['for the images folder', 0],
-  ['for the viewer', 1],
-])('a file that cannot be read %s is reported', async (_, goodReads) => {
-  const {host, images, exportZip} = await threeImages();
+const failingAfter = (host, failing, goodReads) => {
   const read = host.files.read.bind(host.files);
   let reads = 0;
   host.files.read = path =>
-    path === images[1].thermalPngPath && reads++ >= goodReads
+    path === failing && reads++ >= goodReads
       ? Promise.reject(new Error('EIO'))
       : read(path);
-  expect((await exportZip()).images).toMatchObject([
+};
+
+test('a file that cannot be read is listed as such', async () => {
+  const {host, images, exportZip} = await threeImages();
+  failingAfter(host, images[1].thermalPngPath, 0);
+  expect((await exportZip()).damaged).toEqual([
     {number: 2, problem: 'its thermal picture cannot be read'},
   ]);
 });
 
+test.each([1, 2])(
+  'a file that fails after %i good reads leaves no ZIP',
+  async goodReads => {
+    const {host, images, exportZip} = await threeImages();
+    failingAfter(host, images[1].thermalPngPath, goodReads);
+    await expect(exportZip()).rejects.toThrow('EIO');
+    expect(await host.files.list('exports')).toEqual([]);
+  },
+);
+
 test.each([
-  ['4 GB', 50, 20_000_000],
-  ['65,535 files', 21_845, 1],
+  ['4 GB', 220, 20_000_000],
+  ['65,535 files', 65_535, 1],
 ])('past %s nothing is written', async (limit, count, sizeBytes) => {
-  const {host, workspace, id, images} = await threeImages();
-  const snapshot = {
-    project: await workspace.getProject(id),
-    images: Array(count).fill(images[0]),
-    checks: {get: () => ({sizeBytes, crc32: 0})},
-    exportedAt: '2027-01-06T12:00:00+01:00',
+  const host = await createTestHost();
+  const file = {name: 'images/01-radiometric.jpg', sizeBytes};
+  const contents = {
+    manifest: {images: []},
+    imageFiles: Array(count).fill(file),
   };
   await expect(
-    writeProjectZip(host, snapshot, 'out.zip', {unit: 'C'}),
+    writeProjectZip(host, contents, 'out.zip'),
   ).rejects.toMatchObject({
     code: 'export_too_large',
     message: expect.stringContaining(limit),

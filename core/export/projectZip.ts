@@ -1,21 +1,12 @@
 import {strToU8} from 'fflate';
 import sumBy from 'lodash-es/sumBy';
-import type {DamagedImage, NumberedImage} from '../model/image';
-import type {Project} from '../model/project';
-import type {FileCheck, Files} from '../storage/files';
-import type {Unit} from '../thermal/units';
-import type {FaultyFile, ImageFile} from './imageFiles';
-import {damagedImages, listImageFiles, readImageFile} from './imageFiles';
-import {createManifest} from './manifest';
+import type {Files} from '../storage/files';
+import type {ImageFile, ZipContents} from './contents';
+import {MANIFEST_NAME} from './manifest';
 import type {PictureTools} from './viewerPage';
-import {
-  inlinePicture,
-  inlinePictureBytes,
-  isShownInViewer,
-  pageAround,
-} from './viewerPage';
+import {inlinePicture, inlinePictureBytes, pageAround} from './viewerPage';
 import {assertFitsZip} from './zipRecords';
-import {ZipWriter} from './zipWriter';
+import {writeZip} from './zipWriter';
 
 export interface ExportTools extends PictureTools {
   files: Files;
@@ -23,44 +14,28 @@ export interface ExportTools extends PictureTools {
   viewerTemplate: string;
 }
 
-export interface ExportOptions {
-  unit: Unit;
-  /** Damaged images that the user has agreed to leave out. */
-  leaveOut?: string[];
-  /** The share of the work that is done, 0–1. */
-  onProgress?: (share: number) => void;
-}
-
-export interface ProjectSnapshot {
-  project: Project;
-  images: NumberedImage[];
-  /** By stored path. */
-  checks: Map<string, FileCheck>;
-  exportedAt: string;
-}
-
-export type ZipResult =
-  | {outcome: 'written'; sizeBytes: number}
-  | {outcome: 'damaged'; images: DamagedImage[]};
-
-const MANIFEST_NAME = 'project.json';
 const VIEWER_NAME = 'viewer/index.html';
 
+const changedMeanwhile = ({name}: ImageFile): Error =>
+  new Error(`${name} could not be read a second time`);
+
 /**
- * Writes a project's ZIP to `path` and flushes it, holding one image file at a
- * time. Unless the outcome is `written`, what is at `path` is no ZIP, and is
- * the caller's to remove.
+ * Writes a project's ZIP to `path`, holding one image file at a time, and
+ * resolves to its size. After a failure, `path` is the caller's to remove.
  */
 export const writeProjectZip = async (
   tools: ExportTools,
-  {project, images, checks, exportedAt}: ProjectSnapshot,
+  {manifest, imageFiles}: ZipContents,
   path: string,
-  {unit, leaveOut = [], onProgress}: ExportOptions,
-): Promise<ZipResult> => {
-  const kept = images.filter(({id}) => !leaveOut.includes(id));
-  const imageFiles = listImageFiles(kept, checks);
-  const pictures = imageFiles.filter(isShownInViewer);
-  const manifest = createManifest(project, kept, exportedAt, unit);
+  onProgress?: (fraction: number) => void,
+): Promise<number> => {
+  const shown = new Set(
+    manifest.images.flatMap(image => [
+      image.thermalPngPath,
+      image.visualJpgPath,
+    ]),
+  );
+  const pictures = imageFiles.filter(({name}) => shown.has(name));
   const json = strToU8(`${JSON.stringify(manifest, null, 2)}\n`);
   const [pageStart, pageEnd] = pageAround(tools.viewerTemplate, manifest);
   const pageBytes =
@@ -71,53 +46,37 @@ export const writeProjectZip = async (
     {name: VIEWER_NAME, sizeBytes: pageBytes},
   ]);
 
-  const faulty: FaultyFile[] = [];
   const totalBytes = sumBy([...imageFiles, ...pictures], 'sizeBytes');
   let doneBytes = 0;
-  const readEach = async (
-    list: ImageFile[],
-    write: (file: ImageFile, bytes: Uint8Array) => Promise<void>,
-  ) => {
-    for (const file of list) {
-      onProgress?.(doneBytes / totalBytes);
-      const bytes = await readImageFile(tools.files, file);
-      if (typeof bytes === 'string') {
-        faulty.push({file, fault: bytes});
-      } else {
-        await write(file, bytes);
-      }
-      doneBytes += file.sizeBytes;
+  const read = async (file: ImageFile) => {
+    onProgress?.(doneBytes / totalBytes);
+    doneBytes += file.sizeBytes;
+    const bytes = await tools.files.read(file.storedPath);
+    if (bytes?.length !== file.sizeBytes) {
+      throw changedMeanwhile(file);
     }
+    return bytes;
   };
 
-  const output = await tools.files.create(path);
-  const zip = new ZipWriter(output);
-  let sizeBytes: number | undefined;
-  try {
-    await zip.add(MANIFEST_NAME, new Date(exportedAt), json);
-    await readEach(imageFiles, async (file, bytes) => {
-      const captured = new Date(file.image.capturedAt);
-      const entry = await zip.add(file.name, captured, bytes);
+  const exportedAt = new Date(manifest.exportedAt);
+  return writeZip(tools.files, path, async zip => {
+    await zip.add(MANIFEST_NAME, exportedAt, json);
+    for (const file of imageFiles) {
+      const entry = await zip.add(
+        file.name,
+        new Date(file.modifiedAt),
+        await read(file),
+      );
       if (entry.crc32 !== file.crc32) {
-        faulty.push({file, fault: 'is damaged'});
+        throw changedMeanwhile(file);
       }
+    }
+    await zip.stream(VIEWER_NAME, exportedAt, async append => {
+      await append(pageStart);
+      for (const file of pictures) {
+        await append(inlinePicture(tools, file, await read(file)));
+      }
+      await append(pageEnd);
     });
-    if (faulty.length === 0) {
-      await zip.stream(VIEWER_NAME, new Date(exportedAt), async append => {
-        await append(pageStart);
-        await readEach(pictures, (file, bytes) =>
-          append(inlinePicture(tools, file, bytes)),
-        );
-        await append(pageEnd);
-      });
-    }
-    if (faulty.length > 0) {
-      return {outcome: 'damaged', images: damagedImages(faulty)};
-    }
-    sizeBytes = await zip.end();
-  } finally {
-    await (sizeBytes === undefined ? output.abandon() : output.finish());
-  }
-  onProgress?.(1);
-  return {outcome: 'written', sizeBytes};
+  });
 };

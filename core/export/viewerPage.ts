@@ -3,7 +3,7 @@ import {strToU8} from 'fflate';
 import type {Base64} from '../base64';
 import type {SkiaKit} from '../thermal/painter';
 import {shrinkToJpeg} from '../thermal/pictures';
-import type {ImageFile} from './imageFiles';
+import type {ImageFile} from './contents';
 import type {Manifest} from './manifest';
 
 export interface PictureTools {
@@ -29,9 +29,6 @@ export const pageAround = (
   const data = `<script type="application/json" id="manifest">${json}</script>`;
   return [strToU8(before + data), strToU8(after)];
 };
-
-export const isShownInViewer = ({field}: ImageFile): boolean =>
-  field !== 'radiometricPath';
 
 const needsShrinking = ({field, sizeBytes}: ImageFile): boolean =>
   field === 'visualJpgPath' && sizeBytes > SMALL_PHOTO_BYTES;

@@ -1,4 +1,4 @@
-import type {FileWriter} from '../storage/files';
+import type {Files, FileWriter} from '../storage/files';
 import {crc32} from '../crc32';
 import type {ZipEntry} from './zipRecords';
 import {
@@ -68,3 +68,21 @@ export class ZipWriter {
     this.length += bytes.length;
   }
 }
+
+/** Makes a ZIP of what `addEntries` adds, flushes it, and resolves to its size. */
+export const writeZip = async (
+  files: Files,
+  path: string,
+  addEntries: (zip: ZipWriter) => Promise<void>,
+): Promise<number> => {
+  const output = await files.create(path);
+  const zip = new ZipWriter(output);
+  const sizeBytes = await addEntries(zip)
+    .then(() => zip.end())
+    .catch(async error => {
+      await output.abandon();
+      throw error;
+    });
+  await output.finish();
+  return sizeBytes;
+};

@@ -1,4 +1,4 @@
-import type {TemperatureRange} from '../thermal/scale';
+import type {TemperatureRange} from '../thermal/range';
 
 export const EDITIONS = ['demo', 'pro'] as const;
 export type Edition = (typeof EDITIONS)[number];

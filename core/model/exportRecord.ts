@@ -1,7 +1,17 @@
+/** A ZIP that is still on the phone. */
 export interface ExportRecord {
   id: string;
   projectId: string;
   filePath: string;
   createdAt: string;
   sizeBytes: number;
+  /** Null for a ZIP of format 1 that can no longer be read. */
+  imageCount: number | null;
+  /** Equal for two ZIPs of one day that hold the same. Null in format 1. */
+  fingerprint: string | null;
 }
+
+export const zipFileName = ({
+  filePath,
+}: Pick<ExportRecord, 'filePath'>): string =>
+  filePath.slice(filePath.lastIndexOf('/') + 1);

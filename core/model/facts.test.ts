@@ -8,7 +8,7 @@ test("times keep the site's clock, whatever the reader's time zone", () => {
     '1 Jan 2027, 00:10:00 (UTC+05:45)',
   );
   expect(formatSiteTime('2027-01-06T12:00:00Z')).toBe(
-    '6 Jan 2027, 12:00:00 (UTC)',
+    '6 Jan 2027, 12:00:00 (UTC+00:00)',
   );
   expect(formatDay('2027-03-28')).toBe('28 Mar 2027');
 });

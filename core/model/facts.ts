@@ -8,7 +8,7 @@ import type {Radiometry} from '../thermal/radiometry';
 import {RADIOMETRY_KEYS, RADIOMETRY_QUANTITIES} from '../thermal/radiometry';
 import type {Unit} from '../thermal/units';
 import {formatDegrees, formatNumber, unitSign} from '../thermal/units';
-import type {ThermalImage} from './image';
+import type {PathField, ThermalImage} from './image';
 import type {GroupedField, ProjectFields} from './project';
 import {FIELD_LABELS, INSPECTION_TYPE_LABELS} from './project';
 
@@ -27,7 +27,7 @@ export const formatSiteClock = (iso: string): string =>
 
 /** The same in full: "6 Jan 2027, 14:05:09 (UTC+01:00)". */
 export const formatSiteTime = (iso: string): string =>
-  `${formatDay(iso)}, ${iso.slice(11, 19)} (UTC${/[+-]\d\d:\d\d$/.exec(iso)?.[0] ?? ''})`;
+  `${formatDay(iso)}, ${iso.slice(11, 19)} (UTC${/[+-]\d\d:\d\d$/.exec(iso)?.[0] ?? '+00:00'})`;
 
 type DescribedProject = Pick<ProjectFields, GroupedField>;
 
@@ -60,9 +60,15 @@ export const radiometryFacts = (radiometry: Radiometry, unit: Unit): Fact[] =>
     value: formatQuantity(RADIOMETRY_QUANTITIES[key], radiometry[key], unit),
   }));
 
-const formatPosition = ({lat, lon, gpsAccuracyM}: ThermalImage): string => {
+/** Whether it is stored or exported. */
+type DescribedImage = Omit<
+  ThermalImage,
+  PathField | 'quarterTurns' | 'gridNotes' | 'asCaptured'
+>;
+
+const formatPosition = ({lat, lon, gpsAccuracyM}: DescribedImage): string => {
   if (lat === null || lon === null) {
-    return 'Not recorded';
+    return '';
   }
   const place = `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
   return gpsAccuracyM === null
@@ -70,8 +76,8 @@ const formatPosition = ({lat, lon, gpsAccuracyM}: ThermalImage): string => {
     : `${place} (±${formatNumber(gpsAccuracyM, 0)} m)`;
 };
 
-/** When, where and with what an image was taken. */
-export const captureFacts = (image: ThermalImage, unit: Unit): Fact[] => {
+/** When, where and with what an image was taken, as far as that was recorded. */
+export const captureFacts = (image: DescribedImage, unit: Unit): Fact[] => {
   const low = formatDegrees(image.scaleLowC, unit);
   const high = formatDegrees(image.scaleHighC, unit);
   const serial = image.cameraSerial && `, serial ${image.cameraSerial}`;
@@ -88,10 +94,26 @@ export const captureFacts = (image: ThermalImage, unit: Unit): Fact[] => {
     },
     {
       label: 'Last NUC',
-      value: image.nucAtCapture
-        ? formatSiteTime(image.nucAtCapture)
-        : 'Not recorded',
+      value: image.nucAtCapture ? formatSiteTime(image.nucAtCapture) : '',
     },
     {label: 'GPS', value: formatPosition(image)},
-  ];
+  ].filter(({value}) => value);
 };
+
+/** When an image was adjusted, and the radiometry that differed at the shutter. */
+export const adjustmentFacts = (
+  image: Radiometry & Pick<ThermalImage, 'adjustedAt'>,
+  captured: Radiometry,
+  unit: Unit,
+): Fact[] =>
+  image.adjustedAt === null
+    ? []
+    : [
+        {label: 'Adjusted', value: formatSiteTime(image.adjustedAt)},
+        ...radiometryFacts(captured, unit)
+          .filter(
+            (_, i) =>
+              image[RADIOMETRY_KEYS[i]] !== captured[RADIOMETRY_KEYS[i]],
+          )
+          .map(({label, value}) => ({label: `${label} at capture`, value})),
+      ];

@@ -26,39 +26,62 @@ export interface PositionService {
   watch(onFix: (fix: Fix) => void, onDenied: () => void): () => void;
 }
 
+// Every host has it, but React Native's types do not.
+declare const performance: {now(): number};
+
 const MAX_FIX_AGE_MS = 60_000;
+
+/**
+ * Tells a fix's age by two clocks, since the wall clock can be set back and the
+ * steady one may stop while the phone sleeps.
+ */
+const ageing = (fix: Fix): (() => number) => {
+  const [wall, steady] = [Date.now(), performance.now()];
+  const ageOnArrival = Math.abs(wall - fix.takenAt);
+  return () =>
+    ageOnArrival +
+    Math.max(Math.abs(Date.now() - wall), performance.now() - steady);
+};
+
+interface Watch {
+  latest?: {fix: Fix; ageMs: () => number};
+  end?: () => void;
+}
 
 export const createLocationSource = (
   service: PositionService,
 ): LocationSource => {
-  let run: {fix?: Fix; unwatch?: () => void} | undefined;
+  let current: Watch | undefined;
 
   const stop = () => {
-    run?.unwatch?.();
-    run = undefined;
+    current?.end?.();
+    current = undefined;
   };
 
   return {
     stop,
     start: async onDenied => {
       stop();
-      const own: typeof run = {};
-      run = own;
+      const watch: Watch = {};
+      current = watch;
       const deny = () => {
-        if (run === own) {
+        if (current === watch) {
           stop();
           onDenied();
         }
       };
       if (!(await service.requestPermission())) {
         deny();
-      } else if (run === own) {
-        own.unwatch = service.watch(fix => (own.fix = fix), deny);
+      } else if (current === watch) {
+        watch.end = service.watch(
+          fix => (watch.latest = {fix, ageMs: ageing(fix)}),
+          deny,
+        );
       }
     },
-    getFix: () =>
-      run?.fix && Date.now() - run.fix.takenAt <= MAX_FIX_AGE_MS
-        ? run.fix
-        : null,
+    getFix: () => {
+      const latest = current?.latest;
+      return latest && latest.ageMs() <= MAX_FIX_AGE_MS ? latest.fix : null;
+    },
   };
 };

@@ -63,6 +63,8 @@ export type ProjectStatus = 'active' | 'archived';
 export interface Project extends ProjectFields {
   id: string;
   status: ProjectStatus;
+  /** Set on the live screen since the defaults were last changed. */
+  liveRadiometry: Radiometry | null;
   createdAt: string;
   /** The last change to the project's fields or to any of its images. */
   updatedAt: string;
@@ -70,14 +72,32 @@ export interface Project extends ProjectFields {
 
 export interface ProjectSummary extends Project {
   imageCount: number;
-  /** The thermal picture of the latest image. */
+  zipCount: number;
+  /** The picture of the latest image. */
   coverPath: string | null;
+  /** What damage has cost. These hold blank values until the project is saved. */
+  unreadableFields: (keyof Project)[];
 }
 
-/** What deleting a project would take with it. */
-export interface ProjectContents {
-  imageCount: number;
-  /** Images that are in no ZIP yet. */
-  unexportedCount: number;
-  zipCount: number;
-}
+export const radiometryInForce = (project: Project): Radiometry =>
+  project.liveRadiometry ?? project.defaultRadiometry;
+
+export const ARCHIVED_MESSAGE =
+  'This project is archived. Unarchive it to add images.';
+
+const DAMAGE_LABELS: Partial<Record<keyof Project, string>> = {
+  ...FIELD_LABELS,
+  name: 'Name',
+  tags: 'Tags',
+  defaultRadiometry: 'Default radiometry',
+  liveRadiometry: 'Radiometry in force',
+};
+
+export const describeProjectDamage = ({
+  unreadableFields,
+}: ProjectSummary): string => {
+  const labels = new Set(
+    unreadableFields.map(field => DAMAGE_LABELS[field] ?? 'Status and dates'),
+  );
+  return `Damaged: ${[...labels].join(', ')} could not be read. Edit and save the project, or delete it.`;
+};

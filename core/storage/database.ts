@@ -1,9 +1,12 @@
 import {Mutex} from 'async-mutex';
 import {AppError, messageOf, storageFull} from '../errors';
-import type {SqlDriver, SqlValue} from './sql';
+import type {SqlDriver, SqlRow, SqlValue} from './sql';
 
 /** Runs one statement, and resolves to its rows. */
-export type Query = <Row>(sql: string, params?: SqlValue[]) => Promise<Row[]>;
+export type Query = <Row = SqlRow>(
+  sql: string,
+  params?: SqlValue[],
+) => Promise<Row[]>;
 
 type Job<Result> = (query: Query) => Promise<Result>;
 
@@ -13,13 +16,17 @@ export const unreadableDatabase = (cause: string): AppError =>
     `The project database cannot be read (${cause}). It and the images were left as they are.`,
   );
 
+/** SQLite's words for a file, a schema or a row that is not what was stored. */
+const DAMAGE =
+  /malformed|not a database|file format|readonly|no such|has no|constraint|mismatch|cannot store|syntax|expected/;
+
 // Drivers agree on SQLite's messages, but not on how they pass on its codes.
 const explain = (error: unknown): unknown => {
   const message = messageOf(error);
   if (/database or disk is full/.test(message)) {
     return storageFull();
   }
-  return /malformed|not a database/.test(message)
+  return DAMAGE.test(message) && !(error instanceof AppError)
     ? unreadableDatabase(message)
     : error;
 };

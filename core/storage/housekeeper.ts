@@ -1,37 +1,30 @@
 import {Mutex} from 'async-mutex';
-import {AppError} from '../errors';
+import difference from 'lodash-es/difference';
+import type {Database, Query} from './database';
 import type {Files} from './files';
-import type {LeftoverStore} from './leftoverStore';
-import {newId} from '../model/stamps';
-import {writeFile} from './writeFile';
+import {listImageFolders, RESCUE_FOLDER} from './folders';
+import {drawingOnReserve, keepReserve} from './reserve';
+import {clearScratchFiles} from './scratch';
 
-// For files being written. Only names that were made here are cleared: on a
-// desktop, the app's folder may be one in which the user has a tmp of their own.
-const SCRATCH = 'tmp';
-const SCRATCH_NAME = /^inspection-[-0-9a-f]{36}\.part$/;
-
-// Deleting a row takes room for SQLite's journal. This file holds that room
-// back, so that the user of a full disk can still delete something.
-const RESERVE_FOLDER = 'reserve';
-const RESERVE_NAME = 'room';
-const RESERVE_PATH = `${RESERVE_FOLDER}/${RESERVE_NAME}`;
-const RESERVE_BYTES = 512 * 1024;
+/** A damaged row must not make a sweep take more than one image or ZIP. */
+const OWNED_FOLDER = /^(images|exports)(\/[-\w]+){1,2}$/;
 
 // Tidying that fails is done by a later sweep. It must neither fail an action
 // that succeeded, nor hide the error of one that did not.
 const leaveForLater = () => {};
 
 /**
- * Keeps folders and rows in step. It removes only folders that the database
- * lists as leftovers, never those that it merely does not know: a database
- * that was lost, emptied or restored from a backup thus costs no image file.
+ * Keeps folders and rows in step. The database lists a folder as a leftover
+ * from before its first file is written until its row is added, and again once
+ * that row is gone. Only those are removed, never one that is merely unknown:
+ * a database that was lost, emptied or restored thus costs no image file.
  */
 export class Housekeeper {
   private readonly turn = new Mutex();
 
   constructor(
     private readonly files: Files,
-    private readonly leftovers: LeftoverStore,
+    private readonly database: Database,
   ) {}
 
   /**
@@ -44,16 +37,14 @@ export class Housekeeper {
 
   /** Clears what an interrupted run left behind. */
   async start(): Promise<void> {
-    const names = await this.files.list(SCRATCH).catch(() => []);
-    for (const name of names.filter(each => SCRATCH_NAME.test(each))) {
-      await this.files.remove(`${SCRATCH}/${name}`).catch(leaveForLater);
-    }
+    await clearScratchFiles(this.files);
+    await this.files.remove(RESCUE_FOLDER).catch(leaveForLater);
     await this.sweep();
-    await this.keepReserve();
+    await keepReserve(this.files);
   }
 
   /**
-   * Runs a job that writes into a new folder and then adds the row that owns
+   * Runs a job that writes into a new folder and then stores the row that owns
    * it. The folder stays only if that row did. The database decides, not the
    * job's result, because a COMMIT can report a failure and still have landed.
    */
@@ -62,64 +53,67 @@ export class Housekeeper {
     job: () => Promise<Result>,
   ): Promise<Result> {
     try {
-      await this.leftovers.add(folder);
+      await this.database.transact(query =>
+        query('INSERT INTO leftovers VALUES (?)', [folder]),
+      );
       return await job();
     } finally {
       await this.sweep();
     }
   }
 
-  /** Removes rows, and then the folders that they owned. */
-  async discard(removeRows: () => Promise<void>): Promise<void> {
-    try {
-      await removeRows().catch(async error => {
-        if (!(error instanceof AppError && error.code === 'storage_full')) {
-          throw error;
-        }
-        await this.files.remove(RESERVE_PATH);
-        await removeRows();
-      });
-    } finally {
-      await this.sweep();
-      await this.keepReserve();
-    }
+  /** Takes its turn to remove rows, and then the folders that they owned. */
+  discard(removeRows: (query: Query) => Promise<void>): Promise<void> {
+    return this.exclusively(async () => {
+      try {
+        await drawingOnReserve(this.files, () =>
+          this.database.transact(removeRows),
+        );
+      } finally {
+        await this.sweep();
+        await keepReserve(this.files);
+      }
+    });
   }
 
-  /** Runs a job with a path that is removed afterwards. */
-  async withScratchFile<Result>(
-    job: (path: string) => Promise<Result>,
-  ): Promise<Result> {
-    const path = `${SCRATCH}/inspection-${newId()}.part`;
-    try {
-      return await job(path);
-    } finally {
-      await this.files.remove(path).catch(leaveForLater);
-    }
-  }
-
-  private async sweep(): Promise<void> {
+  async sweep(): Promise<void> {
     const removed: string[] = [];
-    for (const folder of await this.leftovers.list().catch(() => [])) {
-      await this.files
-        .remove(folder)
-        .then(() => removed.push(folder), leaveForLater);
+    for (const folder of await this.foldersIn('leftovers').catch(() => [])) {
+      if (OWNED_FOLDER.test(folder)) {
+        await this.files
+          .remove(folder)
+          .then(() => removed.push(folder), leaveForLater);
+      }
     }
     if (removed.length > 0) {
-      await this.leftovers.forget(removed).catch(leaveForLater);
+      await this.database
+        .transact(query =>
+          query(
+            'DELETE FROM leftovers WHERE folder IN (SELECT value FROM json_each(?))',
+            [JSON.stringify(removed)],
+          ),
+        )
+        .catch(leaveForLater);
     }
   }
 
-  private async keepReserve(): Promise<void> {
-    const {files} = this;
-    try {
-      if (!(await files.list(RESERVE_FOLDER)).includes(RESERVE_NAME)) {
-        await this.withScratchFile(async path => {
-          await writeFile(files, path, new Uint8Array(RESERVE_BYTES));
-          await files.move(path, RESERVE_PATH);
-        });
-      }
-    } catch {
-      // There is no room to hold back now. Each start and deletion tries again.
-    }
+  /** The images that are on disk but in no project, as after a database was lost. */
+  countStrandedImages(): Promise<number> {
+    return this.exclusively(async () => {
+      const known = [
+        ...(await this.foldersIn(
+          'images JOIN projects ON projects.id = projectId',
+        )),
+        ...(await this.foldersIn('leftovers')),
+      ];
+      return difference(await listImageFolders(this.files), known).length;
+    });
+  }
+
+  private async foldersIn(table: string): Promise<string[]> {
+    const rows = await this.database.run(query =>
+      query<{folder: string}>(`SELECT folder FROM ${table}`),
+    );
+    return rows.map(({folder}) => folder);
   }
 }

@@ -1,76 +1,40 @@
+import pick from 'lodash-es/pick';
 import {AppError} from '../errors';
 import {annotationSchema} from '../model/annotationSchema';
 import {checked} from '../model/checked';
 import type {Limits} from '../model/edition';
 import {atImageLimit, imageLimitMessage} from '../model/edition';
-import type {Annotation, NumberedImage, ThermalImage} from '../model/image';
+import type {
+  Annotation,
+  NewImage,
+  Rendition,
+  ThermalImage,
+} from '../model/image';
+import {capturedRendition} from '../model/image';
+import {ARCHIVED_MESSAGE} from '../model/project';
+import {timestamp} from '../model/stamps';
 import type {Database, Query} from './database';
-import type {StoredFile} from './files';
-import {markChanged, readProject} from './projectStore';
-import type {SqlRow} from './sql';
-import {found, whole} from './table';
-import {FILE_CHECKS, IMAGES} from './tables';
+import type {FileCheck, StoredFile} from './files';
+import type {Housekeeper} from './housekeeper';
+import type {ProjectImages} from './imageRows';
+import {readChecks, readImage, readImages} from './imageRows';
+import {markChanged, readProject, takeImageNumber} from './projectRows';
+import {found} from './table';
+import {FILE_CHECKS, IMAGE_TEXTS, IMAGES, RENDITION_FIELDS} from './tables';
 
-type AnnotatedImage = Pick<
-  NumberedImage,
-  'id' | 'projectId' | keyof Annotation
->;
-
-export interface ImageStore {
-  /** In capture order. */
-  list(projectId: string): Promise<NumberedImage[]>;
-  /** Over every project, in capture order. */
-  find(matches: (image: AnnotatedImage) => boolean): Promise<NumberedImage[]>;
-  /** Rejects as `add` would, if a project can take no image now. */
-  assertFreeSlot(projectId: string): Promise<void>;
-  /** The image takes over `folder`, which must hold its files. */
-  add(
-    image: ThermalImage,
-    folder: string,
-    checks: StoredFile[],
-  ): Promise<NumberedImage>;
-  annotate(id: string, annotation: Annotation): Promise<void>;
-  isExported(id: string): Promise<boolean>;
-  remove(id: string): Promise<void>;
+/** A new folder, and the files that were flushed into it. */
+export interface WrittenFolder {
+  folder: string;
+  checks: StoredFile[];
 }
 
-const NUMBER =
-  'row_number() OVER (PARTITION BY projectId ORDER BY sequence) AS number';
+export interface AddedImage {
+  image: ThermalImage;
+  /** Of its project, with this one. */
+  imageCount: number;
+}
 
-const toImage = (row: SqlRow): NumberedImage => ({
-  ...whole(IMAGES.read(row)),
-  number: row.number as number,
-});
-
-export const readImages = async (
-  query: Query,
-  projectId: string,
-): Promise<NumberedImage[]> => {
-  const rows = await query<SqlRow>(
-    `SELECT *, ${NUMBER} FROM images WHERE projectId = ? ORDER BY sequence`,
-    [projectId],
-  );
-  return rows.map(toImage);
-};
-
-// Whole rows are read only for the matches: they cost far more than the text.
-const findImages = async (
-  query: Query,
-  matches: (image: AnnotatedImage) => boolean,
-): Promise<NumberedImage[]> => {
-  const all = await query<SqlRow>(
-    `SELECT id, projectId, notes, tagsJson, ${NUMBER} FROM images`,
-  );
-  const numbers = all
-    .filter(row => matches(IMAGES.read(row).fields as AnnotatedImage))
-    .map(({id, number}) => [id, number]);
-  const rows = await query<SqlRow>(
-    `SELECT images.*, wanted.value AS number FROM json_each(?) AS wanted
-      JOIN images ON images.id = wanted.key ORDER BY sequence`,
-    [JSON.stringify(Object.fromEntries(numbers))],
-  );
-  return rows.map(toImage);
-};
+type AnnotatedImage = Pick<ThermalImage, 'id' | 'projectId' | keyof Annotation>;
 
 const projectIdOf = async (query: Query, id: string): Promise<string> =>
   found(
@@ -81,58 +45,131 @@ const projectIdOf = async (query: Query, id: string): Promise<string> =>
     ),
   ).projectId;
 
-export const createImageStore = (
-  database: Database,
-  limits: Limits,
-): ImageStore => {
-  const nextNumber = async (query: Query, projectId: string) => {
+const addChecks = async (
+  query: Query,
+  imageId: string,
+  checks: StoredFile[],
+) => {
+  for (const check of checks) {
+    await FILE_CHECKS.insert(query, check, {imageId});
+  }
+};
+
+export class ImageStore {
+  constructor(
+    private readonly database: Database,
+    private readonly housekeeper: Housekeeper,
+    private readonly limits: Limits,
+  ) {}
+
+  ofProject(projectId: string): Promise<ProjectImages> {
+    return this.database.run(query => readImages(query, projectId));
+  }
+
+  get(id: string): Promise<ThermalImage> {
+    return this.database.run(query => readImage(query, id));
+  }
+
+  /** By stored path. */
+  checksOf(id: string): Promise<Map<string, FileCheck>> {
+    return this.database.run(query => readChecks(query, 'imageId', id));
+  }
+
+  /** Over every project, in capture order. */
+  find(matches: (image: AnnotatedImage) => boolean): Promise<ThermalImage[]> {
+    return this.database.run(async query => {
+      // Whole rows are read only for the matches: they cost far more than the text.
+      const texts = IMAGE_TEXTS.readSound(
+        await query('SELECT id, projectId, notes, tagsJson FROM images'),
+      );
+      const ids = texts.filter(matches).map(({id}) => id);
+      return IMAGES.readSound(
+        await query(
+          'SELECT * FROM images WHERE id IN (SELECT value FROM json_each(?)) ORDER BY sequence',
+          [JSON.stringify(ids)],
+        ),
+      );
+    });
+  }
+
+  /** Rejects as `add` would, so that nothing is drawn or written in vain. */
+  async assertAddable(image: NewImage): Promise<void> {
+    IMAGES.toRow(image);
+    await this.database.run(query => this.countIfFree(query, image.projectId));
+  }
+
+  /** Numbers an image, which takes over its folder. */
+  add(draft: NewImage, {folder, checks}: WrittenFolder): Promise<AddedImage> {
+    const {id, projectId} = draft;
+    return this.database.transact(async query => {
+      const imageCount = (await this.countIfFree(query, projectId)) + 1;
+      const image = {...draft, number: await takeImageNumber(query, projectId)};
+      await IMAGES.insert(query, image, {folder});
+      await addChecks(query, id, checks);
+      await markChanged(query, projectId);
+      return {image, imageCount};
+    });
+  }
+
+  /**
+   * Gives an image the rendition that was written into a folder of its own, or
+   * with null the one that it was captured with. An earlier adjustment's
+   * folder becomes a leftover.
+   */
+  setRendition(
+    id: string,
+    adjustment: (WrittenFolder & {rendition: Rendition}) | null,
+  ): Promise<ThermalImage> {
+    return this.database.transact(async query => {
+      const image = await readImage(query, id);
+      const captured = pick(capturedRendition(image), RENDITION_FIELDS);
+      const change = {
+        ...(adjustment?.rendition ?? captured),
+        adjustedAt: adjustment && timestamp(),
+        asCaptured: adjustment && captured,
+      };
+      await query(
+        `DELETE FROM imageFiles WHERE imageId = ? AND path LIKE
+          (SELECT adjustedFolder || '/%' FROM images WHERE id = imageId)`,
+        [id],
+      );
+      await addChecks(query, id, adjustment?.checks ?? []);
+      await IMAGES.update(query, id, change, {
+        adjustedFolder: adjustment?.folder ?? null,
+      });
+      await markChanged(query, image.projectId);
+      return {...image, ...change};
+    });
+  }
+
+  /** Changes the notes, the tags or both. */
+  annotate(id: string, annotation: Partial<Annotation>): Promise<void> {
+    return this.database.transact(async query => {
+      const change = pick(
+        checked(annotationSchema, annotation),
+        Object.keys(annotation),
+      );
+      await markChanged(query, await projectIdOf(query, id));
+      await IMAGES.update(query, id, change);
+    });
+  }
+
+  remove(id: string): Promise<void> {
+    return this.housekeeper.discard(async query => {
+      await markChanged(query, await projectIdOf(query, id));
+      await query('DELETE FROM images WHERE id = ?', [id]);
+    });
+  }
+
+  /** How many images a project has, if it can take another. */
+  private async countIfFree(query: Query, projectId: string): Promise<number> {
     const {status, imageCount} = await readProject(query, projectId);
     if (status === 'archived') {
-      throw new AppError(
-        'project_archived',
-        'This project is archived. Unarchive it to capture.',
-      );
+      throw new AppError('project_archived', ARCHIVED_MESSAGE);
     }
-    if (atImageLimit(imageCount, limits)) {
-      throw new AppError('image_limit', imageLimitMessage(limits));
+    if (atImageLimit(imageCount, this.limits)) {
+      throw new AppError('image_limit', imageLimitMessage(this.limits));
     }
-    return imageCount + 1;
-  };
-
-  return {
-    list: projectId => database.run(query => readImages(query, projectId)),
-    find: matches => database.run(query => findImages(query, matches)),
-    assertFreeSlot: async projectId => {
-      await database.run(query => nextNumber(query, projectId));
-    },
-    add: (image, folder, checks) =>
-      database.transact(async query => {
-        const number = await nextNumber(query, image.projectId);
-        await IMAGES.insert(query, image, {folder});
-        for (const check of checks) {
-          await FILE_CHECKS.insert(query, check, {imageId: image.id});
-        }
-        await markChanged(query, image.projectId);
-        return {...image, number};
-      }),
-    annotate: (id, annotation) =>
-      database.transact(async query => {
-        const change = checked(annotationSchema, annotation);
-        await markChanged(query, await projectIdOf(query, id));
-        await IMAGES.update(query, id, change);
-      }),
-    isExported: id =>
-      database.run(async query => {
-        const zips = await query(
-          'SELECT 1 FROM exportedImages WHERE imageId = ? LIMIT 1',
-          [id],
-        );
-        return zips.length > 0;
-      }),
-    remove: id =>
-      database.transact(async query => {
-        await markChanged(query, await projectIdOf(query, id));
-        await query('DELETE FROM images WHERE id = ?', [id]);
-      }),
-  };
-};
+    return imageCount;
+  }
+}

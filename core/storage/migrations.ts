@@ -110,4 +110,37 @@ export const MIGRATIONS: string[][] = [
     `CREATE TRIGGER exportRemoved AFTER DELETE ON exports
       BEGIN INSERT INTO leftovers VALUES (OLD.folder); END`,
   ],
+  [
+    'ALTER TABLE projects ADD liveRadiometryJson TEXT',
+    'ALTER TABLE projects ADD lastImageNumber INTEGER NOT NULL DEFAULT 0',
+    `UPDATE projects SET lastImageNumber =
+      (SELECT count(*) FROM images WHERE projectId = projects.id)`,
+
+    'ALTER TABLE images ADD number INTEGER NOT NULL DEFAULT 0',
+    'ALTER TABLE images ADD referenceX REAL',
+    'ALTER TABLE images ADD referenceY REAL',
+    'ALTER TABLE images ADD referenceC REAL',
+    "ALTER TABLE images ADD scaleStopsCJson TEXT NOT NULL DEFAULT '[]'",
+    'ALTER TABLE images ADD quarterTurns INTEGER NOT NULL DEFAULT 0',
+    `ALTER TABLE images ADD gridNotesJson TEXT NOT NULL
+      DEFAULT '{"fileTurns":0,"coldFraction":0,"overflowedFraction":0}'`,
+    'ALTER TABLE images ADD adjustedAt TEXT',
+    'ALTER TABLE images ADD asCapturedJson TEXT',
+    'ALTER TABLE images ADD adjustedFolder TEXT',
+    // Each image keeps the number that it showed, and its linear scale.
+    `UPDATE images SET
+      scaleStopsCJson = json_array(scaleLowC, scaleHighC),
+      number = (SELECT count(*) FROM images AS earlier
+        WHERE earlier.projectId = images.projectId
+        AND earlier.sequence <= images.sequence)`,
+    `CREATE TRIGGER imageAdjusted AFTER UPDATE OF adjustedFolder ON images BEGIN
+      INSERT INTO leftovers
+        SELECT OLD.adjustedFolder WHERE OLD.adjustedFolder IS NOT NULL;
+      DELETE FROM leftovers WHERE folder = NEW.adjustedFolder;
+    END`,
+
+    'ALTER TABLE exports ADD imageCount INTEGER',
+    'ALTER TABLE exports ADD fingerprint TEXT',
+    'DROP TABLE exportedImages',
+  ],
 ];

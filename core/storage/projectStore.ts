@@ -1,139 +1,118 @@
+import isEqual from 'lodash-es/isEqual';
 import {AppError} from '../errors';
 import {checked} from '../model/checked';
 import type {Limits} from '../model/edition';
 import {atProjectLimit, projectLimitMessage} from '../model/edition';
 import type {
   Project,
-  ProjectContents,
   ProjectFields,
   ProjectStatus,
   ProjectSummary,
 } from '../model/project';
 import {projectSchema} from '../model/projectSchema';
 import {newId, timestamp} from '../model/stamps';
+import type {Radiometry} from '../thermal/radiometry';
 import type {Database, Query} from './database';
-import type {SqlRow} from './sql';
-import {found, whole} from './table';
+import type {Housekeeper} from './housekeeper';
+import {
+  markChanged,
+  nextRevision,
+  readProject,
+  SUMMARIES,
+  toSummary,
+} from './projectRows';
 import {PROJECTS} from './tables';
-
-export interface ProjectStore {
-  /** The latest change first. Without a status, all of them. */
-  list(status?: ProjectStatus): Promise<ProjectSummary[]>;
-  get(id: string): Promise<ProjectSummary>;
-  getContents(id: string): Promise<ProjectContents>;
-  create(fields: ProjectFields): Promise<Project>;
-  update(id: string, fields: ProjectFields): Promise<void>;
-  setStatus(id: string, status: ProjectStatus): Promise<void>;
-  remove(id: string): Promise<void>;
-}
-
-const OWN_IMAGES = 'FROM images WHERE projectId = projects.id';
-
-const SUMMARIES = `SELECT *,
-  (SELECT count(*) ${OWN_IMAGES}) AS imageCount,
-  (SELECT thermalPngPath ${OWN_IMAGES} ORDER BY sequence DESC LIMIT 1) AS coverPath
-  FROM projects`;
-
-const CONTENTS = `SELECT
-  (SELECT count(*) ${OWN_IMAGES}) AS imageCount,
-  (SELECT count(*) ${OWN_IMAGES} AND NOT EXISTS
-    (SELECT 1 FROM exportedImages WHERE imageId = images.id)) AS unexportedCount,
-  (SELECT count(*) FROM exports WHERE projectId = projects.id) AS zipCount
-  FROM projects WHERE id = ?`;
 
 const fieldsSchema = projectSchema();
 
-const toSummary = (row: SqlRow): ProjectSummary => ({
-  ...whole(PROJECTS.read(row)),
-  imageCount: row.imageCount as number,
-  coverPath: row.coverPath as string | null,
-});
+/** Of a damaged status too, which is read as active. */
+const HAS_STATUS = "(status = 'archived') = (coalesce(?, status) = 'archived')";
 
-export const readProject = async (
-  query: Query,
-  id: string,
-): Promise<ProjectSummary> =>
-  toSummary(
-    found('project', await query<SqlRow>(`${SUMMARIES} WHERE id = ?`, [id])),
-  );
+export class ProjectStore {
+  constructor(
+    private readonly database: Database,
+    private readonly housekeeper: Housekeeper,
+    private readonly limits: Limits,
+  ) {}
 
-const nextRevision = async (query: Query): Promise<number> => {
-  const [{revision}] = await query<{revision: number}>(
-    'SELECT coalesce(max(revision), 0) + 1 AS revision FROM projects',
-  );
-  return revision;
-};
+  /** The latest change first. Without a status, all of them. */
+  list(status?: ProjectStatus): Promise<ProjectSummary[]> {
+    return this.database.run(async query => {
+      const sql = `${SUMMARIES} WHERE ${HAS_STATUS} ORDER BY revision DESC`;
+      return (await query(sql, [status ?? null])).map(toSummary);
+    });
+  }
 
-/** Dates a change to a project or to one of its images. */
-export const markChanged = async (query: Query, id: string): Promise<void> =>
-  PROJECTS.update(
-    query,
-    id,
-    {updatedAt: timestamp()},
-    {revision: await nextRevision(query)},
-  );
+  get(id: string): Promise<ProjectSummary> {
+    return this.database.run(query => readProject(query, id));
+  }
 
-export const createProjectStore = (
-  database: Database,
-  limits: Limits,
-): ProjectStore => {
-  const assertFreeSlot = async (query: Query) => {
-    const [{active}] = await query<{active: number}>(
-      "SELECT count(*) AS active FROM projects WHERE status = 'active'",
-    );
-    if (atProjectLimit(active, limits)) {
-      throw new AppError('project_limit', projectLimitMessage(limits));
-    }
-  };
+  create(fields: ProjectFields): Promise<Project> {
+    return this.database.transact(async query => {
+      const now = timestamp();
+      const project: Project = {
+        id: newId(),
+        status: 'active',
+        ...checked(fieldsSchema, fields),
+        liveRadiometry: null,
+        createdAt: now,
+        updatedAt: now,
+      };
+      await this.assertFreeSlot(query);
+      await PROJECTS.insert(query, project, {
+        revision: await nextRevision(query),
+      });
+      return project;
+    });
+  }
 
-  return {
-    list: status =>
-      database.run(async query =>
-        (
-          await query<SqlRow>(
-            `${SUMMARIES} WHERE status = coalesce(?, status) ORDER BY revision DESC`,
-            [status ?? null],
-          )
-        ).map(toSummary),
-      ),
-    get: id => database.run(query => readProject(query, id)),
-    getContents: id =>
-      database.run(async query =>
-        found('project', await query<ProjectContents>(CONTENTS, [id])),
-      ),
-    create: fields =>
-      database.transact(async query => {
-        const now = timestamp();
-        const project: Project = {
-          id: newId(),
-          status: 'active',
-          ...checked(fieldsSchema, fields),
-          createdAt: now,
-          updatedAt: now,
-        };
-        await assertFreeSlot(query);
-        const revision = await nextRevision(query);
-        await PROJECTS.insert(query, project, {revision});
-        return project;
-      }),
-    update: (id, fields) =>
-      database.transact(async query => {
-        await readProject(query, id);
-        await PROJECTS.update(query, id, checked(fieldsSchema, fields));
+  /** Also mends a damaged row. Fields that are as they were are no change. */
+  update(id: string, typed: ProjectFields): Promise<void> {
+    return this.database.transact(async query => {
+      const stored = await readProject(query, id);
+      const fields = checked(fieldsSchema, typed);
+      const project = {...stored, ...fields};
+      if (!isEqual(fields.defaultRadiometry, stored.defaultRadiometry)) {
+        project.liveRadiometry = null;
+      }
+      if (!isEqual(project, stored) || stored.unreadableFields.length > 0) {
+        await PROJECTS.update(query, id, project);
         await markChanged(query, id);
-      }),
-    setStatus: (id, status) =>
-      database.transact(async query => {
-        const project = await readProject(query, id);
-        if (status === 'active' && project.status !== 'active') {
-          await assertFreeSlot(query);
-        }
-        await PROJECTS.update(query, id, {status});
-      }),
-    remove: id =>
-      database.transact(async query => {
-        await readProject(query, id);
-        await query('DELETE FROM projects WHERE id = ?', [id]);
-      }),
-  };
-};
+      }
+    });
+  }
+
+  /** It stays in force until it is set again, or new defaults are saved. */
+  setLiveRadiometry(id: string, liveRadiometry: Radiometry): Promise<void> {
+    return this.database.transact(query =>
+      PROJECTS.update(query, id, {liveRadiometry}),
+    );
+  }
+
+  setStatus(id: string, status: ProjectStatus): Promise<void> {
+    return this.database.transact(async query => {
+      const project = await readProject(query, id);
+      if (status === 'active' && project.status !== 'active') {
+        await this.assertFreeSlot(query);
+      }
+      await PROJECTS.update(query, id, {status});
+    });
+  }
+
+  remove(id: string): Promise<void> {
+    return this.housekeeper.discard(async query => {
+      await readProject(query, id);
+      await query('DELETE FROM projects WHERE id = ?', [id]);
+    });
+  }
+
+  private async assertFreeSlot(query: Query): Promise<void> {
+    const [{active}] = await query<{active: number}>(
+      `SELECT count(*) AS active FROM projects WHERE ${HAS_STATUS}`,
+      ['active'],
+    );
+    if (atProjectLimit(active, this.limits)) {
+      throw new AppError('project_limit', projectLimitMessage(this.limits));
+    }
+  }
+}

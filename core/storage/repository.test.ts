@@ -1,19 +1,27 @@
 import {openSqlite} from '../../hosts/node/sqlite';
 import {LIMITS} from '../model/edition';
+import {radiometryInForce} from '../model/project';
+import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
 import {
   imageRecord,
   outcomeOf,
   projectFields,
 } from '../workspace/testing/samples';
-import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
 import {openRepository} from './repository';
+import {MemoryFiles} from './testing/memoryFiles';
 
 let stores;
 let project;
 beforeEach(async () => {
-  stores = await openRepository(() => openSqlite(':memory:'), LIMITS.demo);
+  stores = await openRepository(
+    {files: new MemoryFiles(), openDatabase: () => openSqlite(':memory:')},
+    LIMITS.demo,
+  );
   project = await stores.projects.create(projectFields());
-  await stores.images.add(imageRecord(project.id, 'a'), 'images/a', []);
+  await stores.images.add(imageRecord(project.id, 'a'), {
+    folder: 'images/a',
+    checks: [],
+  });
 });
 afterEach(() => jest.useRealTimers());
 
@@ -39,9 +47,11 @@ test.each([{maxC: NaN}, {spotC: Infinity}, {lat: 91}, {emissivity: 0}])(
   'an image with %p is refused',
   async change => {
     const image = {...imageRecord(project.id, 'b'), ...change};
-    expect(await outcomeOf(stores.images.add(image, 'images/b', []))).toBe(
-      'invalid_input',
-    );
+    expect(
+      await outcomeOf(
+        stores.images.add(image, {folder: 'images/b', checks: []}),
+      ),
+    ).toBe('invalid_input');
   },
 );
 
@@ -61,7 +71,7 @@ test('an edit changes only what the user may edit', async () => {
   expect(await stores.projects.list('active')).toMatchObject([
     {id: project.id, name: 'B'},
   ]);
-  expect(await stores.images.list(project.id)).toMatchObject([
+  expect((await stores.images.ofProject(project.id)).images).toMatchObject([
     {notes: ' n ', tags: ['Fuse'], maxC: 60},
   ]);
 });
@@ -74,8 +84,18 @@ test('notes that are too long are refused', async () => {
 });
 
 test.each([
-  ['an edit', () => stores.projects.update(project.id, projectFields())],
-  ['a capture', () => stores.images.add(imageRecord(project.id, 'b'), 'b', [])],
+  [
+    'an edit',
+    () => stores.projects.update(project.id, projectFields({name: 'B'})),
+  ],
+  [
+    'a capture',
+    () =>
+      stores.images.add(imageRecord(project.id, 'b'), {
+        folder: 'b',
+        checks: [],
+      }),
+  ],
   ['a note', () => stores.images.annotate('a', {notes: 'n', tags: []})],
   ['a deleted image', () => stores.images.remove('a')],
 ])(
@@ -98,14 +118,14 @@ test('an active project can be set active at the limit', async () => {
 });
 
 test('what is gone is reported as such', async () => {
-  const {projects, images, exports: zips} = stores;
+  const {projects, images, zips} = stores;
   const calls = [
     projects.get('gone'),
-    projects.getContents('gone'),
+    images.get('gone'),
     projects.update('gone', projectFields()),
     projects.setStatus('gone', 'archived'),
     projects.remove('gone'),
-    images.add(imageRecord('gone', 'b'), 'images/b', []),
+    images.add(imageRecord('gone', 'b'), {folder: 'images/b', checks: []}),
     images.annotate('gone', {notes: '', tags: []}),
     images.remove('gone'),
     zips.readRows('gone'),
@@ -114,4 +134,23 @@ test('what is gone is reported as such', async () => {
   expect(await Promise.all(calls.map(outcomeOf))).toEqual(
     calls.map(() => 'not_found'),
   );
+});
+
+test('saving a project as it is changes nothing', async () => {
+  const before = await stores.projects.get(project.id);
+  jest.useFakeTimers({now: 2e12});
+  await stores.projects.update(project.id, projectFields({name: ' Panel A '}));
+  expect(await stores.projects.get(project.id)).toEqual(before);
+});
+
+test('the radiometry in force is the one last set, live or as new defaults', async () => {
+  const inForce = async () =>
+    radiometryInForce(await stores.projects.get(project.id));
+  const live = {...FACTORY_RADIOMETRY, emissivity: 0.6};
+  const defaultRadiometry = {...FACTORY_RADIOMETRY, airC: 5};
+  await stores.projects.setLiveRadiometry(project.id, live);
+  await stores.projects.update(project.id, projectFields({name: 'Renamed'}));
+  expect(await inForce()).toEqual(live);
+  await stores.projects.update(project.id, projectFields({defaultRadiometry}));
+  expect(await inForce()).toEqual(defaultRadiometry);
 });

@@ -1,55 +1,62 @@
 import {AppError, messageOf} from '../errors';
 import type {Limits} from '../model/edition';
 import {Database, unreadableDatabase} from './database';
-import type {ExportStore} from './exportStore';
-import {createExportStore} from './exportStore';
-import type {ImageStore} from './imageStore';
-import {createImageStore} from './imageStore';
-import type {LeftoverStore} from './leftoverStore';
-import {createLeftoverStore} from './leftoverStore';
-import type {ProjectStore} from './projectStore';
-import {createProjectStore} from './projectStore';
+import type {Files} from './files';
+import {Housekeeper} from './housekeeper';
+import {ImageStore} from './imageStore';
+import {ProjectStore} from './projectStore';
+import {drawingOnReserve} from './reserve';
 import {prepareSchema} from './schema';
 import type {SqlDriver} from './sql';
+import {ZipStore} from './zipStore';
 
 /**
- * The database's half of what is stored. Each write is one transaction, which
- * also checks its input and the edition's limits.
+ * All that is stored. Each write is one transaction, which also checks its
+ * input and the edition's limits. An expected failure is an `AppError`.
  */
 export interface Repository {
   projects: ProjectStore;
   images: ImageStore;
-  exports: ExportStore;
-  leftovers: LeftoverStore;
+  zips: ZipStore;
+  housekeeper: Housekeeper;
   close(): Promise<void>;
 }
 
-const connect = async (
-  openDriver: () => Promise<SqlDriver>,
-): Promise<Database> => {
-  let database: Database | undefined;
+export interface Storage {
+  files: Files;
+  openDatabase(): Promise<SqlDriver>;
+}
+
+const connect = async (storage: Storage): Promise<Database> => {
+  let opened: Database | undefined;
   try {
-    database = new Database(await openDriver());
-    await prepareSchema(database);
+    const database = (opened = new Database(await storage.openDatabase()));
+    await drawingOnReserve(storage.files, () => prepareSchema(database));
     return database;
   } catch (error) {
-    await database?.close().catch(() => {});
+    await opened?.close().catch(() => {});
     throw error instanceof AppError
       ? error
       : unreadableDatabase(messageOf(error));
   }
 };
 
+/**
+ * Also clears what an interrupted run left. No image is touched unless the
+ * database opens. Only one repository at a time may be open on a folder.
+ */
 export const openRepository = async (
-  openDriver: () => Promise<SqlDriver>,
+  storage: Storage,
   limits: Limits,
 ): Promise<Repository> => {
-  const database = await connect(openDriver);
+  const database = await connect(storage);
+  const housekeeper = new Housekeeper(storage.files, database);
+  await housekeeper.start();
   return {
-    projects: createProjectStore(database, limits),
-    images: createImageStore(database, limits),
-    exports: createExportStore(database),
-    leftovers: createLeftoverStore(database),
-    close: () => database.close(),
+    projects: new ProjectStore(database, housekeeper, limits),
+    images: new ImageStore(database, housekeeper, limits),
+    zips: new ZipStore(database, housekeeper),
+    housekeeper,
+    close: () => housekeeper.exclusively(() => database.close()),
   };
 };

@@ -10,6 +10,8 @@ const SETTINGS = [
   'PRAGMA fullfsync = ON',
   // WAL needs room even to open, and DELETE does not flush the step that commits.
   'PRAGMA journal_mode = TRUNCATE',
+  // What the user deletes is overwritten, and not left in free pages.
+  'PRAGMA secure_delete = ON',
   // Older versions of Android give SQLite no folder for temporary files.
   'PRAGMA temp_store = MEMORY',
 ];
@@ -29,8 +31,8 @@ const usableVersion = async (query: Query, latest: number): Promise<number> => {
   if (version <= 0 && tables.length > 0) {
     throw unreadableDatabase('another program made it');
   }
-  const [{quick_check: verdict}] = await query<{quick_check: string}>(
-    'PRAGMA quick_check(1)',
+  const [{integrity_check: verdict}] = await query<{integrity_check: string}>(
+    'PRAGMA integrity_check(1)',
   );
   if (verdict !== 'ok') {
     throw unreadableDatabase('it is damaged');
@@ -52,6 +54,10 @@ export const prepareSchema = async (
     usableVersion(query, migrations.length),
   );
   await database.run(runAll(SETTINGS));
+  if (found === 1) {
+    // Version 1 did not overwrite what was deleted.
+    await database.run(runAll(['VACUUM']));
+  }
   for (let version = found; version < migrations.length; version++) {
     await database.transact(
       runAll([...migrations[version], `PRAGMA user_version = ${version + 1}`]),

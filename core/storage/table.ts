@@ -1,7 +1,6 @@
 import {AppError} from '../errors';
 import type {Column, Columns} from './columns';
 import type {Query} from './database';
-import {unreadableDatabase} from './database';
 import type {SqlRow, SqlValue} from './sql';
 
 /** A row's sound fields, and the names of the others. */
@@ -49,6 +48,15 @@ export class Table<Fields extends object> {
       }
     }
     return result;
+  }
+
+  /** Leaves out the rows that are damaged. */
+  readSound(rows: SqlRow[]): Fields[] {
+    return rows
+      .map(row => this.read(row))
+      .flatMap(({fields, unreadable}) =>
+        unreadable.length === 0 ? [fields as Fields] : [],
+      );
   }
 
   /** `internal` holds the columns that only storage knows. */
@@ -101,14 +109,4 @@ export const found = <Row>(
     throw new AppError('not_found', `This ${noun} no longer exists.`);
   }
   return row;
-};
-
-export const whole = <Fields>({
-  fields,
-  unreadable,
-}: ReadRow<Fields>): Fields => {
-  if (unreadable.length > 0) {
-    throw unreadableDatabase(`a row's ${unreadable.join(', ')}`);
-  }
-  return fields as Fields;
 };

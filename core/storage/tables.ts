@@ -1,6 +1,6 @@
 import mapValues from 'lodash-es/mapValues';
 import type {ExportRecord} from '../model/exportRecord';
-import type {ThermalImage} from '../model/image';
+import type {GridNotes, Rendition, ThermalImage} from '../model/image';
 import type {Project} from '../model/project';
 import {INSPECTION_TYPES, TEXT_FIELDS} from '../model/project';
 import {fieldsFor} from '../thermal/fieldsFor';
@@ -28,6 +28,7 @@ import type {StoredFile} from './files';
 import {Table} from './table';
 
 const FRACTION = between(0, 1);
+const TURNS = oneOf([0, 1, 2, 3]);
 const TAGS = json(listOf(TEXT));
 
 const RADIOMETRY: Columns<Radiometry> = mapValues(
@@ -43,20 +44,19 @@ export const PROJECTS = new Table<Project>('projects', {
   inspectionType: oneOf(INSPECTION_TYPES),
   inspectionDate: MOMENT,
   defaultRadiometry: json(recordOf(RADIOMETRY)),
+  liveRadiometry: json(orNull(recordOf(RADIOMETRY))),
   tags: TAGS,
   createdAt: MOMENT,
   updatedAt: MOMENT,
 });
 
-export const IMAGES = new Table<ThermalImage>('images', {
-  id: TEXT,
-  projectId: TEXT,
-  capturedAt: MOMENT,
+const RENDITION: Columns<Rendition> = {
   mode: oneOf(IMAGE_MODES),
   palette: oneOf(PALETTE_NAMES),
   scaleMode: oneOf(['auto', 'fix'] as const),
   scaleLowC: NUMBER,
   scaleHighC: NUMBER,
+  scaleStopsC: json(listOf(NUMBER)),
   ...fieldsFor(READING_NAMES, 'C', () => orNull(NUMBER)),
   rangeStates: json(
     someOf(READING_NAMES, oneOf(['below', 'in', 'above'] as const)),
@@ -69,18 +69,42 @@ export const IMAGES = new Table<ThermalImage>('images', {
   ...fieldsFor(MARKER_NAMES, 'Y', () => orNull(FRACTION)),
   gridWidth: between(1, 0xffff),
   gridHeight: between(1, 0xffff),
+  quarterTurns: TURNS,
   ...RADIOMETRY,
+  thermalPngPath: TEXT,
+  visualJpgPath: orNull(TEXT),
+};
+export const RENDITION_FIELDS = Object.keys(RENDITION) as (keyof Rendition)[];
+
+const TEXTS = {id: TEXT, projectId: TEXT, notes: TEXT, tags: TAGS};
+
+/** The part of an image that Search looks through. */
+export const IMAGE_TEXTS = new Table<Pick<ThermalImage, keyof typeof TEXTS>>(
+  'images',
+  TEXTS,
+);
+
+export const IMAGES = new Table<ThermalImage>('images', {
+  ...TEXTS,
+  number: NUMBER,
+  capturedAt: MOMENT,
+  ...RENDITION,
   cameraModel: TEXT,
   cameraSerial: TEXT,
   nucAtCapture: orNull(MOMENT),
   lat: orNull(between(-90, 90)),
   lon: orNull(between(-180, 180)),
   gpsAccuracyM: orNull(NUMBER),
-  notes: TEXT,
-  tags: TAGS,
   radiometricPath: TEXT,
-  thermalPngPath: TEXT,
-  visualJpgPath: orNull(TEXT),
+  gridNotes: json(
+    recordOf<GridNotes>({
+      fileTurns: TURNS,
+      coldFraction: FRACTION,
+      overflowedFraction: FRACTION,
+    }),
+  ),
+  adjustedAt: orNull(MOMENT),
+  asCaptured: json(orNull(recordOf(RENDITION))),
 });
 
 export const FILE_CHECKS = new Table<StoredFile>('imageFiles', {
@@ -95,4 +119,6 @@ export const EXPORTS = new Table<ExportRecord>('exports', {
   filePath: TEXT,
   createdAt: MOMENT,
   sizeBytes: NUMBER,
+  imageCount: orNull(NUMBER),
+  fingerprint: orNull(TEXT),
 });

@@ -13,6 +13,8 @@ export interface Choices {
   scale: ScaleSetting;
   palette: PaletteName;
   mode: ImageMode;
+  /** Clockwise, from the picture as it was captured. Points lie on the turned one. */
+  quarterTurns: number;
 }
 
 export const FIRST_CHOICES: Choices = {
@@ -21,4 +23,5 @@ export const FIRST_CHOICES: Choices = {
   scale: {mode: 'auto'},
   palette: 'iron',
   mode: 'thermal',
+  quarterTurns: 0,
 };

@@ -27,9 +27,12 @@ export const CODE_ZERO_C = -273;
 
 export const CENTRE: Point = {x: 0.5, y: 0.5};
 
+export const toExactCode = (celsius: number): number =>
+  (celsius - CODE_ZERO_C) * CODES_PER_DEGREE;
+
 /** NaN, which stands for "no solution", is cold. */
 export const toCode = (celsius: number): number => {
-  const code = Math.round((celsius - CODE_ZERO_C) * CODES_PER_DEGREE);
+  const code = Math.round(toExactCode(celsius));
   return code > CODE_COLD ? Math.min(code, CODE_OVERFLOW) : CODE_COLD;
 };
 
@@ -45,8 +48,8 @@ export const toCelsius = (code: number): number => {
 
 /** The index of the pixel under a point. */
 export const indexAt = ({width, height}: Size, {x, y}: Point): number => {
-  const cell = (share: number, count: number) =>
-    Math.min(Math.max(Math.floor(share * count), 0), count - 1);
+  const cell = (fraction: number, count: number) =>
+    Math.min(Math.max(Math.floor(fraction * count), 0), count - 1);
   return cell(y, height) * width + cell(x, width);
 };
 

@@ -27,14 +27,24 @@ export const placesOf = (fields: PlaceFields): Places => {
   return places;
 };
 
-/** SVG paths that point at 0,0, and differ in black and white too. */
-export const ARROW_PATHS = {min: 'M0 0L-6 11H6Z', max: 'M0 0L-6 -11H6Z'};
+/** No marker reaches further from its pixel. */
+export const MARKER_RADIUS = 19;
 
-/** Where a stored image's marker goes, as a style within its picture. */
-export const markerPlace = (
-  image: PlaceFields,
-  name: MarkerName,
-): Record<'left' | 'top', `${number}%`> => {
-  const {x, y} = placesOf(image)[name]!;
-  return {left: `${x * 100}%`, top: `${y * 100}%`};
-};
+/**
+ * Outlines around 0,0, as SVG paths. Each is hollow, so that its pixel shows;
+ * all differ in black and white too; and the points are wide enough to hold an
+ * extreme without hiding it.
+ */
+export const MARKER_SHAPES: Record<MarkerName, {path: string; colour: string}> =
+  {
+    min: {path: 'M0 9L-8 -5H8Z', colour: '#4da3ff'},
+    max: {path: 'M0 -9L-8 5H8Z', colour: '#ff5247'},
+    spot: {
+      path: 'M-12 0a12 12 0 1 0 24 0a12 12 0 1 0 -24 0M-17 0h9M17 0h-9M0 -17v9M0 17v-9',
+      colour: '#ffffff',
+    },
+    reference: {
+      path: 'M-12 -5v-7h7M5 -12h7v7M12 5v7h-7M-5 12h-7v-7',
+      colour: '#4dffb0',
+    },
+  };

@@ -31,6 +31,8 @@ const naive = (grid, spot) => {
     coldest: pointAt(grid, codes.indexOf(min)),
     hottest: pointAt(grid, codes.indexOf(max)),
     partialAverage: solved.length < codes.length,
+    coldFraction: (codes.length - solved.length - overflowed) / codes.length,
+    overflowedFraction: overflowed / codes.length,
   };
 };
 

@@ -16,6 +16,9 @@ export interface Measurement {
   celsiusAt(point: Point): number;
   /** The average leaves out cold or overflowed pixels. */
   partialAverage: boolean;
+  /** The parts of the grid that are cold and that are overflowed, 0–1. */
+  coldFraction: number;
+  overflowedFraction: number;
 }
 
 /** Ties go to the first pixel. */
@@ -32,5 +35,7 @@ export const measure = (grid: Grid): Measurement => {
     hottest: pointAt(grid, hottest),
     celsiusAt: point => toCelsius(codes[indexAt(grid, point)]),
     partialAverage: solved < codes.length,
+    coldFraction: cold / codes.length,
+    overflowedFraction: overflowed / codes.length,
   };
 };

@@ -1,14 +1,15 @@
 import type * as SkiaModule from '@shopify/react-native-skia';
-import type {Grid, Size} from './grid';
+import type {Grid, Point, Size} from './grid';
 import type {ImageMode} from './modes';
 import type {PaletteName} from './palettes';
-import type {TemperatureRange} from './scale';
+import type {ScaleStops} from './stops';
 
 /** The parts of Skia that a host hands in. */
 export type SkiaKit = Pick<
   typeof SkiaModule,
   | 'Skia'
   | 'AlphaType'
+  | 'ClipOp'
   | 'ColorType'
   | 'FilterMode'
   | 'ImageFormat'
@@ -27,25 +28,36 @@ export interface PictureStyle {
   /** Without a photo, every mode draws the thermal picture. */
   mode: ImageMode;
   palette: PaletteName;
-  scale: TemperatureRange;
+  stopsC: ScaleStops;
 }
 
-/** A drawn picture, ready to encode. */
-export interface Still {
-  png(): Uint8Array;
-  jpeg(): Uint8Array;
-  dispose(): void;
+/** A window in a picture that shows the place `at` enlarged. */
+export interface Loupe {
+  window: Point & Size;
+  at: Point;
+  zoom: number;
 }
 
-/** Draws frames with the one shader, for the live view and for saved files. */
+/** Lets the screen draw in the middle of long work. */
+export type Pause = () => Promise<void>;
+
+/** Draws frames in one colouring, for the screen and for saved files. */
 export interface Painter {
-  /** For the live view. The caller disposes of the picture. */
+  /** For the screen. The caller disposes of the picture. */
   record(
     subject: Subject,
     style: PictureStyle,
     size: Size,
+    loupe?: Loupe,
   ): SkiaModule.SkPicture;
-  /** At the grid's size, enlarged to 640 on the long side if smaller. */
-  render(subject: Subject, style: PictureStyle): Still;
+  /**
+   * For a file: MSX in that mode, and the thermal picture otherwise. It has the
+   * grid's size, enlarged to 640 on the long side if smaller. The caller disposes of it.
+   */
+  render(
+    subject: Subject,
+    style: PictureStyle,
+    pause: Pause,
+  ): Promise<SkiaModule.SkImage>;
   dispose(): void;
 }

@@ -1,5 +1,7 @@
 import type {
+  ImageInfo,
   SkCanvas,
+  SkShader,
   SkData,
   SkImage,
   SkRect,
@@ -39,16 +41,44 @@ export const made = <T>(object: T | null, what: string): T => {
   return object;
 };
 
+type Pixels = Uint8Array | Uint16Array | Uint32Array;
+
 /** On a phone Skia takes a view's whole buffer, so views are refused everywhere. */
-export const toData = (
-  {Skia}: SkiaKit,
-  array: Uint8Array | Uint16Array,
-): SkData => {
+export const toData = ({Skia}: SkiaKit, array: Pixels): SkData => {
   if (array.byteLength !== array.buffer.byteLength) {
     throw new Error('Skia needs an array that spans its whole buffer.');
   }
   return Skia.Data.fromBytes(new Uint8Array(array.buffer));
 };
+
+export const opaqueRgba = (skia: SkiaKit, size: Size): ImageInfo => ({
+  ...size,
+  colorType: skia.ColorType.RGBA_8888,
+  alphaType: skia.AlphaType.Opaque,
+});
+
+export const imageOf = (
+  skia: SkiaKit,
+  info: ImageInfo,
+  pixels: Pixels,
+): SkImage =>
+  disposing(own => {
+    const rowBytes = pixels.byteLength / info.height;
+    const data = own(toData(skia, pixels));
+    return made(skia.Skia.Image.MakeImage(info, data, rowBytes), 'a picture');
+  });
+
+/** Covers all of a canvas that is not clipped away. */
+export const fillWith = (
+  {Skia}: SkiaKit,
+  canvas: SkCanvas,
+  shader: SkShader,
+): void =>
+  disposing(own => {
+    const paint = own(Skia.Paint());
+    paint.setShader(shader);
+    canvas.drawPaint(paint);
+  });
 
 /** Null if the bytes are no picture. */
 export const decodeImage = (

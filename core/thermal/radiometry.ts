@@ -1,4 +1,5 @@
 import mapValues from 'lodash-es/mapValues';
+import pick from 'lodash-es/pick';
 import {object} from 'yup';
 import type {ObjectSchema} from 'yup';
 import type {Quantity} from './quantity';
@@ -46,3 +47,7 @@ export const radiometrySchema = (unit: Unit = 'C'): ObjectSchema<Radiometry> =>
       quantitySchema(quantity, unit),
     ),
   );
+
+/** Just the five values, of any record that has them. */
+export const radiometryOf = (record: Radiometry): Radiometry =>
+  pick(record, RADIOMETRY_KEYS);

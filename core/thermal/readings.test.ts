@@ -1,6 +1,7 @@
 import {LIMITS} from '../model/edition';
+import {figuresOf} from './figures';
 import {FIRST_POINTS} from './points';
-import {formatReading, READING_NAMES, toReadings} from './readings';
+import {toReadings} from './readings';
 
 const read = ({spotC = 25, ...frame}) =>
   toReadings(
@@ -17,7 +18,7 @@ const read = ({spotC = 25, ...frame}) =>
     LIMITS.demo.range,
   );
 const shown = (readings, unit) =>
-  READING_NAMES.map(name => formatReading(readings, name, unit));
+  figuresOf(readings, unit).map(({text}) => text);
 
 test('the limits themselves are in range', () => {
   expect(read({minC: -20, maxC: 120})).toMatchObject({

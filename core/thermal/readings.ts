@@ -2,9 +2,9 @@ import {fieldsFor} from './fieldsFor';
 import type {Measurement} from './measure';
 import type {Points} from './points';
 import {POINT_NAMES} from './points';
-import type {TemperatureRange} from './scale';
+import type {TemperatureRange} from './range';
 import type {Unit} from './units';
-import {formatDegrees, formatNumber, toUnit, unitSign} from './units';
+import {formatNumber, formatTenths, toUnit, unitSign} from './units';
 
 export const READING_NAMES = ['min', 'max', 'avg', ...POINT_NAMES] as const;
 export type ReadingName = (typeof READING_NAMES)[number];
@@ -15,6 +15,7 @@ export const READING_LABELS: Record<ReadingName, string> = {
   max: 'MAX',
   avg: 'AVG',
   spot: 'SPOT',
+  reference: 'REF',
 };
 
 /**
@@ -77,21 +78,26 @@ export const toReadings = (
   };
 };
 
+/** A reading's value, or the limit that it lies beyond. */
+export const nearestFigure = (readings: Readings, name: ReadingName): number =>
+  readings[`${name}C`] ??
+  (readings.rangeStates[name] === 'above'
+    ? readings.rangeHighC
+    : readings.rangeLowC);
+
 /** "21.5", "≈21.5", ">120" or "<−20". */
 export const formatReading = (
   readings: Readings,
   name: ReadingName,
   unit: Unit,
 ): string => {
-  const celsius = readings[`${name}C`];
-  const limit = (limitC: number) => formatNumber(toUnit(limitC, unit), 1);
-  const mark = readings.approximate[name] ? '≈' : '';
-  if (celsius !== null) {
-    return mark + formatDegrees(celsius, unit);
-  }
-  return readings.rangeStates[name] === 'above'
-    ? `${mark}>${limit(readings.rangeHighC)}`
-    : `${mark}<${limit(readings.rangeLowC)}`;
+  const value = toUnit(nearestFigure(readings, name), unit);
+  const state = readings.rangeStates[name];
+  const figure =
+    state === 'in'
+      ? formatTenths(value)
+      : (state === 'above' ? '>' : '<') + formatNumber(value, 1);
+  return readings.approximate[name] ? `≈${figure}` : figure;
 };
 
 export const formatReadingWithUnit = (

@@ -1,9 +1,12 @@
+import fc from 'fast-check';
+import sortBy from 'lodash-es/sortBy';
 import {loadSkia} from '../../hosts/node/skia';
-import {toCelsius, toCode} from './grid';
+import {pointAt, toCelsius, toCode} from './grid';
 import {IMAGE_MODES} from './modes';
-import {PALETTE_NAMES, PALETTES} from './palettes';
+import {PALETTE_NAMES} from './palettes';
 import {drawImage} from './pictures';
 import {createPainter} from './skiaPainter';
+import {paletteReader} from './testing/colours';
 import {
   colourGap,
   countingSkia,
@@ -12,8 +15,8 @@ import {
   pixelsOf,
 } from './testing/skia';
 
-const scale = {lowC: -20, highC: 120};
-const GRAY = {mode: 'thermal', palette: 'gray', scale};
+const stopsC = [-20, 120];
+const GRAY = {mode: 'thermal', palette: 'gray', stopsC};
 
 let skia, painter, photoJpeg;
 beforeAll(async () => {
@@ -36,12 +39,18 @@ const gridOf = (width, height, celsiusAt) => ({
 /** One row of temperatures, in a grid so flat that it draws quickly. */
 const strip = (...celsius) => gridOf(160, 1, x => celsius[x] ?? celsius.at(-1));
 
-const saved = (grid, style, photo = null) => {
-  const still = painter.render({grid, photoJpeg: photo}, style);
-  const png = still.png();
-  still.dispose();
+const render = (by, grid, style, photo = null, pause = async () => {}) =>
+  by.render({grid, photoJpeg: photo}, style, pause);
+
+const saved = async (...subject) => {
+  const picture = await render(painter, ...subject);
+  const png = picture.encodeToBytes(skia.ImageFormat.PNG);
+  picture.dispose();
   return decodePixels(skia, png);
 };
+
+const recorded = (grid, style, size, photo = null, loupe) =>
+  shown(painter.record({grid, photoJpeg: photo}, style, size, loupe), size);
 
 const shown = (picture, size) =>
   pixelsOf(
@@ -49,47 +58,30 @@ const shown = (picture, size) =>
     drawImage(skia, size, canvas => canvas.drawPicture(picture)),
   );
 
-/** Finds a colour on a palette's scale bar, as a reader of the picture would. */
 const readerOf = palette => {
-  const stops = PALETTES[palette].stops.map(stop =>
-    stop.match(/\w\w/g).map(hex => parseInt(hex, 16)),
-  );
-  const bar = Array.from({length: 1000}, (_, i) => {
-    const share = (i + 0.5) / 1000;
-    const place = share * (stops.length - 1);
-    const [from, to] = stops.slice(Math.floor(place));
-    return {
-      celsius: scale.lowC + share * (scale.highC - scale.lowC),
-      colour: from.map((value, c) => value + (to[c] - value) * (place % 1)),
-    };
-  });
-  return ([r, g, b]) => {
-    const gap = ({colour}) =>
-      (colour[0] - r) ** 2 + (colour[1] - g) ** 2 + (colour[2] - b) ** 2;
-    return bar.reduce((best, next) => (gap(next) < gap(best) ? next : best))
-      .celsius;
-  };
+  const read = paletteReader(palette);
+  return colour => -20 + 140 * read(colour);
 };
 
 /** One step of 255 on the scale. */
-const STEP_C = (scale.highC - scale.lowC) / 255;
+const STEP_C = 140 / 255;
 
 describe.each(PALETTE_NAMES)('a saved PNG in %s', palette => {
   const read = readerOf(palette);
   const style = {...GRAY, palette};
 
-  test("gives the grid's temperatures through the scale", () => {
+  test("gives the grid's temperatures through the scale", async () => {
     const grid = gridOf(640, 2, (x, y) => -20 + (((x * 2 + y) * 37.313) % 140));
-    const pixels = saved(grid, style);
+    const pixels = await saved(grid, style);
     const errors = [...grid.codes].map((code, i) =>
       Math.abs(read(pixels.at(i % 640, i / 640)) - toCelsius(code)),
     );
     expect(Math.max(...errors)).toBeLessThan(STEP_C);
   });
 
-  test('blends temperatures, not colours, across and down', () => {
+  test('blends temperatures, not colours, across and down', async () => {
     const grid = gridOf(160, 2, (x, y) => -20 + (x > 0 ? 100 : 0) + y * 40);
-    const pixels = saved(grid, style);
+    const pixels = await saved(grid, style);
     for (let y = 2; y < 6; y++) {
       for (let x = 2; x < 6; x++) {
         const celsius = -20 + (100 * (x - 1.5) + 40 * (y - 1.5)) / 4;
@@ -100,29 +92,29 @@ describe.each(PALETTE_NAMES)('a saved PNG in %s', palette => {
 });
 
 describe('the painter', () => {
-  test('saves at the size of the grid, or 640 on the long side', () => {
+  test('saves at the size of the grid, or 640 on the long side', async () => {
     expect(
-      saved(
+      await saved(
         gridOf(80, 2, () => 0),
         GRAY,
       ),
     ).toMatchObject({width: 640, height: 16});
     expect(
-      saved(
+      await saved(
         gridOf(2, 80, () => 0),
         GRAY,
       ),
     ).toMatchObject({width: 16, height: 640});
     expect(
-      saved(
+      await saved(
         gridOf(700, 3, () => 0),
         GRAY,
       ),
     ).toMatchObject({width: 700, height: 3});
   });
 
-  test('keeps the first and last pixels true up to the edge', () => {
-    const pixels = saved(
+  test('keeps the first and last pixels true up to the edge', async () => {
+    const pixels = await saved(
       gridOf(160, 2, (x, y) => (x === 159 && y ? 92 : 8)),
       GRAY,
     );
@@ -130,22 +122,27 @@ describe('the painter', () => {
     expect(pixels.at(639, 7)[0]).toBe(204);
   });
 
-  test("draws cold and overflow as the scale's ends, without flooding", () => {
-    expect(saved(strip(NaN, 50, 900, 50), GRAY).rgba).toEqual(
-      saved(strip(-20, 50, 120, 50), GRAY).rgba,
+  test("draws cold and overflow as the scale's ends, without flooding", async () => {
+    expect((await saved(strip(NaN, 50, 900, 50), GRAY)).rgba).toEqual(
+      (await saved(strip(-20, 50, 120, 50), GRAY)).rgba,
     );
   });
 
-  test("draws the photo's edges in MSX, and the heat elsewhere", () => {
-    const pixels = saved(strip(50), {...GRAY, mode: 'msx'}, photoJpeg);
+  test("draws the photo's edges in MSX, and the heat elsewhere", async () => {
+    const pixels = await saved(strip(50), {...GRAY, mode: 'msx'}, photoJpeg);
     const greys = [100, 254, 257, 320].map(x => pixels.at(x, 2)[0]);
     expect(colourGap([greys[0], greys[3]], [128, 128])).toBeLessThan(3);
     expect(greys[1]).toBeGreaterThan(170);
     expect(greys[2]).toBeLessThan(85);
   });
 
-  test('draws the photo in Visual', () => {
-    const pixels = saved(strip(50), {...GRAY, mode: 'visual'}, photoJpeg);
+  test('draws the photo in Visual', async () => {
+    const pixels = recorded(
+      strip(50),
+      {...GRAY, mode: 'visual'},
+      {width: 640, height: 4},
+      photoJpeg,
+    );
     expect(colourGap(pixels.at(100, 2), [200, 200, 200])).toBeLessThan(4);
     expect(colourGap(pixels.at(320, 2), [50, 50, 50])).toBeLessThan(4);
   });
@@ -153,28 +150,75 @@ describe('the painter', () => {
   test.each([
     ['missing', null],
     ['unreadable', new Uint8Array(20)],
-  ])('draws the heat in every mode when the photo is %s', (_, photo) => {
-    const heat = saved(strip(0, 90), GRAY).rgba;
+  ])('draws the heat in every mode when the photo is %s', async (_, photo) => {
+    const heat = (await saved(strip(0, 90), GRAY)).rgba;
     for (const mode of IMAGE_MODES) {
-      expect(saved(strip(0, 90), {...GRAY, mode}, photo).rgba).toEqual(heat);
+      expect((await saved(strip(0, 90), {...GRAY, mode}, photo)).rgba).toEqual(
+        heat,
+      );
     }
   });
 
-  test('records what it saves, and the picture outlives later ones', () => {
+  test('records what it saves, and the picture outlives later ones', async () => {
     const size = {width: 640, height: 4};
-    const style = {mode: 'msx', palette: 'iron', scale};
+    const style = {mode: 'msx', palette: 'iron', stopsC};
     const other = createPainter(skia);
     const picture = other.record({grid: strip(0, 90), photoJpeg}, style, size);
     other
       .record({grid: strip(5), photoJpeg: photoJpeg.slice()}, style, size)
       .dispose();
     other.dispose();
-    expect(shown(picture, size).rgba).toEqual(
-      saved(strip(0, 90), style, photoJpeg).rgba,
+    const {rgba} = await saved(strip(0, 90), style, photoJpeg);
+    expect(colourGap([...shown(picture, size).rgba], rgba)).toBeLessThanOrEqual(
+      1,
     );
   });
 
-  test('decodes a photo only when the mode needs it and it is new', () => {
+  test('saves what it shows of any grid, on any scale', async () => {
+    const celsius = fc.oneof(
+      fc.integer({min: -40, max: 140}),
+      fc.constantFrom(NaN, 900),
+    );
+    const stops = fc.uniqueArray(fc.integer({min: -20, max: 120}), {
+      minLength: 17,
+      maxLength: 17,
+    });
+    const cases = fc.sample(
+      fc.tuple(fc.array(celsius, {minLength: 160, maxLength: 160}), stops),
+      5,
+    );
+    for (const [values, unsorted] of cases) {
+      const grid = gridOf(80, 2, (x, y) => values[y * 80 + x]);
+      const style = {...GRAY, stopsC: sortBy(unsorted)};
+      const {rgba, ...size} = await saved(grid, style);
+      expect(
+        colourGap([...recorded(grid, style, size).rgba], rgba),
+      ).toBeLessThanOrEqual(1);
+    }
+  });
+
+  test('draws MSX in short steps, and lets the screen draw between them', async () => {
+    const pause = jest.fn(async () => {});
+    const grid = gridOf(160, 30, x => x);
+    (
+      await render(painter, grid, {...GRAY, mode: 'msx'}, photoJpeg, pause)
+    ).dispose();
+    expect(pause).toHaveBeenCalledTimes(4);
+  });
+
+  test('shows the place under a loupe enlarged, and the rest as it is', () => {
+    const grid = gridOf(40, 20, (x, y) => (x === 30 && y === 10 ? 120 : -20));
+    const window = {x: 0, y: 0, width: 15, height: 15};
+    const loupe = {window, at: pointAt(grid, 10 * 40 + 30), zoom: 5};
+    const {at} = recorded(grid, GRAY, grid, null, loupe);
+    expect(
+      [at(7, 7), at(9, 7), at(13, 7), at(30, 10), at(31, 10)].map(
+        ([grey]) => grey,
+      ),
+    ).toEqual([255, 153, 0, 255, 0]);
+  });
+
+  test('decodes a photo only when the mode needs it and it is new', async () => {
     const {skia: counted, calls} = countingSkia(skia);
     const other = createPainter(counted);
     const decodesAfter = (mode, photo) => {
@@ -191,7 +235,7 @@ describe('the painter', () => {
     expect(decodesAfter('msx', photoJpeg.slice())).toBe(2);
   });
 
-  test('holds no more after 10,000 frames, and nothing once disposed of', () => {
+  test('holds no more after 10,000 frames, and nothing once disposed of', async () => {
     const counting = countingSkia(skia);
     const other = createPainter(counting.skia);
     const grid = gridOf(160, 120, x => x);
@@ -200,7 +244,7 @@ describe('the painter', () => {
         const style = {
           mode: IMAGE_MODES[i % 3],
           palette: PALETTE_NAMES[i % 5],
-          scale,
+          stopsC,
         };
         other
           .record({grid, photoJpeg: photoJpeg.slice()}, style, grid)
@@ -213,7 +257,9 @@ describe('the painter', () => {
     };
     const early = play(30);
     expect(play(10_000)).toEqual(early);
-    other.render({grid: strip(0), photoJpeg}, GRAY).dispose();
+    (
+      await render(other, strip(0), {...GRAY, mode: 'msx'}, photoJpeg)
+    ).dispose();
     other.dispose();
     expect(counting.live()).toBe(0);
   });

@@ -8,6 +8,10 @@ export const unitSign = (unit: Unit): string => `°${unit}`;
 export const toUnit = (celsius: number, unit: Unit): number =>
   unit === 'F' ? (celsius * 9) / 5 + 32 : celsius;
 
+/** A difference of two temperatures, which has no offset. */
+export const spanInUnit = (celsius: number, unit: Unit): number =>
+  unit === 'F' ? (celsius * 9) / 5 : celsius;
+
 /** Rounded far below any real precision, so that 69.8 °F is exactly 21 °C. */
 export const fromUnit = (value: number, unit: Unit): number =>
   unit === 'F' ? round(((value - 32) * 5) / 9, 9) : value;
@@ -19,8 +23,11 @@ export const formatNumber = (value: number, decimals: number): string =>
   withMinus(String(round(value, decimals)));
 
 /** Always one decimal, so that a changing figure keeps its width: "21.0". */
+export const formatTenths = (value: number): string =>
+  withMinus(round(value, 1).toFixed(1));
+
 export const formatDegrees = (celsius: number, unit: Unit): string =>
-  withMinus(round(toUnit(celsius, unit), 1).toFixed(1));
+  formatTenths(toUnit(celsius, unit));
 
 /** For a limit or a setting, with its unit: "−20 °C". */
 export const formatTemperature = (celsius: number, unit: Unit): string =>
@@ -35,6 +42,8 @@ export const parseNumber = (text: string): number => {
     .replace(',', '.');
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
 };
+
+export const isSigned = (text: string): boolean => /^\s*[-+−–]/.test(text);
 
 /** Typed text with its minus sign added or taken away. */
 export const flipSign = (text: string): string => {

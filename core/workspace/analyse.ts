@@ -3,18 +3,20 @@ import type {Frame} from '../camera/camera';
 import {measured} from '../camera/camera';
 import type {Exposure} from '../camera/exposure';
 import {frameOf} from '../camera/exposure';
+import {turnCounts} from '../radiometric/turnCounts';
 import type {Choices} from '../thermal/choices';
 import type {Places} from '../thermal/markers';
-import type {PictureStyle} from '../thermal/painter';
+import type {PictureStyle, SkiaKit} from '../thermal/painter';
 import type {Radiometry} from '../thermal/radiometry';
+import type {TemperatureRange} from '../thermal/range';
 import type {Readings} from '../thermal/readings';
 import {toReadings} from '../thermal/readings';
-import type {ScaleMode, TemperatureRange} from '../thermal/scale';
 import {scaleFor} from '../thermal/scale';
+import {turnJpeg} from '../thermal/turns';
 
 /**
- * A camera's frame comes with its radiometry applied. An exposure, as a file
- * holds one, takes the radiometry that is chosen.
+ * A camera's frame comes upright, with its radiometry applied. An exposure, as
+ * a file holds one, takes the radiometry and the turn that are chosen.
  */
 export type Source = Frame | Exposure;
 
@@ -24,7 +26,6 @@ export interface Analysis {
   readings: Readings;
   places: Places;
   style: PictureStyle;
-  scaleMode: ScaleMode;
 }
 
 export type Analyse = (source: Source, choices: Choices) => Analysis;
@@ -33,14 +34,28 @@ export type Analyse = (source: Source, choices: Choices) => Analysis;
  * The one way from a source and the user's choices to readings and a picture.
  * The function repeats only the steps whose input has changed since its last call.
  */
-export const createAnalyser = (range: TemperatureRange): Analyse => {
-  const frameUnder = memoizeOne((exposure: Exposure, radiometry: Radiometry) =>
+export const createAnalyser = (
+  skia: SkiaKit,
+  range: TemperatureRange,
+): Analyse => {
+  const turn = memoizeOne(
+    (exposure: Exposure, quarterTurns: number): Exposure => ({
+      ...exposure,
+      counts: turnCounts(exposure.counts, quarterTurns),
+      photoJpeg:
+        exposure.photoJpeg && turnJpeg(skia, exposure.photoJpeg, quarterTurns),
+    }),
+  );
+  const convert = memoizeOne((exposure: Exposure, radiometry: Radiometry) =>
     measured(frameOf(exposure, radiometry)),
   );
-  const scaleOf = memoizeOne(scaleFor);
+  const stopsFor = memoizeOne(scaleFor);
 
-  return (source, {radiometry, points, scale, palette, mode}) => {
-    const frame = 'grid' in source ? source : frameUnder(source, radiometry);
+  return (source, {radiometry, points, scale, palette, mode, quarterTurns}) => {
+    const frame =
+      'grid' in source
+        ? source
+        : convert(turn(source, quarterTurns), radiometry);
     return {
       frame,
       readings: toReadings(frame, points, range),
@@ -48,9 +63,8 @@ export const createAnalyser = (range: TemperatureRange): Analyse => {
       style: {
         mode: frame.photoJpeg ? mode : 'thermal',
         palette,
-        scale: scaleOf(scale, frame, range),
+        stopsC: stopsFor(scale, frame, range),
       },
-      scaleMode: scale.mode,
     };
   };
 };

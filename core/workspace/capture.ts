@@ -1,60 +1,89 @@
+import inRange from 'lodash-es/inRange';
+import pick from 'lodash-es/pick';
 import type {GrabbedFrame} from '../camera/camera';
-import {crc32} from '../crc32';
-import type {NumberedImage, ThermalImage} from '../model/image';
-import {newId} from '../model/stamps';
-import type {StoredFile} from '../storage/files';
-import {IMAGES} from '../storage/tables';
-import {writeFile} from '../storage/writeFile';
-import type {Painter} from '../thermal/painter';
-import type {Context} from './context';
-import {imageFromFrame} from './imageFromFrame';
-import type {CaptureRequest} from './workspace';
+import type {NewImage} from '../model/image';
+import type {Fix} from '../model/location';
+import {newId, timestamp} from '../model/stamps';
+import {writeChecked} from '../storage/checkedFiles';
+import {imageFolder} from '../storage/folders';
+import type {AddedImage} from '../storage/imageStore';
+import type {Choices} from '../thermal/choices';
+import type {Analysis} from './analyse';
+import {createAnalyser} from './analyse';
+import {assertValidScale, toRendition, withStill} from './rendition';
+import type {Workspace} from './workspace';
 
-/** The bytes of an image's files, by their paths. */
-const drawFiles = (
-  painter: Painter,
-  frame: GrabbedFrame,
-  image: ThermalImage,
-): Map<string, Uint8Array> => {
-  const still = painter.render(frame, {
-    mode: image.mode === 'msx' ? 'msx' : 'thermal',
-    palette: image.palette,
-    scale: {lowC: image.scaleLowC, highC: image.scaleHighC},
-  });
-  try {
-    const contents = new Map([
-      [image.radiometricPath, frame.radiometricJpeg(() => still.jpeg())],
-      [image.thermalPngPath, still.png()],
-    ]);
-    return image.visualJpgPath && frame.photoJpeg
-      ? contents.set(image.visualJpgPath, frame.photoJpeg)
-      : contents;
-  } finally {
-    still.dispose();
-  }
-};
+export interface CaptureRequest {
+  projectId: string;
+  frame: GrabbedFrame;
+  /** The radiometry is the frame's own. */
+  choices: Choices;
+  fix: Fix | null;
+}
+
+/** As much of a fix as makes sense: a bad one never costs the image. */
+const positionOf = (fix: Fix | null) =>
+  fix && Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180
+    ? {
+        lat: fix.lat,
+        lon: fix.lon,
+        gpsAccuracyM: inRange(fix.accuracyM ?? NaN, Infinity)
+          ? fix.accuracyM
+          : null,
+      }
+    : {lat: null, lon: null, gpsAccuracyM: null};
+
+/** The record of an image taken now. All its figures come from the one frame. */
+export const newImage = (
+  {projectId, frame, choices, fix}: CaptureRequest,
+  analysis: Analysis,
+  id: string,
+): NewImage => ({
+  id,
+  projectId,
+  capturedAt: timestamp(),
+  ...toRendition(analysis, choices, imageFolder(id)),
+  cameraModel: frame.model,
+  cameraSerial: frame.serial,
+  nucAtCapture: frame.lastNucAt,
+  ...positionOf(fix),
+  notes: '',
+  tags: [],
+  radiometricPath: `${imageFolder(id)}/radiometric.jpg`,
+  gridNotes: pick(frame, 'fileTurns', 'coldFraction', 'overflowedFraction'),
+  adjustedAt: null,
+  asCaptured: null,
+});
 
 /** Stores a frame: its files are flushed first, and then its row is committed. */
 export const capture = async (
-  {host, limits, repository, housekeeper, painter}: Context,
+  workspace: Workspace,
   request: CaptureRequest,
-): Promise<NumberedImage> => {
-  const id = newId();
-  const folder = `images/${id}`;
+): Promise<AddedImage> => {
+  const {host, limits, images, housekeeper} = workspace;
+  const {frame, choices} = request;
+  assertValidScale(choices, limits.range);
+  const analysis = createAnalyser(host.skia, limits.range)(frame, choices);
   // Before waiting for a turn, so that the image has the time of the shutter.
-  const image = imageFromFrame(request, limits.range, {id, folder});
-  IMAGES.toRow(image);
+  const image = newImage(request, analysis, newId());
+  const folder = imageFolder(image.id);
+
+  // Each file is encoded just before its write, in which the screen gets its turn.
+  const write = (path: string, bytes: Uint8Array) =>
+    writeChecked(host.files, path, bytes);
+  const writeFiles = () =>
+    withStill(workspace, analysis, async ({png, jpeg}) => [
+      await write(image.thermalPngPath, png()),
+      await write(image.radiometricPath, frame.radiometricJpeg(jpeg)),
+      ...(frame.photoJpeg
+        ? [await write(image.visualJpgPath!, frame.photoJpeg)]
+        : []),
+    ]);
 
   return housekeeper.exclusively(async () => {
-    await repository.images.assertFreeSlot(image.projectId);
-    const contents = drawFiles(painter, request.frame, image);
-    return housekeeper.fill(folder, async () => {
-      const checks: StoredFile[] = [];
-      for (const [path, bytes] of contents) {
-        await writeFile(host.files, path, bytes);
-        checks.push({path, sizeBytes: bytes.length, crc32: crc32(bytes)});
-      }
-      return repository.images.add(image, folder, checks);
-    });
+    await images.assertAddable(image);
+    return housekeeper.fill(folder, async () =>
+      images.add(image, {folder, checks: await writeFiles()}),
+    );
   });
 };

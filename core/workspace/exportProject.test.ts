@@ -1,7 +1,7 @@
+import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
+import {exportProject} from './exportProject';
 import {projectFields} from './testing/samples';
 import {manifestOf, openSite, pathsOf, storedPaths} from './testing/site';
-
-jest.mock('../thermal/skiaPainter', () => require('./testing/quickPainter'));
 
 let site;
 let images;
@@ -18,11 +18,11 @@ const idsIn = async result =>
 test('each export has its record and its own file, the latest first', async () => {
   const first = await site.exportZip();
   const second = await site.exportZip({unit: 'F'});
-  expect(first).toMatchObject({outcome: 'created', imageCount: 2});
+  expect(first).toMatchObject({outcome: 'created', record: {imageCount: 2}});
   expect(first.record.filePath).toMatch(
     /^exports\/[-\w]+\/project-panel-a-\d{8}\.zip$/,
   );
-  expect(await site.workspace.listExports(site.id)).toEqual([
+  expect(await site.workspace.zips.list(site.id)).toEqual([
     second.record,
     first.record,
   ]);
@@ -31,12 +31,12 @@ test('each export has its record and its own file, the latest first', async () =
 });
 
 test('two projects with one slug keep their own ZIPs', async () => {
-  const twin = await site.workspace.createProject(
+  const twin = await site.workspace.projects.create(
     projectFields({name: 'panel-a'}),
   );
-  const own = await site.exportZip();
-  const other = await site.workspace.exportProject(twin.id, {unit: 'C'});
-  expect((await manifestIn(own)).project.id).toBe(site.id);
+  const first = await site.exportZip();
+  const other = await exportProject(site.workspace, twin.id, {unit: 'C'});
+  expect((await manifestIn(first)).project.id).toBe(site.id);
   expect((await manifestIn(other)).project.id).toBe(twin.id);
 });
 
@@ -46,8 +46,8 @@ test('changes made during an export wait or stay out of it', async () => {
   const result = await site.exportZip({
     onProgress: () => {
       racers ??= Promise.all([
-        workspace.deleteImage(images[1].id),
-        workspace.annotateImage(images[0].id, {notes: 'late', tags: []}),
+        workspace.images.remove(images[1].id),
+        workspace.images.annotate(images[0].id, {notes: 'late', tags: []}),
         site.capture(),
       ]);
     },
@@ -56,9 +56,8 @@ test('changes made during an export wait or stay out of it', async () => {
   expect((await manifestIn(result)).images).toMatchObject(
     images.map(({id}) => ({id, notes: ''})),
   );
-  expect(await workspace.getProjectContents(site.id)).toEqual({
+  expect(await workspace.projects.get(site.id)).toMatchObject({
     imageCount: 2,
-    unexportedCount: 1,
     zipCount: 1,
   });
 });
@@ -66,30 +65,69 @@ test('changes made during an export wait or stay out of it', async () => {
 test('a project deleted during its export takes the ZIP with it', async () => {
   const [result] = await Promise.all([
     site.exportZip(),
-    site.workspace.deleteProject(site.id),
+    site.workspace.projects.remove(site.id),
   ]);
   expect(result.outcome).toBe('created');
   expect(storedPaths(site.host.files)).toEqual([]);
 });
 
-test('a damaged image is named, and the others can be exported', async () => {
-  const [damaged, intact] = images;
-  site.host.files.contents.get(damaged.thermalPngPath)[0] ^= 1;
-  expect(await site.exportZip()).toMatchObject({
-    outcome: 'damaged',
-    images: [{id: damaged.id, number: 1}],
-  });
+test('damage is listed, and nothing is written until the user agrees', async () => {
+  site.host.files.contents.get(images[0].thermalPngPath)[0] ^= 1;
+  const damaged = [{number: 1, problem: 'its thermal picture is damaged'}];
+  expect(await site.exportZip()).toEqual({outcome: 'damaged', damaged});
   expect(storedPaths(site.host.files)).toEqual(images.flatMap(pathsOf).sort());
-  expect(await site.workspace.listExports(site.id)).toEqual([]);
+  expect(await site.exportZip({acceptDamage: true})).toMatchObject({
+    outcome: 'created',
+    damaged,
+  });
+  expect(await site.exportZip({acceptDamage: true})).toMatchObject({
+    outcome: 'unchanged',
+    damaged,
+  });
+});
 
-  const result = await site.exportZip({leaveOut: [damaged.id]});
-  expect(result.imageCount).toBe(1);
-  expect(await idsIn(result)).toEqual([intact.id]);
-  expect(await site.workspace.isImageExported(damaged.id)).toBe(false);
-  expect(await site.workspace.isImageExported(intact.id)).toBe(true);
+describe('a second export', () => {
+  let first;
+  beforeEach(async () => {
+    ({record: first} = await site.exportZip());
+  });
+  afterEach(() => jest.useRealTimers());
+
+  test('is the first again, if nothing that it holds has changed', async () => {
+    await site.workspace.projects.setLiveRadiometry(site.id, {
+      ...FACTORY_RADIOMETRY,
+      airC: 5,
+    });
+    await site.workspace.images.annotate(images[0].id, {notes: ''});
+    expect(await site.exportZip()).toMatchObject({
+      outcome: 'unchanged',
+      record: first,
+    });
+    expect(await site.workspace.zips.list(site.id)).toEqual([first]);
+  });
+
+  test.each([
+    [
+      'a note',
+      () => site.workspace.images.annotate(images[0].id, {notes: 'n'}),
+    ],
+    [
+      'a field',
+      () =>
+        site.workspace.projects.update(site.id, projectFields({wind: 'calm'})),
+    ],
+    ['a capture', () => site.capture()],
+    ['a deletion', () => site.workspace.images.remove(images[0].id)],
+    ['midnight', () => jest.useFakeTimers({now: Date.now() + 24 * 3600e3})],
+    ['an update of the viewer', () => (site.host.viewerTemplate += ' ')],
+    ['the loss of the ZIP', () => site.host.files.remove(first.filePath)],
+  ])('is a new ZIP after %s', async (_, change) => {
+    await change();
+    expect((await site.exportZip()).outcome).toBe('created');
+  });
 });
 
 test('an archived project can be exported', async () => {
-  await site.workspace.setProjectStatus(site.id, 'archived');
+  await site.workspace.projects.setStatus(site.id, 'archived');
   expect(await idsIn(await site.exportZip())).toHaveLength(2);
 });

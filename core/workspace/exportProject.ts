@@ -1,47 +1,79 @@
-import type {ExportOptions} from '../export/projectZip';
+import noop from 'lodash-es/noop';
+import type {ContentsOptions} from '../export/contents';
+import {fingerprintOf, gatherContents} from '../export/contents';
+import type {Damage} from '../export/manifest';
 import {writeProjectZip} from '../export/projectZip';
 import {zipName} from '../export/zipName';
 import type {ExportRecord} from '../model/exportRecord';
 import {newId, timestamp} from '../model/stamps';
-import type {Context} from './context';
-import type {ExportResult} from './workspace';
+import {zipFolder} from '../storage/folders';
+import {withScratchFile} from '../storage/scratch';
+import type {Workspace} from './workspace';
+
+export interface ExportOptions extends Omit<ContentsOptions, 'exportedAt'> {
+  /** The user has agreed to a ZIP that lacks what is damaged. */
+  acceptDamage?: boolean;
+}
+
+export type ExportResult =
+  /** With `unchanged`, the latest ZIP already held all of it. */
+  | {outcome: 'created' | 'unchanged'; record: ExportRecord; damaged: Damage[]}
+  /** No ZIP was made. */
+  | {outcome: 'damaged'; damaged: Damage[]};
+
+/** The part of an export's time that goes into checking its files. */
+const CHECKING = 0.25;
 
 /**
  * Writes a project's ZIP under a temporary name, moves it into a folder of its
  * own, so that no two exports collide, and then records it.
  */
 export const exportProject = (
-  {host, repository, housekeeper}: Context,
+  {host, zips, housekeeper}: Workspace,
   projectId: string,
-  options: ExportOptions,
-): Promise<ExportResult> => {
-  const id = newId();
-  const folder = `exports/${id}`;
-
-  const exportVia = async (draftPath: string): Promise<ExportResult> => {
-    const rows = await repository.exports.readRows(projectId);
+  {unit, acceptDamage, onProgress = noop}: ExportOptions,
+): Promise<ExportResult> =>
+  housekeeper.exclusively(async () => {
+    const {files} = host;
     const now = new Date();
-    const snapshot = {...rows, exportedAt: timestamp(now)};
-    const zip = await writeProjectZip(host, snapshot, draftPath, options);
-    if (zip.outcome === 'damaged') {
-      return zip;
-    }
-    const record: ExportRecord = {
-      id,
-      projectId,
-      filePath: `${folder}/${zipName(rows.project, now)}`,
-      createdAt: snapshot.exportedAt,
-      sizeBytes: zip.sizeBytes,
-    };
-    const imageIds = rows.images
-      .map(image => image.id)
-      .filter(imageId => !options.leaveOut?.includes(imageId));
-    await housekeeper.fill(folder, async () => {
-      await host.files.move(draftPath, record.filePath);
-      await repository.exports.add(record, folder, imageIds);
+    const rows = await zips.readRows(projectId);
+    const contents = await gatherContents(files, rows, {
+      unit,
+      exportedAt: timestamp(now),
+      onProgress: done => onProgress(done * CHECKING),
     });
-    return {outcome: 'created', record, imageCount: imageIds.length};
-  };
+    const {damaged, images, exportedAt} = contents.manifest;
+    if (damaged.length > 0 && !acceptDamage) {
+      return {outcome: 'damaged', damaged};
+    }
 
-  return housekeeper.exclusively(() => housekeeper.withScratchFile(exportVia));
-};
+    const fingerprint = fingerprintOf(contents, host.viewerTemplate);
+    const [latest] = await zips.list(projectId);
+    if (
+      latest?.fingerprint === fingerprint &&
+      latest.sizeBytes === (await files.sizeOf(latest.filePath))
+    ) {
+      return {outcome: 'unchanged', record: latest, damaged};
+    }
+
+    return withScratchFile(files, async draftPath => {
+      const id = newId();
+      const record: ExportRecord = {
+        id,
+        projectId,
+        filePath: `${zipFolder(id)}/${zipName(rows.project, now)}`,
+        createdAt: exportedAt,
+        sizeBytes: await writeProjectZip(host, contents, draftPath, done =>
+          onProgress(CHECKING + done * (1 - CHECKING)),
+        ),
+        imageCount: images.length,
+        fingerprint,
+      };
+      await housekeeper.fill(zipFolder(id), async () => {
+        await files.move(draftPath, record.filePath);
+        await zips.add(record, zipFolder(id));
+      });
+      onProgress(1);
+      return {outcome: 'created', record, damaged};
+    });
+  });

@@ -1,11 +1,9 @@
 import {unzipSync} from 'fflate';
 import {createTestHost} from '../../testing/testHost';
 import {FAULTS, withFaults} from '../storage/testing/faults';
-import {openWorkspace} from './openWorkspace';
 import {outcomeOf, projectFields} from './testing/samples';
 import {HALF_WRITTEN, openSite, pathsOf, storedPaths} from './testing/site';
-
-jest.mock('../thermal/skiaPainter', () => require('./testing/quickPainter'));
+import {openWorkspace} from './workspace';
 
 const [, LATE_ERROR, FULL_DISK, STOP] = FAULTS;
 
@@ -15,7 +13,7 @@ const ACTIONS = {
   capture: [site => site.capture(), [1, 3, 1]],
   export: [
     async site => {
-      const {outcome} = await site.exportZip();
+      const {outcome} = await site.exportZip({unit: 'F'});
       if (outcome !== 'created') {
         throw new Error('disk I/O error');
       }
@@ -23,19 +21,19 @@ const ACTIONS = {
     [1, 2, 2],
   ],
   'deleting an image': [
-    site => site.workspace.deleteImage(site.image.id),
+    site => site.workspace.images.remove(site.image.id),
     [1, 1, 1],
   ],
   'deleting a ZIP': [
-    site => site.workspace.deleteExport(site.zip.id),
+    site => site.workspace.zips.remove(site.zip.id),
     [1, 2, 0],
   ],
   'deleting a project': [
-    site => site.workspace.deleteProject(site.id),
+    site => site.workspace.projects.remove(site.id),
     [0, 0, 0],
   ],
   'creating a project': [
-    site => site.workspace.createProject(projectFields()),
+    site => site.workspace.projects.create(projectFields()),
     [2, 2, 1],
   ],
 };
@@ -51,11 +49,13 @@ const prepare = async () => {
 };
 
 const readState = async workspace => {
-  const projects = await workspace.listProjects('active');
+  const projects = await workspace.projects.list('active');
   const all = async list =>
     (await Promise.all(projects.map(({id}) => list(id)))).flat();
-  const images = await all(workspace.listImages);
-  const zips = await all(workspace.listExports);
+  const images = await all(
+    async id => (await workspace.images.ofProject(id)).images,
+  );
+  const zips = await all(id => workspace.zips.list(id));
   const counts = [projects.length, images.length, zips.length];
   return {projects, images, zips, counts};
 };

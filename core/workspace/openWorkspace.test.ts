@@ -10,11 +10,9 @@ import Sqlite from 'better-sqlite3';
 import {openSqlite} from '../../hosts/node/sqlite';
 import {scratchFolders} from '../../hosts/node/testing/scratch';
 import {createTestHost} from '../../testing/testHost';
-import {openWorkspace} from './openWorkspace';
 import {outcomeOf} from './testing/samples';
 import {HALF_WRITTEN, openSite, pathsOf, storedPaths} from './testing/site';
-
-jest.mock('../thermal/skiaPainter', () => require('./testing/quickPainter'));
+import {openWorkspace} from './workspace';
 
 const newFolder = scratchFolders();
 
@@ -49,7 +47,7 @@ describe('with an image and a ZIP stored', () => {
       lose();
       const anew = await openSite(host);
       await anew.capture();
-      await anew.workspace.deleteProject(anew.id);
+      await anew.workspace.projects.remove(anew.id);
       await anew.workspace.close();
       await (await openWorkspace(host, 'demo')).close();
       expect(paths).toHaveLength(4);
@@ -117,7 +115,7 @@ test('a capture that meets a real SQLITE_FULL leaves nothing, and later succeeds
     outcomes.push(await outcomeOf(capture()));
   } while (outcomes.at(-1) === 'done');
   expect(outcomes.pop()).toBe('storage_full');
-  const images = await workspace.listImages(id);
+  const images = (await workspace.images.ofProject(id)).images;
   expect(images).toHaveLength(outcomes.length);
   expect(storedPaths(host.files)).toEqual(images.flatMap(pathsOf).sort());
 
@@ -140,6 +138,6 @@ test('deleting works on a full disk, from the room that was held back', async ()
   });
   const image = await site.capture();
   filesThatFit = contents.size;
-  await site.workspace.deleteImage(image.id);
+  await site.workspace.images.remove(image.id);
   expect([...contents.keys()]).toEqual(['reserve/room']);
 });

@@ -13,8 +13,6 @@ import {scaleFor} from '../thermal/scale';
 import {EDITIONS} from '../model/edition';
 import {openSite} from './testing/site';
 
-jest.mock('../thermal/skiaPainter', () => require('./testing/quickPainter'));
-
 const hundredths = (min, max) =>
   fc.integer({min: Math.round(min * 100), max: max * 100}).map(n => n / 100);
 
@@ -48,7 +46,7 @@ const expectSameReadings = async createCamera => {
       const {host, workspace, id, capture} = await openSite({}, edition);
       const frame = await grabOnce(camera, radiometry);
       await capture({frame, scale, points: {spot}});
-      const [image] = await workspace.listImages(id);
+      const [image] = (await workspace.images.ofProject(id)).images;
 
       // Only what was stored is used from here: the file, and the spot's place.
       const file = await host.files.read(image.radiometricPath);
@@ -57,11 +55,10 @@ const expectSameReadings = async createCamera => {
         readRadiometricJpeg(host.skia, file).radiometry,
       );
       const {range} = workspace.limits;
-      const {lowC, highC} = scaleFor(scale, again, range);
       expect(image).toMatchObject({
         ...radiometry,
         ...toReadings(again, {spot: {x: image.spotX, y: image.spotY}}, range),
-        ...{scaleLowC: lowC, scaleHighC: highC},
+        scaleStopsC: scaleFor(scale, again, range),
         ...{maxX: again.hottest.x, maxY: again.hottest.y},
       });
     }),

@@ -1,15 +1,15 @@
+import {capture} from './capture';
+import {search} from './search';
 import {captureRequest, projectFields} from './testing/samples';
 import {openSite} from './testing/site';
-
-jest.mock('../thermal/skiaPainter', () => require('./testing/quickPainter'));
 
 let workspace;
 
 const addProject = async (fields, annotations) => {
-  const {id} = await workspace.createProject(projectFields(fields));
+  const {id} = await workspace.projects.create(projectFields(fields));
   for (const [notes, ...tags] of annotations) {
-    const image = await workspace.capture(captureRequest(id));
-    await workspace.annotateImage(image.id, {notes, tags});
+    const {image} = await capture(workspace, captureRequest(id));
+    await workspace.images.annotate(image.id, {notes, tags});
   }
   return id;
 };
@@ -25,7 +25,7 @@ beforeAll(async () => {
     },
     [['Connector at 50% load', 'a_b']],
   );
-  await workspace.setProjectStatus(roof, 'archived');
+  await workspace.projects.setStatus(roof, 'archived');
   await addProject(
     {
       name: 'Bakery',
@@ -62,7 +62,7 @@ test.each([
   ['customer', {}],
   ['  ', {}],
 ])('%j finds the projects and images %j', async (query, expected) => {
-  const results = await workspace.search(query);
+  const results = await search(workspace, query);
   expect(
     results.map(({project, images}) => [
       project.name,

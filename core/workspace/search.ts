@@ -1,10 +1,16 @@
 import difference from 'lodash-es/difference';
 import groupBy from 'lodash-es/groupBy';
-import type {Repository} from '../storage/repository';
 import {projectFacts} from '../model/facts';
-import type {Project} from '../model/project';
+import type {ThermalImage} from '../model/image';
+import type {Project, ProjectSummary} from '../model/project';
 import {queryWords, wordsIn} from '../model/text';
-import type {SearchResult} from './workspace';
+import type {Repository} from '../storage/repository';
+
+export interface SearchResult {
+  project: ProjectSummary;
+  /** The images that match. Empty when only the project's own fields do. */
+  images: ThermalImage[];
+}
 
 /** The date is found both as it is shown and as yyyy-mm-dd. */
 const textsOf = (project: Project): string[] => [

@@ -1,5 +1,14 @@
 import {existsSync} from 'node:fs';
-import {copyFile, link, open, readdir, rename, rm} from 'node:fs/promises';
+import {
+  copyFile,
+  link,
+  open,
+  readdir,
+  readFile,
+  rename,
+  rm,
+  stat,
+} from 'node:fs/promises';
 import path from 'node:path';
 import {hasCode, makeFolder, syncFolder, writing} from './disk';
 
@@ -37,14 +46,37 @@ const claimName = async (draft: string, target: string): Promise<boolean> => {
   return true;
 };
 
+/** An earlier delivery of the very same bytes. */
+const findCopy = async (
+  file: string,
+  folder: string,
+): Promise<string | undefined> => {
+  const {size} = await stat(file);
+  for (const name of await readdir(folder)) {
+    const other = path.join(folder, name);
+    if (
+      name.startsWith(path.parse(file).name) &&
+      (await stat(other)).size === size &&
+      (await readFile(other)).equals(await readFile(file))
+    ) {
+      return other;
+    }
+  }
+};
+
 /**
  * Copies a file into a folder, where it appears whole or not at all. It never
- * replaces one: the second "a.zip" is "a-2.zip". Resolves to the copy's path.
+ * replaces one: the second "a.zip" is "a-2.zip", unless it is the same.
+ * Resolves to the copy's path.
  */
 export const deliver = (file: string, folder: string): Promise<string> =>
   writing(async () => {
     await makeFolder(folder);
     await removeDeadDrafts(folder);
+    const copy = await findCopy(file, folder);
+    if (copy) {
+      return copy;
+    }
     const {name, ext} = path.parse(file);
     const draft = path.join(folder, draftName(process.pid));
     let target = path.join(folder, name + ext);
@@ -54,8 +86,8 @@ export const deliver = (file: string, folder: string): Promise<string> =>
       await copyFile(file, draft);
       const handle = await open(draft, 'r+');
       await handle.sync().finally(() => handle.close());
-      for (let copy = 2; !(await claimName(draft, target)); copy++) {
-        target = path.join(folder, `${name}-${copy}${ext}`);
+      for (let number = 2; !(await claimName(draft, target)); number++) {
+        target = path.join(folder, `${name}-${number}${ext}`);
       }
     } finally {
       await rm(draft, {force: true});

@@ -1,4 +1,4 @@
-import {open, readFile, readdir, rename, rm} from 'node:fs/promises';
+import {open, readFile, readdir, rename, rm, stat} from 'node:fs/promises';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 import type {FileWriter, Files} from '../../core/storage/files';
@@ -39,6 +39,11 @@ export const createFiles = (root: string): Files => {
     create: stored => writing(() => createWriter(locate(stored))),
     read: stored =>
       unlessMissing(readFile(locate(stored)).then(wholeBytes), null),
+    sizeOf: stored =>
+      unlessMissing(
+        stat(locate(stored)).then(({size}) => size),
+        null,
+      ),
     move: (from, to) =>
       writing(async () => {
         await makeFolder(parentOf(to));

@@ -1,8 +1,10 @@
 import {cpSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-import {openWorkspace} from '../../core/workspace/openWorkspace';
-import {captureRequest} from '../../core/workspace/testing/samples';
 import {MIGRATIONS} from '../../core/storage/migrations';
+import {capture} from '../../core/workspace/capture';
+import {exportProject} from '../../core/workspace/exportProject';
+import {captureRequest} from '../../core/workspace/testing/samples';
+import {openWorkspace} from '../../core/workspace/workspace';
 import {createNodeHost} from './host';
 import {manifestAt} from './testing/command';
 import {scratchFolders} from './testing/scratch';
@@ -22,23 +24,23 @@ test.each(MIGRATIONS.map((_, index) => index + 1))(
       'demo',
     );
 
-    const [active] = await workspace.listProjects('active');
-    const [archived] = await workspace.listProjects('archived');
+    const [active] = await workspace.projects.list('active');
+    const [archived] = await workspace.projects.list('archived');
     expect({
       projects: [active, archived],
-      images: await workspace.listImages(active.id),
-      exports: await workspace.listExports(archived.id),
+      images: (await workspace.images.ofProject(active.id)).images,
+      exports: await workspace.zips.list(archived.id),
     }).toMatchObject(expected);
     const oldZip = path.join(dataDir, expected.exports[0].filePath);
     expect(manifestAt(oldZip).project.id).toBe(archived.id);
 
-    await workspace.capture(captureRequest(active.id));
-    expect(await workspace.exportProject(active.id, {unit: 'C'})).toMatchObject(
-      {
-        outcome: 'created',
-        imageCount: 2,
-      },
-    );
+    await capture(workspace, captureRequest(active.id));
+    expect(
+      await exportProject(workspace, active.id, {unit: 'C'}),
+    ).toMatchObject({
+      outcome: 'created',
+      record: {imageCount: 2},
+    });
     await workspace.close();
   },
 );

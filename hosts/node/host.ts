@@ -1,5 +1,6 @@
 import path from 'node:path';
 import type {Host} from '../../core/host';
+import {DATABASE_FILE, readDatabaseFiles} from '../../core/storage/folders';
 import {buildViewer} from '../../viewer/build';
 import {base64} from './base64';
 import {deliver} from './deliver';
@@ -8,8 +9,6 @@ import {createFiles} from './files';
 import {createLocation} from './location';
 import {loadSkia} from './skia';
 import {openSqlite} from './sqlite';
-
-export const DATABASE_FILE = 'inspections.db';
 
 export interface NodeHostOptions {
   /** Holds the database and the stored files. */
@@ -30,7 +29,9 @@ export const createNodeHost = async ({
     await writing(() => makeFolder(dataDir));
     return openSqlite(path.join(dataDir, DATABASE_FILE));
   },
+  readDatabase: () => readDatabaseFiles(createFiles(dataDir)),
   skia: await loadSkia(),
+  pause: async () => {},
   base64,
   viewerTemplate: buildViewer(),
   location: createLocation(),

@@ -129,16 +129,17 @@ test('--data reuses a project by name, and no export replaces another', async ()
   });
 });
 
-test('with no file it exports, and names a damaged image that it leaves out', async () => {
+test('with no file it exports, and names what is damaged', async () => {
   const {zip: before} = await replay(folder, ...KEPT, ...strips.slice(0, 2));
   const [lost, kept] = manifestAt(before).images;
   rmSync(path.join(folder, 'data/images', lost.id, 'thermal.png'));
   const {code, errors, zip} = await replay(folder, ...KEPT);
   expect(code).toBe(1);
-  expect(errors).toEqual([
-    'Image 1 is left out of the ZIP: its thermal picture is missing.',
+  expect(errors).toEqual(['Image 1: its thermal picture is missing.']);
+  expect(manifestAt(zip).images).toEqual([
+    {...lost, thermalPngPath: null},
+    kept,
   ]);
-  expect(manifestAt(zip).images).toEqual([kept]);
 });
 
 describeNeeding(['bash'], 'with no room for the ZIP', () => {

@@ -1,13 +1,13 @@
 // npm run replay. It exits with 0 if all was stored and exported, with 1 if
 // anything was not, and with 2 if the command line is wrong.
 import {messageOf} from '../../core/errors';
-import {openWorkspace} from '../../core/workspace/openWorkspace';
 import {lockFolder, temporaryFolder} from './dataFolder';
 import {makeFolder, writing} from './disk';
 import {createNodeHost} from './host';
 import type {ReplayOptions} from './replayOptions';
-import {USAGE, parseReplayOptions} from './replayOptions';
-import {blame, replayProject} from './replayProject';
+import {parseReplayOptions, USAGE} from './replayOptions';
+import {explainedBy} from './reporter';
+import {runReplay} from './runReplay';
 
 const problem = (line: string): void => {
   console.error(line);
@@ -18,21 +18,16 @@ const replay = async (options: ReplayOptions): Promise<void> => {
   const {outDir, dataDir = temporaryFolder()} = options;
   for (const folder of [outDir, dataDir]) {
     await writing(() => makeFolder(folder)).catch(
-      blame(`Cannot use ${folder} as a folder`),
+      explainedBy(`Cannot use ${folder} as a folder`),
     );
   }
   const unlock = await lockFolder(dataDir, () =>
     console.error(`Waiting for another command to finish with ${dataDir}`),
-  ).catch(blame(`Cannot write to ${dataDir}`));
+  ).catch(explainedBy(`Cannot write to ${dataDir}`));
   const host = await createNodeHost({dataDir, outDir, onShared: console.log});
-  const workspace = await openWorkspace(host, options.edition);
   try {
-    await replayProject(host, workspace, options, {
-      saved: console.log,
-      problem,
-    });
+    await runReplay(host, options, {saved: console.log, problem});
   } finally {
-    await workspace.close();
     unlock();
   }
 };

@@ -3,16 +3,23 @@ import {parseArgs} from 'node:util';
 import mapValues from 'lodash-es/mapValues';
 import pickBy from 'lodash-es/pickBy';
 import {messageOf} from '../../core/errors';
+import {checked} from '../../core/model/checked';
 import type {Edition} from '../../core/model/edition';
 import {EDITIONS} from '../../core/model/edition';
 import {blankProject, projectSchema} from '../../core/model/projectSchema';
-import {checked} from '../../core/model/checked';
+import {fieldsFor} from '../../core/thermal/fieldsFor';
+import type {Point} from '../../core/thermal/grid';
+import type {PaletteName} from '../../core/thermal/palettes';
+import {PALETTE_NAMES} from '../../core/thermal/palettes';
+import type {Points} from '../../core/thermal/points';
+import {POINT_NAMES} from '../../core/thermal/points';
 import {quantitySchema} from '../../core/thermal/quantity';
 import type {Radiometry} from '../../core/thermal/radiometry';
 import {
   FACTORY_RADIOMETRY,
   RADIOMETRY_QUANTITIES,
 } from '../../core/thermal/radiometry';
+import {parseNumber} from '../../core/thermal/units';
 
 export const USAGE = `Usage: npm run replay -- --out DIR [options] [FILE...]
 
@@ -22,6 +29,10 @@ Captures each FLIR radiometric JPEG into a project, and exports the project.
   --project NAME   the project's name (Replay)
   --data DIR       keep the database and files there, and reuse the project
   --edition NAME   demo or pro (demo)
+  --adjust N       with --data and no files: measure image N again
+  --palette NAME   ${PALETTE_NAMES.join(', ')}
+  --spot X:Y       0 to 1 from the left and from the top (0.5:0.5)
+  --reference X:Y  a second point, which gives ΔT
   --emissivity N   these five replace the project's default radiometry
   --reflected °C
   --distance m
@@ -33,7 +44,11 @@ export interface ReplayOptions {
   dataDir: string | undefined;
   projectName: string;
   edition: Edition;
+  /** The number of the image to measure again. */
+  adjust: number | undefined;
   radiometry: Partial<Radiometry>;
+  points: Partial<Points>;
+  palette: PaletteName | undefined;
   /** Each as it was typed, and where that is. */
   files: {name: string; path: string}[];
 }
@@ -51,6 +66,9 @@ const NAMES = [
   'project',
   'data',
   'edition',
+  'adjust',
+  'palette',
+  ...POINT_NAMES,
   ...Object.values(RADIOMETRY_OPTIONS),
 ];
 
@@ -79,12 +97,32 @@ const split = (args: string[]) => {
   return {values, positionals};
 };
 
-const editionOf = (text: string): Edition => {
-  const edition = EDITIONS.find(name => name === text.trim().toLowerCase());
-  if (!edition) {
-    throw new Error(`The edition must be ${EDITIONS.join(' or ')}`);
+const oneOf =
+  <Name extends string>(noun: string, names: readonly Name[]) =>
+  (text: string): Name => {
+    const name = names.find(each => each === text.trim().toLowerCase());
+    if (!name) {
+      throw new Error(
+        `The ${noun} must be ${names.slice(0, -1).join(', ')} or ${names.at(-1)}`,
+      );
+    }
+    return name;
+  };
+
+const pointOf = (text: string): Point => {
+  const parts = text.split(':').map(parseNumber);
+  if (parts.length !== 2 || !parts.every(part => part >= 0 && part <= 1)) {
+    throw new Error('A point is X:Y, each from 0 to 1');
   }
-  return edition;
+  return {x: parts[0], y: parts[1]};
+};
+
+const imageNumberOf = (text: string): number => {
+  const number = parseNumber(text);
+  if (!Number.isInteger(number) || number < 1) {
+    throw new Error('An image’s number is a whole number from 1');
+  }
+  return number;
 };
 
 const projectNameOf = (name: string): string =>
@@ -115,11 +153,19 @@ export const parseReplayOptions = (
       checked(quantitySchema(quantity, 'C'), text),
     ),
   );
+  const dataDir = read('data', locate);
+  const adjust = read('adjust', imageNumberOf);
+  if (adjust && (!dataDir || positionals.length > 0)) {
+    throw new Error('--adjust needs --data, and takes no files');
+  }
   return {
     outDir,
-    dataDir: read('data', locate),
+    dataDir,
+    adjust,
+    points: pickBy(fieldsFor(POINT_NAMES, '', name => read(name, pointOf))),
+    palette: read('palette', oneOf('palette', PALETTE_NAMES)),
     projectName: read('project', projectNameOf) ?? 'Replay',
-    edition: read('edition', editionOf) ?? 'demo',
+    edition: read('edition', oneOf('edition', EDITIONS)) ?? 'demo',
     radiometry: pickBy(radiometry, value => value !== undefined),
     files: positionals.map(name => ({name, path: locate(name)})),
   };

@@ -1,5 +1,6 @@
 import {
   AlphaType,
+  ClipOp,
   ColorType,
   FilterMode,
   ImageFormat,
@@ -18,6 +19,7 @@ export const loadSkia = async (): Promise<SkiaKit> => {
     // The package declares the same types once for each of its builds.
     Skia: JsiSkApi(globalThis.CanvasKit) as unknown as SkiaKit['Skia'],
     AlphaType,
+    ClipOp,
     ColorType,
     FilterMode,
     ImageFormat,

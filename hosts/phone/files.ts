@@ -63,6 +63,11 @@ export const files: Files = {
       ? base64.decode(await fs.readFile(absolute(path), 'base64'))
       : null,
 
+  sizeOf: async path =>
+    (await fs.exists(absolute(path)))
+      ? (await fs.stat(absolute(path))).size
+      : null,
+
   move: async (from, to) => {
     const target = absolute(to);
     // Android would replace the target, where iOS refuses.

@@ -1,6 +1,7 @@
 import * as skia from '@shopify/react-native-skia';
 import type {Host} from '../../core/host';
 import {createLocationSource} from '../../core/model/location';
+import {readDatabaseFiles} from '../../core/storage/folders';
 import {base64} from './base64';
 import {cameraFactory} from './camera';
 import {openDatabase} from './database';
@@ -17,7 +18,10 @@ export const createPhoneHost = (): Host => {
   return {
     files,
     openDatabase,
+    readDatabase: () => readDatabaseFiles(files),
     skia,
+    // The picture is drawn on another thread, and native Skia's steps are short.
+    pause: async () => {},
     base64,
     viewerTemplate,
     location: createLocationSource(createPositionService()),

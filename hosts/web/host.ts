@@ -6,7 +6,9 @@ import {createLocationSource} from '../../core/model/location';
 import {base64} from './adapters/base64';
 import {openDatabase} from './adapters/database';
 import {createFiles} from './adapters/files';
+import {watchGraphics} from './adapters/graphics';
 import {keepAwake} from './adapters/keepAwake';
+import {pause} from './adapters/pause';
 import {positionService} from './adapters/position';
 import {toReplayFile} from './adapters/replayFile';
 import {createShare} from './adapters/share';
@@ -17,7 +19,9 @@ export const createHost = (): Host => {
   return {
     files,
     openDatabase,
+    readDatabase: async () => ({}),
     skia,
+    pause,
     base64,
     viewerTemplate,
     location: createLocationSource(positionService),
@@ -26,5 +30,6 @@ export const createHost = (): Host => {
       : null,
     share: createShare(files),
     keepAwake,
+    watchGraphics,
   };
 };

@@ -1,17 +1,45 @@
 import type {FC} from 'react';
-import {ScrollView} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {Loaded} from '../../components/Loaded';
 import {Page} from '../../components/Page';
 import {TopBar} from '../../components/TopBar';
+import type {ProjectSummary} from '../../core/model/project';
 import type {Screens} from '../../helpers/navigation';
+import {records} from '../../store/records';
 import {ExportStatus} from './ExportStatus';
 import {StoredZips} from './StoredZips';
 import {strings} from './strings';
+import {useExport} from './useExport';
+
+const ProjectExport: FC<{project: ProjectSummary}> = ({project}) => {
+  const [state, run] = useExport(project);
+  const {data: zips = [], isFetching} = records.useZipsQuery(project.id);
+  const isDeleted =
+    'record' in state &&
+    !isFetching &&
+    zips.every(({id}) => id !== state.record.id);
+  return (
+    <>
+      <View style={styles.half}>
+        <ExportStatus
+          state={isDeleted ? {outcome: 'deleted'} : state}
+          run={run}
+        />
+      </View>
+      {/* In a place of their own, and only once the new one is among them, so that no row moves. */}
+      <ScrollView style={styles.half}>
+        {state.outcome !== 'working' && <StoredZips zips={zips} />}
+      </ScrollView>
+    </>
+  );
+};
 
 export const Export: FC<Screens['Export']> = ({projectId}) => (
   <Page topBar={<TopBar title={strings.title} />}>
-    <ScrollView>
-      <ExportStatus projectId={projectId} />
-      <StoredZips projectId={projectId} />
-    </ScrollView>
+    <Loaded query={records.useProjectQuery(projectId)}>
+      {project => <ProjectExport project={project} />}
+    </Loaded>
   </Page>
 );
+
+const styles = StyleSheet.create({half: {flex: 1}});

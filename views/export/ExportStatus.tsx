@@ -3,74 +3,77 @@ import {StyleSheet, View} from 'react-native';
 import {ProgressBar} from 'react-native-paper';
 import {Action} from '../../components/Action';
 import {Message} from '../../components/Message';
-import {countOf, formatFileSize, joinParts} from '../../helpers/format';
-import {records} from '../../store/records';
+import {RescueAction} from '../../components/RescueAction';
+import {ShareAction} from '../../components/share';
+import {describeDamage} from '../../core/export/manifest';
 import {strings} from './strings';
-import {useShare} from './useShare';
-import {useExport} from './useExport';
+import type {ExportState, RunExport} from './useExport';
 
-export const ExportStatus: FC<{projectId: string}> = ({projectId}) => {
-  const share = useShare();
-  const [state, run] = useExport(projectId);
-  const {data: zips, isFetching} = records.useExportsQuery(projectId);
+interface ExportStatusProps {
+  state: ExportState | {outcome: 'deleted'};
+  run: RunExport;
+}
+
+export const ExportStatus: FC<ExportStatusProps> = ({state, run}) => {
+  const runAs = (label: string, acceptDamage?: boolean) => (
+    <Action kind="contained" label={label} onPress={() => run(acceptDamage)} />
+  );
 
   switch (state.outcome) {
+    case 'empty':
+      return (
+        <Message
+          icon="image-off-outline"
+          title={strings.empty}
+          detail={strings.emptyDetail}>
+          {runAs(strings.exportAnyway)}
+        </Message>
+      );
     case 'working':
       return (
         <Message
           icon="folder-zip-outline"
           title={strings.working}
-          detail={`${Math.round(state.share * 100)} %`}>
+          detail={`${Math.round(state.progress * 100)} %`}>
           <View style={styles.progress}>
             <ProgressBar
               aria-label={strings.progress}
-              animatedValue={state.share}
+              animatedValue={state.progress}
             />
           </View>
         </Message>
       );
-    case 'created': {
-      const {id, filePath, sizeBytes} = state.record;
-      if (!isFetching && zips?.every(zip => zip.id !== id)) {
-        return (
-          <Message icon="trash-can-outline" title={strings.deleted}>
-            <Action
-              kind="contained"
-              label={strings.again}
-              onPress={() => run()}
-            />
-          </Message>
-        );
-      }
-      const contents = joinParts(
-        countOf(state.imageCount, 'image'),
-        formatFileSize(sizeBytes),
-      );
+    case 'created':
+    case 'unchanged':
       return (
         <Message
-          icon="check-circle-outline"
-          title={strings.created}
-          detail={`${contents}\n\n${strings.howToOpen}`}>
-          <Action
-            kind="contained"
-            icon="share-variant"
-            label={strings.share}
-            onPress={() => share(filePath)}
-          />
+          icon={
+            state.damaged.length > 0
+              ? 'alert-circle-outline'
+              : 'check-circle-outline'
+          }
+          title={strings[state.outcome]}
+          detail={[
+            ...state.damaged.map(describeDamage),
+            strings.howToOpen,
+          ].join('\n')}>
+          <ShareAction path={state.record.filePath} />
         </Message>
       );
-    }
+    case 'deleted':
+      return (
+        <Message icon="trash-can-outline" title={strings.deleted}>
+          {runAs(strings.again)}
+        </Message>
+      );
     case 'damaged':
       return (
         <Message
           icon="image-broken-variant"
           title={strings.damaged}
-          detail={strings.describeDamage(state.images)}>
-          <Action
-            kind="contained"
-            label={strings.exportOthers}
-            onPress={() => run(state.images.map(image => image.id))}
-          />
+          detail={state.damaged.map(describeDamage).join('\n')}>
+          {runAs(strings.exportIntact, true)}
+          <RescueAction />
         </Message>
       );
     case 'failed':
@@ -79,11 +82,8 @@ export const ExportStatus: FC<{projectId: string}> = ({projectId}) => {
           icon="alert-circle-outline"
           title={state.message}
           detail={`${strings.failed}.`}>
-          <Action
-            kind="contained"
-            label={strings.retry}
-            onPress={() => run()}
-          />
+          {runAs(strings.retry)}
+          {state.isDatabaseFailure && <RescueAction />}
         </Message>
       );
   }

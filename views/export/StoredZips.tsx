@@ -5,51 +5,59 @@ import {Icon, IconButton} from 'react-native-paper';
 import {Confirm} from '../../components/Confirm';
 import {Group} from '../../components/Group';
 import {Row} from '../../components/Row';
-import {formatMoment, formatFileSize, joinParts} from '../../helpers/format';
+import {useShare} from '../../components/share';
+import type {ExportRecord} from '../../core/model/exportRecord';
+import {zipFileName} from '../../core/model/exportRecord';
+import {formatDay} from '../../core/model/facts';
+import {countOf, formatFileSize, joinParts} from '../../helpers/format';
 import {TOUCH, useRoles} from '../../helpers/theme';
 import {records} from '../../store/records';
 import {strings} from './strings';
-import {useShare} from './useShare';
+
+/** "6 Jan 2027, 14:05:09 · 3 images · 2.1 MB". The names of one day's ZIPs are all alike. */
+const describe = ({createdAt, imageCount, sizeBytes}: ExportRecord): string =>
+  joinParts(
+    `${formatDay(createdAt)}, ${createdAt.slice(11, 19)}`,
+    imageCount === null ? '' : countOf(imageCount, 'image'),
+    formatFileSize(sizeBytes),
+  );
 
 /** Every ZIP of the project that is still here, to share again or to delete. */
-export const StoredZips: FC<{projectId: string}> = ({projectId}) => {
+export const StoredZips: FC<{zips: ExportRecord[]}> = ({zips}) => {
   const share = useShare();
   const {muted} = useRoles();
-  const zips = records.useExportsQuery(projectId).data ?? [];
-  const [deleteExport] = records.useDeleteExportMutation();
-  const [doomed, setDoomed] = useState<string>();
+  const [deleteZip] = records.useDeleteZipMutation();
+  const [toDelete, setToDelete] = useState<ExportRecord>();
 
   return (
     <>
       {zips.length > 0 && <Group title={strings.stored} />}
-      {zips.map(({id, filePath, createdAt, sizeBytes}) => (
+      {zips.map((zip, index) => (
         <Row
-          key={id}
-          title={filePath.slice(filePath.lastIndexOf('/') + 1)}
-          lines={[
-            joinParts(formatFileSize(sizeBytes), formatMoment(createdAt)),
-          ]}
+          key={zip.id}
+          title={zipFileName(zip)}
+          lines={[joinParts(index === 0 ? strings.latest : '', describe(zip))]}
           leading={<Icon source="share-variant" size={24} color={muted} />}
           trailing={
             <IconButton
               icon="trash-can-outline"
               accessibilityLabel={strings.deleteZip}
-              onPress={() => setDoomed(id)}
+              onPress={() => setToDelete(zip)}
               style={styles.delete}
             />
           }
-          onPress={() => share(filePath)}
+          onPress={() => share(zip.filePath)}
         />
       ))}
-      {doomed && (
+      {toDelete && (
         <Confirm
-          title={strings.deleteTitle}
-          message={strings.deleteMessage}
+          title={strings.deleteTitle(zipFileName(toDelete))}
+          message={`${describe(toDelete)}\n\n${strings.deleteMessage}`}
           onConfirm={() => {
-            setDoomed(undefined);
-            void deleteExport(doomed);
+            setToDelete(undefined);
+            void deleteZip(toDelete.id);
           }}
-          onCancel={() => setDoomed(undefined)}
+          onCancel={() => setToDelete(undefined)}
         />
       )}
     </>

@@ -1,6 +1,14 @@
 import {screen} from '@testing-library/react-native';
 import {storageFull} from '../../core/errors';
-import {outside, pass, shoot, startApp, startLive, tap} from '../testing/app';
+import {
+  button,
+  outside,
+  pass,
+  shoot,
+  startApp,
+  startLive,
+  tap,
+} from '../testing/app';
 
 const openProject = async () => {
   const app = await startApp({projects: [{images: [{}, {}]}]});
@@ -31,8 +39,11 @@ test('a damaged image is named, and the others can be exported', async () => {
     await screen.findByText('Image 2: its thermal picture is missing.'),
   ).toBeOnTheScreen();
   expect(host.share).not.toHaveBeenCalled();
-  await tap('Export the others');
-  expect(await screen.findByText(/^1 image ·/)).toBeOnTheScreen();
+  await tap('Export all that is intact');
+  expect(
+    await screen.findByText(/^Image 2: .* On a computer/),
+  ).toBeOnTheScreen();
+  expect(button(/Latest.* 2 images/)).toBeOnTheScreen();
 });
 
 test('a full disk shows "Not enough storage", and Retry works once there is room', async () => {
@@ -66,6 +77,7 @@ test('the camera is released before the share sheet opens, and comes back after'
   host.share.mockImplementation(async () => states.push(camera.status.state));
   await tap('Back');
   await tap('Export');
+  await tap('Export anyway');
   await screen.findByText('ZIP created');
   expect(states).toEqual(['disconnected']);
   await tap('Back');

@@ -1,59 +1,68 @@
-import {useCallback, useEffect, useRef, useState} from 'react';
-import {messageOf} from '../../core/errors';
-import type {ExportResult} from '../../core/workspace/workspace';
-import {exportProject, shareZip} from '../../store/exportActions';
-import {useStoreDispatch} from '../../store/hooks';
-import {told, warned} from '../../store/notice';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {isDatabaseFailure, messageOf} from '../../core/errors';
+import type {ProjectSummary} from '../../core/model/project';
+import type {ExportResult} from '../../core/workspace/exportProject';
+import {exportProject} from '../../core/workspace/exportProject';
+import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
+import {announce, reportProblem} from '../../store/notice';
+import {selectUnit} from '../../store/settings';
+import {changeRecords, shareZip} from '../../store/workspaceActions';
 import {strings} from './strings';
 
 export type ExportState =
-  | {outcome: 'working'; share: number}
-  | {outcome: 'failed'; message: string}
+  /** A project with no images is exported only once the user says so. */
+  | {outcome: 'empty'}
+  | {outcome: 'working'; progress: number}
+  | {outcome: 'failed'; message: string; isDatabaseFailure: boolean}
   | ExportResult;
 
+export type RunExport = (acceptDamage?: boolean) => Promise<void>;
+
 /** Exports at once, then opens the share sheet. The function starts over. */
-export const useExport = (
-  projectId: string,
-): [ExportState, (leaveOut?: string[]) => Promise<void>] => {
+export const useExport = ({
+  id,
+  imageCount,
+}: ProjectSummary): [ExportState, RunExport] => {
   const dispatch = useStoreDispatch();
-  const [state, setState] = useState<ExportState>({
-    outcome: 'working',
-    share: 0,
-  });
-  const watched = useRef(true);
-
-  const run = useCallback(
-    async (leaveOut?: string[]) => {
-      const onProgress = (share: number) =>
-        setState({outcome: 'working', share});
-      onProgress(0);
-      const result = await dispatch(
-        exportProject(projectId, {leaveOut, onProgress}),
-      ).catch((error): ExportState => ({
-        outcome: 'failed',
-        message: messageOf(error),
-      }));
-      setState(result);
-      if (!watched.current) {
-        // The user went back. They hear how it ended, but get no share sheet.
-        dispatch(
-          result.outcome === 'created'
-            ? told(strings.created)
-            : warned(strings.failed),
-        );
-      } else if (result.outcome === 'created') {
-        await dispatch(shareZip(result.record.filePath));
-      }
-    },
-    [dispatch, projectId],
+  const unit = useStoreSelector(selectUnit);
+  const [state, setState] = useState<ExportState>(
+    imageCount > 0 ? {outcome: 'working', progress: 0} : {outcome: 'empty'},
   );
+  const isWatched = useRef(true);
 
+  const run: RunExport = async acceptDamage => {
+    const onProgress = (progress: number) =>
+      setState({outcome: 'working', progress});
+    onProgress(0);
+    const result = await dispatch(
+      changeRecords(workspace =>
+        exportProject(workspace, id, {unit, acceptDamage, onProgress}),
+      ),
+    ).catch((error): ExportState => ({
+      outcome: 'failed',
+      message: messageOf(error),
+      isDatabaseFailure: isDatabaseFailure(error),
+    }));
+    setState(result);
+    if (!isWatched.current) {
+      // The user went back. They hear how it ended, but get no share sheet.
+      dispatch(
+        'record' in result
+          ? announce(strings[result.outcome])
+          : reportProblem(strings.failed),
+      );
+    } else if ('record' in result) {
+      await dispatch(shareZip(result.record.filePath));
+    }
+  };
+
+  const start = useEffectEvent(() => state.outcome === 'working' && run());
   useEffect(() => {
-    void run();
+    void start();
     return () => {
-      watched.current = false;
+      isWatched.current = false;
     };
-  }, [run]);
+  }, []);
 
   return [state, run];
 };

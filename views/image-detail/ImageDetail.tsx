@@ -13,7 +13,7 @@ export const ImageDetail: FC<Screens['ImageDetail']> = ({
   imageId,
 }) => {
   const query = records.useImagesQuery(projectId);
-  const image = query.data?.find(({id}) => id === imageId);
+  const image = query.data?.images.find(({id}) => id === imageId);
 
   if (!image) {
     return <PendingPage query={query} />;

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import type {FC} from 'react';
+import {ChromeText} from '../../components/ChromeText';
 import {ConfirmDiscard} from '../../components/Confirm';
 import {FactList} from '../../components/FactList';
 import {FormScroll} from '../../components/forms/FormScroll';
@@ -10,8 +11,13 @@ import {Muted} from '../../components/Muted';
 import {Page} from '../../components/Page';
 import {strings as shared} from '../../components/strings';
 import {TopBar} from '../../components/TopBar';
-import {captureFacts, radiometryFacts} from '../../core/model/facts';
-import type {NumberedImage} from '../../core/model/image';
+import {
+  adjustmentFacts,
+  captureFacts,
+  radiometryFacts,
+} from '../../core/model/facts';
+import type {ThermalImage} from '../../core/model/image';
+import {capturedRendition} from '../../core/model/image';
 import {useBackGuard, useNavigator} from '../../helpers/navigation';
 import {useStoreSelector} from '../../store/hooks';
 import {selectUnit} from '../../store/settings';
@@ -20,8 +26,8 @@ import {MeasuredPicture} from './MeasuredPicture';
 import {strings} from './strings';
 import {useAutosave} from './useAutosave';
 
-export const ImagePage: FC<{image: NumberedImage}> = ({image}) => {
-  const {back} = useNavigator();
+export const ImagePage: FC<{image: ThermalImage}> = ({image}) => {
+  const {back, open} = useNavigator();
   const unit = useStoreSelector(selectUnit);
   const {state, save} = useAutosave(image.id);
   const [asking, setAsking] = useState(false);
@@ -31,12 +37,26 @@ export const ImagePage: FC<{image: NumberedImage}> = ({image}) => {
   return (
     <Page
       topBar={
-        <TopBar title={shared.imageTitle(image.number)} back={leave}>
-          <DeleteImage id={image.id} />
+        <TopBar
+          title={shared.imageTitle(image.number)}
+          subtitle={
+            image.adjustedAt && (
+              <ChromeText caption>{strings.adjusted}</ChromeText>
+            )
+          }
+          back={leave}>
+          <DeleteImage image={image} />
         </TopBar>
       }>
       <FormScroll>
-        <MeasuredPicture image={image} unit={unit} />
+        <MeasuredPicture
+          key={image.mode}
+          image={image}
+          unit={unit}
+          onAdjust={() =>
+            open('Adjust', {projectId: image.projectId, imageId: image.id})
+          }
+        />
         {Object.values(image.approximate).includes(true) && (
           <Group>
             <Muted>{strings.approximate}</Muted>
@@ -54,7 +74,10 @@ export const ImagePage: FC<{image: NumberedImage}> = ({image}) => {
         </Group>
         <FactList
           title={strings.radiometry}
-          facts={radiometryFacts(image, unit)}
+          facts={[
+            ...radiometryFacts(image, unit),
+            ...adjustmentFacts(image, capturedRendition(image), unit),
+          ]}
         />
         <FactList title={strings.details} facts={captureFacts(image, unit)} />
       </FormScroll>

@@ -1,94 +1,115 @@
 import {useState} from 'react';
 import type {FC} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {ChromeText} from '../../components/ChromeText';
 import {Segments} from '../../components/Segments';
 import {StoredPicture} from '../../components/StoredPicture';
-import {Marker} from '../../components/thermal/Marker';
-import {PictureLabel} from '../../components/thermal/PictureLabel';
+import {Markers} from '../../components/thermal/Markers';
+import {RangeNote} from '../../components/thermal/RangeNote';
 import {Readouts} from '../../components/thermal/Readouts';
-import {ScaleBar} from '../../components/thermal/ScaleBar';
+import {
+  SCALE_COLUMN_WIDTH,
+  ScaleBar,
+  ScaleColumn,
+} from '../../components/thermal/ScaleBar';
 import {SimulatedBanner} from '../../components/thermal/SimulatedBanner';
+import {IconKey} from '../../components/viewfinder/keys/Key';
 import type {ThermalImage} from '../../core/model/image';
 import {isSimulated} from '../../core/model/image';
-import {MARKER_NAMES, markerPlace} from '../../core/thermal/markers';
+import {describeOutOfRange} from '../../core/thermal/figures';
+import {placesOf} from '../../core/thermal/markers';
 import type {Unit} from '../../core/thermal/units';
 import {formatDegrees} from '../../core/thermal/units';
 import {CHROME} from '../../helpers/theme';
 import {strings} from './strings';
 
 /** The most of the window's height that the picture takes, so that the notes show too. */
-const HEIGHT_SHARE = 0.6;
+const HEIGHT_FRACTION = 0.55;
 
 interface MeasuredPictureProps {
   image: ThermalImage;
   unit: Unit;
+  onAdjust: () => void;
 }
 
-/** A stored image with the readings, markers and scale that it was taken with. */
-export const MeasuredPicture: FC<MeasuredPictureProps> = ({image, unit}) => {
-  const [view, setView] = useState<'thermal' | 'photo'>('thermal');
-  const aspectRatio = image.gridWidth / image.gridHeight;
+/** A stored image with its readings, markers and scale. */
+export const MeasuredPicture: FC<MeasuredPictureProps> = ({
+  image,
+  unit,
+  onAdjust,
+}) => {
+  const [view, setView] = useState<'thermal' | 'photo'>(
+    image.mode === 'visual' ? 'photo' : 'thermal',
+  );
+  const ratio = image.gridWidth / image.gridHeight;
   const room = useWindowDimensions();
   // In numbers, because a phone applies aspectRatio before maxWidth, and would crop.
-  const width = Math.min(room.width, room.height * HEIGHT_SHARE * aspectRatio);
-  const shape = {width, height: width / aspectRatio};
+  const width = Math.min(
+    room.width - SCALE_COLUMN_WIDTH,
+    room.height * HEIGHT_FRACTION * ratio,
+  );
+  const size = {width, height: width / ratio};
+  const outOfRange = describeOutOfRange(image, unit);
   return (
     <View style={styles.ground}>
       {isSimulated(image) && <SimulatedBanner />}
-      <Readouts readings={image} unit={unit} />
-      <View>
-        <View style={[styles.picture, shape]}>
+      <Readouts
+        readings={image}
+        withReference={image.referenceX !== null}
+        unit={unit}
+      />
+      <View style={styles.stage}>
+        <View style={size}>
           <StoredPicture
             path={view === 'photo' ? image.visualJpgPath : image.thermalPngPath}
           />
+          <Markers
+            places={placesOf(image)}
+            readings={image}
+            unit={unit}
+            size={size}
+          />
         </View>
         {view === 'thermal' && (
-          <View style={styles.scale}>
+          <ScaleColumn>
+            <ChromeText>{formatDegrees(image.scaleHighC, unit)}</ChromeText>
             <ScaleBar
               palette={image.palette}
-              high={
-                <PictureLabel>
-                  {formatDegrees(image.scaleHighC, unit)}
-                </PictureLabel>
-              }
-              low={
-                <PictureLabel>
-                  {formatDegrees(image.scaleLowC, unit)}
-                </PictureLabel>
-              }
+              stopsC={image.scaleStopsC}
+              unit={unit}
             />
-          </View>
+            <ChromeText>{formatDegrees(image.scaleLowC, unit)}</ChromeText>
+          </ScaleColumn>
         )}
-        <View style={[styles.picture, styles.markers, shape]}>
-          {MARKER_NAMES.map(kind => (
-            <View key={kind} style={[styles.anchor, markerPlace(image, kind)]}>
-              <Marker kind={kind} />
-            </View>
-          ))}
-        </View>
       </View>
-      <Segments
-        options={[
-          {value: 'thermal', label: strings.thermal},
-          {
-            value: 'photo',
-            label: strings.photo,
-            disabled: !image.visualJpgPath,
-          },
-        ]}
-        value={view}
-        onChange={setView}
-        style={styles.views}
-      />
+      {outOfRange && <RangeNote text={outOfRange} />}
+      <View style={styles.keys}>
+        <Segments
+          options={[
+            {value: 'thermal', label: strings.thermal},
+            {
+              value: 'photo',
+              label: strings.photo,
+              disabled: !image.visualJpgPath,
+            },
+          ]}
+          value={view}
+          onChange={setView}
+          style={styles.views}
+        />
+        <IconKey
+          icon="tune-variant"
+          caption={strings.adjust}
+          onPress={onAdjust}
+        />
+      </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   ground: {backgroundColor: CHROME.ground},
-  picture: {alignSelf: 'center'},
-  markers: {position: 'absolute', top: 0},
-  anchor: {position: 'absolute'},
-  scale: {position: 'absolute', top: 8, right: 8, bottom: 8},
-  views: {margin: 8},
+  stage: {flexDirection: 'row', justifyContent: 'center', marginBottom: 4},
+  keys: {flexDirection: 'row', padding: 4, gap: 4},
+  views: {flex: 2},
 });

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {pressHardwareBack} from '../../testing/screens';
 import {
   button,
@@ -63,10 +63,36 @@ test('notes that cannot be written hold the screen until they can', async () => 
   expect(await images()).toMatchObject([{notes: 'Hot lug'}]);
 });
 
-test('deleting asks first, and says when the image is in no ZIP', async () => {
+test('each keystroke is written at once, with no timer to wait for', async () => {
+  const {images} = await openImage();
+  for (const notes of ['L', 'Lu', 'Lug']) {
+    await act(async () => fireEvent.changeText(field('Notes'), notes));
+    await pass(0);
+    expect(await images()).toMatchObject([{notes}]);
+  }
+});
+
+test('a tag that is refused does not cost the note', async () => {
+  const {images} = await openImage();
+  await type('Tags', 'x'.repeat(81));
+  await type('Notes', 'Hot lug');
+  expect(
+    screen.getByText('A tag can have at most 80 characters'),
+  ).toBeOnTheScreen();
+  expect(await images()).toMatchObject([{notes: 'Hot lug', tags: []}]);
+});
+
+test('deleting asks first, and says when a stored ZIP may still hold the image', async () => {
   const {images} = await openImage();
   await tap('Delete image');
-  expect(screen.getByText(/It is in no ZIP yet/)).toBeOnTheScreen();
+  expect(screen.getByText(/from this phone for good\.$/)).toBeOnTheScreen();
+  await tap('Cancel');
+  for (const name of ['Back', 'Export', 'Back', /^Image 1,/, 'Delete image']) {
+    await tap(name);
+  }
+  expect(
+    screen.getByText(/A ZIP on this phone may still hold it/),
+  ).toBeOnTheScreen();
   await tap('Cancel');
   expect(await images()).toHaveLength(1);
 });

@@ -1,66 +1,49 @@
 import {useFormikContext} from 'formik';
 import isEqual from 'lodash-es/isEqual';
-import throttle from 'lodash-es/throttle';
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
-import {AppState} from 'react-native';
+import pickBy from 'lodash-es/pickBy';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {annotationSchema} from '../../core/model/annotationSchema';
 import type {Annotation} from '../../core/model/image';
 import {records} from '../../store/records';
 
-const INTERVAL_MS = 500;
-
 export interface Autosave {
   state: 'saved' | 'saving' | 'unsaved';
-  /** Saves now. False if what is typed is invalid or could not be written. */
+  /** Saves now. False if some of what is typed is invalid or could not be written. */
   save(): Promise<boolean>;
 }
 
-/** Saves the form as it is typed in, and at once when the app leaves the screen. */
+/** A field that is refused does not hold back the other. */
+const validPart = (values: Annotation): Partial<Annotation> =>
+  pickBy(values, (value, name) =>
+    annotationSchema.isValidSync({[name]: value}),
+  );
+
+/** Saves each change at once: the app may be closed at any moment, with no time to write. */
 export const useAutosave = (id: string): Autosave => {
-  const {values, isValid} = useFormikContext<Annotation>();
-  const [annotate, {isError}] = records.useAnnotateImageMutation();
-  const [initialValues] = useState(values);
-  const [saved, setSaved] = useState(values);
-  const [writing, setWriting] = useState(0);
-  const settled = writing === 0 && isEqual(values, saved);
+  const {values, initialValues} = useFormikContext<Annotation>();
+  const [annotate] = records.useAnnotateImageMutation();
+  const [outcome, setOutcome] = useState({
+    values: initialValues,
+    isSaved: true,
+  });
 
   const save = async () => {
-    if (settled) {
-      return true;
-    }
-    if (!annotationSchema.isValidSync(values)) {
-      return false;
-    }
-    setWriting(count => count + 1);
-    const {error} = await annotate({id, annotation: values});
-    setWriting(count => count - 1);
-    if (!error) {
-      setSaved(values);
-    }
-    return !error;
+    const annotation = validPart(values);
+    const {error} = await annotate({id, annotation});
+    const isSaved = !error && isEqual(annotation, values);
+    setOutcome({values, isSaved});
+    return isSaved;
   };
 
-  const saveLatest = useEffectEvent(save);
-  const saveSoon = useRef<() => unknown>(undefined);
+  const saveChange = useEffectEvent(() => values === initialValues || save());
   useEffect(() => {
-    const throttled = throttle(() => saveLatest(), INTERVAL_MS);
-    const listener = AppState.addEventListener('change', () =>
-      throttled.flush(),
-    );
-    saveSoon.current = throttled;
-    return () => {
-      throttled.cancel();
-      listener.remove();
-    };
-  }, []);
-  useEffect(() => {
-    if (values !== initialValues) {
-      saveSoon.current?.();
-    }
-  }, [values, initialValues]);
+    void saveChange();
+  }, [values]);
 
-  if (settled) {
-    return {state: 'saved', save};
+  if (outcome.values !== values) {
+    return {state: 'saving', save};
   }
-  return {state: isValid && !isError ? 'saving' : 'unsaved', save};
+  return outcome.isSaved
+    ? {state: 'saved', save: async () => true}
+    : {state: 'unsaved', save};
 };

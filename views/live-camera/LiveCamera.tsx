@@ -1,66 +1,77 @@
 import {useState} from 'react';
 import type {FC} from 'react';
-import {Page} from '../../components/Page';
+import {StyleSheet} from 'react-native';
+import {ChromeText} from '../../components/ChromeText';
 import {PendingPage} from '../../components/PendingPage';
-import {SimulatedBanner} from '../../components/thermal/SimulatedBanner';
+import {ViewfinderProvider} from '../../components/viewfinder/context';
+import {KeyGroup} from '../../components/viewfinder/keys/Key';
+import {ViewfinderPage} from '../../components/viewfinder/ViewfinderPage';
+import {atImageLimit, imageLimitMessage} from '../../core/model/edition';
 import type {ProjectSummary} from '../../core/model/project';
 import type {Screens} from '../../helpers/navigation';
+import {CHROME} from '../../helpers/theme';
 import {useStoreSelector} from '../../store/hooks';
 import {selectLive} from '../../store/live';
 import {records} from '../../store/records';
+import {selectLimits} from '../../store/settings';
+import {GpsKey, NucKey} from './cameraKeys';
 import {CameraNotice} from './CameraNotice';
-import {Controls} from './controls/Controls';
 import {LiveBar} from './LiveBar';
-import {Stage} from './picture/Stage';
-import type {SheetName} from './sheets/LiveSheet';
-import {LiveSheet} from './sheets/LiveSheet';
+import {NotLive} from './NotLive';
+import {Shutter} from './Shutter';
+import {strings} from './strings';
 import {useLiveCamera} from './useLiveCamera';
-import {useSession} from './useSession';
+import {useLiveViewfinder} from './useLiveViewfinder';
 
-const Viewfinder: FC<{project: ProjectSummary}> = ({project}) => {
+const Live: FC<{project: ProjectSummary}> = ({project}) => {
   const simulated = useStoreSelector(state => selectLive(state).simulated);
-  const radiometry =
-    useStoreSelector(state => selectLive(state).radiometry) ??
-    project.defaultRadiometry;
-  const hasPicture = useSession(({frame}) => frame !== null);
-  const [sheet, setSheet] = useState<SheetName | null>(null);
-  useLiveCamera(radiometry);
+  const limits = useStoreSelector(selectLimits);
+  const viewfinder = useLiveViewfinder(project);
+  const full = atImageLimit(project.imageCount, limits);
+  useLiveCamera();
 
   return (
-    <>
-      <Page
-        black
+    <ViewfinderProvider value={viewfinder}>
+      <ViewfinderPage
         topBar={<LiveBar project={project} />}
-        footer={
-          <Controls
-            project={project}
-            radiometry={radiometry}
-            onOpen={setSheet}
-          />
+        isSimulated={simulated}
+        radiometryBase={{
+          label: strings.projectValues,
+          radiometry: project.defaultRadiometry,
+        }}
+        placeholder={<CameraNotice />}
+        overlay={<NotLive />}
+        notice={
+          full && (
+            <ChromeText caption numberOfLines={2} style={styles.reason}>
+              {imageLimitMessage(limits)}
+            </ChromeText>
+          )
         }>
-        {simulated && <SimulatedBanner />}
-        {hasPicture ? (
-          <Stage onEditScale={() => setSheet('scale')} />
-        ) : (
-          <CameraNotice />
-        )}
-      </Page>
-      {sheet && (
-        <LiveSheet
-          name={sheet}
-          radiometry={radiometry}
-          onClose={() => setSheet(null)}
-        />
-      )}
-    </>
+        <Shutter projectId={project.id} full={full} />
+        <KeyGroup>
+          <NucKey />
+          <GpsKey />
+        </KeyGroup>
+      </ViewfinderPage>
+    </ViewfinderProvider>
   );
 };
 
 export const LiveCamera: FC<Screens['LiveCamera']> = ({projectId}) => {
   const query = records.useProjectQuery(projectId);
-  return query.data ? (
-    <Viewfinder project={query.data} />
+  // The radiometry is taken once, so not from an answer that is being renewed.
+  const [isFresh, setIsFresh] = useState(false);
+  if (!isFresh && !query.isFetching) {
+    setIsFresh(true);
+  }
+  return query.data && isFresh ? (
+    <Live project={query.data} />
   ) : (
     <PendingPage query={query} />
   );
 };
+
+const styles = StyleSheet.create({
+  reason: {color: CHROME.warning, textAlign: 'center'},
+});

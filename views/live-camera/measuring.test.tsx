@@ -80,7 +80,7 @@ test('the spot reads the pixel that it is dragged to, and is stored there', asyn
   const points = [{x: 0.1, y: 0.9, celsius: 80}];
   const {images} = await startLive({script: {scene: {points}}});
   await outside(() =>
-    fireGestureHandler(getByGestureTestId('spot'), [
+    fireGestureHandler(getByGestureTestId('points'), [
       {x: 150, y: 200},
       {x: 100, y: 300},
       {x: 30, y: 360},

@@ -1,8 +1,9 @@
 import {screen} from '@testing-library/react-native';
+import countBy from 'lodash-es/countBy';
 import {outside, pass, startLive} from '../testing/app';
 
 const mockCreated = [];
-const mockPictures = {recorded: [], disposed: 0};
+const mockPictures = [];
 
 // Whatever renders makes elements, and in a test build each element goes through here.
 jest.mock('react/jsx-runtime', () => {
@@ -18,48 +19,60 @@ jest.mock('react/jsx-runtime', () => {
 
 jest.mock('../../core/thermal/skiaPainter', () => ({
   createPainter: () => ({
-    record: frame => {
-      mockPictures.recorded.push(frame.maxC);
-      return {dispose: () => mockPictures.disposed++};
+    record: ({maxC}) => {
+      const picture = {maxC, dispose: () => (picture.isDisposed = true)};
+      mockPictures.push(picture);
+      return picture;
     },
     dispose: () => {},
   }),
 }));
 
-const OURS =
-  /^(Page|LiveBar|Controls|Stage|LivePicture|Spot|Pinned|Marker|ScaleBar|Segments|Shutter|Key|Readouts|PictureLabel)$/;
+const nameOf = type =>
+  type.displayName ?? type.name ?? (type.type && nameOf(type.type));
 
-beforeEach(() => Object.assign(mockPictures, {recorded: [], disposed: 0}));
+beforeEach(() => (mockPictures.length = 0));
 
-test('a frame renders the readouts and the labels, and nothing else', async () => {
+test('a frame renders the picture, its markers and the figures, and nothing else', async () => {
   const {camera} = await startLive({
     script: {paced: false, scene: {spotC: 30}},
   });
   mockCreated.length = 0;
-  for (let frame = 1; frame <= 5; frame++) {
-    await outside(() => camera.show({spotC: 30 + frame}));
-  }
+  await outside(() => camera.show({spotC: 35}));
   const names = mockCreated
-    .map(({name}) => name)
-    .filter(name => OURS.test(name));
-  // The labels are the spot's and the scale's high end. The low end has not changed.
-  expect(names.sort()).toEqual([
-    ...Array(10).fill('PictureLabel'),
-    ...Array(5).fill('Readouts'),
-  ]);
+    .filter(type => typeof type === 'function' || type.type)
+    .map(nameOf);
+  // Every component that is rendered, or offered new props, is in this list.
+  expect(countBy(names)).toEqual({
+    Readouts: 1,
+    Drawing: 1,
+    Markers: 1,
+    MarkerShape: 3,
+    PictureLabel: 1,
+    ScaleBar: 1,
+    PaletteGradient: 1,
+    ChromeText: 17,
+    Text: 17,
+    View: 18,
+  });
   expect(screen.getByLabelText('High 35.0 °C')).toBeOnTheScreen();
 });
 
 test('of frames that come faster than the screen, only the last is drawn', async () => {
   const {camera} = await startLive({script: {paced: false}});
-  mockPictures.recorded = [];
+  mockPictures.length = 0;
   await outside(() => [40, 50, 60].forEach(spotC => camera.show({spotC})));
-  expect(mockPictures.recorded).toEqual([expect.closeTo(60, 1)]);
+  expect(mockPictures).toMatchObject([{maxC: expect.closeTo(60, 1)}]);
 });
 
-test('pictures are disposed of as frames come', async () => {
+test('a picture is disposed of once the view has the next one, and not before', async () => {
   await startLive();
-  await pass(30_000);
-  expect(mockPictures.recorded.length).toBeGreaterThan(200);
-  expect(mockPictures.recorded.length - mockPictures.disposed).toBeLessThan(5);
+  for (let frame = 0; frame < 20; frame++) {
+    await pass(115);
+    const view = screen.UNSAFE_root.find(({props}) => props.picture);
+    expect(mockPictures.filter(({isDisposed}) => !isDisposed)).toEqual([
+      view.props.picture,
+    ]);
+  }
+  expect(mockPictures.length).toBeGreaterThan(19);
 });

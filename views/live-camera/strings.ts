@@ -19,7 +19,6 @@ export const strings = {
   stalled: 'Not live: waiting for the camera',
   retry: 'Retry',
   cancel: 'Cancel',
-  done: 'Done',
   failures: {
     usb_denied: 'USB access needed',
     nearby_denied: 'Bluetooth and Wi-Fi access needed',
@@ -35,15 +34,8 @@ export const strings = {
   nucSpoken: 'NUC: calibrate now',
   gps: 'GPS',
   gpsStates: {off: 'off', searching: 'no fix', fixed: 'on'},
-  palette: 'Palette',
-  radiometry: 'Radiometry',
-  reflected: 'Refl.',
-  auto: 'AUTO',
-  fix: 'FIX',
-  fixedScale: 'Fixed scale',
-  picture: 'Live picture. Tap or drag to move the spot.',
+  projectValues: 'Use the project’s values',
   lastImage: 'Last image',
-  editEnd: (label: string, value: string): string => `${label} ${value}, edit`,
   nucState: (auto: boolean, seconds: number | null): string => {
     const state = `Auto NUC ${auto ? 'on' : 'off'}`;
     if (seconds === null) {

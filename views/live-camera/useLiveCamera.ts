@@ -1,16 +1,14 @@
 import {useEffect} from 'react';
-import type {Radiometry} from '../../core/thermal/radiometry';
 import {useInFront} from '../../helpers/navigation';
 import {useServices, useStoreSelector} from '../../store/hooks';
 import {selectPreferences} from '../../store/settings';
 
-/** Connects the camera if need be, keeps it told of the settings, and the screen on. */
-export const useLiveCamera = (radiometry: Radiometry): void => {
+/** Connects the camera if need be, keeps it told of auto-NUC, and the screen on. */
+export const useLiveCamera = (): void => {
   const {host, session} = useServices();
   const {autoNuc} = useStoreSelector(selectPreferences);
   const inFront = useInFront();
 
-  useEffect(() => session.configure({radiometry}), [session, radiometry]);
   useEffect(() => session.configure({autoNuc}), [session, autoNuc]);
   useEffect(() => {
     if (session.state.phase === 'closed') {

@@ -5,13 +5,14 @@ import {Message} from '../../components/Message';
 import type {ProjectSummary} from '../../core/model/project';
 import {records} from '../../store/records';
 import {ImageTile} from './ImageTile';
-import {ProjectFacts, ProjectHeadline} from './Summary';
 import {strings} from './strings';
+import {ProjectFacts, ProjectHeadline} from './Summary';
+import {UnreadableImageRow} from './UnreadableImageRow';
 
 /** The thumbnails, with the project's fields around them in one scroll. */
 export const ImageGrid: FC<{project: ProjectSummary}> = ({project}) => (
   <Loaded query={records.useImagesQuery(project.id)}>
-    {images => (
+    {({images, unreadable}) => (
       <FlatList
         data={images}
         numColumns={2}
@@ -19,7 +20,18 @@ export const ImageGrid: FC<{project: ProjectSummary}> = ({project}) => (
         renderItem={({item, index}) => (
           <ImageTile image={item} left={index % 2 === 0} />
         )}
-        ListHeaderComponent={<ProjectHeadline project={project} />}
+        ListHeaderComponent={
+          <>
+            <ProjectHeadline project={project} />
+            {unreadable.map(image => (
+              <UnreadableImageRow
+                key={image.id}
+                projectId={project.id}
+                image={image}
+              />
+            ))}
+          </>
+        }
         ListEmptyComponent={
           <Message
             icon="image-multiple-outline"

@@ -5,19 +5,16 @@ import {strings} from '../../components/strings';
 import {PictureLabel} from '../../components/thermal/PictureLabel';
 import {SimulatedBanner} from '../../components/thermal/SimulatedBanner';
 import {formatSiteClock} from '../../core/model/facts';
-import type {NumberedImage} from '../../core/model/image';
-import {isSimulated} from '../../core/model/image';
-import {
-  formatReadingWithUnit,
-  READING_LABELS,
-} from '../../core/thermal/readings';
+import type {ThermalImage} from '../../core/model/image';
+import {isSimulated, shownPath} from '../../core/model/image';
+import {describeFigure, figuresOf} from '../../core/thermal/figures';
 import {joinParts} from '../../helpers/format';
 import {useNavigator} from '../../helpers/navigation';
 import {useStoreSelector} from '../../store/hooks';
 import {selectUnit} from '../../store/settings';
 
 interface ImageTileProps {
-  image: NumberedImage;
+  image: ThermalImage;
   left: boolean;
 }
 
@@ -25,14 +22,16 @@ export const ImageTile: FC<ImageTileProps> = ({image, left}) => {
   const {open} = useNavigator();
   const unit = useStoreSelector(selectUnit);
   const time = formatSiteClock(image.capturedAt);
-  const max = `${READING_LABELS.max} ${formatReadingWithUnit(image, 'max', unit)}`;
+  const figures = figuresOf(image, unit)
+    .filter(({name}) => name === 'max' || name === 'delta')
+    .map(figure => describeFigure(figure, unit));
   return (
     <Pressable
       role="button"
       aria-label={[
         strings.imageTitle(image.number),
         time,
-        max,
+        ...figures,
         ...image.tags,
       ].join(', ')}
       onPress={() =>
@@ -44,7 +43,7 @@ export const ImageTile: FC<ImageTileProps> = ({image, left}) => {
         pressed && styles.pressed,
       ]}>
       <View style={styles.inner}>
-        <StoredPicture path={image.thermalPngPath} />
+        <StoredPicture path={shownPath(image)} />
         <PictureLabel style={styles.small}>
           {joinParts(`${image.number}`, time)}
         </PictureLabel>
@@ -55,7 +54,9 @@ export const ImageTile: FC<ImageTileProps> = ({image, left}) => {
               {image.tags.join(', ')}
             </PictureLabel>
           )}
-          <PictureLabel>{max}</PictureLabel>
+          {figures.map(figure => (
+            <PictureLabel key={figure}>{figure}</PictureLabel>
+          ))}
         </View>
       </View>
     </Pressable>

@@ -3,6 +3,7 @@ import {Action} from '../../components/Action';
 import {Footer} from '../../components/Footer';
 import {atImageLimit, imageLimitMessage} from '../../core/model/edition';
 import type {ProjectSummary} from '../../core/model/project';
+import {ARCHIVED_MESSAGE} from '../../core/model/project';
 import {useNavigator} from '../../helpers/navigation';
 import {useStoreSelector} from '../../store/hooks';
 import {selectLimits} from '../../store/settings';
@@ -14,7 +15,7 @@ export const ProjectActions: FC<{project: ProjectSummary}> = ({project}) => {
   const props = {projectId: project.id};
   const blocked =
     project.status === 'archived'
-      ? strings.archived
+      ? ARCHIVED_MESSAGE
       : atImageLimit(project.imageCount, limits) && imageLimitMessage(limits);
 
   return (

@@ -1,12 +1,11 @@
 import type {FC} from 'react';
-
 import {FactList} from '../../components/FactList';
 import {Group} from '../../components/Group';
 import {Muted} from '../../components/Muted';
 import {formatImageCount} from '../../core/model/edition';
 import {projectFacts, radiometryFacts} from '../../core/model/facts';
 import type {ProjectSummary} from '../../core/model/project';
-import {FIELD_GROUPS} from '../../core/model/project';
+import {describeProjectDamage, FIELD_GROUPS} from '../../core/model/project';
 import {joinParts} from '../../helpers/format';
 import {useStoreSelector} from '../../store/hooks';
 import {selectLimits, selectUnit} from '../../store/settings';
@@ -30,6 +29,9 @@ export const ProjectHeadline: FC<SummaryProps> = ({project}) => {
           project.siteName,
         )}
       </Muted>
+      {project.unreadableFields.length > 0 && (
+        <Muted role="alert">{describeProjectDamage(project)}</Muted>
+      )}
     </Group>
   );
 };

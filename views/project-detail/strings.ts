@@ -2,12 +2,14 @@ export const strings = {
   capture: 'Capture',
   edit: 'Edit',
   export: 'Export',
-  archived: 'This project is archived. Unarchive it to add images.',
   noImages: 'No images yet',
   noImagesDetail: 'Images appear here with their readings.',
   radiometry: 'Default radiometry',
   project: 'Project',
   name: 'Name',
   tags: 'Tags',
+  unreadableImage: (number: number): string => `Image ${number} cannot be read`,
+  unreadableImageDetail:
+    'Its record is damaged. Export still takes its files. Tap to delete it.',
   images: (count: string): string => `${count} images`,
 };

@@ -22,7 +22,7 @@ test('every field comes back as the text that was typed', async () => {
   }
   await tap('Solar');
   await tap('Save');
-  expect(await workspace.listProjects('active')).toMatchObject([
+  expect(await workspace.projects.list('active')).toMatchObject([
     {inspectionType: 'solar', tags: [AWKWARD]},
   ]);
 
@@ -52,7 +52,7 @@ test('errors appear at their fields, and nothing is stored', async () => {
       'Humidity must be a number',
     ],
   );
-  expect(await workspace.listProjects('active')).toEqual([]);
+  expect(await workspace.projects.list('active')).toEqual([]);
 });
 
 test('leaving with changes asks first, by Cancel or by the system Back', async () => {
@@ -88,7 +88,7 @@ test('editing in °F changes only the temperature that was typed', async () => {
   await tap('Edit');
   await type('Reflected temperature (°F)', '50');
   await tap('Save');
-  expect(await workspace.listProjects('active')).toMatchObject([
+  expect(await workspace.projects.list('active')).toMatchObject([
     {defaultRadiometry: {reflectedC: 10, airC: 21.3777}},
   ]);
   expect(screen.getByText('50 °F')).toBeOnTheScreen();

@@ -4,23 +4,19 @@ import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from 'react-native-paper';
 import {Confirm} from '../../components/Confirm';
-import type {Project} from '../../core/model/project';
+import type {ProjectSummary} from '../../core/model/project';
 import {raiseShield} from '../../helpers/tapShield';
 import {TOUCH, useRoles} from '../../helpers/theme';
 import {useStoreDispatch} from '../../store/hooks';
-import {told} from '../../store/notice';
+import {announce} from '../../store/notice';
 import {records} from '../../store/records';
 import {strings} from './strings';
 
-export const ProjectMenu: FC<{project: Project}> = ({
-  project: {id, name, status},
-}) => {
+export const ProjectMenu: FC<{project: ProjectSummary}> = ({project}) => {
+  const {id, name, status} = project;
   const dispatch = useStoreDispatch();
   const {muted} = useRoles();
   const [asking, setAsking] = useState(false);
-  const contents = records.useProjectContentsQuery(id, {
-    skip: !asking,
-  }).currentData;
   const [setStatus] = records.useSetProjectStatusMutation();
   const [deleteProject] = records.useDeleteProjectMutation();
   const active = status === 'active';
@@ -31,14 +27,14 @@ export const ProjectMenu: FC<{project: Project}> = ({
       status: active ? 'archived' : 'active',
     });
     if (!error) {
-      dispatch(told(active ? strings.archived : strings.unarchived));
+      dispatch(announce(active ? strings.archived : strings.unarchived));
     }
   };
   const remove = async () => {
     setAsking(false);
     const {error} = await deleteProject(id);
     if (!error) {
-      dispatch(told(strings.deleted));
+      dispatch(announce(strings.deleted));
     }
   };
 
@@ -65,10 +61,10 @@ export const ProjectMenu: FC<{project: Project}> = ({
           <Icon source="dots-vertical" size={24} color={muted} />
         </View>
       </MenuView>
-      {asking && contents && (
+      {asking && (
         <Confirm
           title={strings.deleteTitle(name)}
-          message={strings.deleteMessage(contents)}
+          message={strings.deleteMessage(project)}
           onConfirm={remove}
           onCancel={() => setAsking(false)}
         />

@@ -3,6 +3,7 @@ import {Row} from '../../components/Row';
 import {Thumbnail} from '../../components/Thumbnail';
 import {formatImageCount} from '../../core/model/edition';
 import type {ProjectSummary} from '../../core/model/project';
+import {describeProjectDamage} from '../../core/model/project';
 import {formatMoment, joinParts} from '../../helpers/format';
 import {useNavigator} from '../../helpers/navigation';
 import {useStoreSelector} from '../../store/hooks';
@@ -17,7 +18,9 @@ export const ProjectRow: FC<{project: ProjectSummary}> = ({project}) => {
     <Row
       title={project.name}
       lines={[
-        project.customerName,
+        project.unreadableFields.length > 0
+          ? describeProjectDamage(project)
+          : project.customerName,
         joinParts(
           formatImageCount(project.imageCount, limits),
           strings.changed(formatMoment(project.updatedAt)),

@@ -14,6 +14,7 @@ import {useStoreSelector} from '../../store/hooks';
 import {records} from '../../store/records';
 import {selectLimits} from '../../store/settings';
 import {ProjectList} from './ProjectList';
+import {StrandedImages} from './StrandedImages';
 import {strings} from './strings';
 
 export const Projects: FC = () => {
@@ -51,6 +52,7 @@ export const Projects: FC = () => {
           />
         </Footer>
       }>
+      <StrandedImages />
       <ProjectList
         status="active"
         empty={

@@ -9,6 +9,7 @@ test('an archived project can be viewed and exported, but takes no captures', as
   expect(button('Capture')).toBeDisabled();
   expect(screen.getByText(/This project is archived/)).toBeOnTheScreen();
   await tap('Export');
+  await tap('Export anyway');
   expect(await screen.findByText('ZIP created')).toBeOnTheScreen();
 });
 
@@ -31,7 +32,7 @@ test('deleting asks first, says what would be lost, and removes the files', asyn
   const {files} = await startApp({projects: [{images: [{}, {}]}]});
   await chooseFromMenu('Panel A', 'Delete');
   expect(
-    screen.getByText(/2 images\..*2 images are in no ZIP yet/s),
+    screen.getByText(/with its 2 images, from this phone for good/),
   ).toBeOnTheScreen();
   await tap('Cancel');
 
@@ -41,9 +42,10 @@ test('deleting asks first, says what would be lost, and removes the files', asyn
   await tap('Back');
   await tap('Back');
   await chooseFromMenu('Panel A', 'Delete');
-  expect(screen.getByText(/2 images and 1 ZIP/)).not.toHaveTextContent(
-    /no ZIP yet/,
-  );
+  // Whether the ZIP was ever sent cannot be known.
+  expect(
+    screen.getByText(/2 images and 1 ZIP, from this phone for good/),
+  ).toBeOnTheScreen();
   await tap('Delete');
   expect(screen.getByText('Create your first project')).toBeOnTheScreen();
   expect(files()).toEqual([]);

@@ -1,4 +1,4 @@
-import type {ProjectContents} from '../../core/model/project';
+import type {ProjectSummary} from '../../core/model/project';
 import {countOf} from '../../helpers/format';
 
 export const strings = {
@@ -24,16 +24,19 @@ export const strings = {
   menu: (name: string): string => `Menu for ${name}`,
   changed: (moment: string): string => `Changed ${moment}`,
   deleteTitle: (name: string): string => `Delete “${name}”?`,
-  deleteMessage: ({
-    imageCount,
-    unexportedCount,
-    zipCount,
-  }: ProjectContents): string =>
-    [
-      `This removes the project and its files from this phone for good: ${countOf(imageCount, 'image')}${zipCount > 0 ? ` and ${countOf(zipCount, 'ZIP')}` : ''}.`,
-      unexportedCount > 0 &&
-        `${countOf(unexportedCount, 'image')} ${unexportedCount === 1 ? 'is' : 'are'} in no ZIP yet.`,
+  deleteMessage: ({imageCount, zipCount}: ProjectSummary): string => {
+    const contents = [
+      imageCount > 0 && countOf(imageCount, 'image'),
+      zipCount > 0 && countOf(zipCount, 'ZIP'),
     ]
       .filter(Boolean)
-      .join('\n\n'),
+      .join(' and ');
+    return contents
+      ? `This removes the project, with its ${contents}, from this phone for good. Only what you have sent elsewhere is left.`
+      : 'This removes the project from this phone for good. It has no images.';
+  },
+  stranded: (count: number): string =>
+    `Found ${countOf(count, 'image')} in no project`,
+  strandedDetail:
+    'The database was lost or replaced. Tap to export all files as they are.',
 };

@@ -5,6 +5,7 @@ import {Message} from '../../components/Message';
 import {Row} from '../../components/Row';
 import {strings as shared} from '../../components/strings';
 import {Thumbnail} from '../../components/Thumbnail';
+import {shownPath} from '../../core/model/image';
 import {joinParts} from '../../helpers/format';
 import {useNavigator} from '../../helpers/navigation';
 import {useRoles} from '../../helpers/theme';
@@ -54,7 +55,7 @@ export const Results: FC<{query: string}> = ({query}) => {
               <Row
                 title={shared.imageTitle(item.number)}
                 lines={[item.notes, item.tags.join(', ')]}
-                leading={<Thumbnail path={item.thermalPngPath} side={56} />}
+                leading={<Thumbnail path={shownPath(item)} side={56} />}
                 onPress={() =>
                   open('ImageDetail', {
                     projectId: item.projectId,

@@ -5,9 +5,11 @@ import path from 'node:path';
 import {grabFile} from '../../../hosts/node/grabFile';
 import {capturePath} from '../../../testing/needs';
 import {createTestHost} from '../../../testing/testHost';
-import {openWorkspace} from '../../workspace/openWorkspace';
-import {captureRequest, projectFields} from '../../workspace/testing/samples';
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
+import {capture} from '../../workspace/capture';
+import {exportProject} from '../../workspace/exportProject';
+import {captureRequest, projectFields} from '../../workspace/testing/samples';
+import {openWorkspace} from '../../workspace/workspace';
 
 const realFrame = (skia, name) =>
   grabFile(skia, {name, path: capturePath(`${name}.jpg`)}, FACTORY_RADIOMETRY);
@@ -19,16 +21,16 @@ const realFrame = (skia, name) =>
 export const projectWith = async (shots, fields = {}) => {
   const host = await createTestHost();
   const workspace = await openWorkspace(host, 'demo');
-  const {id} = await workspace.createProject(projectFields(fields));
-  for (const {capture, notes = '', tags = [], ...request} of shots) {
-    if (capture) {
-      request.frame = await realFrame(host.skia, capture);
+  const {id} = await workspace.projects.create(projectFields(fields));
+  for (const {capture: name, notes = '', tags = [], ...request} of shots) {
+    if (name) {
+      request.frame = await realFrame(host.skia, name);
     }
-    const image = await workspace.capture(captureRequest(id, request));
-    await workspace.annotateImage(image.id, {notes, tags});
+    const {image} = await capture(workspace, captureRequest(id, request));
+    await workspace.images.annotate(image.id, {notes, tags});
   }
   const exportZip = async (options = {}) => {
-    const result = await workspace.exportProject(id, {unit: 'C', ...options});
+    const result = await exportProject(workspace, id, {unit: 'C', ...options});
     const stored = result.record?.filePath;
     return {
       ...result,
@@ -36,7 +38,7 @@ export const projectWith = async (shots, fields = {}) => {
       bytes: stored && (await host.files.read(stored)),
     };
   };
-  const images = await workspace.listImages(id);
+  const images = (await workspace.images.ofProject(id)).images;
   return {host, workspace, id, images, exportZip};
 };
 

@@ -67,6 +67,7 @@ export const withFaults = (files, driver) => {
       files: {
         create,
         read: plain('read'),
+        sizeOf: plain('sizeOf'),
         move: plain('move'),
         remove: plain('remove'),
         list: plain('list'),

@@ -42,6 +42,10 @@ export class MemoryFiles implements Files {
     return this.contents.get(path)?.slice() ?? null;
   }
 
+  async sizeOf(path) {
+    return this.contents.get(path)?.length ?? null;
+  }
+
   async move(from, to) {
     if (!this.contents.has(from) || this.contents.has(to)) {
       throw new Error(`Cannot move ${from} to ${to}`);

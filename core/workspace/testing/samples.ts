@@ -1,12 +1,14 @@
 import type {GrabbedFrame} from '../../camera/camera';
+import {TINY_JPEG} from '../../camera/testing/scene';
 import {LIMITS} from '../../model/edition';
 import {blankProject} from '../../model/projectSchema';
 import {FIRST_CHOICES} from '../../thermal/choices';
 import {toCode} from '../../thermal/grid';
 import {measure} from '../../thermal/measure';
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
-import {imageFromFrame} from '../imageFromFrame';
-import type {CaptureRequest} from '../workspace';
+import {createAnalyser} from '../analyse';
+import type {CaptureRequest} from '../capture';
+import {newImage} from '../capture';
 
 export const projectFields = (change = {}) => ({
   ...blankProject(FACTORY_RADIOMETRY),
@@ -15,9 +17,13 @@ export const projectFields = (change = {}) => ({
   ...change,
 });
 
-/** A 3 × 1 frame with no photo. Its radiometric file is just its preview. */
+/** A 3 × 1 frame with no photo. Its radiometric file holds no temperatures. */
 export const tinyFrame = (celsius = [10, 20.5, 60], change = {}) => {
-  const grid = {width: 3, height: 1, codes: Uint16Array.from(celsius, toCode)};
+  const grid = {
+    width: celsius.length,
+    height: 1,
+    codes: Uint16Array.from(celsius, toCode),
+  };
   return {
     grid,
     ...measure(grid),
@@ -28,7 +34,7 @@ export const tinyFrame = (celsius = [10, 20.5, 60], change = {}) => {
     serial: '0042',
     lastNucAt: null,
     fileTurns: 0,
-    radiometricJpeg: preview => preview(),
+    radiometricJpeg: () => TINY_JPEG,
     ...change,
   } satisfies GrabbedFrame;
 };
@@ -45,11 +51,11 @@ export const captureRequest = (
 });
 
 /** An image's record alone, with its files under `images/<id>`. */
-export const imageRecord = (projectId, id, request = {}) =>
-  imageFromFrame(captureRequest(projectId, request), LIMITS.demo.range, {
-    id,
-    folder: `images/${id}`,
-  });
+export const imageRecord = (projectId, id, change = {}) => {
+  const request = captureRequest(projectId, change);
+  const analyse = createAnalyser(null, LIMITS.demo.range);
+  return newImage(request, analyse(request.frame, request.choices), id);
+};
 
 /** The code of the error with which a call rejects, or 'done'. */
 export const outcomeOf = call =>

@@ -2,15 +2,21 @@
 // Run it once for each new version: npx tsx hosts/node/testing/writeFixture.ts
 import {mkdirSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
-import {SimulatedCamera} from '../../../core/camera/simulated/simulatedCamera';
 import {grabOnce} from '../../../core/camera/grabOnce';
-import {openWorkspace} from '../../../core/workspace/openWorkspace';
+import {SimulatedCamera} from '../../../core/camera/simulated/simulatedCamera';
+import {DATABASE_FILE} from '../../../core/storage/folders';
+import {MIGRATIONS} from '../../../core/storage/migrations';
+import {FIRST_CHOICES} from '../../../core/thermal/choices';
+import {FACTORY_RADIOMETRY} from '../../../core/thermal/radiometry';
+import {adjust, openImage} from '../../../core/workspace/adjust';
+import {capture} from '../../../core/workspace/capture';
+import {exportProject} from '../../../core/workspace/exportProject';
 import {
   captureRequest,
   projectFields,
 } from '../../../core/workspace/testing/samples';
-import {MIGRATIONS} from '../../../core/storage/migrations';
-import {DATABASE_FILE, createNodeHost} from '../host';
+import {openWorkspace} from '../../../core/workspace/workspace';
+import {createNodeHost} from '../host';
 
 const main = async () => {
   const dataDir = path.join(__dirname, `../fixtures/v${MIGRATIONS.length}`);
@@ -19,11 +25,11 @@ const main = async () => {
   const viewerTemplate = '<!-- project data -->';
   const workspace = await openWorkspace({...host, viewerTemplate}, 'demo');
 
-  const empty = await workspace.createProject(projectFields({name: 'Roof'}));
-  const {record} = await workspace.exportProject(empty.id, {unit: 'C'});
-  await workspace.setProjectStatus(empty.id, 'archived');
+  const empty = await workspace.projects.create(projectFields({name: 'Roof'}));
+  const {record} = await exportProject(workspace, empty.id, {unit: 'C'});
+  await workspace.projects.setStatus(empty.id, 'archived');
 
-  const {id} = await workspace.createProject(
+  const {id} = await workspace.projects.create(
     projectFields({
       name: 'Schaltschrank Süd',
       siteName: 'Hall 2',
@@ -37,7 +43,8 @@ const main = async () => {
     airC: 18,
     humidityPct: 60,
   });
-  const image = await workspace.capture(
+  const {image} = await capture(
+    workspace,
     captureRequest(id, {
       frame,
       palette: 'gray',
@@ -45,17 +52,25 @@ const main = async () => {
       fix: {lat: 48.1, lon: 11.5, accuracyM: 12, takenAt: Date.now()},
     }),
   );
-  await workspace.annotateImage(image.id, {
+  await workspace.images.annotate(image.id, {
     notes: 'Loose connector 🔥',
     tags: ['fuse'],
   });
+  const opened = await openImage(workspace, image.id);
+  await adjust(workspace, opened, {
+    ...FIRST_CHOICES,
+    palette: 'gray',
+    points: {spot: {x: 0.4, y: 0.6}, reference: {x: 0.1, y: 0.9}},
+    quarterTurns: 1,
+  });
+  await workspace.projects.setLiveRadiometry(id, FACTORY_RADIOMETRY);
 
   const expected = {
     projects: [
-      await workspace.getProject(id),
-      await workspace.getProject(empty.id),
+      await workspace.projects.get(id),
+      await workspace.projects.get(empty.id),
     ],
-    images: await workspace.listImages(id),
+    images: (await workspace.images.ofProject(id)).images,
     exports: [record],
   };
   await workspace.close();

@@ -54,6 +54,8 @@ export const createFiles = (): Files => {
         const file = await (await openFile(path)).getFile();
         return new Uint8Array(await file.arrayBuffer());
       }),
+    sizeOf: path =>
+      unlessMissing(async () => (await (await openFile(path)).getFile()).size),
     list: async path => {
       const folder = await unlessMissing(() => openFolder(path));
       const names: string[] = [];

@@ -1,0 +1,36 @@
+import {useState} from 'react';
+import type {FC} from 'react';
+import {useBackGuard, useNavigator} from '../helpers/navigation';
+import {ConfirmDiscard} from './Confirm';
+import {strings} from './strings';
+import {BarText, TopBar} from './TopBar';
+
+interface SaveBarProps {
+  title: string;
+  isChanged: boolean;
+  isSaving: boolean;
+  onSave: () => unknown;
+}
+
+/** A top bar with Cancel and Save, which asks before changes are lost. */
+export const SaveBar: FC<SaveBarProps> = ({
+  title,
+  isChanged,
+  isSaving,
+  onSave,
+}) => {
+  const {back} = useNavigator();
+  const [asking, setAsking] = useState(false);
+  const leave = () => isSaving || (isChanged ? setAsking(true) : back());
+  useBackGuard(isChanged, leave);
+
+  return (
+    <TopBar title={title} back={false}>
+      <BarText label={strings.cancel} onPress={leave} />
+      <BarText label={strings.save} onPress={() => isSaving || onSave()} />
+      {asking && (
+        <ConfirmDiscard onConfirm={back} onCancel={() => setAsking(false)} />
+      )}
+    </TopBar>
+  );
+};

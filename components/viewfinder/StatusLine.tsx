@@ -1,0 +1,60 @@
+import type {FC} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {describeOutOfRange} from '../../core/thermal/figures';
+import {CHROME, RADIUS} from '../../helpers/theme';
+import {useStoreSelector} from '../../store/hooks';
+import {selectUnit} from '../../store/settings';
+import {Action} from '../Action';
+import {ChromeText} from '../ChromeText';
+import {strings} from '../strings';
+import {RangeNote} from '../thermal/RangeNote';
+import {useNotice} from '../useNotice';
+import {useViewed} from './context';
+
+const OutOfRange: FC = () => {
+  const unit = useStoreSelector(selectUnit);
+  const text = useViewed(
+    ({readings}) => readings && describeOutOfRange(readings, unit),
+  );
+  return <RangeNote text={text} />;
+};
+
+/** The toast of a screen on which nothing may cover the picture or its keys. */
+export const StatusLine: FC = () => {
+  const {notice, dismiss} = useNotice();
+  return (
+    <View style={styles.line}>
+      {notice ? (
+        <View role="alert" aria-live="polite" style={styles.notice}>
+          <ChromeText numberOfLines={0} style={styles.text}>
+            {notice.text}
+          </ChromeText>
+          {notice.problem && (
+            <Action
+              kind="text"
+              label={strings.dismiss}
+              textColor={CHROME.ground}
+              onPress={dismiss}
+            />
+          )}
+        </View>
+      ) : (
+        <OutOfRange />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  line: {minHeight: 26, justifyContent: 'center', paddingHorizontal: 4},
+  notice: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 8,
+    paddingVertical: 1,
+    marginVertical: 2,
+    borderRadius: RADIUS,
+    backgroundColor: CHROME.text,
+  },
+  text: {flex: 1, color: CHROME.ground, textAlign: 'center'},
+});

@@ -1,0 +1,31 @@
+import {createContext, useContext, useSyncExternalStore} from 'react';
+import type {Choices} from '../../core/thermal/choices';
+import type {ImageMode} from '../../core/thermal/modes';
+import type {Viewfinder} from '../../core/workspace/viewfinder';
+
+const ViewfinderContext = createContext<Viewfinder | null>(null);
+
+export const ViewfinderProvider = ViewfinderContext.Provider;
+
+export const useViewfinder = (): Viewfinder => useContext(ViewfinderContext)!;
+
+/** A part of the viewfinder. The component renders again only when that part changes. */
+export const useViewed = <Part>(
+  select: (viewfinder: Viewfinder) => Part,
+): Part => {
+  const viewfinder = useViewfinder();
+  return useSyncExternalStore(viewfinder.subscribe, () => select(viewfinder));
+};
+
+export const useChoice = <Name extends keyof Choices>(
+  name: Name,
+): Choices[Name] => useViewed(({choices}) => choices[name]);
+
+export const useHasPhoto = (): boolean =>
+  useViewed(({analysis}) => analysis?.frame.photoJpeg !== null);
+
+/** The chosen mode, unless it needs a photo that there is not. */
+export const useShownMode = (): ImageMode => {
+  const mode = useChoice('mode');
+  return useHasPhoto() ? mode : 'thermal';
+};

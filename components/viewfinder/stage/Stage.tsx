@@ -1,0 +1,89 @@
+import {useEffect, useMemo, useState} from 'react';
+import type {FC, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {Size} from '../../../core/thermal/grid';
+import {useServices, useStoreSelector} from '../../../store/hooks';
+import {selectUnit} from '../../../store/settings';
+import {Action} from '../../Action';
+import {Readouts} from '../../thermal/Readouts';
+import {useViewed, useViewfinder} from '../context';
+import {strings} from '../strings';
+import {MarkedPicture} from './MarkedPicture';
+import {PointGestures} from './PointGestures';
+import {ScaleControl} from './ScaleControl';
+import {Veil} from './Veil';
+
+const ViewedReadouts: FC = () => (
+  <Readouts
+    readings={useViewed(({readings}) => readings)}
+    withReference={useViewed(({choices}) => Boolean(choices.points.reference))}
+    unit={useStoreSelector(selectUnit)}
+  />
+);
+
+const Lost: FC = () => {
+  const viewfinder = useViewfinder();
+  return (
+    <Veil text={strings.pictureLost}>
+      <Action
+        kind="contained"
+        label={strings.retry}
+        onPress={() => viewfinder.setPictureLost(false)}
+      />
+    </Veil>
+  );
+};
+
+interface StageProps {
+  onEditScale: () => void;
+  /** Shown over the picture. */
+  children: ReactNode;
+}
+
+/** The readings, and the picture as large as it can be beside its scale. */
+export const Stage: FC<StageProps> = ({onEditScale, children}) => {
+  const viewfinder = useViewfinder();
+  const {watchGraphics} = useServices().host;
+  const [room, setRoom] = useState<Size>({width: 0, height: 0});
+  const isLost = useViewed(({isPictureLost}) => isPictureLost);
+  const ratio = useViewed(({analysis}) =>
+    analysis ? analysis.frame.grid.width / analysis.frame.grid.height : 1,
+  );
+  const width = Math.min(room.width, room.height * ratio);
+  const size = useMemo(() => ({width, height: width / ratio}), [width, ratio]);
+
+  useEffect(
+    () => watchGraphics?.(() => viewfinder.setPictureLost(true)),
+    [watchGraphics, viewfinder],
+  );
+
+  return (
+    <>
+      <ViewedReadouts />
+      <View style={styles.stage}>
+        <View
+          testID="stage"
+          style={styles.room}
+          onLayout={({nativeEvent}) => setRoom(nativeEvent.layout)}>
+          {width > 0 && !isLost && (
+            <PointGestures size={size}>
+              <MarkedPicture size={size} />
+            </PointGestures>
+          )}
+          {isLost ? <Lost /> : children}
+        </View>
+        <ScaleControl onEdit={onEditScale} />
+      </View>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  stage: {flex: 1, minHeight: 0, flexDirection: 'row'},
+  room: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+  },
+});

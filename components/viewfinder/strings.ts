@@ -1,0 +1,17 @@
+export const strings = {
+  palette: 'Palette',
+  radiometry: 'Radiometry',
+  reflected: 'Refl.',
+  reference: 'Reference',
+  auto: 'AUTO',
+  fix: 'FIX',
+  fit: 'Fit',
+  fixedScale: 'Fixed scale',
+  picture: 'Picture. Tap or drag to move a point.',
+  loupe: 'Enlarged view',
+  pictureLost: 'The picture cannot be drawn',
+  retry: 'Retry',
+  cancel: 'Cancel',
+  done: 'Done',
+  editEnd: (label: string, value: string): string => `${label} ${value}, edit`,
+};

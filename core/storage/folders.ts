@@ -1,0 +1,45 @@
+import type {Files} from './files';
+
+const ID = /^[-0-9a-f]{36}$/;
+
+export const DATABASE_FILE = 'inspections.db';
+
+export const imageFolder = (id: string): string => `images/${id}`;
+export const zipFolder = (id: string): string => `exports/${id}`;
+
+/** Beside the other ZIPs, since a phone may share only from there. */
+export const RESCUE_FOLDER = zipFolder('rescue');
+
+/** By the disk alone. On a desktop, the user's own files may lie among them. */
+export const listImageFolders = async (files: Files): Promise<string[]> =>
+  (await files.list('images'))
+    .filter(name => ID.test(name))
+    .sort()
+    .map(imageFolder);
+
+/** Every file of an image, its adjusted pictures included. */
+export const listFilesUnder = async (
+  files: Files,
+  folder: string,
+): Promise<string[]> => {
+  const paths: string[] = [];
+  for (const name of (await files.list(folder)).sort()) {
+    const path = `${folder}/${name}`;
+    paths.push(...(ID.test(name) ? await listFilesUnder(files, path) : [path]));
+  }
+  return paths;
+};
+
+/** `Host.readDatabase`, where SQLite keeps its files in the app's folder. */
+export const readDatabaseFiles = async (
+  files: Files,
+): Promise<Record<string, Uint8Array>> => {
+  const contents: Record<string, Uint8Array> = {};
+  for (const name of [DATABASE_FILE, `${DATABASE_FILE}-journal`]) {
+    const bytes = await files.read(name);
+    if (bytes?.length) {
+      contents[name] = bytes;
+    }
+  }
+  return contents;
+};

@@ -1,0 +1,78 @@
+import type {Project, ProjectSummary} from '../model/project';
+import {blankProject} from '../model/projectSchema';
+import {timestamp} from '../model/stamps';
+import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
+import type {Query} from './database';
+import type {SqlRow} from './sql';
+import {found} from './table';
+import {PROJECTS} from './tables';
+
+const OWN_IMAGES = 'FROM images WHERE projectId = projects.id';
+
+export const SUMMARIES = `SELECT *,
+  (SELECT count(*) ${OWN_IMAGES}) AS imageCount,
+  (SELECT count(*) FROM exports WHERE projectId = projects.id) AS zipCount,
+  (SELECT iif(mode = 'visual', visualJpgPath, thermalPngPath) ${OWN_IMAGES}
+    ORDER BY sequence DESC LIMIT 1) AS coverPath
+  FROM projects`;
+
+/** Stands in for the fields that damage has cost, so that the images can be reached. */
+const placeholder = (): Project => ({
+  ...blankProject(FACTORY_RADIOMETRY),
+  id: '',
+  name: 'Damaged project',
+  status: 'active',
+  liveRadiometry: null,
+  createdAt: timestamp(),
+  updatedAt: timestamp(),
+});
+
+export const toSummary = (row: SqlRow): ProjectSummary => {
+  const {fields, unreadable} = PROJECTS.read(row);
+  return {
+    ...((unreadable.length > 0
+      ? {...placeholder(), ...fields}
+      : fields) as Project),
+    unreadableFields: unreadable,
+    imageCount: row.imageCount as number,
+    zipCount: row.zipCount as number,
+    coverPath: row.coverPath as string | null,
+  };
+};
+
+export const readProject = async (
+  query: Query,
+  id: string,
+): Promise<ProjectSummary> =>
+  toSummary(found('project', await query(`${SUMMARIES} WHERE id = ?`, [id])));
+
+export const nextRevision = async (query: Query): Promise<number> => {
+  const [{revision}] = await query<{revision: number}>(
+    'SELECT coalesce(max(revision), 0) + 1 AS revision FROM projects',
+  );
+  return revision;
+};
+
+/** Dates a change to a project or to one of its images. */
+export const markChanged = async (query: Query, id: string): Promise<void> =>
+  PROJECTS.update(
+    query,
+    id,
+    {updatedAt: timestamp()},
+    {revision: await nextRevision(query)},
+  );
+
+export const takeImageNumber = async (
+  query: Query,
+  id: string,
+): Promise<number> => {
+  await query(
+    'UPDATE projects SET lastImageNumber = lastImageNumber + 1 WHERE id = ?',
+    [id],
+  );
+  const [{number}] = await query<{number: number}>(
+    'SELECT lastImageNumber AS number FROM projects WHERE id = ?',
+    [id],
+  );
+  return number;
+};

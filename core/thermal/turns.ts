@@ -1,0 +1,38 @@
+import type {Point, Size} from './grid';
+import {indexAt, pointAt} from './grid';
+import type {SkiaKit} from './painter';
+import {decodeImage, disposing, drawJpeg, made, sizeOf} from './pictures';
+
+const turnSize = ({width, height}: Size, quarterTurns: number): Size =>
+  quarterTurns % 2 ? {width: height, height: width} : {width, height};
+
+/** The middle of the same pixel, once a grid has made a quarter turn clockwise. */
+export const turnPoint = (grid: Size, point: Point): Point => {
+  const index = indexAt(grid, point);
+  const column = index % grid.width;
+  const row = Math.floor(index / grid.width);
+  return pointAt(
+    turnSize(grid, 1),
+    column * grid.height + grid.height - 1 - row,
+  );
+};
+
+/** Always from the original, so that no run of turns costs more than one encoding. */
+export const turnJpeg = (
+  skia: SkiaKit,
+  jpeg: Uint8Array,
+  quarterTurns: number,
+): Uint8Array =>
+  quarterTurns === 0
+    ? jpeg
+    : disposing(own => {
+        const photo = own(
+          made(decodeImage(skia, jpeg), 'a picture of the photo'),
+        );
+        const size = turnSize(sizeOf(photo), quarterTurns);
+        return drawJpeg(skia, size, canvas => {
+          canvas.translate(size.width / 2, size.height / 2);
+          canvas.rotate(90 * quarterTurns, 0, 0);
+          canvas.drawImage(photo, -photo.width() / 2, -photo.height() / 2);
+        });
+      });

@@ -1,0 +1,95 @@
+import {useState} from 'react';
+import type {FC} from 'react';
+import {SaveBar} from '../../components/SaveBar';
+import {
+  useViewed,
+  useViewfinder,
+  ViewfinderProvider,
+} from '../../components/viewfinder/context';
+import {IconKey, KeyGroup} from '../../components/viewfinder/keys/Key';
+import {ViewfinderPage} from '../../components/viewfinder/ViewfinderPage';
+import {asSentence} from '../../core/errors';
+import {capturedRendition, isSimulated} from '../../core/model/image';
+import type {OpenedImage} from '../../core/workspace/adjust';
+import {adjust} from '../../core/workspace/adjust';
+import {choicesOf, givesRendition} from '../../core/workspace/rendition';
+import {Viewfinder} from '../../core/workspace/viewfinder';
+import {useNavigator} from '../../helpers/navigation';
+import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
+import {announce, reportProblem} from '../../store/notice';
+import {selectLimits} from '../../store/settings';
+import {changeRecords} from '../../store/workspaceActions';
+import {strings} from './strings';
+
+const AdjustBar: FC<{opened: OpenedImage}> = ({opened}) => {
+  const {back} = useNavigator();
+  const dispatch = useStoreDispatch();
+  const viewfinder = useViewfinder();
+  const {image} = opened;
+  const isChanged = useViewed(({choices}) => !givesRendition(choices, image));
+  const [isSaving, setIsSaving] = useState(false);
+
+  const save = async () => {
+    setIsSaving(true);
+    try {
+      const {adjustedAt} = await dispatch(
+        changeRecords(workspace =>
+          adjust(workspace, opened, viewfinder.choices),
+        ),
+      );
+      await back();
+      dispatch(announce(adjustedAt ? strings.saved : strings.restored));
+    } catch (error) {
+      dispatch(
+        reportProblem(`${asSentence(error)} The image was not changed.`),
+      );
+    }
+    setIsSaving(false);
+  };
+
+  return (
+    <SaveBar
+      title={strings.title(image.number)}
+      isChanged={isChanged}
+      isSaving={isSaving}
+      onSave={isChanged ? save : back}
+    />
+  );
+};
+
+/** A stored frame under the live screen's own controls. */
+export const AdjustPage: FC<{opened: OpenedImage}> = ({opened}) => {
+  const {range} = useStoreSelector(selectLimits);
+  const {image, exposure, analyse} = opened;
+  const captured = choicesOf(capturedRendition(image));
+  const [viewfinder] = useState(() => {
+    const created = new Viewfinder(analyse, range, choicesOf(image));
+    created.show(exposure);
+    return created;
+  });
+
+  return (
+    <ViewfinderProvider value={viewfinder}>
+      <ViewfinderPage
+        topBar={<AdjustBar opened={opened} />}
+        isSimulated={isSimulated(image)}
+        radiometryBase={{
+          label: strings.capturedValues,
+          radiometry: captured.radiometry,
+        }}>
+        <KeyGroup>
+          <IconKey
+            icon="rotate-right"
+            caption={strings.turn}
+            onPress={() => viewfinder.turn()}
+          />
+          <IconKey
+            icon="restore"
+            caption={strings.asCaptured}
+            onPress={() => viewfinder.choose(captured)}
+          />
+        </KeyGroup>
+      </ViewfinderPage>
+    </ViewfinderProvider>
+  );
+};
