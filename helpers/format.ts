@@ -13,10 +13,6 @@ export const formatMoment = (iso: string): string => {
   );
 };
 
-/** "1 image", "2 images". */
-export const countOf = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 export const formatFileSize = (bytes: number): string =>
   bytes < 1e6
     ? `${Math.ceil(bytes / 1e3)} kB`

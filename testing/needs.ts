@@ -1,4 +1,4 @@
-import {existsSync, writeSync} from 'node:fs';
+import {existsSync, readdirSync, writeSync} from 'node:fs';
 import path from 'node:path';
 
 export const ROOT = path.resolve(__dirname, '..');
@@ -32,3 +32,13 @@ export const describeNeeding = (needs, name, tests) => {
     test.todo(`${name} (skipped: needs ${missing})`);
   }
 };
+
+/** Every real radiometric file, as `[name, path]`. */
+export const realFiles = () =>
+  ['captures', 'edge'].flatMap(folder =>
+    readdirSync(path.join(SHARED, folder))
+      .filter(name => name.endsWith('.jpg'))
+      .map(name => [name.replace('.jpg', ''), path.join(SHARED, folder, name)]),
+  );
+
+export const realFile = name => Object.fromEntries(realFiles())[name];

@@ -49,12 +49,13 @@ const styles = StyleSheet.create({
   line: {minHeight: 26, justifyContent: 'center', paddingHorizontal: 4},
   notice: {
     flexDirection: 'row',
+    alignSelf: 'center',
     alignItems: 'center',
-    paddingHorizontal: 8,
+    paddingHorizontal: 16,
     paddingVertical: 1,
-    marginVertical: 2,
+    marginVertical: 3,
     borderRadius: RADIUS,
     backgroundColor: CHROME.text,
   },
-  text: {flex: 1, color: CHROME.ground, textAlign: 'center'},
+  text: {flexShrink: 1, color: CHROME.ground, textAlign: 'center'},
 });

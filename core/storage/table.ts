@@ -1,6 +1,7 @@
 import {AppError} from '../errors';
 import type {Column, Columns} from './columns';
 import type {Query} from './database';
+import {unreadableDatabase} from './database';
 import type {SqlRow, SqlValue} from './sql';
 
 /** A row's sound fields, and the names of the others. */
@@ -46,6 +47,10 @@ export class Table<Fields extends object> {
       } else {
         result.unreadable.push(column.field);
       }
+    }
+    // Without its id a row cannot even be named or deleted.
+    if (result.unreadable.some(field => field === 'id' || field === 'number')) {
+      throw unreadableDatabase(`a row of its ${this.name} has no identity`);
     }
     return result;
   }

@@ -17,11 +17,19 @@ const DIRECTIONS = [
   [-1, -1],
   [1, 1],
   [-1, 1],
+  [0, -1.8],
+  [0, 1.8],
 ];
 
 const overlap = (a: Box, b: Box): number =>
   Math.max(Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x), 0) *
   Math.max(Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y), 0);
+
+const covered = (box: Box, others: Box[]): number =>
+  sumBy(others, other => overlap(box, other));
+
+/** Hiding part of a marker is this much worse than hiding part of a label. */
+const MARKER_WEIGHT = 2;
 
 /**
  * The top left corner of each label, on the side of its marker where it hides
@@ -37,7 +45,7 @@ export const placeLabels = (
     x: x * picture.width,
     y: y * picture.height,
   });
-  const taken = Object.values(places)
+  const markers = Object.values(places)
     .map(inPicture)
     .map(({x, y}) => ({
       x: x - markerRadius,
@@ -45,6 +53,7 @@ export const placeLabels = (
       width: 2 * markerRadius,
       height: 2 * markerRadius,
     }));
+  const placed: Box[] = [];
   const corners: Places = {};
   for (const name of [...MARKER_NAMES].reverse()) {
     const [place, size] = [places[name], labels[name]];
@@ -65,9 +74,11 @@ export const placeLabels = (
         ),
       }));
       const best = minBy(options, box =>
-        Math.round(sumBy(taken, other => overlap(box, other))),
+        Math.round(
+          MARKER_WEIGHT * covered(box, markers) + covered(box, placed),
+        ),
       )!;
-      taken.push(best);
+      placed.push(best);
       corners[name] = {x: best.x, y: best.y};
     }
   }

@@ -63,3 +63,10 @@ test('removes the draft of a killed command, but not of a running one', async ()
   await deliverText('');
   expect(delivered()).toEqual({[running]: '', [ended]: '', 'a.zip': ''});
 });
+
+test('the same bytes are delivered once', async () => {
+  await deliverText('first');
+  const second = await deliverText('other');
+  expect(await deliverText('other')).toBe(second);
+  expect(delivered()).toEqual({'a.zip': 'first', 'a-2.zip': 'other'});
+});

@@ -2,6 +2,7 @@ import sortBy from 'lodash-es/sortBy';
 import {isDatabaseFailure, messageOf} from '../../core/errors';
 import {describeDamage} from '../../core/export/manifest';
 import type {Host} from '../../core/host';
+import {countOf} from '../../core/model/countOf';
 import {zipFileName} from '../../core/model/exportRecord';
 import type {ProjectSummary} from '../../core/model/project';
 import {describeProjectDamage} from '../../core/model/project';
@@ -31,7 +32,7 @@ const deliverRescue = async (
 ): Promise<void> => {
   const {filePath, imageCount, unreadable} = await rescueFiles(host);
   report.problem(
-    `${found} The files of ${imageCount} image folder(s) and the database are in ${zipFileName({filePath})}, as they are.`,
+    `${found} The files of ${countOf(imageCount, 'image')} and the database are in ${zipFileName({filePath})}, as they are.`,
   );
   unreadable.forEach(path => report.problem(`${path} cannot be read.`));
   await host.share(filePath);
@@ -71,7 +72,7 @@ const runInWorkspace = async (
   const {projectName: name, files, adjust: adjustedNumber} = options;
   const stranded = await workspace.housekeeper.countStrandedImages();
   if (stranded > 0) {
-    const found = `${stranded} image(s) on disk are in no project: the database was lost or replaced.`;
+    const found = `${countOf(stranded, 'image')} ${stranded > 1 ? 'are' : 'is'} in no project: the database was lost or replaced.`;
     await deliverRescue(host, found, report);
   }
   const existing = await findProject(workspace, name);

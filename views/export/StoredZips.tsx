@@ -6,18 +6,21 @@ import {Confirm} from '../../components/Confirm';
 import {Group} from '../../components/Group';
 import {Row} from '../../components/Row';
 import {useShare} from '../../components/share';
+import {countOf} from '../../core/model/countOf';
 import type {ExportRecord} from '../../core/model/exportRecord';
 import {zipFileName} from '../../core/model/exportRecord';
 import {formatDay} from '../../core/model/facts';
-import {countOf, formatFileSize, joinParts} from '../../helpers/format';
+import {formatFileSize, joinParts} from '../../helpers/format';
 import {TOUCH, useRoles} from '../../helpers/theme';
 import {records} from '../../store/records';
 import {strings} from './strings';
 
-/** "6 Jan 2027, 14:05:09 · 3 images · 2.1 MB". The names of one day's ZIPs are all alike. */
-const describe = ({createdAt, imageCount, sizeBytes}: ExportRecord): string =>
+/** To the second, since the names of one day's ZIPs are all alike. */
+const timeOf = ({createdAt}: ExportRecord): string =>
+  `${formatDay(createdAt)}, ${createdAt.slice(11, 19)}`;
+
+const contentsOf = ({imageCount, sizeBytes}: ExportRecord): string =>
   joinParts(
-    `${formatDay(createdAt)}, ${createdAt.slice(11, 19)}`,
     imageCount === null ? '' : countOf(imageCount, 'image'),
     formatFileSize(sizeBytes),
   );
@@ -36,7 +39,10 @@ export const StoredZips: FC<{zips: ExportRecord[]}> = ({zips}) => {
         <Row
           key={zip.id}
           title={zipFileName(zip)}
-          lines={[joinParts(index === 0 ? strings.latest : '', describe(zip))]}
+          lines={[
+            joinParts(index === 0 ? strings.latest : '', timeOf(zip)),
+            contentsOf(zip),
+          ]}
           leading={<Icon source="share-variant" size={24} color={muted} />}
           trailing={
             <IconButton
@@ -52,7 +58,7 @@ export const StoredZips: FC<{zips: ExportRecord[]}> = ({zips}) => {
       {toDelete && (
         <Confirm
           title={strings.deleteTitle(zipFileName(toDelete))}
-          message={`${describe(toDelete)}\n\n${strings.deleteMessage}`}
+          message={`${joinParts(timeOf(toDelete), contentsOf(toDelete))}\n\n${strings.deleteMessage}`}
           onConfirm={() => {
             setToDelete(undefined);
             void deleteZip(toDelete.id);

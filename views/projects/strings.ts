@@ -1,5 +1,5 @@
+import {countOf} from '../../core/model/countOf';
 import type {ProjectSummary} from '../../core/model/project';
-import {countOf} from '../../helpers/format';
 
 export const strings = {
   title: 'Projects',

@@ -1,5 +1,6 @@
+import {countOf} from '../../core/model/countOf';
 import type {RescueZip} from '../../core/workspace/rescue';
-import {countOf, formatFileSize} from '../../helpers/format';
+import {formatFileSize} from '../../helpers/format';
 
 export const strings = {
   title: 'Export all files',

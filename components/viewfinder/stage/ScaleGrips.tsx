@@ -1,19 +1,13 @@
-import clamp from 'lodash-es/clamp';
 import {useMemo, useState} from 'react';
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import type {ScaleGrip} from '../../../core/thermal/fixedScale';
-import {dragScale, fixAt} from '../../../core/thermal/fixedScale';
-import type {ScaleSetting} from '../../../core/thermal/scale';
 import {CHROME} from '../../../helpers/theme';
 import {useStoreSelector} from '../../../store/hooks';
 import {selectUnit} from '../../../store/settings';
 import {BAR_WIDTH} from '../../thermal/ScaleBar';
 import {useViewfinder} from '../context';
-
-/** From the top of the bar, a third each. */
-const GRIPS: ScaleGrip[] = ['highC', 'level', 'lowC'];
+import {GRIPS, ScaleDrag} from './scaleDrag';
 
 /** Makes a FIX scale's bar follow the finger: its ends set the span, and its middle the level. */
 export const ScaleGrips: FC<{children: ReactNode}> = ({children}) => {
@@ -22,26 +16,13 @@ export const ScaleGrips: FC<{children: ReactNode}> = ({children}) => {
   const [length, setLength] = useState(1);
 
   const gesture = useMemo(() => {
-    const {limits} = viewfinder;
-    let grip: ScaleGrip;
-    let start: ScaleSetting;
+    const drag = new ScaleDrag(viewfinder, unit, length);
     return Gesture.Pan()
       .withTestId('scale')
       .runOnJS(true)
       .minDistance(2)
-      .onBegin(({y}) => {
-        grip =
-          GRIPS[
-            clamp(Math.floor((y / length) * GRIPS.length), 0, GRIPS.length - 1)
-          ];
-        start = viewfinder.choices.scale;
-      })
-      .onUpdate(({translationY}) => {
-        if (start.mode === 'fix') {
-          const wanted = dragScale(start, grip, -translationY / length, limits);
-          viewfinder.choose({scale: fixAt(wanted, limits, unit)});
-        }
-      });
+      .onBegin(({y}) => drag.begin(y))
+      .onUpdate(({translationY}) => drag.move(translationY));
   }, [viewfinder, unit, length]);
 
   return (

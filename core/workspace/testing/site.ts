@@ -17,11 +17,9 @@ import {choicesOf} from '../rendition';
 import {openWorkspace} from '../workspace';
 import {captureRequest, projectFields, tinyFrame} from './samples';
 
-/** A workspace with one project, and short ways to act on that project. */
-export const openSite = async (overrides = {}, edition = 'demo') => {
-  const host = await createTestHost(overrides);
-  const workspace = await openWorkspace(host, edition);
-  const {id} = await workspace.projects.create(projectFields());
+/** Short ways to act on one project. */
+export const siteOf = (workspace, id) => {
+  const {host} = workspace;
   const frame = tinyFrame(undefined, {photoJpeg: TINY_JPEG});
   return {
     host,
@@ -38,6 +36,16 @@ export const openSite = async (overrides = {}, edition = 'demo') => {
     exportZip: (options = {}) =>
       exportProject(workspace, id, {unit: 'C', ...options}),
   };
+};
+
+/** A new workspace with one project. */
+export const openSite = async (overrides = {}, edition = 'demo') => {
+  const workspace = await openWorkspace(
+    await createTestHost(overrides),
+    edition,
+  );
+  const {id} = await workspace.projects.create(projectFields());
+  return siteOf(workspace, id);
 };
 
 /** What a stop in the middle of an export leaves. */

@@ -1,0 +1,318 @@
+import fc from 'fast-check';
+import omit from 'lodash-es/omit';
+import pick from 'lodash-es/pick';
+import times from 'lodash-es/times';
+import {measured} from '../camera/camera';
+import {grabExposure} from '../camera/exposure';
+import {DEFAULT_SCENE, exposeScene} from '../camera/testing/scene';
+import {adjustmentFacts, formatSiteTime} from '../model/facts';
+import {capturedRendition} from '../model/image';
+import {anyRadiometry} from '../radiometric/testing/anyRadiometry';
+import {RENDITION_FIELDS} from '../storage/tables';
+import {FIRST_CHOICES} from '../thermal/choices';
+import {CENTRE, CODE_COLD, CODE_OVERFLOW, toCode} from '../thermal/grid';
+import {IMAGE_MODES} from '../thermal/modes';
+import {PALETTE_NAMES} from '../thermal/palettes';
+import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
+import {decodePixels, paintBlocks} from '../thermal/testing/skia';
+import {adjust, openImage, restoreCaptured} from './adjust';
+import {choicesOf} from './rendition';
+import {tinyFrame} from './testing/samples';
+import {openSite, pathsOf, sceneFrame, storedPaths} from './testing/site';
+import {Viewfinder} from './viewfinder';
+
+const WRONG = {...FACTORY_RADIOMETRY, emissivity: 0.65};
+const WARM = {x: 0.8, y: 0.2};
+const SCENE = {
+  spotC: 60,
+  points: [
+    {...WARM, celsius: 90},
+    {x: 0.1, y: 0.9, celsius: 5},
+  ],
+};
+
+let site;
+beforeEach(async () => {
+  site = await openSite({}, 'demo');
+});
+
+const bytesAt = path => site.host.files.contents.get(path);
+const figuresIn = image =>
+  omit(pick(image, RENDITION_FIELDS), 'thermalPngPath', 'visualJpgPath');
+
+test('an adjusted image equals a fresh capture under the same choices, and keeps its evidence', async () => {
+  const choices = {
+    points: {spot: WARM, reference: CENTRE},
+    palette: 'lava',
+    mode: 'msx',
+  };
+  const captured = await site.capture({frame: sceneFrame(SCENE, WRONG)});
+  const evidence = bytesAt(captured.radiometricPath).slice();
+  const fresh = await site.capture({frame: sceneFrame(SCENE), ...choices});
+  await site.adjust(captured.id, {radiometry: FACTORY_RADIOMETRY, ...choices});
+
+  const [adjusted] = await site.images();
+  expect(figuresIn(adjusted)).toEqual(figuresIn(fresh));
+  expect(adjusted).toMatchObject({
+    number: 1,
+    spotC: 90,
+    referenceC: 60,
+    capturedAt: captured.capturedAt,
+  });
+  expect(bytesAt(adjusted.thermalPngPath)).toEqual(
+    bytesAt(fresh.thermalPngPath),
+  );
+  expect(bytesAt(adjusted.radiometricPath)).toEqual(evidence);
+  expect(adjustmentFacts(adjusted, capturedRendition(adjusted), 'C')).toEqual([
+    {label: 'Adjusted', value: formatSiteTime(adjusted.adjustedAt)},
+    {label: 'Emissivity at capture', value: '0.65'},
+  ]);
+});
+
+test('any run of adjustments, and then going back, gives the captured image and no other file', async () => {
+  const fraction = fc.integer({min: 0, max: 100}).map(value => value / 100);
+  const point = fc.record({x: fraction, y: fraction}, {noNullPrototype: true});
+  const anyChange = fc.record(
+    {
+      radiometry: anyRadiometry,
+      points: fc.record(
+        {spot: point, reference: point},
+        {requiredKeys: ['spot']},
+      ),
+      scale: fc.constantFrom(
+        {mode: 'auto'},
+        {mode: 'fix', lowC: 10, highC: 70},
+      ),
+      palette: fc.constantFrom(...PALETTE_NAMES),
+      mode: fc.constantFrom(...IMAGE_MODES),
+      quarterTurns: fc.nat(3),
+    },
+    {requiredKeys: []},
+  );
+  const captured = await site.capture({frame: sceneFrame(SCENE, WRONG)});
+  const files = new Map(
+    pathsOf(captured).map(path => [path, bytesAt(path).slice()]),
+  );
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(anyChange, {minLength: 1, maxLength: 4}),
+      async changes => {
+        for (const change of changes) {
+          const adjusted = await site.adjust(captured.id, change);
+          expect(storedPaths(site.host.files)).toEqual(
+            pathsOf(adjusted).sort(),
+          );
+        }
+        await site.adjust(captured.id, choicesOf(captured));
+        expect(await site.images()).toEqual([captured]);
+        expect(
+          new Map(
+            storedPaths(site.host.files).map(path => [path, bytesAt(path)]),
+          ),
+        ).toEqual(files);
+      },
+    ),
+    {numRuns: 12},
+  );
+});
+
+describe('a turn', () => {
+  let captured, viewfinder, save;
+  beforeEach(async () => {
+    const photoJpeg = paintBlocks(
+      site.host.skia,
+      {width: 80, height: 40},
+      'black',
+      [['white', 60, 0, 20, 20]],
+    );
+    const exposure = exposeScene({
+      ...DEFAULT_SCENE,
+      ...SCENE,
+      width: 40,
+      height: 4,
+    });
+    const frame = grabExposure({...exposure, photoJpeg}, FACTORY_RADIOMETRY);
+    captured = await site.capture({
+      frame,
+      palette: 'gray',
+      points: {spot: CENTRE, reference: WARM},
+    });
+    const opened = await openImage(site.workspace, captured.id);
+    viewfinder = new Viewfinder(
+      opened.analyse,
+      site.workspace.limits.range,
+      choicesOf(captured),
+    );
+    viewfinder.show(opened.exposure);
+    save = () => adjust(site.workspace, opened, viewfinder.choices);
+  });
+
+  test.each([
+    [1, 0.875, 0.8125],
+    [2, 0.1875, 0.875],
+    [3, 0.125, 0.1875],
+  ])(
+    'of %i quarters moves the picture, the photo and the markers alike',
+    async (turns, x, y) => {
+      times(turns, () => viewfinder.turn());
+      const turned = await save();
+      expect(turned).toMatchObject({
+        maxX: x,
+        maxY: y,
+        referenceX: x,
+        referenceY: y,
+      });
+      expect(turned).toMatchObject(
+        pick(captured, 'spotC', 'referenceC', 'minC', 'maxC', 'avgC'),
+      );
+      for (const path of [turned.thermalPngPath, turned.visualJpgPath]) {
+        const {at, width, height} = decodePixels(site.host.skia, bytesAt(path));
+        expect(width > height).toBe(turns === 2);
+        expect(at(x * width, y * height)[0]).toBeGreaterThan(220);
+        expect(at((1 - x) * width, (1 - y) * height)[0]).toBeLessThan(160);
+      }
+    },
+  );
+
+  test('loses nothing in ten adjustments', async () => {
+    const pictures = [];
+    for (let i = 0; i < 13; i++) {
+      const {quarterTurns} = (await site.images())[0];
+      const image = await site.adjust(captured.id, {
+        quarterTurns: (quarterTurns + 1) % 4,
+      });
+      pictures.push([image.thermalPngPath, image.visualJpgPath].map(bytesAt));
+    }
+    expect(pictures[12]).toEqual(pictures[0]);
+  });
+});
+
+test('moving a point does not convert the grid again', async () => {
+  const {id} = await site.capture({frame: sceneFrame(SCENE)});
+  const {analyse, exposure} = await openImage(site.workspace, id);
+  const before = analyse(exposure, FIRST_CHOICES);
+  const after = analyse(exposure, {...FIRST_CHOICES, points: {spot: WARM}});
+  expect(after.readings.spotC).toBe(90);
+  expect(after.frame).toBe(before.frame);
+  expect(after.style.stopsC).toBe(before.style.stopsC);
+});
+
+test('a note written while Adjust is open is kept', async () => {
+  const {id} = await site.capture({frame: sceneFrame()});
+  const opened = await openImage(site.workspace, id);
+  await site.workspace.images.annotate(id, {notes: 'Late'});
+  await adjust(site.workspace, opened, {...FIRST_CHOICES, palette: 'gray'});
+  expect(await site.images()).toMatchObject([{notes: 'Late', palette: 'gray'}]);
+});
+
+test('a lost photo costs only the photo, and a lost radiometric file not the way back', async () => {
+  const captured = await site.capture({frame: sceneFrame(SCENE)});
+  await site.host.files.remove(captured.visualJpgPath);
+  await site.adjust(captured.id, {radiometry: WRONG, quarterTurns: 1});
+  expect((await site.exportZip()).damaged).toEqual([
+    {number: 1, problem: 'its photo is missing'},
+  ]);
+
+  bytesAt(captured.radiometricPath)[900] ^= 1;
+  await expect(site.adjust(captured.id, {})).rejects.toThrow(
+    'This image cannot be measured again: its radiometric file is damaged.',
+  );
+  expect(await restoreCaptured(site.workspace, captured.id)).toEqual(captured);
+});
+
+describe('a file from a camera’s SDK', () => {
+  /** The camera showed `scene`, changed by `changeGrid`, and saved `inFile`. */
+  const captureFromSdk = (
+    scene,
+    {
+      inFile = sceneFrame(scene, WRONG),
+      changeGrid = grid => grid,
+      ...rest
+    } = {},
+  ) => {
+    const live = sceneFrame(scene, WRONG);
+    const frame = {
+      ...live,
+      ...measured({...live, grid: changeGrid(live.grid)}),
+      radiometricJpeg: inFile.radiometricJpeg,
+      ...rest,
+    };
+    return site.capture({frame});
+  };
+  const recoded = recode => grid => ({...grid, codes: grid.codes.map(recode)});
+  const halfTurned = grid => ({...grid, codes: grid.codes.slice().reverse()});
+  const correct = ({id}) => site.adjust(id, {radiometry: FACTORY_RADIOMETRY});
+
+  test('is trusted within 0.2 °C', async () => {
+    const image = await captureFromSdk(SCENE, {
+      changeGrid: recoded(code => code + 12),
+    });
+    expect(await correct(image)).toMatchObject({maxC: 90});
+  });
+
+  test.each([
+    [
+      'reads 0.22 °C lower',
+      {changeGrid: recoded(code => code + 14)},
+      'does not give the MIN that the camera showed',
+    ],
+    ['lies upside down', {changeGrid: halfTurned}, 'does not give the MIN'],
+    [
+      'has another shape',
+      {inFile: sceneFrame({height: 64})},
+      'has another shape than its picture',
+    ],
+    ['is a plain JPEG', {inFile: tinyFrame()}, 'cannot be used (No'],
+  ])('is refused if it %s', async (_, sdk, reason) => {
+    const image = await captureFromSdk(SCENE, sdk);
+    await expect(correct(image)).rejects.toMatchObject({
+      code: 'not_adjustable',
+      message: expect.stringContaining(reason),
+    });
+    expect(await site.images()).toEqual([image]);
+  });
+
+  test('is turned as the grid was', async () => {
+    const image = await captureFromSdk(SCENE, {
+      changeGrid: halfTurned,
+      fileTurns: 2,
+    });
+    expect(await correct(image)).toMatchObject({
+      maxC: 90,
+      maxX: image.maxX,
+      maxY: image.maxY,
+    });
+  });
+
+  test('keeps its ≈ mark', async () => {
+    const {approximate} = await correct(
+      await captureFromSdk(SCENE, {roughCalibration: true}),
+    );
+    expect(Object.values(approximate)).toEqual([true, true, true, true]);
+  });
+
+  test('never turns a pixel beyond the sensor’s range into a figure', async () => {
+    const beyond = code => (code > toCode(100) ? CODE_OVERFLOW : code);
+    const image = await captureFromSdk(SCENE, {
+      changeGrid: recoded(code =>
+        code < toCode(10) ? CODE_COLD : beyond(code),
+      ),
+    });
+    expect(await correct(image)).toMatchObject({
+      rangeStates: {min: 'below', max: 'above', spot: 'in'},
+      approximate: {avg: true, spot: false},
+      spotC: 60,
+    });
+  });
+});
+
+test('a pixel that had no solution gets one under the right radiometry', async () => {
+  const scene = {points: [{...WARM, celsius: -15}]};
+  const image = await site.capture({
+    frame: sceneFrame(scene, {...WRONG, emissivity: 0.3}),
+  });
+  expect(image.gridNotes.coldFraction).toBeGreaterThan(0);
+  expect(
+    await site.adjust(image.id, {radiometry: FACTORY_RADIOMETRY}),
+  ).toMatchObject({minC: expect.closeTo(-15, 1)});
+});

@@ -1,0 +1,152 @@
+import {readdirSync, readFileSync, rmSync, writeFileSync} from 'node:fs';
+import path from 'node:path';
+import {unzipSync} from 'fflate';
+import omit from 'lodash-es/omit';
+import {DATABASE_FILE} from '../../core/storage/folders';
+import {describeNeeding, realFile} from '../../testing/needs';
+import {filesUnder, manifestAt, replay, writeStrips} from './testing/command';
+import {scratchFolders} from './testing/scratch';
+
+const newFolder = scratchFolders();
+const KEPT = ['--out', 'out', '--data', 'data'];
+
+let folder;
+beforeEach(() => {
+  folder = newFolder();
+});
+
+describeNeeding(['../shared'], 'real files', () => {
+  test('captured at a wrong emissivity and adjusted, they export as if captured at the right one', async () => {
+    const files = ['infracam-hot-neutral-wire', 'one-hot-mug'].map(realFile);
+    const choices = [
+      '--palette',
+      'lava',
+      '--spot',
+      '0.45:0.55',
+      '--reference',
+      '0.1:0.8',
+    ];
+    const [fresh] = await Promise.all([
+      replay(folder, '--out', 'fresh', ...choices, ...files),
+      replay(folder, ...KEPT, '--emissivity', '0.65', ...choices, ...files),
+    ]);
+    await replay(folder, ...KEPT, '--adjust', '1', '--emissivity', '0.95');
+    const adjusted = await replay(
+      folder,
+      ...KEPT,
+      '--adjust',
+      '2',
+      '--emissivity',
+      '0.95',
+    );
+    expect(adjusted).toMatchObject({
+      code: 0,
+      saved: [expect.stringMatching(/^Saved image 2 again: .*ΔT \d/)],
+    });
+
+    const {images} = manifestAt(adjusted.zip);
+    const figures = image =>
+      omit(
+        image,
+        'id',
+        'projectId',
+        'capturedAt',
+        'adjustedAt',
+        'capturedRadiometry',
+      );
+    expect(images.map(figures)).toEqual(
+      manifestAt(fresh.zip).images.map(figures),
+    );
+    expect(images[0]).toMatchObject({
+      maxC: expect.closeTo(87.8, 1),
+      deltaC: images[0].spotC - images[0].referenceC,
+      adjustedAt: expect.any(String),
+      capturedRadiometry: {emissivity: 0.65},
+    });
+  });
+
+  test('from the Edge Pro, adjusted, match the spots of FLIR’s app', async () => {
+    const at = (x, y) => `${(x + 0.5) / 480}:${(y + 0.5) / 640}`;
+    const right = ['--emissivity', '0.95', '--reflected', '22'];
+    await replay(
+      folder,
+      ...KEPT,
+      '--emissivity',
+      '0.6',
+      ...['edge-pro-beech', 'edge-pro-maple'].map(realFile),
+    );
+    await replay(
+      folder,
+      ...KEPT,
+      '--adjust',
+      '1',
+      ...right,
+      '--spot',
+      at(35, 348),
+      '--reference',
+      at(340, 146),
+    );
+    const {zip} = await replay(
+      folder,
+      ...KEPT,
+      '--adjust',
+      '2',
+      ...right,
+      '--spot',
+      at(240, 320),
+    );
+    const [beech, maple] = manifestAt(zip).images;
+    const gaps = [
+      beech.spotC - 36.9,
+      beech.referenceC - 10,
+      maple.spotC - 18.9,
+    ];
+    expect(Math.max(...gaps.map(Math.abs))).toBeLessThan(0.06);
+  });
+});
+
+test('--adjust names an image that is not there', async () => {
+  expect(
+    await replay(folder, ...KEPT, ...writeStrips(folder, 2)),
+  ).toMatchObject({code: 0});
+  expect(await replay(folder, ...KEPT, '--adjust', '3')).toMatchObject({
+    code: 1,
+    errors: ['“Replay” has no image 3. It has: 1, 2.'],
+  });
+});
+
+test('--data piles up no ZIPs', async () => {
+  const [first, second] = writeStrips(folder, 2);
+  await replay(folder, ...KEPT, first);
+  const changed = await replay(folder, ...KEPT, second);
+  const unchanged = await replay(folder, ...KEPT);
+  expect(unchanged).toMatchObject({code: 0, zip: changed.zip});
+  expect(readdirSync(path.join(folder, 'out'))).toHaveLength(2);
+  expect(filesUnder(path.join(folder, 'data/exports'))).toHaveLength(1);
+});
+
+test.each([
+  [
+    'unreadable',
+    file => writeFileSync(file, 'x'.repeat(5000)),
+    /^The project database cannot be read/,
+  ],
+  ['missing', rmSync, /^2 images are in no project/],
+])(
+  'with its database %s, it says so and delivers every file as it is',
+  async (_, spoil, found) => {
+    await replay(folder, ...KEPT, ...writeStrips(folder, 2));
+    const dataDir = path.join(folder, 'data');
+    spoil(path.join(dataDir, DATABASE_FILE));
+    const {code, errors, zip} = await replay(folder, ...KEPT);
+    expect({code, errors}).toEqual({
+      code: 1,
+      errors: [expect.stringMatching(found)],
+    });
+    const entries = unzipSync(readFileSync(zip));
+    expect(Object.keys(entries)).toHaveLength(7);
+    for (const [name, bytes] of Object.entries(entries)) {
+      expect(readFileSync(path.join(dataDir, name)).equals(bytes)).toBe(true);
+    }
+  },
+);

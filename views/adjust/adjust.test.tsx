@@ -1,0 +1,81 @@
+import {screen} from '@testing-library/react-native';
+import {storageFull} from '../../core/errors';
+import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
+import {sceneFrame} from '../../core/workspace/testing/site';
+import {layOutStage, startApp, tap, type} from '../testing/app';
+
+const WRONG = {...FACTORY_RADIOMETRY, emissivity: 0.65};
+
+const openAdjust = async (
+  frame = sceneFrame({spotC: 60, width: 12, height: 16}, WRONG),
+) => {
+  const app = await startApp({projects: [{images: [{frame}]}]});
+  await tap(/^Panel A,/);
+  await tap(/^Image 1,/);
+  await tap('Adjust');
+  await layOutStage();
+  return {...app, captured: await app.images()};
+};
+
+const correctEmissivity = async () => {
+  await tap(/^Radiometry/);
+  await type('Emissivity', '0,95');
+  await tap('Done');
+};
+
+test('readings follow at once, Save stores them, and the image can go back', async () => {
+  const {images, captured} = await openAdjust();
+  await correctEmissivity();
+  expect(screen.getByLabelText('SPOT 60.0 °C')).toBeOnTheScreen();
+  await tap('Reference');
+  await tap('Turn');
+  await tap('Save');
+  expect(await screen.findByText('Emissivity at capture')).toBeOnTheScreen();
+  expect(screen.getByLabelText('ΔT 38.0 °C')).toBeOnTheScreen();
+  expect(await images()).toMatchObject([{emissivity: 0.95, gridWidth: 16}]);
+
+  await tap('Adjust');
+  await tap('As captured');
+  await tap('Save');
+  expect(screen.queryByText('Adjusted')).toBeNull();
+  expect(await images()).toEqual(captured);
+});
+
+test('Cancel asks, and changes neither the image nor the radiometry in force', async () => {
+  const {images, captured, workspace} = await openAdjust();
+  await correctEmissivity();
+  await tap('Cancel');
+  await tap('Discard');
+  expect(await images()).toEqual(captured);
+  expect(await workspace.projects.list()).toMatchObject([
+    {liveRadiometry: null},
+  ]);
+});
+
+test('a full disk changes nothing, and keeps the choices for another try', async () => {
+  const {host, images, captured} = await openAdjust();
+  await correctEmissivity();
+  jest.spyOn(host.files, 'create').mockRejectedValueOnce(storageFull());
+  await tap('Save');
+  expect(
+    screen.getByText('Not enough storage. The image was not changed.'),
+  ).toBeOnTheScreen();
+  expect(await images()).toEqual(captured);
+  await tap('Save');
+  expect(await images()).toMatchObject([{spotC: 60}]);
+});
+
+test('an image that cannot be measured again says why, and can still go back', async () => {
+  const {host, images, captured} = await openAdjust();
+  await tap('Turn');
+  await tap('Save');
+  host.files.contents.delete(captured[0].radiometricPath);
+  await tap('Adjust');
+  expect(
+    screen.getByText(
+      /cannot be measured again: its radiometric file is missing/,
+    ),
+  ).toBeOnTheScreen();
+  await tap('Go back to how it was captured');
+  expect(await images()).toEqual(captured);
+});

@@ -1,0 +1,58 @@
+import {screen} from '@testing-library/react-native';
+import {unzipSync} from 'fflate';
+import {openSite} from '../../core/workspace/testing/site';
+import {createTestHost} from '../../testing/testHost';
+import {boot, button, chooseFromMenu, tap} from '../testing/app';
+
+/** Starts on two stored images, after a statement has done its damage. */
+const startAfter = async sql => {
+  const site = await openSite({share: jest.fn(async () => {})});
+  await site.capture();
+  await site.capture();
+  await (await site.host.openDatabase()).execute(sql);
+  await boot(site.host);
+  return site;
+};
+
+const sharedEntries = ({share, files}) =>
+  Object.keys(unzipSync(files.contents.get(share.mock.lastCall[0])));
+
+test('a database that cannot be read offers one ZIP of all the files', async () => {
+  const {host} = await startAfter('PRAGMA user_version = 0');
+  await tap('Export all files as they are');
+  expect(
+    await screen.findByText(/^It holds the files of 2 images/),
+  ).toBeOnTheScreen();
+  expect(sharedEntries(host)).toHaveLength(6);
+});
+
+test('images that the database does not know are reported, with the same way out', async () => {
+  const {host, capture} = await openSite({share: jest.fn(async () => {})});
+  await capture();
+  await boot({...host, openDatabase: (await createTestHost()).openDatabase});
+  await tap(/^Found 1 image in no project/);
+  await screen.findByText('ZIP created');
+  expect(sharedEntries(host)).toHaveLength(3);
+});
+
+test('an unreadable image is named, and can be deleted', async () => {
+  const {images} = await startAfter(
+    "UPDATE images SET tagsJson = '[' WHERE number = 1",
+  );
+  await tap(/^Panel A, 2\/5/);
+  expect(button(/^Image 2,/)).toBeOnTheScreen();
+  await tap(/^Image 1 cannot be read/);
+  await tap('Delete');
+  expect(screen.getByText('1/5 images')).toBeOnTheScreen();
+  expect(await images()).toMatchObject([{number: 2}]);
+});
+
+test('a damaged project is named in the list, and can be deleted', async () => {
+  await startAfter("UPDATE projects SET defaultRadiometryJson = '{'");
+  expect(
+    button(/^Panel A, Damaged: Default radiometry could not be read/),
+  ).toBeOnTheScreen();
+  await chooseFromMenu('Panel A', 'Delete');
+  await tap('Delete');
+  expect(screen.getByText('Create your first project')).toBeOnTheScreen();
+});
