@@ -1,4 +1,4 @@
-// Two whole jobs on real captures, each from an empty app to the printed report.
+// Whole jobs on real captures, each from an empty app to the printed report.
 import {readFileSync, rmSync} from 'node:fs';
 import {pathToFileURL} from 'node:url';
 import {outputOf, scratchFolder} from '../core/export/testing/exports';
@@ -157,4 +157,111 @@ describeNeeding(NEEDS, 'a building survey in °F', () => {
     expect(report).toContain('1 of 2 images');
     expect(report).toContain(`${floorMaxF} °F`);
   }, 120_000);
+});
+
+const PHONES = [
+  {width: 360, height: 640},
+  {width: 412, height: 915},
+];
+
+describeNeeding(NEEDS, 'a finding corrected afterwards', () => {
+  const start = setUpJob(['infracam-hot-neutral-wire', 'edge-pro-beech']);
+
+  test.each(PHONES)(
+    'goes from an empty app to the report, at $width × $height',
+    async viewport => {
+      const {page, user, screenshot, printReport} = await start({viewport});
+      const shoot = name => screenshot(`corrected-${viewport.width}-${name}`);
+      await user.createProject({'Project name': 'Panel A', Emissivity: '0.65'});
+      await user.tap('Capture');
+      await user.read('MAX 111.3 °C');
+      await user.tap('Reference');
+      await page.mouse.click(...(await user.onPicture(0.21, 0.71)));
+      await user.read(/^REF (39|40)\.\d °C/);
+      await user.shoot(1);
+
+      await user.tap('FIX');
+      await page.mouse.move(...(await user.onPicture(0.5, 0.5)));
+      await page.mouse.down();
+      await page.mouse.move(...(await user.onPicture(0.99, 0.4)), {steps: 3});
+      await user.read('Enlarged view');
+      await shoot('live');
+      await page.mouse.up();
+      const [picture, bar] = await Promise.all(
+        [page.getByLabel(/^Picture/), page.getByTestId('scale')].map(part =>
+          part.boundingBox(),
+        ),
+      );
+      expect(picture.x + picture.width).toBeLessThanOrEqual(bar.x);
+      expect(bar.height).toBeGreaterThan(150);
+      const high = () => user.button(/^High/).getAttribute('aria-label');
+      const before = await high();
+      await page.mouse.move(bar.x + 8, bar.y + 8);
+      await page.mouse.down();
+      await page.mouse.move(bar.x + 8, bar.y + 60, {steps: 3});
+      await page.mouse.up();
+      expect(parseFloat((await high()).slice(5))).toBeLessThan(
+        parseFloat(before.slice(5)),
+      );
+      await user.shoot(2);
+
+      await user.tap('Back');
+      await user.tap(/^Image 1,/);
+      await user.type('Notes', 'Loose neutral.');
+      await user.tap('Adjust');
+      await user.tap(/^Radiometry/);
+      await user.type('Emissivity', '0.95');
+      await user.read('MAX 87.8 °C');
+      await user.tap('Done');
+      await user.tap('Turn');
+      await shoot('adjust');
+      await user.tap('Save');
+      await user.see('Emissivity at capture');
+      await shoot('image');
+
+      await page.reload();
+      await user.tap(/^Panel A, 2\/5/);
+      const zip = await user.exportZip();
+      const [{deltaC, spotC, referenceC}] = zip.manifest.images;
+      expect(deltaC).toBe(spotC - referenceC);
+      const report = await printReport(zip, async () => {});
+      for (const text of [
+        '87.8 °C',
+        `${deltaC.toFixed(1)} °C`,
+        'Adjusted',
+        'Emissivity at capture',
+        'outside the demo’s range',
+      ]) {
+        expect(report).toContain(text);
+      }
+      expect(report).not.toContain('111.3');
+    },
+    120_000,
+  );
+
+  test('a swiped sheet keeps its error, and a lost graphics context shows no readings', async () => {
+    const {page, user} = await start();
+    await user.createProject({'Project name': 'Panel A'});
+    await user.tap('Capture');
+    await user.tap(/^Radiometry/);
+    await user.type('Emissivity', '70');
+    const handle = page.getByRole('slider').last();
+    await handle.hover();
+    await page.mouse.down();
+    await page.mouse.move(195, 840, {steps: 8});
+    await page.mouse.up();
+    await user.see('Emissivity must be from 0.01 to 1');
+    await user.tap('Cancel');
+
+    await page.evaluate(() =>
+      document
+        .querySelector('canvas')
+        .getContext('webgl2')
+        .getExtension('WEBGL_lose_context')
+        .loseContext(),
+    );
+    await user.read('MAX no reading');
+    await user.tap('Retry');
+    await user.shoot(1);
+  });
 });

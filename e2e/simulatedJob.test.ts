@@ -59,7 +59,7 @@ describeNeeding(['chromium'], 'on the simulated camera', () => {
     await user.tap('Capture');
 
     const box = await page
-      .getByRole('img', {name: /^Live picture/})
+      .getByLabel(/^Picture/)
       .boundingBox();
     await page.mouse.move(box.x + box.width / 2, box.y + box.height / 2);
     await page.mouse.down();
