@@ -12,6 +12,11 @@ export interface Filter {
   maxAbove: number | null;
 }
 
+/** It lists nothing, so that no report holds more than was asked for. */
+export interface UnusableFilter {
+  problem: string;
+}
+
 type Filtered = Pick<ThermalImage, 'tags' | 'notes' | 'maxC' | 'rangeStates'>;
 
 /** Goes by the figure on show, so that "50.0" is never listed as above 50. */
