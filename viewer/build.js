@@ -36,7 +36,7 @@ const buildViewer = () => {
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>Thermal Inspection</title>
 <style>${style}</style>
-<style id="paper" media="print">${paperStyle}</style>
+<style media="print">${paperStyle}</style>
 </head>
 <body>
 <noscript>This page needs JavaScript. The pictures are also in the ZIP's images folder.</noscript>

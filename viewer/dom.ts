@@ -2,7 +2,7 @@ import type {Fact} from '../core/model/facts';
 
 type Attributes = Record<string, string | number>;
 /** A string always becomes a text node: nothing here is parsed as markup. */
-type Child = Node | string | false;
+export type Child = Node | string | false;
 
 const fill = <Kind extends Element>(
   element: Kind,
@@ -45,10 +45,9 @@ export const factList = (facts: Fact[]): HTMLElement =>
   html(
     'dl',
     {class: 'facts'},
-    ...facts.flatMap(({label, value}) => [
-      html('dt', {}, label),
-      html('dd', {}, userText(value)),
-    ]),
+    ...facts.map(({label, value}) =>
+      html('div', {}, html('dt', {}, label), html('dd', {}, userText(value))),
+    ),
   );
 
 export const tagList = (tags: string[]): HTMLElement =>
@@ -57,6 +56,10 @@ export const tagList = (tags: string[]): HTMLElement =>
     {class: 'tags'},
     ...tags.map(tag => html('li', {}, userText(tag))),
   );
+
+export const titledTags = (title: string, tags: string[]): Child =>
+  tags.length > 0 &&
+  html('section', {class: 'tagged'}, html('h3', {}, title), tagList(tags));
 
 export const titled = (title: string, ...content: Child[]): HTMLElement =>
   html('section', {}, html('h3', {}, title), ...content);

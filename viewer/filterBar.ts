@@ -1,8 +1,9 @@
 import type {Manifest} from '../core/export/manifest';
 import {distinctTags} from '../core/model/text';
-import {parseNumber, unitSign} from '../core/thermal/units';
+import {unitSign} from '../core/thermal/units';
 import {html} from './dom';
-import type {Filter} from './filter';
+import type {Filter, UnusableFilter} from './filter';
+import {parseMaxAbove} from './maxAbove';
 
 const field = (
   label: string,
@@ -17,10 +18,10 @@ const field = (
     ...extras,
   );
 
-/** Calls `onChange` at once, and then on every edit. */
+/** Calls `onChange` at once, and then whenever a field changes. */
 export const filterBar = (
   {images, unit}: Manifest,
-  onChange: (filter: Filter) => void,
+  onChange: (filter: Filter | UnusableFilter) => void,
 ): HTMLElement => {
   const tags = distinctTags(images.flatMap(image => image.tags)).sort(
     new Intl.Collator(undefined, {numeric: true}).compare,
@@ -43,21 +44,20 @@ export const filterBar = (
   const problem = html('p', {id: 'problem', role: 'alert'});
 
   const report = () => {
-    const limit = parseNumber(maxAbove.value);
-    const isUsable = Number.isFinite(limit);
-    const isWrong = !isUsable && maxAbove.value.trim() !== '';
+    const typed = parseMaxAbove(maxAbove.value, unit);
+    const isWrong = 'problem' in typed;
     maxAbove.setAttribute('aria-invalid', String(isWrong));
-    problem.textContent = isWrong ? 'Max above must be a number' : '';
-    onChange({
-      tag: tag.value,
-      text: text.value,
-      maxAbove: isUsable ? limit : null,
-    });
+    problem.textContent = isWrong ? typed.problem : '';
+    onChange(
+      isWrong
+        ? typed
+        : {tag: tag.value, text: text.value, maxAbove: typed.limit},
+    );
   };
 
   const bar = html(
     'div',
-    {class: 'filters', role: 'search'},
+    {class: 'filters on-screen', role: 'search'},
     field('Tag', tag),
     field('Text', text),
     field(
@@ -68,6 +68,8 @@ export const filterBar = (
     ),
   );
   bar.addEventListener('input', report);
+  // After Back or a reload, a browser refills the fields without an input event.
+  window.addEventListener('pageshow', report);
   report();
   return bar;
 };

@@ -1,4 +1,4 @@
-import type {ExportedImage} from '../core/export/manifest';
+import type {ExportedImage, Manifest} from '../core/export/manifest';
 import {fileNumber} from '../core/export/manifest';
 import {
   adjustmentFacts,
@@ -6,72 +6,75 @@ import {
   radiometryFacts,
 } from '../core/model/facts';
 import {isSimulated} from '../core/model/image';
-import {figuresOf, figureWithUnit} from '../core/thermal/figures';
-import {READING_NAMES} from '../core/thermal/readings';
+import {describeOutOfRange, figuresOf} from '../core/thermal/figures';
 import type {Unit} from '../core/thermal/units';
-import {factList, html, tagList, titled} from './dom';
-import {marker} from './markers';
-import {pictures} from './pictures';
+import {incompleteNotice} from './damage';
+import type {Child} from './dom';
+import {factList, html, titled, titledTags} from './dom';
+import {explainFigures} from './legend';
+import {gridOf, pictures} from './pictures';
+import {isUpright} from './pictureSizes';
+import {readings} from './readings';
+import {sheet} from './sheet';
 
-const readings = (image: ExportedImage, unit: Unit): HTMLElement =>
+const row = (...parts: Child[]): HTMLElement =>
+  html('div', {class: 'row'}, ...parts);
+
+const factGroups = (image: ExportedImage, unit: Unit): HTMLElement =>
   html(
-    'dl',
-    {class: 'readings'},
-    ...figuresOf(image, unit).map(figure =>
-      html(
-        'div',
-        {},
-        html(
-          'dt',
-          {},
-          figure.name !== 'avg' &&
-            figure.name !== 'delta' &&
-            marker(figure.name),
-          figure.label,
-        ),
-        html('dd', {}, figureWithUnit(figure, unit)),
-      ),
+    'div',
+    {class: 'groups'},
+    titled(
+      'Radiometry',
+      factList([
+        ...radiometryFacts(image, unit),
+        ...adjustmentFacts(image, image.capturedRadiometry, unit),
+      ]),
     ),
+    titled('Capture', factList(captureFacts(image, unit))),
   );
 
-/** Each line break has an element, so that a crowded page can print it as ¶. */
-const notes = (text: string): HTMLElement =>
-  html(
-    'p',
-    {class: 'notes written'},
-    ...text
-      .split(/(\n)/)
-      .map(part =>
-        part === '\n' ? html('span', {class: 'line-end'}, part) : part,
-      ),
-  );
+const annotation = ({notes, tags}: ExportedImage): Child[] => [
+  notes.trim() !== '' &&
+    titled('Notes', html('p', {class: 'notes written'}, notes)),
+  titledTags('Tags', tags),
+];
 
-export const imageEntry = (image: ExportedImage, unit: Unit): HTMLElement =>
+/** The pictures' shape decides what fits beside them. The notes come right under them. */
+const content = (image: ExportedImage, unit: Unit): Child[] => {
+  const figures = figuresOf(image, unit);
+  const [first = false, second = false] = pictures(image, unit);
+  const values = readings(figures, unit);
+  const remarks = [describeOutOfRange(image, unit), ...explainFigures(figures)];
+  const legend = html('p', {class: 'legend'}, remarks.join(' ').trim());
+  const facts = factGroups(image, unit);
+  if (second && !isUpright(gridOf(image))) {
+    return [
+      row(first, values),
+      legend,
+      row(second, facts),
+      ...annotation(image),
+    ];
+  }
+  const aside = second ? html('div', {class: 'aside'}, second, values) : values;
+  return [row(first, aside), legend, ...annotation(image), facts];
+};
+
+export const imageEntry = (
+  image: ExportedImage,
+  manifest: Manifest,
+): HTMLElement =>
   html(
     'article',
     {},
-    html(
-      'header',
-      {},
-      html('h2', {}, `Image ${fileNumber(image)}`),
-      isSimulated(image) && html('span', {class: 'simulated'}, 'Simulated'),
+    sheet(
+      manifest.project.name,
+      [
+        html('h2', {}, `Image ${fileNumber(image)}`),
+        isSimulated(image) &&
+          html('span', {class: 'badge simulated'}, 'Simulated'),
+        image.adjustedAt !== null && html('span', {class: 'badge'}, 'Adjusted'),
+      ],
+      [...incompleteNotice(manifest, image), ...content(image, manifest.unit)],
     ),
-    pictures(image, unit),
-    readings(image, unit),
-    READING_NAMES.some(name => image.approximate[name]) &&
-      html('p', {class: 'muted'}, '≈ marks an approximate reading.'),
-    html(
-      'div',
-      {class: 'groups'},
-      titled(
-        'Radiometry',
-        factList([
-          ...radiometryFacts(image, unit),
-          ...adjustmentFacts(image, image.capturedRadiometry, unit),
-        ]),
-      ),
-      titled('Capture', factList(captureFacts(image, unit))),
-    ),
-    image.notes !== '' && titled('Notes', notes(image.notes)),
-    image.tags.length > 0 && titled('Tags', tagList(image.tags)),
   );

@@ -1,12 +1,29 @@
+import type {FigureName} from '../core/thermal/figures';
+import type {Point} from '../core/thermal/grid';
 import type {MarkerName} from '../core/thermal/markers';
-import {MARKER_SHAPES} from '../core/thermal/markers';
+import {MARKER_RADIUS, MARKER_SHAPES} from '../core/thermal/markers';
 import {svg} from './dom';
 
-/** Edged in black and white, to show on any colour. */
-export const marker = (name: MarkerName): SVGElement =>
-  svg(
-    'svg',
-    {class: `marker ${name}`, viewBox: '-19 -19 38 38', 'aria-hidden': 'true'},
-    svg('path', {class: 'edge', d: MARKER_SHAPES[name].path}),
-    svg('path', {d: MARKER_SHAPES[name].path}),
+export const hasMarker = (name: FigureName): name is MarkerName =>
+  name in MARKER_SHAPES;
+
+/** Edged in black, to show on any colour. */
+export const marker = (name: MarkerName, {x, y}: Point): SVGElement => {
+  const {path, colour} = MARKER_SHAPES[name];
+  return svg(
+    'g',
+    {class: `marker ${name}`, transform: `translate(${x} ${y})`},
+    svg('path', {class: 'edge', d: path}),
+    svg('path', {d: path, stroke: colour}),
   );
+};
+
+/** A marker by itself, to stand beside its reading. */
+export const markerKey = (name: MarkerName): SVGElement => {
+  const side = 2 * MARKER_RADIUS;
+  return svg(
+    'svg',
+    {viewBox: `0 0 ${side} ${side}`, 'aria-hidden': 'true'},
+    marker(name, {x: MARKER_RADIUS, y: MARKER_RADIUS}),
+  );
+};

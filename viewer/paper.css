@@ -1,9 +1,15 @@
-/* The report: the project first, then one image on each page. */
+/* The report: the project first, then each image from the top of a page. */
 @page {
-  margin: 15mm 11mm;
+  margin: 12mm 11mm 15mm;
+
+  /* A box on each edge keeps out Chromium's own date, title and file path. */
+  @top-left {
+    content: '';
+  }
 
   @bottom-right {
     content: 'Page ' counter(page) ' of ' counter(pages);
+    padding-right: 4mm;
     color: #5c5f66;
     font:
       8pt Roboto,
@@ -13,7 +19,10 @@
 }
 
 :root {
-  font-size: 9.5pt;
+  font-size: 10pt;
+  /* Or the white figures on the pictures would be darkened. */
+  -webkit-print-color-adjust: exact;
+  print-color-adjust: exact;
 }
 
 .on-screen {
@@ -24,65 +33,30 @@
   display: block;
 }
 
-/*
- * Fits A4 and Letter alike, so what fitToPaper.ts measures holds on both.
- * The padding is for a marker on a picture's edge.
- */
+/* Fills A4's width. The padding is for a marker on a picture's edge. */
 main {
-  width: 186mm;
-  padding: 0 3mm;
-}
-
-.summary {
-  margin-top: 2rem;
-  padding-top: 0.75rem;
-  border-top: 2px solid var(--text);
+  width: calc(var(--page-width) + 2rem);
+  padding: 0 1rem;
 }
 
 /* The break is forced because Safari ignores break-inside. */
 article {
   margin: 0;
   break-before: page;
-  break-inside: avoid;
 }
 
-.compact .frame {
-  --long-side: 60mm;
-}
+/* Firefox has no margin boxes, but it too repeats a table's head on each page. */
+.sheet {
+  display: table;
+  table-layout: fixed;
+  width: 100%;
 
-.columns .notes {
-  columns: 3;
-  column-rule: 1px solid var(--hairline);
-}
-
-.run-in {
-  .written {
-    white-space: normal;
+  > header {
+    display: table-header-group;
+    break-inside: avoid;
   }
 
-  .line-end::before {
-    content: ' ¶';
-    color: var(--muted);
+  > div {
+    display: table-cell;
   }
-
-  .tags li {
-    display: inline;
-    -webkit-box-decoration-break: clone;
-    box-decoration-break: clone;
-    padding-block: 0;
-  }
-}
-
-.small :is(.notes, .tags) {
-  font-size: 7pt;
-  line-height: 1.25;
-}
-
-.tiny .frame {
-  --long-side: 45mm;
-}
-
-.tiny :is(.notes, .tags) {
-  font-size: 5pt;
-  line-height: 1.2;
 }

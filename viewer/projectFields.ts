@@ -5,7 +5,7 @@ import {
   radiometryFacts,
 } from '../core/model/facts';
 import {FIELD_GROUPS} from '../core/model/project';
-import {factList, html, tagList, titled, userText} from './dom';
+import {factList, html, titled, titledTags, userText} from './dom';
 
 export const projectFields = ({
   project,
@@ -20,7 +20,6 @@ export const projectFields = ({
   return html(
     'section',
     {class: 'project'},
-    html('p', {class: 'muted on-paper'}, 'Thermal inspection report'),
     html('h1', {}, userText(project.name)),
     html('p', {class: 'muted'}, `Exported ${formatSiteTime(exportedAt)}`),
     html(
@@ -29,7 +28,7 @@ export const projectFields = ({
       ...groups,
       titled('Default radiometry', factList(radiometryFacts(defaults, unit))),
     ),
-    project.tags.length > 0 && titled('Project tags', tagList(project.tags)),
+    titledTags('Project tags', project.tags),
     html(
       'p',
       {class: 'muted on-screen'},

@@ -1,4 +1,7 @@
 @import './entry.css';
+@import './filterBar.css';
+@import './overview.css';
+@import './pictures.css';
 
 :root {
   --raised: #f2f3f5;
@@ -7,7 +10,8 @@
   --action: #0b4fd0;
   --hairline: #d9dbe0;
   --error: #c01818;
-  --page-width: 60rem;
+  --amber: #ffc233;
+  --page-width: 51rem;
 
   color-scheme: only light;
   color: var(--text);
@@ -29,7 +33,7 @@
 }
 
 main {
-  max-width: var(--page-width);
+  max-width: calc(var(--page-width) + 2rem);
   margin: 0 auto;
   padding: 1.5rem 1rem 3rem;
 }
@@ -66,7 +70,7 @@ dt {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  padding: 0.375rem max(1rem, (100% - var(--page-width)) / 2 + 1rem);
+  padding: 0.375rem max(1rem, (100% - var(--page-width)) / 2);
   background: #000;
   color: #fff;
   font-size: 1.25rem;
@@ -84,9 +88,13 @@ button {
   font-size: 1rem;
   cursor: pointer;
 
-  &:hover,
-  &:active {
+  &:enabled:is(:hover, :active) {
     filter: brightness(1.2);
+  }
+
+  &:disabled {
+    background: var(--muted);
+    cursor: default;
   }
 
   &:focus-visible {
@@ -102,16 +110,27 @@ button {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(22rem, 100%), 1fr));
   column-gap: 2rem;
+  font-size: 0.875rem;
 }
 
-.facts {
+.facts > div {
   display: grid;
-  grid-template-columns: 12rem minmax(0, 1fr);
-  align-content: start;
+  grid-template-columns: 10rem minmax(0, 1fr);
+  column-gap: 0.75rem;
+  padding: 0.2rem 0;
+  border-top: 1px solid var(--hairline);
+  break-inside: avoid;
+}
 
-  > * {
-    padding: 0.2rem 0;
-    border-top: 1px solid var(--hairline);
+.tagged {
+  display: flex;
+  align-items: baseline;
+  gap: 0.75rem;
+  margin-top: 0.75rem;
+
+  h3 {
+    flex: none;
+    margin: 0;
   }
 }
 
@@ -124,62 +143,51 @@ button {
   background: var(--raised);
 }
 
-.filters {
+.running-head {
   display: flex;
-  flex-wrap: wrap;
-  gap: 0.5rem 2rem;
-  margin-top: 1.5rem;
-  padding: 1rem;
-  background: var(--raised);
+  align-items: baseline;
+  gap: 0.75rem;
+  margin-bottom: 1rem;
+  padding-bottom: 0.35rem;
+  border-bottom: 2px solid var(--text);
+  white-space: nowrap;
 }
 
-.field {
-  position: relative;
-  flex: 1 1 12rem;
-  min-width: 0;
+.project-name {
+  flex: 1;
+  color: var(--muted);
+  text-align: right;
+  white-space: normal;
+  overflow-wrap: anywhere;
+}
 
-  label {
-    display: block;
-    font-weight: 500;
-  }
-
-  input,
-  select {
-    width: 100%;
-    height: 3rem;
-    border: 0;
-    border-bottom: 1px solid var(--muted);
-    border-radius: 0;
-    outline: 0;
-    background: none;
-    color: inherit;
-    font: inherit;
-  }
-
-  :focus {
-    border-bottom: 3px solid var(--action);
-  }
-
-  [aria-invalid='true'] {
-    border-bottom-color: var(--error);
-  }
-
-  ::placeholder {
-    color: var(--muted);
+@media screen {
+  .cover header {
+    display: none;
   }
 }
 
-#unit {
-  position: absolute;
-  right: 0;
-  line-height: 3rem;
-}
-
-#problem {
-  color: var(--error);
+.badge {
+  padding: 0 0.5em;
+  border: 1px solid var(--muted);
+  border-radius: 4px;
   font-size: 0.875rem;
+  font-weight: 500;
 }
 
-.summary {
-  margin-top: 1rem;
+.simulated {
+  border-color: #7a4b00;
+  background: var(--amber);
+}
+
+.warning {
+  margin: 0.75rem 0;
+  padding-left: 0.75rem;
+  border-left: 4px solid var(--amber);
+}
+
+.legend:not(:empty) {
+  margin-top: 0.75rem;
+  color: var(--muted);
+  font-size: 0.875rem;
 }

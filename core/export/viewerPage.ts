@@ -13,7 +13,7 @@ export interface PictureTools {
 
 const DATA_SLOT = '<!-- project data -->';
 
-/** 240 dpi at the width that the report gives a photo. */
+/** 220 dpi for a photo that is printed with its thermal picture. */
 const PHOTO_LONG_SIDE = 800;
 /** Shrinking a photo of this size or less would save too little for its time. */
 const SMALL_PHOTO_BYTES = 192 * 1024;

@@ -1,11 +1,22 @@
 import {pathToFileURL} from 'node:url';
 import {strFromU8, unzipSync} from 'fflate';
-import {outputOf, scratchFolder} from '../../core/export/testing/exports';
+import {scratchFolder} from '../../core/export/testing/exports';
 import {launchBrowser} from './browser';
+import {readPdf} from './pdf';
+
+/** Exports a project, and extracts index.html alone, as Windows does. */
+export const extractViewer = async (folder, project, options) => {
+  const entries = unzipSync((await project.exportZip(options)).bytes);
+  const file = folder.put('index.html', entries['viewer/index.html']);
+  return {
+    address: pathToFileURL(file).href,
+    manifest: JSON.parse(strFromU8(entries['project.json'])),
+  };
+};
 
 /**
- * Gives a function that exports a project, extracts index.html alone and opens
- * it offline. A test fails if its page asks for anything or logs an error.
+ * Gives a function that opens a project's viewer offline in Chromium.
+ * A test fails if its page asks for anything or logs an error.
  */
 export const setUpViewer = () => {
   const folder = scratchFolder();
@@ -22,9 +33,7 @@ export const setUpViewer = () => {
   afterAll(() => browser.close());
 
   return async (project, options) => {
-    const entries = unzipSync((await project.exportZip(options)).bytes);
-    const file = folder.put('index.html', entries['viewer/index.html']);
-    const address = pathToFileURL(file).href;
+    const {address, manifest} = await extractViewer(folder, project, options);
     // Far from any site, whose own time the report must still give.
     page = await browser.newPage({offline: true, timezoneId: 'Asia/Kathmandu'});
     page.on('request', request => {
@@ -38,16 +47,23 @@ export const setUpViewer = () => {
     return {
       page,
       problems,
-      manifest: JSON.parse(strFromU8(entries['project.json'])),
+      manifest,
       /** The numbers of the images on show. */
       shown: async () => {
         const titles = page.getByRole('heading', {level: 2});
         return (await titles.allTextContents()).map(t => Number(t.slice(-2)));
       },
-      /** The text of each page of the PDF, printed without backgrounds. */
-      print: async (format = 'A4') => {
-        const pdf = folder.put('report.pdf', await page.pdf({format}));
-        return outputOf('pdftotext', '-raw', pdf, '-').split('\f').slice(0, -1);
+      /** The cells of each row of the table. */
+      rows: () =>
+        page
+          .locator('tbody tr')
+          .evaluateAll(rows =>
+            rows.map(row => [...row.cells].map(cell => cell.innerText.trim())),
+          ),
+      /** The text of each page of the PDF. */
+      print: async (pdfOptions = {}) => {
+        const pdf = await page.pdf({format: 'A4', ...pdfOptions});
+        return readPdf(folder.put('report.pdf', pdf)).map(({text}) => text);
       },
     };
   };

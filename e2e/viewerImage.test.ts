@@ -1,0 +1,174 @@
+import {projectWith} from '../core/export/testing/exports';
+import {formatSiteTime} from '../core/model/facts';
+import {MARKER_NAMES} from '../core/thermal/markers';
+import {PALETTE_NAMES} from '../core/thermal/palettes';
+import {decodeImage, opaqueRgba} from '../core/thermal/pictures';
+import {adjust, openImage} from '../core/workspace/adjust';
+import {choicesOf} from '../core/workspace/rendition';
+import {tinyFrame} from '../core/workspace/testing/samples';
+import {describeNeeding} from '../testing/needs';
+import {setUpViewer} from './testing/viewerRig';
+
+const ENDS = {spot: {x: 0.9, y: 0.5}, reference: {x: 0.1, y: 0.5}};
+
+const boxesOf = locator =>
+  locator.evaluateAll(all => all.map(e => e.getBoundingClientRect().toJSON()));
+
+const overlap = (a, b) =>
+  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+
+const coloursOf = (skia, png) => {
+  const image = decodeImage(skia, Uint8Array.from(png));
+  const pixel = opaqueRgba(skia, {width: 1, height: 1});
+  return (x, y) => [...image.readPixels(Math.floor(x), Math.floor(y), pixel)];
+};
+
+const flatTextsOf = async locator =>
+  (await locator.allInnerTexts()).map(text => text.replace(/\s+/g, ' '));
+
+describeNeeding(['../shared', 'chromium'], "an image's entry", () => {
+  const openViewer = setUpViewer();
+
+  test('both pictures have hollow markers on their pixels, with values that hide none', async () => {
+    const points = {spot: {x: 0.6, y: 0.55}, reference: {x: 0.7, y: 0.55}};
+    const made = await projectWith([{capture: 'c2-breaker-panel', points}]);
+    const [image] = made.images;
+    const {page} = await openViewer(made);
+    const frames = await page.locator('.frame').all();
+    expect(frames).toHaveLength(2);
+    for (const frame of frames) {
+      const [picture] = await boxesOf(frame.locator('img'));
+      for (const name of MARKER_NAMES) {
+        const {x, y, fill} = await frame
+          .locator(`.${name}`)
+          .evaluate(marker => {
+            const {e, f} = marker.getScreenCTM();
+            return {x: e, y: f, fill: getComputedStyle(marker.lastChild).fill};
+          });
+        expect((x - picture.x) / picture.width).toBeCloseTo(image[`${name}X`]);
+        expect((y - picture.y) / picture.height).toBeCloseTo(image[`${name}Y`]);
+        expect(fill).toBe('none');
+      }
+      expect(await frame.locator('.label').allTextContents()).toEqual([
+        `MIN ${image.minC.toFixed(1)} °C`,
+        `MAX ${image.maxC.toFixed(1)} °C`,
+        `SPOT ${image.spotC.toFixed(1)} °C`,
+        `REF ${image.referenceC.toFixed(1)} °C`,
+      ]);
+      const markers = await boxesOf(frame.locator('.marker'));
+      for (const label of await boxesOf(frame.locator('.label'))) {
+        expect(markers.filter(marker => overlap(label, marker))).toEqual([]);
+      }
+    }
+  });
+
+  test("each figure of a scale stands at the picture's colour for that temperature", async () => {
+    // Most of it is cool, so AUTO's scale is far from linear.
+    const celsius = Array.from(
+      {length: 640},
+      (_, i) => 20 + 20 * (i / 639) ** 3,
+    );
+    const made = await projectWith(
+      PALETTE_NAMES.map(palette => ({frame: tinyFrame(celsius), palette})),
+    );
+    // The bar is as high as its picture.
+    await (
+      await made.host.openDatabase()
+    ).execute('UPDATE images SET gridHeight = 480');
+    const {page} = await openViewer(made);
+    for (const [i, image] of made.images.entries()) {
+      const picture = coloursOf(
+        made.host.skia,
+        await made.host.files.read(image.thermalPngPath),
+      );
+      const scale = page.locator('.scale').nth(i);
+      const bar = coloursOf(
+        made.host.skia,
+        await scale.getByRole('img').screenshot(),
+      );
+      const [{top, width, height}] = await boxesOf(scale.getByRole('img'));
+      const figures = (await scale.locator('.tick').allInnerTexts()).map(
+        parseFloat,
+      );
+      expect([figures.length, figures[0], figures[4]]).toEqual([5, 40, 20]);
+      expect(figures[2]).toBeLessThan(29);
+      (await boxesOf(scale.locator('.tick'))).forEach(({y}, n) => {
+        const row = Math.min(Math.max(y - top, 2), height - 3);
+        const onBar = bar(width / 2, row);
+        const column = celsius.findIndex(value => value >= figures[n]);
+        picture(column, 0).forEach((value, channel) =>
+          expect(Math.abs(value - onBar[channel])).toBeLessThan(14),
+        );
+      });
+    }
+  });
+
+  test.each([
+    ['C', ['50.0', '>110.0', '≈50.0'], '−20 to 120'],
+    ['F', ['90.0', '>198.0', '≈90.0'], '−4 to 248'],
+  ])(
+    'ΔT in °%s is a figure, a bound, approximate or unknown',
+    async (unit, deltas, range) => {
+      const frames = [
+        tinyFrame([10, 20, 60]),
+        tinyFrame([10, 20, 150]),
+        tinyFrame([10, 20, 60], {roughCalibration: true}),
+        tinyFrame([130, 20, 150]),
+      ];
+      const made = await projectWith(
+        frames.map(frame => ({frame, points: ENDS})),
+      );
+      const {page} = await openViewer(made, {unit});
+      const readings = await flatTextsOf(page.locator('.readings'));
+      expect(readings.map(text => text.split('ΔT ')[1])).toEqual([
+        ...deltas.map(delta => `${delta} °${unit}`),
+        '–',
+      ]);
+      expect(readings[0]).toContain(
+        unit === 'C' ? 'REF 10.0 °C' : 'REF 50.0 °F',
+      );
+
+      const outside = `Part of the picture is outside the demo’s range, ${range} °${unit}.`;
+      const delta = 'ΔT is SPOT minus REF.';
+      expect(await flatTextsOf(page.locator('article .legend'))).toEqual([
+        delta,
+        `${outside} ${delta}`,
+        `${delta} ≈ marks an approximate reading.`,
+        `${outside} ${delta} It is unknown (–) where both lie beyond the same end of the range.`,
+      ]);
+    },
+  );
+
+  test('an adjusted image says when, and what differed at the shutter', async () => {
+    const made = await projectWith([{capture: 'c2-breaker-panel'}, {}]);
+    const opened = await openImage(made.workspace, made.images[0].id);
+    const choices = choicesOf(opened.image);
+    const {adjustedAt} = await adjust(made.workspace, opened, {
+      ...choices,
+      radiometry: {...choices.radiometry, emissivity: 0.65},
+      quarterTurns: 1,
+    });
+    const {page} = await openViewer(made);
+    const [adjusted, untouched] = await flatTextsOf(page.getByRole('article'));
+    expect(adjusted).toMatch(/^Image 01 Adjusted .* Emissivity 0\.65 /);
+    expect(adjusted).toContain(
+      `Adjusted ${formatSiteTime(adjustedAt)} Emissivity at capture 0.95 Capture`,
+    );
+    expect(untouched).not.toMatch(/Adjusted|at capture/);
+    const turned = await boxesOf(page.getByAltText(/ 1$/));
+    expect(turned.map(({width, height}) => width / height)).toEqual(
+      Array(2).fill(expect.closeTo(3 / 4)),
+    );
+  });
+
+  test('a narrow window cuts nothing off', async () => {
+    const made = await projectWith([
+      {capture: 'c2-breaker-panel', points: ENDS},
+    ]);
+    const {page} = await openViewer(made);
+    await page.setViewportSize({width: 360, height: 640});
+    expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(
+      360,
+    );
+  });
+});

@@ -1,0 +1,36 @@
+import type {Damage, ExportedImage, Manifest} from '../core/export/manifest';
+import {fileNumber} from '../core/export/manifest';
+import {html} from './dom';
+
+const isAmong = (images: ExportedImage[], {number}: Damage): boolean =>
+  images.some(image => image.number === number);
+
+/** Those that have no record left, so that no filter can judge them. */
+export const lostImages = ({images, damaged}: Manifest): Damage[] =>
+  damaged.filter(damage => !isAmong(images, damage));
+
+/** Names all damage but that of the images which the filter left out. */
+export const damageNotice = (
+  {images, damaged}: Manifest,
+  listed: ExportedImage[],
+): HTMLElement[] => {
+  const lines = damaged
+    .filter(damage => isAmong(listed, damage) || !isAmong(images, damage))
+    .map(damage =>
+      html('p', {}, `Image ${fileNumber(damage)}: ${damage.problem}.`),
+    );
+  const title = html('strong', {}, 'Damaged or missing');
+  return lines.length > 0
+    ? [html('div', {class: 'warning'}, title, ...lines)]
+    : [];
+};
+
+export const incompleteNotice = (
+  {damaged}: Manifest,
+  {number}: ExportedImage,
+): HTMLElement[] =>
+  damaged
+    .filter(damage => damage.number === number)
+    .map(({problem}) =>
+      html('p', {class: 'warning'}, `This image is incomplete: ${problem}.`),
+    );

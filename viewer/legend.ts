@@ -1,0 +1,17 @@
+import type {Figure} from '../core/thermal/figures';
+import {NO_FIGURE} from '../core/thermal/figures';
+
+const EXPLANATIONS: [(figure: Figure) => boolean, string][] = [
+  [({name}) => name === 'delta', 'ΔT is SPOT minus REF.'],
+  [
+    ({text}) => text === null,
+    `It is unknown (${NO_FIGURE}) where both lie beyond the same end of the range.`,
+  ],
+  [({text}) => Boolean(text?.includes('≈')), '≈ marks an approximate reading.'],
+];
+
+/** What a customer needs to be told to read these figures. */
+export const explainFigures = (figures: Figure[]): string[] =>
+  EXPLANATIONS.filter(([applies]) => figures.some(applies)).map(
+    ([, sentence]) => sentence,
+  );

@@ -1,0 +1,49 @@
+.summary {
+  margin: 1.5rem 0 0.5rem;
+  break-after: avoid;
+}
+
+@media screen {
+  .listed {
+    overflow-x: auto;
+  }
+}
+
+.findings {
+  width: 100%;
+  min-width: 40rem;
+  border-spacing: 0;
+  font-size: 0.875rem;
+
+  tr {
+    break-inside: avoid;
+  }
+
+  th,
+  td {
+    padding: 0.3rem 0 0.3rem 1rem;
+    border-bottom: 1px solid var(--hairline);
+    text-align: left;
+    vertical-align: baseline;
+  }
+
+  thead th {
+    border-color: var(--text);
+  }
+
+  tr > :first-child {
+    width: 0;
+    padding-left: 0;
+  }
+
+  tr > :last-child {
+    width: 20%;
+  }
+
+  .figure {
+    width: 0;
+    text-align: right;
+    white-space: nowrap;
+    font-variant-numeric: tabular-nums;
+  }
+}
