@@ -129,7 +129,7 @@ describeNeeding(['../shared', 'chromium'], "an image's entry", () => {
       );
 
       const outside = `Part of the picture is outside the demo’s range, ${range} °${unit}.`;
-      const delta = 'ΔT is SPOT minus REF.';
+      const delta = 'ΔT is SPOT minus REF, before rounding.';
       expect(await flatTextsOf(page.locator('article .legend'))).toEqual([
         delta,
         `${outside} ${delta}`,

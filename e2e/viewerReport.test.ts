@@ -83,7 +83,7 @@ describeNeeding(['../shared', 'chromium', 'pdftotext'], 'the report', () => {
     await page.getByLabel('Max above').fill('100');
     const [cover] = await print();
     expect(cover.replace(/\s+/g, ' ')).toContain(
-      '1 of 3 images · Filter: max above 100 °C Image Note MAX SPOT ΔT Tags 03 Fuse F3 >120 °C >120 °C >90.0 °C fuse ΔT is SPOT minus REF.',
+      '1 of 3 images · Filter: max above 100 °C Image Note MAX SPOT ΔT Tags 03 Fuse F3 >120 °C >120 °C >90.0 °C fuse ΔT is SPOT minus REF, before rounding.',
     );
   });
 

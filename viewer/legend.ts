@@ -2,7 +2,7 @@ import type {Figure} from '../core/thermal/figures';
 import {NO_FIGURE} from '../core/thermal/figures';
 
 const EXPLANATIONS: [(figure: Figure) => boolean, string][] = [
-  [({name}) => name === 'delta', 'ΔT is SPOT minus REF.'],
+  [({name}) => name === 'delta', 'ΔT is SPOT minus REF, before rounding.'],
   [
     ({text}) => text === null,
     `It is unknown (${NO_FIGURE}) where both lie beyond the same end of the range.`,

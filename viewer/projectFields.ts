@@ -16,7 +16,7 @@ export const projectFields = ({
     const facts = projectFacts(project, fields);
     return facts.length > 0 && titled(title, factList(facts));
   });
-  const defaults = JSON.parse(project.defaultRadiometryJson);
+  const defaults = JSON.parse(project.defaultRadiometryJson ?? 'null');
   return html(
     'section',
     {class: 'project'},
@@ -26,7 +26,8 @@ export const projectFields = ({
       'div',
       {class: 'groups'},
       ...groups,
-      titled('Default radiometry', factList(radiometryFacts(defaults, unit))),
+      defaults &&
+        titled('Default radiometry', factList(radiometryFacts(defaults, unit))),
     ),
     titledTags('Project tags', project.tags),
     html(

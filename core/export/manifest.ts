@@ -2,7 +2,7 @@ import omit from 'lodash-es/omit';
 import pick from 'lodash-es/pick';
 import type {PathField, ThermalImage} from '../model/image';
 import {capturedRendition, PATH_FIELDS} from '../model/image';
-import type {Project} from '../model/project';
+import type {Project, ProjectSummary} from '../model/project';
 import {TEXT_FIELDS} from '../model/project';
 import {deltaOf} from '../thermal/delta';
 import {fieldsFor} from '../thermal/fieldsFor';
@@ -10,12 +10,16 @@ import type {Radiometry} from '../thermal/radiometry';
 import {radiometryOf} from '../thermal/radiometry';
 import type {Unit} from '../thermal/units';
 
-export interface ExportedProject extends Omit<
+/** These have no blank value, so they are null where damage has cost them. */
+type NeverBlank =
+  'inspectionType' | 'inspectionDate' | 'createdAt' | 'updatedAt';
+
+export type ExportedProject = Omit<
   Project,
-  'defaultRadiometry' | 'liveRadiometry'
-> {
-  defaultRadiometryJson: string;
-}
+  'defaultRadiometry' | 'liveRadiometry' | NeverBlank
+> & {
+  [Field in NeverBlank]: Project[Field] | null;
+} & {defaultRadiometryJson: string | null};
 
 const INTERNAL_FIELDS = ['quarterTurns', 'gridNotes', 'asCaptured'] as const;
 
@@ -55,13 +59,21 @@ export const MANIFEST_NAME = 'project.json';
 export const fileNumber = ({number}: Pick<ThermalImage, 'number'>): string =>
   String(number).padStart(2, '0');
 
-export const exportedProject = (project: Project): ExportedProject => ({
-  // Named one by one, since a project summary also holds a stored path.
-  ...pick(project, 'id', 'name', 'status', ...TEXT_FIELDS),
-  ...pick(project, 'inspectionType', 'inspectionDate'),
-  defaultRadiometryJson: JSON.stringify(project.defaultRadiometry),
-  ...pick(project, 'tags', 'createdAt', 'updatedAt'),
-});
+export const exportedProject = (project: ProjectSummary): ExportedProject => {
+  const known = <Field extends keyof Project>(field: Field) =>
+    project.unreadableFields.includes(field) ? null : project[field];
+  const radiometry = known('defaultRadiometry');
+  return {
+    // Named one by one, since a project summary also holds a stored path.
+    ...pick(project, 'id', 'name', 'status', ...TEXT_FIELDS),
+    inspectionType: known('inspectionType'),
+    inspectionDate: known('inspectionDate'),
+    defaultRadiometryJson: radiometry && JSON.stringify(radiometry),
+    tags: project.tags,
+    createdAt: known('createdAt'),
+    updatedAt: known('updatedAt'),
+  };
+};
 
 export const exportedImage = (
   image: ThermalImage,

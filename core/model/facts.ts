@@ -29,14 +29,19 @@ export const formatSiteClock = (iso: string): string =>
 export const formatSiteTime = (iso: string): string =>
   `${formatDay(iso)}, ${iso.slice(11, 19)} (UTC${/[+-]\d\d:\d\d$/.exec(iso)?.[0] ?? '+00:00'})`;
 
-type DescribedProject = Pick<ProjectFields, GroupedField>;
+type DescribedProject = {[Field in GroupedField]: ProjectFields[Field] | null};
 
-const fieldText = (project: DescribedProject, field: GroupedField): string => {
+const fieldText = (
+  project: DescribedProject,
+  field: GroupedField,
+): string | null => {
   switch (field) {
     case 'inspectionType':
-      return INSPECTION_TYPE_LABELS[project.inspectionType];
+      return (
+        project.inspectionType && INSPECTION_TYPE_LABELS[project.inspectionType]
+      );
     case 'inspectionDate':
-      return formatDay(project.inspectionDate);
+      return project.inspectionDate && formatDay(project.inspectionDate);
     default:
       return project[field];
   }
@@ -50,7 +55,7 @@ export const projectFacts = (
   fields
     .map(field => ({
       label: FIELD_LABELS[field],
-      value: fieldText(project, field),
+      value: fieldText(project, field) ?? '',
     }))
     .filter(({value}) => value);
 

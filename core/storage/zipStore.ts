@@ -1,5 +1,5 @@
 import type {ExportRecord} from '../model/exportRecord';
-import type {Project} from '../model/project';
+import type {ProjectSummary} from '../model/project';
 import type {Database} from './database';
 import type {FileCheck} from './files';
 import type {Housekeeper} from './housekeeper';
@@ -12,7 +12,7 @@ import {EXPORTS} from './tables';
 
 /** A project as it stood at one moment. */
 export interface ProjectRows extends ProjectImages {
-  project: Project;
+  project: ProjectSummary;
   /** By stored path. */
   checks: Map<string, FileCheck>;
 }

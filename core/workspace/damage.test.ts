@@ -14,8 +14,14 @@ import {capture} from './capture';
 import {exportProject} from './exportProject';
 import {rescueFiles} from './rescue';
 import {search} from './search';
-import {projectFields, captureRequest} from './testing/samples';
-import {openSite, pathsOf, sceneFrame, storedPaths} from './testing/site';
+import {captureRequest, projectFields} from './testing/samples';
+import {
+  manifestOf,
+  openSite,
+  pathsOf,
+  sceneFrame,
+  storedPaths,
+} from './testing/site';
 import {openWorkspace} from './workspace';
 
 const newFolder = scratchFolders();
@@ -85,6 +91,20 @@ test('a damaged project is named, keeps its sound fields and its images, and is 
   expect(await site.exportZip()).toMatchObject({record: {imageCount: 2}});
   await projects.update(site.id, damaged);
   expect(await projects.get(site.id)).toMatchObject({unreadableFields: []});
+});
+
+test('what a damaged project has lost is not made up in its export', async () => {
+  await execute(
+    "UPDATE projects SET inspectionDate = '2027-01-0v', inspectionType = 'rolar', defaultRadiometryJson = '{'",
+  );
+  const {record} = await site.exportZip();
+  const {project} = manifestOf(await site.host.files.read(record.filePath));
+  expect(project).toMatchObject({
+    name: 'Panel A',
+    inspectionDate: null,
+    defaultRadiometryJson: null,
+  });
+  expect(projectFacts(project)).toEqual([]);
 });
 
 test('a damaged row never makes a deletion take other folders', async () => {
