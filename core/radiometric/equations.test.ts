@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import {CALIBRATION} from '../camera/simulated/sensor';
-import {CODE_COLD, CODE_OVERFLOW} from '../thermal/grid';
+import {CODE_COLD, CODE_OVERFLOW, toCode} from '../thermal/grid';
 import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
+import {tally} from '../thermal/tally';
 import {readCameraInfo} from './cameraInfo';
 import {createConverter, equationsFor} from './equations';
 import {cameraInfo} from './testing/buildFile';
@@ -69,4 +70,63 @@ test('with F under 1, a count past the hot end overflows', () => {
   expect(codesOf({...CALIBRATION, f: 0.5}, mirror, 60_000)).toEqual([
     CODE_OVERFLOW,
   ]);
+});
+
+test('the ends of the counts are no temperature, even where the equations give one', () => {
+  const calibration = {...CALIBRATION, o: 5000};
+  const {celsiusOf} = equationsFor(calibration, FACTORY_RADIOMETRY);
+  expect([0, 0xffff].map(celsiusOf).every(Number.isFinite)).toBe(true);
+  expect(codesOf(calibration, FACTORY_RADIOMETRY, 0, 0xffff)).toEqual([
+    CODE_COLD,
+    CODE_OVERFLOW,
+  ]);
+});
+
+describe('a converter that is used again and again', () => {
+  // Narrow spans, so that counts repeat and neighbours share a code.
+  const anyCount = fc.oneof(
+    fc.constantFrom(0, 0xffff),
+    fc.integer({min: 1, max: 3}),
+    fc.integer({min: 16_000, max: 16_008}),
+    fc.integer({min: 60_000, max: 60_008}),
+    fc.nat(0xffff),
+  );
+  const anyPictures = fc.array(
+    fc.array(anyCount, {minLength: 1, maxLength: 40}).map(row => ({
+      width: row.length,
+      height: 1,
+      values: Uint16Array.from(row),
+    })),
+    {minLength: 1, maxLength: 3},
+  );
+
+  const forAnyGrid = check =>
+    fc.assert(
+      fc.property(
+        fc.tuple(anyRadiometry, anyRadiometry),
+        anyPictures,
+        (radiometries, pictures) => {
+          for (const radiometry of radiometries) {
+            const convert = createConverter(CALIBRATION, radiometry);
+            pictures.forEach(counts =>
+              check(convert(counts), counts, radiometry),
+            );
+          }
+        },
+      ),
+    );
+
+  test('gives every pixel the code of its own count', () => {
+    forAnyGrid(({codes}, {values}, radiometry) => {
+      const {celsiusOf} = equationsFor(CALIBRATION, radiometry);
+      const ends = {0: CODE_COLD, 0xffff: CODE_OVERFLOW};
+      expect(codes).toEqual(
+        values.map(count => ends[count] ?? toCode(celsiusOf(count))),
+      );
+    });
+  });
+
+  test('gives the tally that a pass over the grid gives', () => {
+    forAnyGrid(grid => expect(grid.tally).toEqual(tally(grid.codes)));
+  });
 });

@@ -1,12 +1,18 @@
 import type {Grid, Size} from '../thermal/grid';
-import {CODE_OVERFLOW, toCode} from '../thermal/grid';
+import {CODE_COLD, CODE_OVERFLOW, toCode} from '../thermal/grid';
 import type {Radiometry} from '../thermal/radiometry';
+import type {Tally} from '../thermal/tally';
+import {censusOf, tallyByCensus} from './census';
+import {lookUp} from './lookUp';
 
 export const ZERO_C_IN_K = 273.15;
 /** The highest count, at which a sensor is saturated. */
 export const COUNT_SATURATED = 0xffff;
 
-/** What a sensor measured, row by row from the top left. */
+/**
+ * What a sensor measured, row by row from the top left. `values` spans its
+ * whole buffer, and does not change once it has been converted.
+ */
 export interface Counts extends Size {
   values: Uint16Array;
 }
@@ -67,6 +73,30 @@ const airTransmission = (
   return x * passed(alpha1, beta1) + (1 - x) * passed(alpha2, beta2);
 };
 
+/** A count is `gain` times the object's own signal, plus `stray`. */
+interface LightPath {
+  gain: number;
+  /** What the window, the air and reflection add. */
+  stray: number;
+}
+
+export const lightPathFor = (
+  calibration: Calibration,
+  radiometry: Radiometry,
+): LightPath => {
+  const {windowK, windowTransmission: w} = calibration;
+  const conditions = toConditions(radiometry);
+  const {emissivity, reflectedK, airK} = conditions;
+  const tau = airTransmission(calibration, conditions);
+  return {
+    gain: w * tau * emissivity,
+    stray:
+      (1 - w) * signal(calibration, windowK) +
+      w * (1 - tau) * signal(calibration, airK) +
+      w * tau * (1 - emissivity) * signal(calibration, reflectedK),
+  };
+};
+
 export interface Equations {
   /** −Infinity or Infinity where a count is too low or too high to explain. */
   celsiusOf(count: number): number;
@@ -78,16 +108,8 @@ export const equationsFor = (
   calibration: Calibration,
   radiometry: Radiometry,
 ): Equations => {
-  const {r1, r2, b, f, o, windowK, windowTransmission: w} = calibration;
-  const conditions = toConditions(radiometry);
-  const {emissivity, reflectedK, airK} = conditions;
-  const tau = airTransmission(calibration, conditions);
-  // count = gain × the object's own signal + what window, air and reflection add
-  const gain = w * tau * emissivity;
-  const stray =
-    (1 - w) * signal(calibration, windowK) +
-    w * (1 - tau) * signal(calibration, airK) +
-    w * tau * (1 - emissivity) * signal(calibration, reflectedK);
+  const {r1, r2, b, f, o} = calibration;
+  const {gain, stray} = lightPathFor(calibration, radiometry);
   return {
     celsiusOf: count => {
       const radiance = (count - stray) / gain + o;
@@ -102,25 +124,34 @@ export const equationsFor = (
   };
 };
 
-export type Converter = (counts: Counts) => Grid;
+/** The tally spares a second pass over the grid. */
+export type Converter = (counts: Counts) => Grid & {tally: Tally};
 
-/** Solves every count once, so that a frame costs one lookup per pixel. */
+/** Each conversion fills the entries that it reads. */
+const sharedTable = new Uint16Array(COUNT_SATURATED + 1);
+
+/** Solves only the counts that occur, once each. A pixel then costs one lookup. */
 export const createConverter = (
   calibration: Calibration,
   radiometry: Radiometry,
 ): Converter => {
   const {celsiusOf} = equationsFor(calibration, radiometry);
-  const table = new Uint16Array(COUNT_SATURATED + 1);
-  for (let count = 0; count < COUNT_SATURATED; count++) {
-    table[count] = toCode(celsiusOf(count));
-  }
-  table[COUNT_SATURATED] = CODE_OVERFLOW;
   return ({width, height, values}) => {
-    const {length} = values;
-    const codes = new Uint16Array(length);
-    for (let i = 0; i < length; i++) {
-      codes[i] = table[values[i]];
+    const codeByCount = sharedTable;
+    const census = censusOf(values);
+    const {distinct} = census;
+    for (let i = 0, end = distinct.length; i < end; i += 1) {
+      const count = distinct[i];
+      codeByCount[count] = toCode(celsiusOf(count));
     }
-    return {width, height, codes};
+    // At either end of what it can count, a sensor has measured nothing.
+    codeByCount[0] = CODE_COLD;
+    codeByCount[COUNT_SATURATED] = CODE_OVERFLOW;
+    return {
+      width,
+      height,
+      codes: lookUp(values, codeByCount),
+      tally: tallyByCensus(census, lookUp(distinct, codeByCount)),
+    };
   };
 };

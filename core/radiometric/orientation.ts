@@ -54,19 +54,26 @@ export const readOrientation = (segments: Segment[]): Orientation => {
 export const turnedSize = ({width, height}: Size, {swap}: Orientation): Size =>
   swap ? {width: height, height: width} : {width, height};
 
+/** Counts that are upright already are returned as they are, not copied. */
 export const uprightCounts = (
   counts: Counts,
   orientation: Orientation,
 ): Counts => {
   const {swap, flipX, flipY} = orientation;
+  if (!swap && !flipX && !flipY) {
+    return counts;
+  }
   const {width, height} = turnedSize(counts, orientation);
+  const [columnStep, rowStep] = swap ? [height, 1] : [1, width];
+  const firstColumn = flipX ? width - 1 : 0;
+  const step = flipX ? -columnStep : columnStep;
+  const stored = counts.values;
   const values = new Uint16Array(width * height);
-  for (let y = 0; y < height; y++) {
-    const row = flipY ? height - 1 - y : y;
-    for (let x = 0; x < width; x++) {
-      const column = flipX ? width - 1 - x : x;
-      values[y * width + x] =
-        counts.values[swap ? column * height + row : row * width + column];
+  for (let y = 0, to = 0; y < height; y++) {
+    let from =
+      (flipY ? height - 1 - y : y) * rowStep + firstColumn * columnStep;
+    for (const end = to + width; to < end; to += 1, from += step) {
+      values[to] = stored[from];
     }
   }
   return {width, height, values};

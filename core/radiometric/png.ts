@@ -1,7 +1,15 @@
-import {strFromU8, strToU8, Unzlib, zlibSync} from 'fflate';
+import {strFromU8, strToU8, zlibSync} from 'fflate';
+import {
+  Z_FINISH,
+  Z_STREAM_END,
+  zlibInflate,
+  zlibInflateInit2,
+  ZStream,
+} from 'pako';
 import {crc32} from '../crc32';
 import type {Size} from '../thermal/grid';
 import {concat, viewOf} from './bytes';
+import {FILTER_NONE, PIXEL_BYTES, UNFILTERS} from './pngFilters';
 import {damaged, Refusal} from './refusal';
 
 // Picture decoders cut samples to 8 bits, so counts need a PNG codec of their own.
@@ -10,11 +18,11 @@ export const PNG_START = Uint8Array.of(137, 80, 78, 71, 13, 10, 26, 10);
 const HEADER_END = 33;
 /** Depth 16, greyscale, deflate, adaptive filters, not interlaced. */
 const GREY_16 = [16, 0, 0, 0, 0];
-const PIXEL_BYTES = 2;
-const FILTER_UP = 2;
-/** Deflate expands at most a thousandfold, so one step yields at most 17 MB. */
-const INFLATE_STEP = 16_384;
-
+/** With this much room to spare, pako stays on its fast path to the end. */
+const LONGEST_MATCH = 258;
+const ZLIB_HEAD_BYTES = 2;
+/** The widest window, and by its sign no zlib head or checksum. */
+const RAW_DEFLATE = -15;
 /** Cameras write one for each 8 KB, and each one read takes memory. */
 const MAX_CHUNKS = 10_000;
 
@@ -54,45 +62,27 @@ export const readPng = (png: Uint8Array): Size & {compressed: Uint8Array} => {
   };
 };
 
-/** Inflates in steps, to stop as soon as the data outgrows its stated size. */
+/**
+ * Stops where the data outgrows its stated size. Under Hermes pako takes half
+ * of fflate's time, without zlib's checksum, which the chunks' own make needless.
+ */
 const inflateExactly = (compressed: Uint8Array, length: number): Uint8Array => {
-  const whole = new Uint8Array(length);
-  let filled = 0;
-  const stream = new Unzlib(part => {
-    whole.set(part, filled);
-    filled += part.length;
+  const input = compressed.subarray(ZLIB_HEAD_BYTES);
+  const stream = Object.assign(new ZStream(), {
+    input,
+    avail_in: input.length,
+    output: new Uint8Array(length + LONGEST_MATCH),
+    avail_out: length + LONGEST_MATCH,
   });
-  try {
-    for (let at = 0; at < compressed.length; at += INFLATE_STEP) {
-      const end = at + INFLATE_STEP;
-      stream.push(compressed.subarray(at, end), end >= compressed.length);
-    }
-  } catch {
+  zlibInflateInit2(stream, RAW_DEFLATE);
+  if (
+    zlibInflate(stream, Z_FINISH) !== Z_STREAM_END ||
+    stream.total_out !== length
+  ) {
     throw broken();
   }
-  if (filled !== length) {
-    throw broken();
-  }
-  return whole;
+  return stream.output;
 };
-
-const paeth = (left: number, up: number, corner: number): number => {
-  const fromLeft = Math.abs(up - corner);
-  const fromUp = Math.abs(left - corner);
-  const fromCorner = Math.abs(left + up - 2 * corner);
-  if (fromLeft <= fromUp && fromLeft <= fromCorner) {
-    return left;
-  }
-  return fromUp <= fromCorner ? up : corner;
-};
-
-const PREDICTORS: (typeof paeth)[] = [
-  () => 0,
-  left => left,
-  (_, up) => up,
-  (left, up) => (left + up) >> 1,
-  paeth,
-];
 
 /** The bytes of the samples, in the order stored. `size` is what they must fill. */
 export const decodeGrey16 = (png: Uint8Array, size: Size): Uint8Array => {
@@ -108,21 +98,16 @@ export const decodeGrey16 = (png: Uint8Array, size: Size): Uint8Array => {
   const stride = width * PIXEL_BYTES;
   const rows = inflateExactly(compressed, (stride + 1) * height);
   const samples = new Uint8Array(stride * height);
-  for (let y = 0, from = 0, to = 0; y < height; y++) {
-    const predict = PREDICTORS[rows[from++]];
-    if (!predict) {
+  let above = new Uint8Array(stride);
+  for (let y = 0; y < height; y++) {
+    const start = y * (stride + 1);
+    const unfilter = UNFILTERS[rows[start]];
+    if (!unfilter) {
       throw broken();
     }
-    for (let x = 0; x < stride; x++, to++) {
-      const hasLeft = x >= PIXEL_BYTES;
-      samples[to] =
-        rows[from++] +
-        predict(
-          hasLeft ? samples[to - PIXEL_BYTES] : 0,
-          y > 0 ? samples[to - stride] : 0,
-          hasLeft && y > 0 ? samples[to - stride - PIXEL_BYTES] : 0,
-        );
-    }
+    const row = samples.subarray(y * stride, (y + 1) * stride);
+    unfilter(rows.subarray(start + 1, start + 1 + stride), above, row);
+    above = row;
   }
   return samples;
 };
@@ -135,23 +120,22 @@ const chunk = (type: string, ...parts: Uint8Array[]): Uint8Array[] => {
   return [u32(body.length - type.length), body, u32(crc32(body))];
 };
 
+/** Not compressed: that would save some 60 % of the size, but take ten times as long at the shutter. */
 export const encodeGrey16 = (
   samples: Uint8Array,
   {width, height}: Size,
 ): Uint8Array => {
   const stride = width * PIXEL_BYTES;
   const rows = new Uint8Array((stride + 1) * height);
-  for (let y = 0, from = 0, to = 0; y < height; y++) {
-    rows[to++] = FILTER_UP;
-    for (let x = 0; x < stride; x++, from++) {
-      rows[to++] = samples[from] - (y > 0 ? samples[from - stride] : 0);
-    }
+  for (let y = 0; y < height; y++) {
+    const start = y * (stride + 1);
+    rows[start] = FILTER_NONE;
+    rows.set(samples.subarray(y * stride, (y + 1) * stride), start + 1);
   }
   return concat([
     PNG_START,
     ...chunk('IHDR', u32(width), u32(height), Uint8Array.from(GREY_16)),
-    // Sensor noise leaves little for the slower levels to find.
-    ...chunk('IDAT', zlibSync(rows, {level: 1})),
+    ...chunk('IDAT', zlibSync(rows, {level: 0})),
     ...chunk('IEND'),
   ]);
 };

@@ -1,4 +1,4 @@
-import {concat, startsWith, viewOf} from './bytes';
+import {concat, startsWith} from './bytes';
 import type {Counts} from './equations';
 import type {FffRecord} from './fff';
 import {
@@ -21,12 +21,10 @@ const toValues = (samples: Uint8Array, length: number, little: boolean) => {
   if (samples.length < length * 2) {
     throw damaged('its temperature data is cut short');
   }
-  const view = viewOf(samples);
   const values = new Uint16Array(length);
-  for (let i = 0; i < length; i++) {
-    values[i] = view.getUint16(i * 2, little);
-  }
-  return values;
+  // Typed arrays are little-endian on every phone and desktop.
+  new Uint8Array(values.buffer).set(samples.subarray(0, length * 2));
+  return little ? values : values.map(value => (value << 8) | (value >> 8));
 };
 
 export const readRawData = ({subtype, bytes}: FffRecord): Counts => {

@@ -38,7 +38,10 @@ describe('counts', () => {
   });
 
   test.each([0, 1, 2, 3, 4])('are read through PNG filter %i', filter => {
-    const values = Array.from({length: 400}, (_, i) => (i * i * 2654) % 65_521);
+    // Half are from a few values, which makes the ties that a filter must break.
+    const values = Array.from({length: 400}, (_, i) =>
+      i < 200 ? (i * i * 2654) % 65_521 : (((i * i * i) % 11) % 4) * 0x0101,
+    );
     const raw = rawData({subtype: 3, filter, values, width: 20, height: 20});
     expect(countsOf({records: [raw, cameraInfo()]})).toEqual(values);
   });

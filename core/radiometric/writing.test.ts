@@ -99,17 +99,14 @@ const exiftool = (file, ...options) =>
 const tagsOf = file =>
   JSON.parse(exiftool(file, '-j', '-n', '-FLIR:all', '-*GPS*'))[0];
 
-/** Exiftool hands over the PNG, whose rows each hold the change from the last. */
+/** Exiftool hands over the PNG, whose rows are not filtered. */
 const countsByExiftool = file => {
   const png = exiftool(file, '-b', '-RawThermalImage');
   const stride = png.readUInt32BE(16) * 2;
   const rows = inflateSync(png.subarray(41, 41 + png.readUInt32BE(33)));
-  const samples = Buffer.alloc(stride * png.readUInt32BE(20));
-  for (let i = 0; i < samples.length; i++) {
-    const above = i < stride ? 0 : samples[i - stride];
-    samples[i] = rows[i + ((i / stride) | 0) + 1] + above;
-  }
-  return samples;
+  const isFilterByte = at => at % (stride + 1) === 0;
+  expect(rows.some((byte, at) => isFilterByte(at) && byte !== 0)).toBe(false);
+  return rows.filter((_, at) => !isFilterByte(at));
 };
 
 const expectExiftoolToRead = (file, {counts, model}) => {
