@@ -68,6 +68,27 @@ describeNeeding(['chromium'], "the web host's page", () => {
     ]);
   });
 
+  test('an idle page reads its storage well before a private window would drop it', async () => {
+    const {page} = await rig.open();
+    await page.clock.install();
+    await page.addInitScript(`{
+      const {keys} = FileSystemDirectoryHandle.prototype;
+      window.listings = 0;
+      FileSystemDirectoryHandle.prototype.keys = function () {
+        window.listings++;
+        return keys.call(this);
+      };
+    }`);
+    await page.reload();
+    await heading(page, 'Level 1: appear');
+    for (let spell = 0; spell < 3; spell++) {
+      const before = await page.evaluate('window.listings');
+      await page.clock.fastForward('05:00');
+      await page.evaluate('navigator.storage.getDirectory().then(() => {})');
+      expect(await page.evaluate('window.listings')).toBeGreaterThan(before);
+    }
+  });
+
   test('Back pops a screen, and a covered one is out of reach', async () => {
     const {page} = await rig.open();
     await press(page, 'Push');

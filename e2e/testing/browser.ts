@@ -12,6 +12,11 @@ const FLAGS = [
   '--enable-unsafe-swiftshader',
 ];
 
+const options = () => ({executablePath: findProgram('chromium'), args: FLAGS});
+
 /** The `chromium` on PATH, headless. Guard with `describeNeeding(['chromium'])`. */
-export const launchBrowser = () =>
-  chromium.launch({executablePath: findProgram('chromium'), args: FLAGS});
+export const launchBrowser = () => chromium.launch(options());
+
+/** A normal window. Every context of `launchBrowser` is a private one. */
+export const launchWithProfile = folder =>
+  chromium.launchPersistentContext(folder, options());

@@ -63,5 +63,5 @@ export const remoteHost = async page => {
     };
   };
 
-  return {call, files, openDatabase};
+  return {call, files, openDatabase, readDatabase: () => call('readDatabase')};
 };

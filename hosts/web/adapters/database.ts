@@ -1,6 +1,9 @@
 import {openAsync} from '@op-engineering/op-sqlite';
 import {messageOf} from '../../../core/errors';
 import type {SqlDriver, SqlRow} from '../../../core/storage/sql';
+import {readPoolFiles} from './poolFiles';
+
+const DATABASE_NAME = 'inspections.db';
 
 // op-sqlite opens every message with advice on headers that does not apply.
 const ADVICE = /^\[op-sqlite\] .*?Original error: /;
@@ -11,9 +14,7 @@ const throwOriginal = (error: unknown): never => {
 
 /** SQLite in a worker, on the origin's private file system. */
 export const openDatabase = async (): Promise<SqlDriver> => {
-  const database = await openAsync({name: 'inspections.db'}).catch(
-    throwOriginal,
-  );
+  const database = await openAsync({name: DATABASE_NAME}).catch(throwOriginal);
   return {
     execute: async (sql, params) => {
       const {rows} = await database.execute(sql, params).catch(throwOriginal);
@@ -22,3 +23,7 @@ export const openDatabase = async (): Promise<SqlDriver> => {
     close: () => database.closeAsync(),
   };
 };
+
+/** The database as it is, as ordinary SQLite files by name, whether it opens or not. */
+export const readDatabase = (): Promise<Record<string, Uint8Array>> =>
+  readPoolFiles(DATABASE_NAME);

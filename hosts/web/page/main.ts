@@ -1,6 +1,7 @@
 import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/module/web/LoadSkiaWeb';
 import skiaWasm from 'canvaskit-wasm/bin/full/canvaskit.wasm?url';
 import {messageOf} from '../../../core/errors';
+import {keepStorageAlive} from '../adapters/keepStorageAlive';
 import {mountApp} from './mount';
 import {showNotice} from './notice';
 import {takeTabLock} from './tabLock';
@@ -14,6 +15,7 @@ const start = async (): Promise<void> => {
   );
   // Asks the browser not to evict the only copy of the projects.
   void navigator.storage.persist();
+  keepStorageAlive();
   await Promise.all([
     LoadSkiaWeb({locateFile: () => skiaWasm}),
     ...Array.from(document.fonts, font => font.load()),

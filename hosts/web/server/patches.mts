@@ -1,35 +1,9 @@
 import type {Plugin} from 'vite';
-
-interface Patch {
-  /** The end of the module's path. */
-  file: string;
-  find: string | RegExp;
-  replacement: string;
-}
-
-const SQLITE = 'jswasm/sqlite3-bundler-friendly.mjs';
+import type {Patch} from './patch.mts';
+import {SQLITE_PATCHES} from './sqlitePatches.mts';
 
 const PATCHES: Patch[] = [
-  // When it cannot open its files, sqlite-wasm deletes them all.
-  {
-    file: SQLITE,
-    find: 'await thePool.removeVfs().catch(() => {});',
-    replacement: '',
-  },
-  // It claims that another connection is writing, so the journal of a write
-  // that was cut short is never rolled back. There is only one connection.
-  {
-    file: SQLITE,
-    find: /(pool\.log\('xCheckReservedLock'\);[^}]*poke32\(pOut, )1/,
-    replacement: '$1 0',
-  },
-  // It calls a spent quota an I/O error. A private window's is a short write.
-  {
-    file: SQLITE,
-    find: /toss\('Unknown write\(\) failure\.'\);\s*} catch \(e\) {/,
-    replacement: `capi.SQLITE_FULL; } catch (e) {
-      if (e.name === 'QuotaExceededError') return capi.SQLITE_FULL;`,
-  },
+  ...SQLITE_PATCHES,
   // On a desktop the app's window is the body, a phone-wide column.
   {
     file: 'react-native-web/dist/exports/Dimensions/index.js',
