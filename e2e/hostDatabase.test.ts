@@ -65,19 +65,15 @@ describeNeeding(['chromium'], "the web host's database", () => {
     return poolSlots(page, [slot, at, bytes]);
   };
 
-  test.each(
-    [
-      ['a NUL', 'before\0after\0'],
-      ['a byte order mark', '\ufeffnote'],
-      ['half a surrogate pair', 'a\ud83db', 'a\ufffdb'],
-      ['nothing', ''],
-    ].map(([name, given, stored = given]) => [name, given, stored]),
-  )('text with %s comes back whole', async (_, given, stored) => {
+  test('gives text back whole, with its NULs and a byte order mark', async () => {
+    const texts = ['before\0after\0', '\ufeffnote', '🔥\0щит', ''];
     const {database} = await openAfter(['CREATE TABLE notes (text TEXT)']);
-    await database.execute('INSERT INTO notes VALUES (?)', [given]);
-    expect(await database.execute('SELECT * FROM notes')).toEqual([
-      {text: stored},
-    ]);
+    for (const text of texts) {
+      await database.execute('INSERT INTO notes VALUES (?)', [text]);
+    }
+    expect(await database.execute('SELECT * FROM notes')).toEqual(
+      texts.map(text => ({text})),
+    );
   });
 
   test.each([

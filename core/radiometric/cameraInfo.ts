@@ -22,14 +22,14 @@ const ORDER_MARK = 2;
 const RECORD_BYTES = 2476;
 
 // Offsets of 32-bit floats.
-const CONDITIONS: Record<keyof Conditions, number> = {
+const CONDITION_OFFSETS: Record<keyof Conditions, number> = {
   emissivity: 0x20,
   distanceM: 0x24,
   reflectedK: 0x28,
   airK: 0x2c,
   humidity: 0x3c,
 };
-const CONSTANTS: Record<Exclude<keyof Calibration, 'o'>, number> = {
+const CONSTANT_OFFSETS: Record<Exclude<keyof Calibration, 'o'>, number> = {
   windowK: 0x30,
   windowTransmission: 0x34,
   r1: 0x58,
@@ -47,11 +47,11 @@ const CONSTANTS: Record<Exclude<keyof Calibration, 'o'>, number> = {
   r2: 0x30c,
 };
 /** The one constant that is a signed integer. */
-const PLANCK_O = 0x308;
+const PLANCK_O_OFFSET = 0x308;
 /** Unix seconds, milliseconds, and the minutes to subtract for local time. */
-const TIME = 0x384;
-const MODEL = {at: 0xd4, length: 32};
-const SERIAL = {at: 0x104, length: 16};
+const TIME_OFFSET = 0x384;
+const MODEL_FIELD = {at: 0xd4, length: 32};
+const SERIAL_FIELD = {at: 0x104, length: 16};
 
 /** Rounds away what 32-bit floats added, to give back the values that were set. */
 const toRadiometry = (stored: Conditions): Radiometry => ({
@@ -64,22 +64,22 @@ const toRadiometry = (stored: Conditions): Radiometry => ({
 });
 
 export const readCameraInfo = ({bytes}: FffRecord): CameraInfo => {
-  const {little} = readRecordHead(bytes);
-  if (bytes.length < CONSTANTS.r2 + 4) {
+  const {isLittleEndian} = readRecordHead(bytes);
+  if (bytes.length < CONSTANT_OFFSETS.r2 + 4) {
     throw damaged('its calibration is cut short');
   }
   const view = viewOf(bytes);
-  const float = (at: number) => view.getFloat32(at, little);
-  const text = ({at, length}: typeof MODEL) =>
+  const float = (at: number) => view.getFloat32(at, isLittleEndian);
+  const text = ({at, length}: typeof MODEL_FIELD) =>
     strFromU8(bytes.subarray(at, at + length), true).split('\0')[0];
   return {
-    model: text(MODEL),
-    serial: text(SERIAL),
+    model: text(MODEL_FIELD),
+    serial: text(SERIAL_FIELD),
     calibration: checkCalibration({
-      ...mapValues(CONSTANTS, float),
-      o: view.getInt32(PLANCK_O, little),
+      ...mapValues(CONSTANT_OFFSETS, float),
+      o: view.getInt32(PLANCK_O_OFFSET, isLittleEndian),
     }),
-    radiometry: toRadiometry(mapValues(CONDITIONS, float)),
+    radiometry: toRadiometry(mapValues(CONDITION_OFFSETS, float)),
   };
 };
 
@@ -98,16 +98,16 @@ export const writeCameraInfo = (
       view.setFloat32(offsets[name], values[name], true);
     }
   };
-  const setText = ({at, length}: typeof MODEL, text: string) =>
+  const setText = ({at, length}: typeof MODEL_FIELD, text: string) =>
     bytes.set(strToU8(text.slice(0, length), true), at);
   bytes.set(writeRecordHead(ORDER_MARK, size));
-  setFloats(CONDITIONS, toConditions(radiometry));
-  setFloats(CONSTANTS, calibration);
-  view.setInt32(PLANCK_O, calibration.o, true);
-  view.setUint32(TIME, Math.floor(takenAt.getTime() / 1000), true);
-  view.setUint32(TIME + 4, takenAt.getMilliseconds(), true);
-  view.setInt16(TIME + 8, takenAt.getTimezoneOffset(), true);
-  setText(MODEL, model);
-  setText(SERIAL, serial);
+  setFloats(CONDITION_OFFSETS, toConditions(radiometry));
+  setFloats(CONSTANT_OFFSETS, calibration);
+  view.setInt32(PLANCK_O_OFFSET, calibration.o, true);
+  view.setUint32(TIME_OFFSET, Math.floor(takenAt.getTime() / 1000), true);
+  view.setUint32(TIME_OFFSET + 4, takenAt.getMilliseconds(), true);
+  view.setInt16(TIME_OFFSET + 8, takenAt.getTimezoneOffset(), true);
+  setText(MODEL_FIELD, model);
+  setText(SERIAL_FIELD, serial);
   return {type: RECORD_TYPES.cameraInfo, subtype: 1, bytes};
 };

@@ -14,11 +14,11 @@ export interface Census {
 
 const POSSIBLE_COUNTS = 0x10000;
 
-/** All zeros between calls. */
-const sharedTable = new Uint32Array(POSSIBLE_COUNTS);
+/** Made once and not for each live frame. All zeros between calls. */
+const sharedFrequencies = new Uint32Array(POSSIBLE_COUNTS);
 
 const takeCensus = (values: Uint16Array): Census => {
-  const frequencyOf = sharedTable;
+  const frequencyOf = sharedFrequencies;
   const room = Math.min(values.length, POSSIBLE_COUNTS);
   const distinct = new Uint16Array(room);
   const firstPixels = new Uint32Array(room);

@@ -34,9 +34,9 @@ test('the two directions undo each other, with any window and F', () => {
       anyRadiometry,
       fc.record({f: between(0.5, 2.5), windowTransmission: between(0.5, 1)}),
       between(-40, 600),
-      (radiometry, own, celsius) => {
+      (radiometry, constants, celsius) => {
         const {celsiusOf, countOf} = equationsFor(
-          {...CALIBRATION, ...own},
+          {...CALIBRATION, ...constants},
           radiometry,
         );
         expect(celsiusOf(countOf(celsius))).toBeCloseTo(celsius, 6);

@@ -56,44 +56,53 @@ export const toConditions = (radiometry: Radiometry): Conditions => ({
 });
 
 /** The counts that a black body would give. */
-const signal = ({r1, r2, b, f, o}: Calibration, kelvin: number): number =>
-  r1 / (r2 * (Math.exp(b / kelvin) - f)) - o;
+const blackBodySignal = (
+  {r1, r2, b, f, o}: Calibration,
+  kelvin: number,
+): number => r1 / (r2 * (Math.exp(b / kelvin) - f)) - o;
 
 /** One value over the whole distance, as in FLIR's own software. */
 const airTransmission = (
   {alpha1, alpha2, beta1, beta2, x}: Calibration,
   {distanceM, airK, humidity}: Conditions,
 ): number => {
-  const t = airK - ZERO_C_IN_K;
+  const airC = airK - ZERO_C_IN_K;
   const vapour =
     humidity *
-    Math.exp(1.5587 + 0.06939 * t - 2.7816e-4 * t ** 2 + 6.8455e-7 * t ** 3);
-  const passed = (alpha: number, beta: number) =>
+    Math.exp(
+      1.5587 + 0.06939 * airC - 2.7816e-4 * airC ** 2 + 6.8455e-7 * airC ** 3,
+    );
+  const fractionPassed = (alpha: number, beta: number) =>
     Math.exp(-Math.sqrt(distanceM) * (alpha + beta * Math.sqrt(vapour)));
-  return x * passed(alpha1, beta1) + (1 - x) * passed(alpha2, beta2);
+  return (
+    x * fractionPassed(alpha1, beta1) + (1 - x) * fractionPassed(alpha2, beta2)
+  );
 };
 
-/** A count is `gain` times the object's own signal, plus `stray`. */
+/** A count is `gain` times the object's own signal, plus `straySignal`. */
 interface LightPath {
   gain: number;
   /** What the window, the air and reflection add. */
-  stray: number;
+  straySignal: number;
 }
 
 export const lightPathFor = (
   calibration: Calibration,
   radiometry: Radiometry,
 ): LightPath => {
-  const {windowK, windowTransmission: w} = calibration;
+  const {windowK, windowTransmission: throughWindow} = calibration;
   const conditions = toConditions(radiometry);
   const {emissivity, reflectedK, airK} = conditions;
-  const tau = airTransmission(calibration, conditions);
+  const throughAir = airTransmission(calibration, conditions);
   return {
-    gain: w * tau * emissivity,
-    stray:
-      (1 - w) * signal(calibration, windowK) +
-      w * (1 - tau) * signal(calibration, airK) +
-      w * tau * (1 - emissivity) * signal(calibration, reflectedK),
+    gain: throughWindow * throughAir * emissivity,
+    straySignal:
+      (1 - throughWindow) * blackBodySignal(calibration, windowK) +
+      throughWindow * (1 - throughAir) * blackBodySignal(calibration, airK) +
+      throughWindow *
+        throughAir *
+        (1 - emissivity) *
+        blackBodySignal(calibration, reflectedK),
   };
 };
 
@@ -109,10 +118,10 @@ export const equationsFor = (
   radiometry: Radiometry,
 ): Equations => {
   const {r1, r2, b, f, o} = calibration;
-  const {gain, stray} = lightPathFor(calibration, radiometry);
+  const {gain, straySignal} = lightPathFor(calibration, radiometry);
   return {
     celsiusOf: count => {
-      const radiance = (count - stray) / gain + o;
+      const radiance = (count - straySignal) / gain + o;
       if (!(radiance > 0)) {
         return -Infinity;
       }
@@ -120,15 +129,15 @@ export const equationsFor = (
       return log > 0 ? b / log - ZERO_C_IN_K : Infinity;
     },
     countOf: celsius =>
-      gain * signal(calibration, celsius + ZERO_C_IN_K) + stray,
+      gain * blackBodySignal(calibration, celsius + ZERO_C_IN_K) + straySignal,
   };
 };
 
 /** The tally spares a second pass over the grid. */
 export type Converter = (counts: Counts) => Grid & {tally: Tally};
 
-/** Each conversion fills the entries that it reads. */
-const sharedTable = new Uint16Array(COUNT_SATURATED + 1);
+/** Shared by all converters: each conversion fills the entries that it reads. */
+const codeByCount = new Uint16Array(COUNT_SATURATED + 1);
 
 /** Solves only the counts that occur, once each. A pixel then costs one lookup. */
 export const createConverter = (
@@ -137,7 +146,6 @@ export const createConverter = (
 ): Converter => {
   const {celsiusOf} = equationsFor(calibration, radiometry);
   return ({width, height, values}) => {
-    const codeByCount = sharedTable;
     const census = censusOf(values);
     const {distinct} = census;
     for (let i = 0, end = distinct.length; i < end; i += 1) {

@@ -4,6 +4,8 @@ import type {Size} from '../thermal/grid';
 import {concat, startsWith, viewOf} from './bytes';
 import {damaged} from './refusal';
 
+// FFF is FLIR's container of records, which a radiometric JPEG carries.
+
 const SIGNATURE = strToU8('FFF\0');
 const VERSION = 100;
 const HEADER = {version: 0x14, directory: 0x18, slots: 0x1c, nextId: 0x20};
@@ -41,35 +43,42 @@ export const readFff = (fff: Uint8Array): FindRecord => {
     throw damaged('its temperature data has no header');
   }
   const view = viewOf(fff);
-  const little = [false, true].find(
+  const isLittleEndian = [false, true].find(
     order => Math.floor(view.getUint32(HEADER.version, order) / 100) === 1,
   );
-  const u32 = (at: number) => view.getUint32(at, little);
-  const directory = u32(HEADER.directory);
-  const end = directory + u32(HEADER.slots) * SLOT_BYTES;
-  if (little === undefined || end > fff.length) {
+  const uint32At = (at: number) => view.getUint32(at, isLittleEndian);
+  const directory = uint32At(HEADER.directory);
+  const end = directory + uint32At(HEADER.slots) * SLOT_BYTES;
+  if (isLittleEndian === undefined || end > fff.length) {
     throw damaged('the header of its temperature data is broken');
   }
   return type => {
     let slot = directory;
-    while (slot < end && view.getUint16(slot + SLOT.type, little) !== type) {
+    while (
+      slot < end &&
+      view.getUint16(slot + SLOT.type, isLittleEndian) !== type
+    ) {
       slot += SLOT_BYTES;
     }
     if (slot === end) {
       return undefined;
     }
-    const start = u32(slot + SLOT.start);
-    const length = u32(slot + SLOT.length);
+    const start = uint32At(slot + SLOT.start);
+    const length = uint32At(slot + SLOT.length);
     if (start + length > fff.length) {
       throw damaged('a record is cut short');
     }
     const bytes = fff.subarray(start, start + length);
-    const crc = u32(slot + SLOT.crc);
+    const crc = uint32At(slot + SLOT.crc);
     // Good files come with a stale checksum on the calibration, so its values are judged instead.
     if (type !== RECORD_TYPES.cameraInfo && crc !== 0 && crc !== crc32(bytes)) {
       throw damaged('a record fails its checksum');
     }
-    return {type, subtype: view.getUint16(slot + SLOT.subtype, little), bytes};
+    return {
+      type,
+      subtype: view.getUint16(slot + SLOT.subtype, isLittleEndian),
+      bytes,
+    };
   };
 };
 
@@ -100,16 +109,18 @@ export const writeFff = (records: FffRecord[]): Uint8Array => {
 };
 
 /** A record starts with a small number, which shows its own byte order. */
-export const readRecordHead = (bytes: Uint8Array): Size & {little: boolean} => {
+export const readRecordHead = (
+  bytes: Uint8Array,
+): Size & {isLittleEndian: boolean} => {
   if (bytes.length < RECORD_HEAD_BYTES) {
     throw damaged('a record is cut short');
   }
   const view = viewOf(bytes);
-  const little = bytes[0] !== 0;
+  const isLittleEndian = bytes[0] !== 0;
   return {
-    little,
-    width: view.getUint16(2, little),
-    height: view.getUint16(4, little),
+    isLittleEndian,
+    width: view.getUint16(2, isLittleEndian),
+    height: view.getUint16(4, isLittleEndian),
   };
 };
 

@@ -38,13 +38,16 @@ export const readOrientation = (segments: Segment[]): Orientation => {
     return UPRIGHT;
   }
   const view = viewOf(tiff);
-  const little = tiff[0] === 0x49;
-  const first = view.getUint32(4, little) + 2;
-  const count = first <= tiff.length ? view.getUint16(first - 2, little) : 0;
+  const isLittleEndian = tiff[0] === 0x49;
+  const first = view.getUint32(4, isLittleEndian) + 2;
+  const count =
+    first <= tiff.length ? view.getUint16(first - 2, isLittleEndian) : 0;
   const end = Math.min(first + count * ENTRY_BYTES, tiff.length);
   for (let at = first; at + ENTRY_BYTES <= end; at += ENTRY_BYTES) {
-    if (view.getUint16(at, little) === ORIENTATION_TAG) {
-      return ORIENTATIONS[view.getUint16(at + 8, little) - 1] ?? UPRIGHT;
+    if (view.getUint16(at, isLittleEndian) === ORIENTATION_TAG) {
+      return (
+        ORIENTATIONS[view.getUint16(at + 8, isLittleEndian) - 1] ?? UPRIGHT
+      );
     }
   }
   return UPRIGHT;

@@ -44,8 +44,8 @@ const readAlignment = (record: FffRecord | undefined): Alignment => {
     : WHOLE_WIDTH;
 };
 
-const readPhotoRecords = (find: FindRecord): StoredPhoto | null => {
-  const record = find(RECORD_TYPES.photo);
+const readPhotoRecords = (findRecord: FindRecord): StoredPhoto | null => {
+  const record = findRecord(RECORD_TYPES.photo);
   if (!record) {
     return null;
   }
@@ -61,14 +61,14 @@ const readPhotoRecords = (find: FindRecord): StoredPhoto | null => {
     : {
         encoded: body.slice(),
         isYCbCr: isPng,
-        ...readAlignment(find(RECORD_TYPES.alignment)),
+        ...readAlignment(findRecord(RECORD_TYPES.alignment)),
       };
 };
 
 /** Null for a photo that is missing, damaged or too large: the temperatures still count. */
-export const readPhoto = (find: FindRecord): StoredPhoto | null => {
+export const readPhoto = (findRecord: FindRecord): StoredPhoto | null => {
   try {
-    return readPhotoRecords(find);
+    return readPhotoRecords(findRecord);
   } catch (error) {
     if (error instanceof Refusal) {
       return null;

@@ -17,7 +17,7 @@ import {damaged, Refusal} from './refusal';
 export const PNG_START = Uint8Array.of(137, 80, 78, 71, 13, 10, 26, 10);
 const HEADER_END = 33;
 /** Depth 16, greyscale, deflate, adaptive filters, not interlaced. */
-const GREY_16 = [16, 0, 0, 0, 0];
+const GREY_16_FORMAT = [16, 0, 0, 0, 0];
 /** With this much room to spare, pako stays on its fast path to the end. */
 const LONGEST_MATCH = 258;
 const ZLIB_HEAD_BYTES = 2;
@@ -26,12 +26,12 @@ const RAW_DEFLATE = -15;
 /** Cameras write one for each 8 KB, and each one read takes memory. */
 const MAX_CHUNKS = 10_000;
 
-const broken = (): Refusal => damaged('a PNG in it is broken');
+const brokenPng = (): Refusal => damaged('a PNG in it is broken');
 
 /** Refuses a PNG with a chunk that is cut short or fails its checksum. */
 export const readPng = (png: Uint8Array): Size & {compressed: Uint8Array} => {
   if (png.length < HEADER_END) {
-    throw broken();
+    throw brokenPng();
   }
   const view = viewOf(png);
   const parts: Uint8Array[] = [];
@@ -41,14 +41,14 @@ export const readPng = (png: Uint8Array): Size & {compressed: Uint8Array} => {
     }
     const end = at + 8 + view.getUint32(at);
     if (end + 4 > png.length) {
-      throw broken();
+      throw brokenPng();
     }
     const type = strFromU8(png.subarray(at + 4, at + 8), true);
     if (type === 'IEND') {
       break;
     }
     if (view.getUint32(end) !== crc32(png.subarray(at + 4, end))) {
-      throw broken();
+      throw brokenPng();
     }
     if (type === 'IDAT') {
       parts.push(png.subarray(at + 8, end));
@@ -79,7 +79,7 @@ const inflateExactly = (compressed: Uint8Array, length: number): Uint8Array => {
     zlibInflate(stream, Z_FINISH) !== Z_STREAM_END ||
     stream.total_out !== length
   ) {
-    throw broken();
+    throw brokenPng();
   }
   return stream.output;
 };
@@ -90,7 +90,7 @@ export const decodeGrey16 = (png: Uint8Array, size: Size): Uint8Array => {
   if (width !== size.width || height !== size.height) {
     throw damaged('its temperature data has two different sizes');
   }
-  if (GREY_16.some((value, i) => png[24 + i] !== value)) {
+  if (GREY_16_FORMAT.some((value, i) => png[24 + i] !== value)) {
     throw new Refusal(
       'Its temperature data is in a kind of PNG that is not supported.',
     );
@@ -103,7 +103,7 @@ export const decodeGrey16 = (png: Uint8Array, size: Size): Uint8Array => {
     const start = y * (stride + 1);
     const unfilter = UNFILTERS[rows[start]];
     if (!unfilter) {
-      throw broken();
+      throw brokenPng();
     }
     const row = samples.subarray(y * stride, (y + 1) * stride);
     unfilter(rows.subarray(start + 1, start + 1 + stride), above, row);
@@ -112,12 +112,16 @@ export const decodeGrey16 = (png: Uint8Array, size: Size): Uint8Array => {
   return samples;
 };
 
-const u32 = (value: number): Uint8Array =>
+const bigEndianBytes = (value: number): Uint8Array =>
   Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
 
-const chunk = (type: string, ...parts: Uint8Array[]): Uint8Array[] => {
+const writeChunk = (type: string, ...parts: Uint8Array[]): Uint8Array[] => {
   const body = concat([strToU8(type), ...parts]);
-  return [u32(body.length - type.length), body, u32(crc32(body))];
+  return [
+    bigEndianBytes(body.length - type.length),
+    body,
+    bigEndianBytes(crc32(body)),
+  ];
 };
 
 /** Not compressed: that would save some 60 % of the size, but take ten times as long at the shutter. */
@@ -134,8 +138,13 @@ export const encodeGrey16 = (
   }
   return concat([
     PNG_START,
-    ...chunk('IHDR', u32(width), u32(height), Uint8Array.from(GREY_16)),
-    ...chunk('IDAT', zlibSync(rows, {level: 0})),
-    ...chunk('IEND'),
+    ...writeChunk(
+      'IHDR',
+      bigEndianBytes(width),
+      bigEndianBytes(height),
+      Uint8Array.from(GREY_16_FORMAT),
+    ),
+    ...writeChunk('IDAT', zlibSync(rows, {level: 0})),
+    ...writeChunk('IEND'),
   ]);
 };

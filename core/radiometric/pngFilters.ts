@@ -61,6 +61,8 @@ type Unfilter = (
   row: Uint8Array,
 ) => void;
 
+const copy: Unfilter = (filtered, _, row) => row.set(filtered);
+
 const inBothLanes =
   (unfilterLane: UnfilterLane): Unfilter =>
   (filtered, above, row) => {
@@ -70,6 +72,6 @@ const inBothLanes =
 
 /** By the number that precedes a filtered row. Each fills `row`. */
 export const UNFILTERS: (Unfilter | undefined)[] = [
-  (filtered, _, row) => row.set(filtered),
+  copy,
   ...[addLeft, addUp, addAverage, addPaeth].map(inBothLanes),
 ];

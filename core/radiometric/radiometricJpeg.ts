@@ -39,7 +39,7 @@ export const assertReadableSize = (sizeBytes: number): void => {
 
 /** A file's records, and the turn that makes their pictures upright. */
 interface Container {
-  find: FindRecord;
+  findRecord: FindRecord;
   orientation: Orientation;
 }
 
@@ -55,14 +55,14 @@ const openContainer = (file: Uint8Array): Container => {
   const segments = readSegments(file);
   assertComplete(file, segments);
   return {
-    find: readFff(joinChunks(segments)),
+    findRecord: readFff(joinChunks(segments)),
     orientation: readOrientation(segments),
   };
 };
 
-const thermalDataIn = ({find, orientation}: Container): ThermalData => {
-  const rawData = find(RECORD_TYPES.rawData);
-  const cameraInfo = find(RECORD_TYPES.cameraInfo);
+const thermalDataIn = ({findRecord, orientation}: Container): ThermalData => {
+  const rawData = findRecord(RECORD_TYPES.rawData);
+  const cameraInfo = findRecord(RECORD_TYPES.cameraInfo);
   if (!rawData || !cameraInfo) {
     throw noTemperatureData(
       `it holds no ${rawData ? 'calibration' : 'thermal picture'}`,
@@ -84,9 +84,9 @@ export const readRadiometricJpeg = (
   file: Uint8Array,
 ): Thermogram => {
   const container = openContainer(file);
-  const {find, orientation} = container;
+  const {findRecord, orientation} = container;
   const data = thermalDataIn(container);
-  const photo = readPhoto(find);
+  const photo = readPhoto(findRecord);
   return {
     ...data,
     photoJpeg: photo && alignPhoto(skia, photo, data.counts, orientation),

@@ -17,18 +17,24 @@ const ORDER_MARK = 2;
 const SUBTYPES = {bigEndian: 1, littleEndian: 2, png: 3};
 const JPEG_LS_START = Uint8Array.of(0xff, 0xd8, 0xff, 0xf7);
 
-const toValues = (samples: Uint8Array, length: number, little: boolean) => {
+const toValues = (
+  samples: Uint8Array,
+  length: number,
+  isLittleEndian: boolean,
+) => {
   if (samples.length < length * 2) {
     throw damaged('its temperature data is cut short');
   }
   const values = new Uint16Array(length);
   // Typed arrays are little-endian on every phone and desktop.
   new Uint8Array(values.buffer).set(samples.subarray(0, length * 2));
-  return little ? values : values.map(value => (value << 8) | (value >> 8));
+  return isLittleEndian
+    ? values
+    : values.map(value => (value << 8) | (value >> 8));
 };
 
 export const readRawData = ({subtype, bytes}: FffRecord): Counts => {
-  const {width, height, little} = readRecordHead(bytes);
+  const {width, height, isLittleEndian} = readRecordHead(bytes);
   const length = width * height;
   if (length === 0) {
     throw damaged('its thermal picture has no pixels');
@@ -42,7 +48,7 @@ export const readRawData = ({subtype, bytes}: FffRecord): Counts => {
   if (startsWith(body, PNG_START)) {
     // The samples follow the record's byte order, not the PNG standard's.
     const samples = decodeGrey16(body, {width, height});
-    return {width, height, values: toValues(samples, length, little)};
+    return {width, height, values: toValues(samples, length, isLittleEndian)};
   }
   if (startsWith(body, JPEG_LS_START)) {
     throw new Refusal(

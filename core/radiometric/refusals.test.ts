@@ -36,10 +36,11 @@ const outcomeOf = file => {
   }
 };
 
-const of = (...records) => buildFile({records});
-const withRaw = variant => of(rawData(variant), cameraInfo());
+const withRecords = (...records) => buildFile({records});
+const withRaw = variant => withRecords(rawData(variant), cameraInfo());
 const withPng = body => withRaw({subtype: 3, body});
-const withPhoto = encoded => of(rawData(), cameraInfo(), photo(encoded));
+const withPhoto = encoded =>
+  withRecords(rawData(), cameraInfo(), photo(encoded));
 
 const segment = (marker, body = Buffer.alloc(0)) =>
   Buffer.of(0xff, marker, (body.length + 2) >> 8, body.length + 2, ...body);
@@ -52,19 +53,19 @@ const withEmptyChunks = (file, count) =>
     file.subarray(-12),
   ]);
 
-const NOT_FLIRS =
+const NO_FLIR_DATA =
   /^No temperature data.*no FLIR temperature data.*another maker's camera.*re-saved/;
 
 // prettier-ignore
 test.each([
-  ['a re-saved JPEG', () => TINY_JPEG, NOT_FLIRS],
-  ["another maker's radiometric JPEG", () => withSegments(segment(0xe3, Buffer.alloc(640, 70))), NOT_FLIRS],
+  ['a re-saved JPEG', () => TINY_JPEG, NO_FLIR_DATA],
+  ["another maker's radiometric JPEG", () => withSegments(segment(0xe3, Buffer.alloc(640, 70))), NO_FLIR_DATA],
   ['8 million empty segments', () => withSegments(Buffer.alloc(32e6, segment(0xe2))), /over 1000 JPEG segments/],
   ['a PNG of countless chunks', () => withPng(withEmptyChunks(png(3, 2, Buffer.alloc(14)), 10_000)), /over 10000 chunks/],
   ['an empty file', () => new Uint8Array(0), /^No temperature data: it is empty/],
   ['a PNG', () => png(1, 1, Buffer.alloc(3)), /^No temperature data: it is not a JPEG/],
-  ['a file without counts', () => of(cameraInfo()), /^No temperature data.*thermal picture/],
-  ['a file without constants', () => of(rawData()), /^No temperature data.*calibration/],
+  ['a file without counts', () => withRecords(cameraInfo()), /^No temperature data.*thermal picture/],
+  ['a file without constants', () => withRecords(rawData()), /^No temperature data.*calibration/],
   ['a file over 32 MB', () => new Uint8Array(32 * 2 ** 20 + 1), /over 32 MB/],
   ['a gap in the chunks', () => buildFile({arrange: ([a, , c]) => [a, c]}), /part of its temperature data is missing/],
   ['a lost last chunk', () => buildFile({arrange: ([a, b]) => [a, b]}), /part of its temperature data is missing/],
@@ -81,7 +82,7 @@ test.each([
   ['a PNG with too few rows', () => withPng(png(3, 2, Buffer.alloc(7))), /PNG in it is broken/],
   ['a PNG with an unknown filter', () => withPng(png(3, 2, Buffer.alloc(14, 5))), /PNG in it is broken/],
   ['an 8-bit PNG', () => withPng(png(3, 2, Buffer.alloc(8), 8)), /kind of PNG/],
-  ['a wrong checksum', () => of({...rawData(), crc: 1}, cameraInfo()), /checksum/],
+  ['a wrong checksum', () => withRecords({...rawData(), crc: 1}, cameraInfo()), /checksum/],
 ])('%s is refused with its cause', (_, make, cause) => {
   expect(outcomeOf(make())).toMatch(cause);
 });

@@ -24,7 +24,7 @@ import {
   replayFile,
 } from './testing/buildFile';
 
-const SET = {
+const CHOSEN_RADIOMETRY = {
   emissivity: 0.85,
   reflectedC: -12.5,
   distanceM: 5,
@@ -40,7 +40,7 @@ beforeAll(async () => {
 
 const replaying = bytes => new ReplayCamera(skia, [replayFile('a.jpg', bytes)]);
 const fileOf = frame => frame.radiometricJpeg(() => TINY_JPEG);
-const saved = async camera => fileOf(await grabOnce(camera, SET));
+const saved = async camera => fileOf(await grabOnce(camera, CHOSEN_RADIOMETRY));
 const bytesOf = ({buffer}) => Buffer.from(buffer);
 
 describe('a saved file', () => {
@@ -69,8 +69,8 @@ describe('a saved file', () => {
   });
 
   test('keeps the radiometry of its frame when the camera has moved on', async () => {
-    const frame = await grabOnce(simulated, SET);
-    simulated.setRadiometry({...SET, emissivity: 0.3});
+    const frame = await grabOnce(simulated, CHOSEN_RADIOMETRY);
+    simulated.setRadiometry({...CHOSEN_RADIOMETRY, emissivity: 0.3});
     expect(
       readRadiometricJpeg(skia, fileOf(frame)).radiometry.emissivity,
     ).toBeCloseTo(0.85);
@@ -86,7 +86,7 @@ describe('a saved file', () => {
     });
     expect(readRadiometricJpeg(skia, await saved(replaying(source)))).toEqual({
       ...readRadiometricJpeg(skia, source),
-      radiometry: SET,
+      radiometry: CHOSEN_RADIOMETRY,
     });
   });
 });
@@ -112,11 +112,14 @@ const countsByExiftool = file => {
 const expectExiftoolToRead = (file, {counts, model}) => {
   const tags = tagsOf(file);
   expect(tags).toMatchObject({
-    Emissivity: expect.closeTo(SET.emissivity, 4),
-    ReflectedApparentTemperature: expect.closeTo(SET.reflectedC, 3),
-    ObjectDistance: SET.distanceM,
-    AtmosphericTemperature: expect.closeTo(SET.airC, 3),
-    RelativeHumidity: expect.closeTo(SET.humidityPct / 100, 5),
+    Emissivity: expect.closeTo(CHOSEN_RADIOMETRY.emissivity, 4),
+    ReflectedApparentTemperature: expect.closeTo(
+      CHOSEN_RADIOMETRY.reflectedC,
+      3,
+    ),
+    ObjectDistance: CHOSEN_RADIOMETRY.distanceM,
+    AtmosphericTemperature: expect.closeTo(CHOSEN_RADIOMETRY.airC, 3),
+    RelativeHumidity: expect.closeTo(CHOSEN_RADIOMETRY.humidityPct / 100, 5),
     RawThermalImageWidth: counts.width,
     RawThermalImageHeight: counts.height,
     CameraModel: model,
@@ -132,7 +135,7 @@ const expectExiftoolToRead = (file, {counts, model}) => {
 
 describeNeeding(['exiftool'], 'exiftool', () => {
   test('reads the counts, radiometry and photo of a simulated capture', async () => {
-    const frame = await grabOnce(new SimulatedCamera(skia), SET);
+    const frame = await grabOnce(new SimulatedCamera(skia), CHOSEN_RADIOMETRY);
     const file = fileOf(frame);
     expectExiftoolToRead(file, {...createScene(skia)(1), model: 'Simulated'});
     expect(exiftool(file, '-b', '-EmbeddedImage').equals(frame.photoJpeg)).toBe(

@@ -6,18 +6,22 @@ import {readPoolFiles} from './poolFiles';
 const DATABASE_NAME = 'inspections.db';
 
 // op-sqlite opens every message with advice on headers that does not apply.
-const ADVICE = /^\[op-sqlite\] .*?Original error: /;
+const HEADER_ADVICE = /^\[op-sqlite\] .*?Original error: /;
 
-const throwOriginal = (error: unknown): never => {
-  throw new Error(messageOf(error).replace(ADVICE, ''));
+const throwWithoutAdvice = (error: unknown): never => {
+  throw new Error(messageOf(error).replace(HEADER_ADVICE, ''));
 };
 
 /** SQLite in a worker, on the origin's private file system. */
 export const openDatabase = async (): Promise<SqlDriver> => {
-  const database = await openAsync({name: DATABASE_NAME}).catch(throwOriginal);
+  const database = await openAsync({name: DATABASE_NAME}).catch(
+    throwWithoutAdvice,
+  );
   return {
     execute: async (sql, params) => {
-      const {rows} = await database.execute(sql, params).catch(throwOriginal);
+      const {rows} = await database
+        .execute(sql, params)
+        .catch(throwWithoutAdvice);
       return rows as SqlRow[];
     },
     close: () => database.closeAsync(),

@@ -7,7 +7,7 @@ import {
   openFolder,
   openParent,
   unlessMissing,
-  writing,
+  reportingFullQuota,
 } from './opfs';
 
 /** The app's folder on the origin's private file system. */
@@ -28,11 +28,11 @@ export const createFiles = (): Files => {
     const stream = await file.createWritable();
     return {
       write: (bytes, position) =>
-        writing(() =>
+        reportingFullQuota(() =>
           stream.write({type: 'write', position, data: bytes as BufferSource}),
         ),
       finish: async () => {
-        await writing(() => stream.close());
+        await reportingFullQuota(() => stream.close());
         urls.release(path);
       },
       abandon: () => stream.abort().catch(noop),
@@ -47,8 +47,8 @@ export const createFiles = (): Files => {
 
   return {
     remove,
-    create: path => writing(() => create(path)),
-    move: (from, to) => writing(() => move(from, to)),
+    create: path => reportingFullQuota(() => create(path)),
+    move: (from, to) => reportingFullQuota(() => move(from, to)),
     read: path =>
       unlessMissing(async () => {
         const file = await (await openFile(path)).getFile();

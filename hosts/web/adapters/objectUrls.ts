@@ -1,7 +1,7 @@
 import {openFile, unlessMissing} from './opfs';
 
 /** As on a phone, a missing file has an address, which fails to load. */
-export const NO_FILE = 'data:,';
+export const MISSING_FILE_URL = 'data:,';
 
 export interface ObjectUrls {
   get(path: string): Promise<string>;
@@ -18,17 +18,17 @@ export const createObjectUrls = (): ObjectUrls => {
         (await openFile(path)).getFile(),
       );
       if (!file) {
-        return NO_FILE;
+        return MISSING_FILE_URL;
       }
       const url = urls.get(path) ?? URL.createObjectURL(file);
       urls.set(path, url);
       return url;
     },
     release: path => {
-      for (const [held, url] of urls) {
-        if (held === path || held.startsWith(`${path}/`)) {
+      for (const [storedPath, url] of urls) {
+        if (storedPath === path || storedPath.startsWith(`${path}/`)) {
           URL.revokeObjectURL(url);
-          urls.delete(held);
+          urls.delete(storedPath);
         }
       }
     },

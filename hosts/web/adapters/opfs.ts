@@ -45,7 +45,7 @@ export const unlessMissing = <T>(work: () => Promise<T>): Promise<T | null> =>
   );
 
 /** Runs a write, and reports a spent quota as the app's own error. */
-export const writing = <T>(work: () => Promise<T>): Promise<T> =>
+export const reportingFullQuota = <T>(work: () => Promise<T>): Promise<T> =>
   work().catch(error =>
     Promise.reject(
       isNamed(error, 'QuotaExceededError') ? storageFull() : error,

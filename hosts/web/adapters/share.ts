@@ -1,6 +1,6 @@
 import type {Host} from '../../../core/host';
 import type {Files} from '../../../core/storage/files';
-import {NO_FILE} from './objectUrls';
+import {MISSING_FILE_URL} from './objectUrls';
 import {nameOf} from './opfs';
 
 /** A browser's share sheet is a download. */
@@ -9,7 +9,7 @@ export const createShare =
   async path => {
     const href = await files.uriFor(path);
     const download = nameOf(path);
-    if (href === NO_FILE) {
+    if (href === MISSING_FILE_URL) {
       throw new Error(`${download} is no longer stored.`);
     }
     Object.assign(document.createElement('a'), {href, download}).click();

@@ -11,26 +11,26 @@ const historyDepth = (): number => history.state?.depth ?? 0;
  * each press that the app would answer. The press after those leaves the page.
  */
 export const followBackButton = (): void => {
-  let unwinding = false;
+  let isDroppingEntries = false;
 
   const matchHistory = () => {
-    if (unwinding) {
+    if (isDroppingEntries) {
       return;
     }
     for (let depth = historyDepth() + 1; depth <= backDepth(); depth++) {
       history.pushState({depth}, '');
     }
     if (historyDepth() > backDepth()) {
-      unwinding = true;
+      isDroppingEntries = true;
       history.go(backDepth() - historyDepth());
     }
   };
 
   window.addEventListener('popstate', () => {
-    if (!unwinding && historyDepth() < backDepth()) {
+    if (!isDroppingEntries && historyDepth() < backDepth()) {
       pressBack();
     }
-    unwinding = false;
+    isDroppingEntries = false;
     matchHistory();
   });
   onBackDepthChange(matchHistory);

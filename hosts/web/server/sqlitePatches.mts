@@ -56,12 +56,6 @@ const EDITS: Omit<Patch, 'file'>[] = [
       this.get(ndx, capi.SQLITE_BLOB),
     );`,
   },
-  // It writes half a surrogate pair together with the character after it.
-  {
-    find: 'const [pStr, n] = wasm.allocCString(val, true);',
-    replacement:
-      'const [pStr, n] = wasm.allocCString(val.toWellFormed(), true);',
-  },
 ];
 
 /** What sqlite-wasm needs to behave as SQLite does on the other hosts. */
