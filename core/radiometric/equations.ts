@@ -1,12 +1,18 @@
 import type {Grid, Size} from '../thermal/grid';
-import {CODE_OVERFLOW, toCode} from '../thermal/grid';
+import {CODE_COLD, CODE_OVERFLOW, toCode} from '../thermal/grid';
 import type {Radiometry} from '../thermal/radiometry';
+import type {Tally} from '../thermal/tally';
+import {censusOf, tallyByCensus} from './census';
+import {lookUp} from './lookUp';
 
 export const ZERO_C_IN_K = 273.15;
 /** The highest count, at which a sensor is saturated. */
 export const COUNT_SATURATED = 0xffff;
 
-/** What a sensor measured, row by row from the top left. */
+/**
+ * What a sensor measured, row by row from the top left. `values` spans its
+ * whole buffer, and does not change once it has been converted.
+ */
 export interface Counts extends Size {
   values: Uint16Array;
 }
@@ -50,21 +56,54 @@ export const toConditions = (radiometry: Radiometry): Conditions => ({
 });
 
 /** The counts that a black body would give. */
-const signal = ({r1, r2, b, f, o}: Calibration, kelvin: number): number =>
-  r1 / (r2 * (Math.exp(b / kelvin) - f)) - o;
+const blackBodySignal = (
+  {r1, r2, b, f, o}: Calibration,
+  kelvin: number,
+): number => r1 / (r2 * (Math.exp(b / kelvin) - f)) - o;
 
 /** One value over the whole distance, as in FLIR's own software. */
 const airTransmission = (
   {alpha1, alpha2, beta1, beta2, x}: Calibration,
   {distanceM, airK, humidity}: Conditions,
 ): number => {
-  const t = airK - ZERO_C_IN_K;
+  const airC = airK - ZERO_C_IN_K;
   const vapour =
     humidity *
-    Math.exp(1.5587 + 0.06939 * t - 2.7816e-4 * t ** 2 + 6.8455e-7 * t ** 3);
-  const passed = (alpha: number, beta: number) =>
+    Math.exp(
+      1.5587 + 0.06939 * airC - 2.7816e-4 * airC ** 2 + 6.8455e-7 * airC ** 3,
+    );
+  const fractionPassed = (alpha: number, beta: number) =>
     Math.exp(-Math.sqrt(distanceM) * (alpha + beta * Math.sqrt(vapour)));
-  return x * passed(alpha1, beta1) + (1 - x) * passed(alpha2, beta2);
+  return (
+    x * fractionPassed(alpha1, beta1) + (1 - x) * fractionPassed(alpha2, beta2)
+  );
+};
+
+/** A count is `gain` times the object's own signal, plus `straySignal`. */
+interface LightPath {
+  gain: number;
+  /** What the window, the air and reflection add. */
+  straySignal: number;
+}
+
+export const lightPathFor = (
+  calibration: Calibration,
+  radiometry: Radiometry,
+): LightPath => {
+  const {windowK, windowTransmission: throughWindow} = calibration;
+  const conditions = toConditions(radiometry);
+  const {emissivity, reflectedK, airK} = conditions;
+  const throughAir = airTransmission(calibration, conditions);
+  return {
+    gain: throughWindow * throughAir * emissivity,
+    straySignal:
+      (1 - throughWindow) * blackBodySignal(calibration, windowK) +
+      throughWindow * (1 - throughAir) * blackBodySignal(calibration, airK) +
+      throughWindow *
+        throughAir *
+        (1 - emissivity) *
+        blackBodySignal(calibration, reflectedK),
+  };
 };
 
 export interface Equations {
@@ -78,19 +117,11 @@ export const equationsFor = (
   calibration: Calibration,
   radiometry: Radiometry,
 ): Equations => {
-  const {r1, r2, b, f, o, windowK, windowTransmission: w} = calibration;
-  const conditions = toConditions(radiometry);
-  const {emissivity, reflectedK, airK} = conditions;
-  const tau = airTransmission(calibration, conditions);
-  // count = gain × the object's own signal + what window, air and reflection add
-  const gain = w * tau * emissivity;
-  const stray =
-    (1 - w) * signal(calibration, windowK) +
-    w * (1 - tau) * signal(calibration, airK) +
-    w * tau * (1 - emissivity) * signal(calibration, reflectedK);
+  const {r1, r2, b, f, o} = calibration;
+  const {gain, straySignal} = lightPathFor(calibration, radiometry);
   return {
     celsiusOf: count => {
-      const radiance = (count - stray) / gain + o;
+      const radiance = (count - straySignal) / gain + o;
       if (!(radiance > 0)) {
         return -Infinity;
       }
@@ -98,29 +129,37 @@ export const equationsFor = (
       return log > 0 ? b / log - ZERO_C_IN_K : Infinity;
     },
     countOf: celsius =>
-      gain * signal(calibration, celsius + ZERO_C_IN_K) + stray,
+      gain * blackBodySignal(calibration, celsius + ZERO_C_IN_K) + straySignal,
   };
 };
 
-export type Converter = (counts: Counts) => Grid;
+/** The tally spares a second pass over the grid. */
+export type Converter = (counts: Counts) => Grid & {tally: Tally};
 
-/** Solves every count once, so that a frame costs one lookup per pixel. */
+/** Shared by all converters: each conversion fills the entries that it reads. */
+const codeByCount = new Uint16Array(COUNT_SATURATED + 1);
+
+/** Solves only the counts that occur, once each. A pixel then costs one lookup. */
 export const createConverter = (
   calibration: Calibration,
   radiometry: Radiometry,
 ): Converter => {
   const {celsiusOf} = equationsFor(calibration, radiometry);
-  const table = new Uint16Array(COUNT_SATURATED + 1);
-  for (let count = 0; count < COUNT_SATURATED; count++) {
-    table[count] = toCode(celsiusOf(count));
-  }
-  table[COUNT_SATURATED] = CODE_OVERFLOW;
   return ({width, height, values}) => {
-    const {length} = values;
-    const codes = new Uint16Array(length);
-    for (let i = 0; i < length; i++) {
-      codes[i] = table[values[i]];
+    const census = censusOf(values);
+    const {distinct} = census;
+    for (let i = 0, end = distinct.length; i < end; i += 1) {
+      const count = distinct[i];
+      codeByCount[count] = toCode(celsiusOf(count));
     }
-    return {width, height, codes};
+    // At either end of what it can count, a sensor has measured nothing.
+    codeByCount[0] = CODE_COLD;
+    codeByCount[COUNT_SATURATED] = CODE_OVERFLOW;
+    return {
+      width,
+      height,
+      codes: lookUp(values, codeByCount),
+      tally: tallyByCensus(census, lookUp(distinct, codeByCount)),
+    };
   };
 };

@@ -38,13 +38,16 @@ export const readOrientation = (segments: Segment[]): Orientation => {
     return UPRIGHT;
   }
   const view = viewOf(tiff);
-  const little = tiff[0] === 0x49;
-  const first = view.getUint32(4, little) + 2;
-  const count = first <= tiff.length ? view.getUint16(first - 2, little) : 0;
+  const isLittleEndian = tiff[0] === 0x49;
+  const first = view.getUint32(4, isLittleEndian) + 2;
+  const count =
+    first <= tiff.length ? view.getUint16(first - 2, isLittleEndian) : 0;
   const end = Math.min(first + count * ENTRY_BYTES, tiff.length);
   for (let at = first; at + ENTRY_BYTES <= end; at += ENTRY_BYTES) {
-    if (view.getUint16(at, little) === ORIENTATION_TAG) {
-      return ORIENTATIONS[view.getUint16(at + 8, little) - 1] ?? UPRIGHT;
+    if (view.getUint16(at, isLittleEndian) === ORIENTATION_TAG) {
+      return (
+        ORIENTATIONS[view.getUint16(at + 8, isLittleEndian) - 1] ?? UPRIGHT
+      );
     }
   }
   return UPRIGHT;
@@ -54,19 +57,26 @@ export const readOrientation = (segments: Segment[]): Orientation => {
 export const turnedSize = ({width, height}: Size, {swap}: Orientation): Size =>
   swap ? {width: height, height: width} : {width, height};
 
+/** Counts that are upright already are returned as they are, not copied. */
 export const uprightCounts = (
   counts: Counts,
   orientation: Orientation,
 ): Counts => {
   const {swap, flipX, flipY} = orientation;
+  if (!swap && !flipX && !flipY) {
+    return counts;
+  }
   const {width, height} = turnedSize(counts, orientation);
+  const [columnStep, rowStep] = swap ? [height, 1] : [1, width];
+  const firstColumn = flipX ? width - 1 : 0;
+  const step = flipX ? -columnStep : columnStep;
+  const stored = counts.values;
   const values = new Uint16Array(width * height);
-  for (let y = 0; y < height; y++) {
-    const row = flipY ? height - 1 - y : y;
-    for (let x = 0; x < width; x++) {
-      const column = flipX ? width - 1 - x : x;
-      values[y * width + x] =
-        counts.values[swap ? column * height + row : row * width + column];
+  for (let y = 0, to = 0; y < height; y++) {
+    let from =
+      (flipY ? height - 1 - y : y) * rowStep + firstColumn * columnStep;
+    for (const end = to + width; to < end; to += 1, from += step) {
+      values[to] = stored[from];
     }
   }
   return {width, height, values};

@@ -1,13 +1,11 @@
 import memoizeOne from 'memoize-one';
 import type {Frame} from '../camera/camera';
-import {measured} from '../camera/camera';
 import type {Exposure} from '../camera/exposure';
 import {frameOf} from '../camera/exposure';
 import {turnCounts} from '../radiometric/turnCounts';
 import type {Choices} from '../thermal/choices';
 import type {Places} from '../thermal/markers';
 import type {PictureStyle, SkiaKit} from '../thermal/painter';
-import type {Radiometry} from '../thermal/radiometry';
 import type {TemperatureRange} from '../thermal/range';
 import type {Readings} from '../thermal/readings';
 import {toReadings} from '../thermal/readings';
@@ -46,9 +44,7 @@ export const createAnalyser = (
         exposure.photoJpeg && turnJpeg(skia, exposure.photoJpeg, quarterTurns),
     }),
   );
-  const convert = memoizeOne((exposure: Exposure, radiometry: Radiometry) =>
-    measured(frameOf(exposure, radiometry)),
-  );
+  const convert = memoizeOne(frameOf);
   const stopsFor = memoizeOne(scaleFor);
 
   return (source, {radiometry, points, scale, palette, mode, quarterTurns}) => {

@@ -1,5 +1,4 @@
 import type {Frame} from '../camera/camera';
-import {measured} from '../camera/camera';
 import type {Exposure} from '../camera/exposure';
 import {frameOf} from '../camera/exposure';
 import {AppError} from '../errors';
@@ -115,7 +114,7 @@ export const trustedExposure = (
 ): Exposure => {
   const captured = capturedRendition(image);
   const frameFrom = (exposure: Exposure) =>
-    measured(frameOf(exposure, radiometryOf(captured)));
+    frameOf(exposure, radiometryOf(captured));
   const upright: Exposure = {
     ...inFile,
     counts: turnCounts(inFile.counts, image.gridNotes.fileTurns),

@@ -4,7 +4,7 @@ import {ReplayCamera} from '../../core/camera/replayCamera';
 import type {Host} from '../../core/host';
 import {createLocationSource} from '../../core/model/location';
 import {base64} from './adapters/base64';
-import {openDatabase} from './adapters/database';
+import {openDatabase, readDatabase} from './adapters/database';
 import {createFiles} from './adapters/files';
 import {watchGraphics} from './adapters/graphics';
 import {keepAwake} from './adapters/keepAwake';
@@ -19,7 +19,7 @@ export const createHost = (): Host => {
   return {
     files,
     openDatabase,
-    readDatabase: async () => ({}),
+    readDatabase,
     skia,
     pause,
     base64,
