@@ -1,7 +1,6 @@
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {KeyboardProvider} from 'react-native-keyboard-controller';
 import {Navigation} from 'react-native-navigation';
 import type {NavigationProps} from 'react-native-navigation';
 import {PaperProvider} from 'react-native-paper';
@@ -60,15 +59,13 @@ export const registerScreens = (host: Host): void => {
   const Providers: FC<{id: string; children: ReactNode}> = ({id, children}) => (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <KeyboardProvider>
-          <Provider store={store}>
-            <PersistGate persistor={persistor}>
-              <ScreenId value={id}>
-                <Themed>{children}</Themed>
-              </ScreenId>
-            </PersistGate>
-          </Provider>
-        </KeyboardProvider>
+        <Provider store={store}>
+          <PersistGate persistor={persistor}>
+            <ScreenId value={id}>
+              <Themed>{children}</Themed>
+            </ScreenId>
+          </PersistGate>
+        </Provider>
       </SafeAreaProvider>
       <TapShield />
     </GestureHandlerRootView>
