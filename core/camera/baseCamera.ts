@@ -12,7 +12,12 @@ import type {
   RawFrame,
   ThermalCamera,
 } from './camera';
-import {calibratingError, disconnectedError, measured} from './camera';
+import {
+  calibratingError,
+  disconnectedError,
+  measured,
+  settlingError,
+} from './camera';
 
 export const NO_CAMERA: CameraStatus = {
   state: 'disconnected',
@@ -22,6 +27,8 @@ export const NO_CAMERA: CameraStatus = {
   errorCode: null,
   errorMessage: null,
   prompting: false,
+  handheld: null,
+  handheldsToPick: [],
 };
 
 /** What all cameras share: events, status, settings and a frame's readings. */
@@ -29,9 +36,11 @@ export abstract class BaseCamera implements ThermalCamera {
   status = NO_CAMERA;
   protected radiometry = FACTORY_RADIOMETRY;
   protected autoNuc = true;
+  protected withPhoto = true;
+  protected watched = true;
   private readonly events = new EventEmitter<keyof CameraListeners>();
 
-  abstract connect(link?: CameraLink): Promise<void>;
+  abstract connect(link?: CameraLink, handheld?: string | null): Promise<void>;
   abstract startStream(): Promise<void>;
   abstract runNuc(): Promise<void>;
   abstract grabFrame(): Promise<GrabbedFrame>;
@@ -51,6 +60,14 @@ export abstract class BaseCamera implements ThermalCamera {
 
   setAutoNuc(on: boolean): void {
     this.autoNuc = on;
+  }
+
+  setWithPhoto(withPhoto: boolean): void {
+    this.withPhoto = withPhoto;
+  }
+
+  setWatched(watched: boolean): void {
+    this.watched = watched;
   }
 
   protected updateStatus(change: Partial<CameraStatus>): void {
@@ -85,6 +102,9 @@ export abstract class BaseCamera implements ThermalCamera {
   protected assertStreaming(): void {
     if (this.status.state === 'calibrating') {
       throw calibratingError();
+    }
+    if (this.status.state === 'settling') {
+      throw settlingError();
     }
     if (this.status.state !== 'streaming') {
       throw disconnectedError();

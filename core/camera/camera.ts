@@ -5,7 +5,13 @@ import type {Subject} from '../thermal/painter';
 import type {Radiometry} from '../thermal/radiometry';
 
 export type CameraState =
-  'disconnected' | 'connecting' | 'streaming' | 'calibrating' | 'error';
+  | 'disconnected'
+  | 'connecting'
+  | 'streaming'
+  | 'calibrating'
+  /** Frames come, but the camera has yet to work out their temperatures. */
+  | 'settling'
+  | 'error';
 
 export type CameraLink = 'usb' | 'handheld';
 
@@ -18,6 +24,8 @@ export type CameraErrorCode =
   | 'no_thermal_stream'
   | 'connection_failed'
   | 'stream_failed'
+  /** The camera went on calibrating or settling for too long. */
+  | 'not_calibrated'
   /** The replay camera cannot use a file. The message names it and the cause. */
   | 'bad_file'
   /** The camera went away, or was told to, before the call could finish. */
@@ -48,6 +56,9 @@ export const disconnectedError = (): CameraError =>
 export const calibratingError = (): CameraError =>
   new CameraError('calibrating', 'The camera is calibrating.');
 
+export const settlingError = (): CameraError =>
+  new CameraError('calibrating', 'The camera is settling.');
+
 export interface CameraStatus {
   state: CameraState;
   model: string;
@@ -58,20 +69,30 @@ export interface CameraStatus {
   errorMessage: string | null;
   /** A system permission prompt is showing, so time-outs should wait. */
   prompting: boolean;
+  /** The name of the handheld that is being joined, or used. */
+  handheld: string | null;
+  /** The names of the handhelds in range, while the user must pick one. */
+  handheldsToPick: string[];
 }
 
 /** What a camera delivers. All else is derived from it, once, for every camera. */
 export interface RawFrame extends Subject {
   /** The values under which this very grid was computed. */
   radiometry: Radiometry;
-  /** The camera calls its own calibration rough. */
+  /** The camera does not vouch for its calibration, or for some pixel. */
   roughCalibration: boolean;
+  /**
+   * Whether the camera can give a photo, though this frame may carry none. A
+   * camera whose frames always carry theirs need not say.
+   */
+  photoAvailable?: boolean;
 }
 
-export type Frame = RawFrame & Measurement;
+export type Frame = Required<RawFrame> & Measurement;
 
 export const measured = (raw: RawFrame): Frame => ({
   ...raw,
+  photoAvailable: raw.photoAvailable ?? raw.photoJpeg !== null,
   ...measure(raw.grid),
 });
 
@@ -89,7 +110,7 @@ export interface GrabbedFrame
 
 export interface CameraListeners {
   state: (status: CameraStatus) => void;
-  /** Only while the state is `streaming`. Late frames are dropped, not queued. */
+  /** Only while `streaming` and watched. Late frames are dropped, not queued. */
   frame: (frame: Frame) => void;
 }
 
@@ -105,8 +126,10 @@ export interface ThermalCamera {
    * Over USB the state stays `disconnected` for as long as none is plugged in.
    * A failure sets the state `error` and rejects with a `CameraError`.
    * It may be called again after an unplug, an error or `disconnect`.
+   * Only the `handheld` of that name is joined. Given none, one that is alone in
+   * range is. Otherwise the status lists those to pick from, for another call.
    */
-  connect(link?: CameraLink): Promise<void>;
+  connect(link?: CameraLink, handheld?: string | null): Promise<void>;
   /** The state turns `streaming` just before the first frame is emitted. */
   startStream(): Promise<void>;
   /** Starts a NUC. The state is `calibrating` for as long as the camera says. */
@@ -114,6 +137,10 @@ export interface ThermalCamera {
   /** The setters may be called in any state, and outlast a reconnect. */
   setRadiometry(radiometry: Radiometry): void;
   setAutoNuc(on: boolean): void;
+  /** While false, live frames may go without their photo. A grab never does. */
+  setWithPhoto(withPhoto: boolean): void;
+  /** While false, the camera stays connected but emits no frame. */
+  setWatched(watched: boolean): void;
   /**
    * One whole frame, computed under the radiometry last set. Rejects with a
    * `CameraError` unless the camera streams from the call until it is done.

@@ -37,6 +37,14 @@ export abstract class SoftwareCamera extends BaseCamera {
     }
   }
 
+  override setWatched(watched: boolean): void {
+    const resumed = watched && !this.watched;
+    super.setWatched(watched);
+    if (resumed) {
+      this.tick();
+    }
+  }
+
   async grabFrame(): Promise<GrabbedFrame> {
     this.assertStreaming();
     const {lastNucAt} = this.status;
@@ -72,7 +80,7 @@ export abstract class SoftwareCamera extends BaseCamera {
   }
 
   protected tick(): void {
-    if (this.status.state === 'streaming') {
+    if (this.status.state === 'streaming' && this.watched) {
       this.emitFrame(frameOf(this.expose(), this.radiometry));
     }
   }

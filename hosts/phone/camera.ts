@@ -1,5 +1,5 @@
 import {DevSettings, PermissionsAndroid, Platform} from 'react-native';
-import {VendorCamera} from '../../core/camera/flir/vendorCamera';
+import {FlirCamera} from '../../core/camera/flir/flirCamera';
 import type {Host} from '../../core/host';
 import NativeVendorCamera from '../../modules/vendor-camera/src/NativeVendorCamera';
 import {base64} from './base64';
@@ -28,7 +28,7 @@ export const cameraFactory = (): Host['createCamera'] => {
     });
   }
   return () =>
-    new VendorCamera({
+    new FlirCamera({
       native: NativeVendorCamera,
       base64,
       requestNearbyAccess,

@@ -4,22 +4,24 @@ import path from 'node:path';
 import {writeFile} from '../../core/storage/writeFile';
 import {describeFilesContract} from '../testing/filesContract';
 import {files} from './files';
+import {forgetFoldersAt} from './flush';
 import {excludeFromBackup, ROOT} from './folder';
 import {disk} from './testing/fakeFs';
 import {DOCUMENTS, LIBRARY, onPhone, PLATFORMS} from './testing/phone';
 
 const put = (name, ...values) =>
   writeFile(files, name, Uint8Array.from(values));
-const synced = () => disk.synced.map(file => path.relative(ROOT, file));
+const flushed = () => disk.flushed.map(file => path.relative(ROOT, file));
 
 describe.each(PLATFORMS)('%s', os => {
   onPhone(os);
+  beforeEach(() => forgetFoldersAt(ROOT));
 
   describeFilesContract('phone', () => files);
 
   test('flushes a file, then each folder that leads to it', async () => {
     await put('images/a/b.png', 1);
-    expect(synced()).toEqual([
+    expect(flushed()).toEqual([
       'images/a/b.png',
       'images/a',
       'images',
@@ -28,10 +30,43 @@ describe.each(PLATFORMS)('%s', os => {
     ]);
   });
 
+  test('a later capture flushes its three files, their names and its folder’s', async () => {
+    await put('images/first/a', 1);
+    disk.flushed.length = 0;
+    for (const name of ['a', 'b', 'c']) {
+      await put(`images/next/${name}`, 1);
+    }
+    expect(flushed()).toEqual([
+      ...['images/next/a', 'images/next', 'images'],
+      ...['images/next/b', 'images/next'],
+      ...['images/next/c', 'images/next'],
+    ]);
+  });
+
+  test('flushes the name of a new folder inside an old one', async () => {
+    await put('images/a/b', 1);
+    disk.flushed.length = 0;
+    await put('images/a/new/b', 1);
+    expect(flushed()).toEqual(['images/a/new/b', 'images/a/new', 'images/a']);
+  });
+
+  test('flushes the names of folders that were removed and made anew', async () => {
+    await put('images/a/b/c', 1);
+    await files.remove('images/a');
+    disk.flushed.length = 0;
+    await put('images/a/b/c', 1);
+    expect(flushed()).toEqual([
+      'images/a/b/c',
+      'images/a/b',
+      'images/a',
+      'images',
+    ]);
+  });
+
   test('flushes the new name of a moved file', async () => {
     await put('tmp/a', 1);
     await files.move('tmp/a', 'exports/1/a.zip');
-    expect(synced()).toEqual(expect.arrayContaining(['exports/1', 'exports']));
+    expect(flushed()).toEqual(expect.arrayContaining(['exports/1', 'exports']));
   });
 
   test('never moves one file over another', async () => {
@@ -41,7 +76,7 @@ describe.each(PLATFORMS)('%s', os => {
     expect([...(await files.read('tmp/b'))]).toEqual([2]);
   });
 
-  describe.each(['mkdir', 'writeFile', 'write', 'sync', 'moveFile'])(
+  describe.each(['mkdir', 'writeFile', 'write', 'flush', 'moveFile'])(
     'when %s fails',
     call => {
       const store = async () => {

@@ -1,28 +1,15 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import {storageFull} from '../../core/errors';
 import type {Files, FileWriter} from '../../core/storage/files';
-import NativeVendorCamera from '../../modules/vendor-camera/src/NativeVendorCamera';
 import {base64} from './base64';
-import {absolute, fileUri, isDiskFull} from './folder';
-
-const parentOf = (path: string): string => path.slice(0, path.lastIndexOf('/'));
+import {flushContent, flushName, forgetFoldersAt} from './flush';
+import {absolute, fileUri, isDiskFull, parentOf} from './folder';
 
 const writing = async (work: () => Promise<void>): Promise<void> => {
   try {
     await work();
   } catch (error) {
     throw (await isDiskFull(error)) ? storageFull() : error;
-  }
-};
-
-/** A name is safe only once each folder on the way to it is flushed too. */
-const syncFoldersOf = async (file: string): Promise<void> => {
-  for (
-    let folder = parentOf(file);
-    folder.startsWith(fs.DocumentDirectoryPath);
-    folder = parentOf(folder)
-  ) {
-    await NativeVendorCamera.sync(folder);
   }
 };
 
@@ -37,12 +24,12 @@ const writerFor = (file: string): FileWriter => {
       }),
     finish: () =>
       writing(async () => {
-        await NativeVendorCamera.sync(file);
+        await flushContent(file);
         // On iOS a write to a file that cannot be opened reports success.
         if ((await fs.stat(file)).size !== length) {
           throw new Error('The file was not written in full.');
         }
-        await syncFoldersOf(file);
+        await flushName(file);
       }),
     abandon: async () => {},
   };
@@ -72,11 +59,12 @@ export const files: Files = {
     await writing(async () => {
       await fs.mkdir(parentOf(target));
       await fs.moveFile(absolute(from), target);
-      await syncFoldersOf(target);
+      await flushName(target);
     });
   },
 
   remove: async path => {
+    forgetFoldersAt(absolute(path));
     if (await fs.exists(absolute(path))) {
       await fs.unlink(absolute(path));
     }

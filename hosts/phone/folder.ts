@@ -12,6 +12,9 @@ export const ROOT = `${DocumentDirectoryPath}/inspections`;
 
 export const absolute = (path: string): string => `${ROOT}/${path}`;
 
+export const parentOf = (path: string): string =>
+  path.slice(0, path.lastIndexOf('/'));
+
 export const fileUri = (path: string): string =>
   `file://${absolute(path).split('/').map(encodeURIComponent).join('/')}`;
 

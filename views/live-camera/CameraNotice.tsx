@@ -7,13 +7,16 @@ import {Message} from '../../components/Message';
 import {CHROME, THEMES} from '../../helpers/theme';
 import {switchToSimulatedCamera} from '../../store/cameraActions';
 import {useServices, useStoreDispatch} from '../../store/hooks';
+import {HandheldPicker} from './HandheldPicker';
 import {strings} from './strings';
 import {useSession} from './useSession';
 
 const StateMessage: FC = () => {
   const dispatch = useStoreDispatch();
   const {host, session} = useServices();
-  const {phase, link, failure, unplugged} = useSession(({state}) => state);
+  const {phase, link, camera, failure, unplugged} = useSession(
+    ({state}) => state,
+  );
   const backToUsb = (label: string) =>
     link === 'handheld' && (
       <Action label={label} onPress={() => session.connect('usb')} />
@@ -63,15 +66,18 @@ const StateMessage: FC = () => {
       </Message>
     );
   }
+  if (phase === 'picking') {
+    return <HandheldPicker>{backToUsb(strings.cancel)}</HandheldPicker>;
+  }
+  const connected = phase === 'calibrating' || phase === 'settling';
+  const progress = camera.handheld
+    ? strings.joining(camera.handheld)
+    : strings.seeking;
   return (
     <Message
       icon={<ActivityIndicator size="large" color={CHROME.text} />}
-      title={phase === 'calibrating' ? strings.calibrating : strings.connecting}
-      detail={
-        link === 'handheld' && phase === 'connecting'
-          ? strings.seeking
-          : undefined
-      }>
+      title={connected ? strings[phase] : strings.connecting}
+      detail={link === 'handheld' && !connected ? progress : undefined}>
       {backToUsb(strings.cancel)}
     </Message>
   );

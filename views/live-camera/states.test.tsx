@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {CONNECT_MS, STALL_MS} from '../../core/camera/session/state';
+import {CONNECT_MS, STALL_MS} from '../../core/camera/session/deadlines';
 import {
   button,
   goLive,

@@ -14,6 +14,7 @@ const roundTrip = async (radiometry, tamper = frame => frame) => {
   const request = {
     radiometry,
     quarterTurns: 0,
+    withPhoto: true,
     photoLongSide: 640,
     withRadiometricJpeg: false,
   };
@@ -74,7 +75,5 @@ test('a JPEG may have bytes after its end, but may not lack its end', async () =
     }));
   const padded = Uint8Array.of(...jpegOf(1), 0, 0, 0);
   expect((await withPhoto(padded)).photoJpeg).toEqual(padded);
-  await expect(withPhoto(jpegOf(1).slice(0, -2))).rejects.toThrow(
-    'not a whole JPEG',
-  );
+  expect((await withPhoto(jpegOf(1).slice(0, -2))).photoJpeg).toBeNull();
 });

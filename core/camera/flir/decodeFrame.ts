@@ -8,8 +8,12 @@ import type {Radiometry} from '../../thermal/radiometry';
 import {RADIOMETRY_QUANTITIES} from '../../thermal/radiometry';
 import type {FrameRequest, NativeFrame} from './nativeCamera';
 
-export interface DecodedFrame extends Subject {
-  radiometry: Radiometry;
+export interface DecodedFrame
+  extends
+    Subject,
+    Pick<NativeFrame, 'quality' | 'radiometry' | 'photoAvailable'> {
+  /** The camera has a photo, which was asked for but did not come whole. */
+  photoBroken: boolean;
   /** Only where it was asked for. */
   radiometricJpeg: Uint8Array | null;
 }
@@ -31,35 +35,43 @@ const tidyRadiometry = (readBack: Radiometry, sent: Radiometry): Radiometry =>
       : clamp(round(readBack[key], DECIMALS), min, max);
   });
 
-const wholeJpeg = (bytes: Uint8Array, what: string): Uint8Array => {
-  try {
-    assertComplete(bytes, readSegments(bytes));
-  } catch {
-    throw new Error(`The ${what} is not a whole JPEG.`);
+const wholeJpegOrNull = (base64: Base64, text?: string): Uint8Array | null => {
+  if (!text) {
+    return null;
   }
-  return bytes;
+  try {
+    const bytes = base64.decode(text);
+    assertComplete(bytes, readSegments(bytes));
+    return bytes;
+  } catch {
+    return null;
+  }
 };
 
-/** Throws unless every part of the frame is whole. */
+/** Throws unless every part of the frame is whole, but for its photo. */
 export const decodeFrame = (
   base64: Base64,
   frame: NativeFrame,
   request: FrameRequest,
 ): DecodedFrame => {
-  const {width, height} = frame;
+  const {width, height, quality} = frame;
   const grid = base64.decode(frame.grid);
   if (grid.length === 0 || grid.length !== width * height * 2) {
     throw new Error('The temperatures are incomplete.');
   }
+  const radiometricJpeg = wholeJpegOrNull(base64, frame.radiometricJpeg);
+  if (request.withRadiometricJpeg && !radiometricJpeg) {
+    throw new Error('The radiometric file is not a whole JPEG.');
+  }
+  const photoJpeg = wholeJpegOrNull(base64, frame.photo);
+  const photoBroken = request.withPhoto && frame.photoAvailable && !photoJpeg;
   return {
     grid: {width, height, codes: new Uint16Array(grid.buffer)},
-    photoJpeg: wholeJpeg(base64.decode(frame.photo), 'photo'),
+    quality,
+    photoJpeg,
+    photoAvailable: frame.photoAvailable && !photoBroken,
+    photoBroken,
     radiometry: tidyRadiometry(frame.radiometry, request.radiometry),
-    radiometricJpeg: request.withRadiometricJpeg
-      ? wholeJpeg(
-          base64.decode(frame.radiometricJpeg ?? ''),
-          'radiometric file',
-        )
-      : null,
+    radiometricJpeg,
   };
 };

@@ -2,11 +2,14 @@ import type {Size} from '../../thermal/grid';
 import type {Radiometry} from '../../thermal/radiometry';
 import type {CameraLink} from '../camera';
 
+export type ScanSource = CameraLink | 'emulator';
+
 export interface FrameRequest {
   /** Set on the frame before its temperatures are read. */
   radiometry: Radiometry;
-  /** Clockwise, for the grid and the photo alike. */
+  /** Clockwise, 0 to 3, for the grid and the photo but not the radiometric JPEG. */
   quarterTurns: number;
+  withPhoto: boolean;
   /** A larger photo is shrunk to this. */
   photoLongSide: number;
   withRadiometricJpeg: boolean;
@@ -18,24 +21,46 @@ export interface NativeFrame extends Size {
   sequence: number;
   /** A `Grid`'s codes, low byte first. */
   grid: string;
-  /** A JPEG of what the SDK rendered. */
-  photo: string;
+  /**
+   * What the SDK says of the grid's pixels: `EXACT`, `ROUGH` (some are
+   * unreliable), `SETTLING` (not yet worked out) or `EMPTY` (all are invalid).
+   */
+  quality: string;
+  /** Whether the SDK rendered this frame as a photo. */
+  photoAvailable: boolean;
+  /** A JPEG, if it was asked for and could be made. */
+  photo?: string;
   /** Read back from the SDK, which keeps 32-bit floats. */
   radiometry: Radiometry;
   radiometricJpeg?: string;
 }
 
+export type NativeEventType =
+  /** `detail` is a camera's name. A handheld's is that of its Wi-Fi. */
+  | 'found'
+  | 'lost'
+  /** The system, and not the app, has stopped the scan. */
+  | 'scanEnded'
+  /** One can be read. */
+  | 'frame'
+  /** `detail` is a name of the Android SDK's `NucState`. */
+  | 'nuc'
+  /** For these three, `detail` is the cause. */
+  | 'scanError'
+  | 'streamError'
+  | 'disconnected';
+
 export interface NativeEvent {
-  /** The number that `discover` was given. */
-  session: number;
-  /**
-   * - `found`, `lost`: `detail` is a camera's id.
-   * - `frame`: one can be read.
-   * - `nuc`: `detail` is a name of the Android SDK's `NucState`.
-   * - `discoveryError`, `streamError`, `disconnected`: `detail` is the cause.
-   */
+  /** The number that `open` was given. */
+  connectionId: number;
   type: string;
   detail: string;
+}
+
+export interface CameraInfo {
+  model: string;
+  serial: string;
+  hasThermalStream: boolean;
 }
 
 /**
@@ -44,24 +69,25 @@ export interface NativeEvent {
  */
 export interface NativeCamera {
   onCameraEvent(listener: (event: NativeEvent) => void): {remove(): void};
-  /** Opens a session, and looks for cameras until `connect` has succeeded. */
-  discover(session: number, source: CameraLink | 'emulator'): Promise<void>;
+  /** Begins a connection, in place of any other. */
+  open(connectionId: number): Promise<void>;
+  /** Looks for cameras until `connect` has succeeded. */
+  scan(source: ScanSource): Promise<void>;
   /** `GRANTED`, `DENIED` or a name of the Android SDK's `ErrorType`. */
-  requestUsbAccess(cameraId: string): Promise<string>;
+  requestUsbAccess(cameraName: string): Promise<string>;
   /** On iOS this is left to `connect`. */
-  joinWifi(cameraId: string): Promise<void>;
+  joinWifi(cameraName: string): Promise<void>;
   /** Only the Android SDK takes a time limit. */
-  connect(
-    cameraId: string,
-    timeoutMs: number,
-  ): Promise<{model: string; serial: string; hasThermalStream: boolean}>;
+  connect(cameraName: string, timeoutMs: number): Promise<CameraInfo>;
   /** Starts `frame` and `nuc` events. */
   startStream(): Promise<void>;
   /** The newest frame, or null if the SDK says to skip it. */
   readFrame(request: FrameRequest): Promise<NativeFrame | null>;
+  /** Has the SDK process the newest frame, and reads nothing of it. */
+  skipFrame(): Promise<void>;
   runNuc(): Promise<void>;
   setNucInterval(seconds: number): Promise<void>;
   setFusionDistance(metres: number): Promise<void>;
-  /** Ends the session at whatever step it is, and leaves the camera's Wi-Fi. */
+  /** Ends the connection at whatever step it is, and leaves the camera's Wi-Fi. */
   disconnect(): Promise<void>;
 }

@@ -1,4 +1,6 @@
 import {CameraSession} from '../session/session';
+import {CALIBRATE_MS} from '../session/deadlines';
+import {LISTEN_FOR_HANDHELDS_MS} from './tuning';
 import {createRig, outcome, wait} from './testing/rig';
 
 jest.useFakeTimers();
@@ -35,10 +37,68 @@ test('a camera that is plugged in again comes back by itself', async () => {
 
 test('a slow Wi-Fi prompt, which hides the app, neither times out nor pauses', async () => {
   native.takesMs.joinWifi = 70_000;
-  session.connect('handheld');
+  session.connect('handheld', 'edge');
   await wait(100);
   session.setForeground(false);
   expect(await phaseAfter(69_000)).toBe('connecting');
   session.setForeground(true);
   expect(await phaseAfter(2000)).toBe('live');
+});
+
+test('Home during the Wi-Fi prompt pauses once the camera is joined, and no stream starts', async () => {
+  native.takesMs.joinWifi = 5000;
+  session.connect('handheld', 'edge');
+  await wait(100);
+  session.setForeground(false);
+  expect(await phaseAfter(5000)).toBe('paused');
+  expect([native.onWifi, native.argsOf('startStream')]).toEqual([false, []]);
+  session.setForeground(true);
+  expect(await phaseAfter(6000)).toBe('live');
+});
+
+test('the user may take their time to pick a handheld', async () => {
+  native.present.handheld = ['theirs', 'mine'];
+  session.connect('handheld');
+  expect(await phaseAfter(600_000)).toBe('picking');
+  session.connect('handheld', 'mine');
+  expect(await phaseAfter(1000)).toBe('live');
+  expect(native.argsOf('joinWifi')).toEqual([['mine']]);
+});
+
+test('after a pause, only the same handheld is joined unasked', async () => {
+  session.connect('handheld');
+  expect(await phaseAfter(LISTEN_FOR_HANDHELDS_MS + 1000)).toBe('live');
+  const resumeAmong = handhelds => {
+    session.setForeground(false);
+    native.present.handheld = handhelds;
+    session.setForeground(true);
+    return phaseAfter(LISTEN_FOR_HANDHELDS_MS + 1000);
+  };
+  expect(await resumeAmong(['theirs'])).toBe('picking');
+  expect(await resumeAmong(['theirs', 'edge'])).toBe('live');
+  expect(native.argsOf('joinWifi')).toEqual([['edge'], ['edge']]);
+});
+
+test('a NUC whose end is never reported fails, and Retry recovers', async () => {
+  session.connect('usb');
+  await wait(1000);
+  native.emit('nuc', 'PROGRESS');
+  expect(await phaseAfter(CALIBRATE_MS - 1)).toBe('calibrating');
+  await wait(1);
+  expect(session.state.failure.code).toBe('not_calibrated');
+  session.connect();
+  expect(await phaseAfter(1000)).toBe('live');
+});
+
+test('coming back from another screen costs no reconnect, and shows only a new frame', async () => {
+  session.connect('usb');
+  await wait(1000);
+  const old = session.frame;
+  session.setWatched(false);
+  expect(await phaseAfter(600_000)).toBe('standby');
+  session.setWatched(true);
+  expect(await phaseAfter(0)).toBe('standby');
+  expect(await phaseAfter(500)).toBe('live');
+  expect(session.frame).not.toBe(old);
+  expect(native.argsOf('connect')).toHaveLength(1);
 });

@@ -3,12 +3,15 @@ import type {Radiometry} from '../../thermal/radiometry';
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
 import type {CameraLink, Frame, GrabbedFrame, ThermalCamera} from '../camera';
 import {asCameraError, CameraError} from '../camera';
+import {deadlineMs} from './deadlines';
 import type {SessionEvent} from './state';
-import {CLOSED, nextState, patienceMs, wantsCamera} from './state';
+import {CLOSED, nextState, wantsCamera} from './state';
 
 export interface CameraSettings {
   radiometry: Radiometry;
   autoNuc: boolean;
+  /** Whether live frames need their photo. A grab always has one. */
+  withPhoto: boolean;
 }
 
 /**
@@ -22,12 +25,13 @@ export class CameraSession {
   settings: CameraSettings = {
     radiometry: FACTORY_RADIOMETRY,
     autoNuc: true,
+    withPhoto: true,
   };
 
   private readonly events = new EventEmitter<'change'>();
   private attempt: {unlisten: (() => void)[]} | null = null;
   private released = Promise.resolve();
-  private timer?: ReturnType<typeof setTimeout>;
+  private deadline?: ReturnType<typeof setTimeout>;
 
   /** `camera` is null in a build with no camera support. */
   constructor(private camera: ThermalCamera | null) {}
@@ -38,10 +42,13 @@ export class CameraSession {
     return () => this.events.off('change', listener);
   };
 
-  /** Also the way to retry. */
-  connect(link: CameraLink = this.state.link): void {
+  /** Also the way to retry, and to pick a handheld by its name. */
+  connect(
+    link: CameraLink = this.state.link,
+    handheld: string | null = null,
+  ): void {
     this.release();
-    this.send({type: 'connect', link});
+    this.send({type: 'connect', link, handheld});
   }
 
   /** Resolves once the camera, and with it a handheld's Wi-Fi, is released. */
@@ -54,11 +61,17 @@ export class CameraSession {
   replaceCamera(camera: ThermalCamera | null): void {
     void this.close();
     this.camera = camera;
-    this.state = CLOSED;
+    this.state = {...this.state, link: CLOSED.link};
   }
 
   setForeground(foreground: boolean): void {
     this.send({type: foreground ? 'foreground' : 'background'});
+  }
+
+  /** While nobody looks, the camera stays connected, but no frame is read. */
+  setWatched(watched: boolean): void {
+    this.send({type: 'watch', watched});
+    this.camera?.setWatched(watched);
   }
 
   configure(change: Partial<CameraSettings>): void {
@@ -68,6 +81,9 @@ export class CameraSession {
     }
     if (change.autoNuc !== undefined) {
       this.camera?.setAutoNuc(change.autoNuc);
+    }
+    if (change.withPhoto !== undefined) {
+      this.camera?.setWithPhoto(change.withPhoto);
     }
   }
 
@@ -91,24 +107,27 @@ export class CameraSession {
       this.release();
     }
     if (wantsCamera(state) && !this.attempt && this.camera) {
-      void this.engage(this.camera);
+      void this.start(this.camera);
     }
 
-    const patience = patienceMs(state);
+    const limitMs = deadlineMs(state);
     if (
-      patience !== patienceMs(before) ||
+      limitMs !== deadlineMs(before) ||
       event.type === 'frame' ||
       event.type === 'connect'
     ) {
-      clearTimeout(this.timer);
-      if (patience !== null) {
-        this.timer = setTimeout(() => this.send({type: 'deadline'}), patience);
+      clearTimeout(this.deadline);
+      if (limitMs !== null) {
+        this.deadline = setTimeout(
+          () => this.send({type: 'deadline'}),
+          limitMs,
+        );
       }
     }
     this.events.emit('change');
   }
 
-  private async engage(camera: ThermalCamera): Promise<void> {
+  private async start(camera: ThermalCamera): Promise<void> {
     const attempt: typeof this.attempt = {unlisten: []};
     this.attempt = attempt;
     await this.released;
@@ -124,7 +143,12 @@ export class CameraSession {
     ];
     try {
       this.configure(this.settings);
-      await camera.connect(this.state.link);
+      camera.setWatched(this.state.watched);
+      await camera.connect(this.state.link, this.state.handheld);
+      if (this.attempt === attempt) {
+        this.send({type: 'connected'});
+      }
+      // In the background, that has released the camera.
       if (this.attempt === attempt) {
         await camera.startStream();
       }

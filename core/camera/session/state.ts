@@ -7,8 +7,13 @@ export type Phase =
   /** Waiting for a USB camera to be plugged in. */
   | 'absent'
   | 'connecting'
+  /** The user must pick one of `camera.handheldsToPick`. */
+  | 'picking'
   | 'live'
   | 'calibrating'
+  | 'settling'
+  /** Nobody watches the picture, or the first frame since is yet to come. */
+  | 'standby'
   /** The camera says that it streams, but no frames come. */
   | 'stalled'
   /** The camera is released while the app is in the background. */
@@ -23,71 +28,65 @@ export interface Failure {
 export interface SessionState {
   phase: Phase;
   link: CameraLink;
+  /** The only handheld to join: the one picked, or in use before a pause. */
+  handheld: string | null;
   camera: CameraStatus;
   /** Why the phase is `failed`. */
   failure: Failure | null;
   /** The phase is `absent` because a connected camera went away. */
   unplugged: boolean;
+  foreground: boolean;
+  watched: boolean;
 }
 
 export type SessionEvent =
-  | {type: 'connect'; link: CameraLink}
+  | {type: 'connect'; link: CameraLink; handheld: string | null}
   | {type: 'status'; status: CameraStatus}
   | {type: 'fail'; failure: Failure}
-  | {type: 'frame' | 'deadline' | 'background' | 'foreground' | 'close'};
+  | {type: 'watch'; watched: boolean}
+  | {type: 'connected' | 'frame' | 'deadline'}
+  | {type: 'background' | 'foreground' | 'close'};
 
 export const CLOSED: SessionState = {
   phase: 'closed',
   link: 'usb',
+  handheld: null,
   camera: NO_CAMERA,
   failure: null,
   unplugged: false,
+  foreground: true,
+  watched: true,
 };
-
-/** A handheld must be found and its Wi-Fi joined, which takes longer. */
-export const CONNECT_MS: Record<CameraLink, number> = {
-  usb: 20_000,
-  handheld: 60_000,
-};
-export const STALL_MS = 2_000;
-export const GIVE_UP_MS = 10_000;
 
 /** Whether the camera should be switched on in this state. */
 export const wantsCamera = ({phase}: SessionState): boolean =>
   phase !== 'closed' && phase !== 'paused' && phase !== 'failed';
 
-/** How long a state may go without news before a `deadline` event is due. */
-export const patienceMs = ({
-  phase,
-  link,
-  camera,
-}: SessionState): number | null => {
-  switch (phase) {
-    case 'connecting':
-      return camera.prompting ? null : CONNECT_MS[link];
-    case 'live':
-      return STALL_MS;
-    case 'calibrating':
-      return camera.state === 'calibrating' ? null : GIVE_UP_MS;
-    case 'stalled':
-      return GIVE_UP_MS;
-    default:
-      return null;
-  }
-};
+/** Forgets all that was known of the camera. */
+const reset = (
+  {link, foreground, watched}: SessionState,
+  change: Partial<SessionState>,
+): SessionState => ({...CLOSED, link, foreground, watched, ...change});
 
-const connect = (link: CameraLink): SessionState => ({
-  ...CLOSED,
-  link,
-  phase: link === 'usb' ? 'absent' : 'connecting',
-});
+const connect = (
+  state: SessionState,
+  link: CameraLink,
+  handheld: string | null,
+): SessionState =>
+  reset(state, {
+    link,
+    handheld,
+    phase: link === 'usb' ? 'absent' : 'connecting',
+  });
 
-const fail = ({link}: SessionState, failure: Failure): SessionState => ({
-  ...CLOSED,
-  link,
-  phase: 'failed',
-  failure,
-});
+const fail = (state: SessionState, failure: Failure): SessionState =>
+  reset(state, {phase: 'failed', failure});
+
+const pause = (state: SessionState): SessionState =>
+  reset(state, {
+    phase: 'paused',
+    handheld: state.camera.handheld ?? state.handheld,
+  });
 
 const follow = (state: SessionState, camera: CameraStatus): SessionState => {
   switch (camera.state) {
@@ -99,34 +98,34 @@ const follow = (state: SessionState, camera: CameraStatus): SessionState => {
     case 'disconnected':
       return state.camera.state === 'disconnected'
         ? {...state, camera}
-        : {...connect('usb'), unplugged: true};
+        : {...connect(state, 'usb', null), unplugged: true};
     case 'streaming':
       // Only a frame makes the picture live, and one is now due.
-      return state.camera.state === 'streaming'
-        ? {...state, camera}
-        : {
-            ...state,
-            camera,
-            phase: state.phase === 'calibrating' ? 'calibrating' : 'connecting',
-          };
+      return {
+        ...state,
+        camera,
+        phase: state.phase === 'absent' ? 'connecting' : state.phase,
+      };
     default:
-      return {...state, camera, phase: camera.state, unplugged: false};
+      return {
+        ...state,
+        camera,
+        phase: camera.handheldsToPick.length > 0 ? 'picking' : camera.state,
+        unplugged: false,
+      };
   }
 };
 
-const runOut = (state: SessionState): SessionState => {
-  if (state.phase === 'live') {
-    return {...state, phase: 'stalled'};
+const failureAtDeadline = ({phase, camera}: SessionState): Failure => {
+  if (phase === 'connecting') {
+    return {code: 'timeout', message: 'The camera did not answer in time.'};
   }
-  return fail(
-    state,
-    state.phase === 'connecting'
-      ? {code: 'timeout', message: 'The camera did not answer in time.'}
-      : {
-          code: 'stream_failed',
-          message: 'The camera stopped sending pictures.',
-        },
-  );
+  return camera.state === 'streaming'
+    ? {code: 'stream_failed', message: 'The camera stopped sending pictures.'}
+    : {
+        code: 'not_calibrated',
+        message: `The camera did not finish ${camera.state}.`,
+      };
 };
 
 export const nextState = (
@@ -135,11 +134,21 @@ export const nextState = (
 ): SessionState => {
   switch (event.type) {
     case 'connect':
-      return connect(event.link);
+      return {...connect(state, event.link, event.handheld), foreground: true};
     case 'close':
-      return {...CLOSED, link: state.link};
+      return reset(state, {});
+    case 'watch': {
+      const showsFrames = state.phase === 'live' || state.phase === 'stalled';
+      const phase = showsFrames && !event.watched ? 'standby' : state.phase;
+      return {...state, phase, watched: event.watched};
+    }
     case 'foreground':
-      return state.phase === 'paused' ? connect(state.link) : state;
+      return {
+        ...(state.phase === 'paused'
+          ? connect(state, state.link, state.handheld)
+          : state),
+        foreground: true,
+      };
   }
   if (!wantsCamera(state)) {
     return state;
@@ -150,13 +159,19 @@ export const nextState = (
     case 'frame':
       return state.phase === 'live' ? state : {...state, phase: 'live'};
     case 'deadline':
-      return runOut(state);
+      return state.phase === 'live'
+        ? {...state, phase: 'stalled'}
+        : fail(state, failureAtDeadline(state));
     case 'fail':
       return fail(state, event.failure);
+    // Android reports its own prompts as the app going away. Whether the user
+    // has really left is known once the camera is connected.
     case 'background':
-      // Android reports its own permission prompt as the app going away.
-      return state.camera.prompting
-        ? state
-        : {...CLOSED, link: state.link, phase: 'paused'};
+      return {
+        ...(state.camera.prompting ? state : pause(state)),
+        foreground: false,
+      };
+    case 'connected':
+      return state.foreground ? state : pause(state);
   }
 };

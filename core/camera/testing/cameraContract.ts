@@ -92,11 +92,13 @@ export const describeCameraContract = (
       expect(frames).toHaveLength(0);
 
       await answer(camera.startStream());
+      await wait(500);
+      frames.length = 0;
       await wait(1000);
       expect(states).toEqual(['connecting', 'streaming']);
       expect(camera.status.model).not.toBe('');
       expect(frames.length).toBeGreaterThanOrEqual(8);
-      expect(frames.length).toBeLessThanOrEqual(10);
+      expect(frames.length).toBeLessThanOrEqual(9);
     });
 
     test("a frame's readings are those of its own grid", async () => {
@@ -150,6 +152,25 @@ export const describeCameraContract = (
       expect(frames.length).toBeGreaterThan(before);
       const {lastNucAt} = await answer(camera.grabFrame());
       expect(Date.now() - Date.parse(lastNucAt)).toBeLessThan(5000);
+    });
+
+    test('while it is not watched, it stays connected and emits nothing', async () => {
+      await stream();
+      camera.setWatched(false);
+      const before = frames.length;
+      await wait(5000);
+      expect(frames).toHaveLength(before);
+      camera.setWatched(true);
+      await wait(500);
+      expect(frames.length).toBeGreaterThan(before);
+      expect(states).toEqual(['connecting', 'streaming']);
+    });
+
+    test('a grab has the photo that live frames may go without', async () => {
+      camera.setWithPhoto(false);
+      await stream();
+      const {photoJpeg} = await answer(camera.grabFrame());
+      expect(frames.at(-1).photoAvailable).toBe(photoJpeg !== null);
     });
 
     test('it refuses a grab before streaming and after a disconnect', async () => {

@@ -43,6 +43,11 @@ export class ScriptedCamera extends SoftwareCamera {
     return {radiometry: this.radiometry, autoNuc: this.autoNuc};
   }
 
+  /** What the app last said of the screen that shows the frames. */
+  get viewing() {
+    return {withPhoto: this.withPhoto, watched: this.watched};
+  }
+
   async connect(link: CameraLink = 'usb') {
     this.halt();
     this.connects.push(link);
@@ -121,6 +126,16 @@ export class ScriptedCamera extends SoftwareCamera {
       this.enter('streaming');
       this.tick();
     }
+  }
+
+  /** No temperatures until `endSettling`. */
+  startSettling() {
+    this.enter('settling');
+  }
+
+  endSettling() {
+    this.enter('streaming');
+    this.tick();
   }
 
   /** Sets the state `error`. */

@@ -13,7 +13,7 @@ export const disk = {
   fullFor: [] as string[],
   /** The calls that fail for another reason. */
   brokenFor: [] as string[],
-  synced: [] as string[],
+  flushed: [] as string[],
   excludedFromBackup: [] as string[],
 };
 
@@ -97,11 +97,11 @@ export const unlink = async file => {
 export const readdir = async folder =>
   fs.readdirSync(folder).map(name => (ios() ? name.normalize('NFC') : name));
 
-/** The vendor module's `sync`, which the library lacks. */
-export const sync = async file => {
+/** Our own module's `flush`, which the library lacks. */
+export const flush = async file => {
   fs.accessSync(file);
-  if (fails('sync')) {
-    throw failure('VendorCamera', 'fsync failed');
+  if (fails('flush')) {
+    throw failure('DiskFlush', 'fsync failed');
   }
-  disk.synced.push(file);
+  disk.flushed.push(file);
 };

@@ -21,6 +21,6 @@ jest.mock('@op-engineering/op-sqlite', () => require('./fakeSqlite'));
 jest.mock('@react-native-community/geolocation', () =>
   require('./fakeGeolocation'),
 );
-jest.mock('../../../modules/vendor-camera/src/NativeVendorCamera', () => ({
-  sync: require('./fakeFs').sync,
+jest.mock('../../../modules/vendor-camera/src/NativeDiskFlush', () => ({
+  flush: require('./fakeFs').flush,
 }));

@@ -16,7 +16,9 @@ export const NotLive: FC = () => {
           aria-live="polite"
           numberOfLines={3}
           style={styles.text}>
-          {phase === 'calibrating' ? strings.calibrating : strings.stalled}
+          {phase === 'calibrating' || phase === 'settling'
+            ? strings[phase]
+            : strings.stalled}
         </ChromeText>
       </View>
     )

@@ -40,7 +40,7 @@ export class FakeNativeCamera implements NativeCamera {
 
   readonly calls: {name: string; args: unknown[]}[] = [];
   readonly listeners = new Set<(event) => void>();
-  session = 0;
+  connectionId = 0;
   onWifi = false;
   mostReadsAtOnce = 0;
 
@@ -54,8 +54,10 @@ export class FakeNativeCamera implements NativeCamera {
   argsOf = name =>
     this.calls.filter(call => call.name === name).map(call => call.args);
 
-  emit(type, detail = '', session = this.session) {
-    [...this.listeners].forEach(listener => listener({session, type, detail}));
+  emit(type, detail = '', connectionId = this.connectionId) {
+    [...this.listeners].forEach(listener =>
+      listener({connectionId, type, detail}),
+    );
   }
 
   plugIn(id = 'one') {
@@ -78,9 +80,14 @@ export class FakeNativeCamera implements NativeCamera {
     return {remove: () => this.listeners.delete(listener)};
   }
 
-  discover = (session, source) =>
-    this.step('discover', [source], () => {
-      Object.assign(this, {session, source});
+  open = connectionId =>
+    this.step('open', [], () => {
+      this.connectionId = connectionId;
+    });
+
+  scan = source =>
+    this.step('scan', [source], () => {
+      this.source = source;
       this.present[source].forEach(id => this.emit('found', id));
     });
 
@@ -110,7 +117,9 @@ export class FakeNativeCamera implements NativeCamera {
         this.sequence++;
         this.emit('frame');
       };
-      this.emit('nuc', this.firstNucState);
+      if (this.firstNucState) {
+        this.emit('nuc', this.firstNucState);
+      }
       this.timers.push(setTimeout(deliver), setInterval(deliver, FRAME_MS));
     });
 
@@ -120,6 +129,8 @@ export class FakeNativeCamera implements NativeCamera {
       this.tamper(this.frame(request)),
     ).finally(() => this.reads--);
   };
+
+  skipFrame = () => this.step('skipFrame', []);
 
   runNuc = () =>
     this.step('runNuc', [], () => {
@@ -137,7 +148,7 @@ export class FakeNativeCamera implements NativeCamera {
       this.onWifi = false;
     });
 
-  private frame({radiometry, withRadiometricJpeg}) {
+  private frame({radiometry, withPhoto, withRadiometricJpeg}) {
     const {sequence, rendersPhoto} = this;
     this.rendersPhoto = true;
     const grid = Buffer.alloc(12);
@@ -149,8 +160,10 @@ export class FakeNativeCamera implements NativeCamera {
       width: 2,
       height: 3,
       grid: encode(grid),
+      quality: 'EXACT',
       // Until it has been asked once for the photo, the SDK renders its own palette.
-      photo: encode(rendersPhoto ? TINY_JPEG : jpegOf(0)),
+      photoAvailable: rendersPhoto,
+      ...(withPhoto && rendersPhoto && {photo: encode(TINY_JPEG)}),
       radiometry: asStored(radiometry),
       ...(withRadiometricJpeg && {radiometricJpeg: encode(jpegOf(sequence))}),
     };

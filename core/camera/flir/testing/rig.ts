@@ -1,5 +1,6 @@
 import {base64} from '../../../../hosts/node/base64';
-import {VendorCamera} from '../vendorCamera';
+import {FlirCamera} from '../flirCamera';
+import {LISTEN_FOR_HANDHELDS_MS} from '../tuning';
 import {FakeNativeCamera} from './fakeNativeCamera';
 
 export const wait = ms => jest.advanceTimersByTimeAsync(ms);
@@ -22,7 +23,7 @@ export const createRig = () => {
     isDiskFull: jest.fn(async () => false),
     isEmulated: jest.fn(() => false),
   };
-  const camera = new VendorCamera(platform);
+  const camera = new FlirCamera(platform);
   const frames = [];
   const states = [];
   camera.on('frame', frame => frames.push(frame));
@@ -33,6 +34,9 @@ export const createRig = () => {
     }
   });
   const stream = (link?) =>
-    outcome(camera.connect(link).then(() => camera.startStream()));
+    outcome(
+      camera.connect(link).then(() => camera.startStream()),
+      (link === 'handheld' ? LISTEN_FOR_HANDHELDS_MS : 0) + 500,
+    );
   return {...platform, camera, frames, states, stream};
 };

@@ -11,13 +11,13 @@ import {
   disconnectedError,
   measured,
 } from '../camera';
-import {CONNECT_BY} from './connection';
+import {Connection} from './connection';
+import {FrameStream} from './frameStream';
 import type {NativeCamera} from './nativeCamera';
-import {NativeSession} from './nativeSession';
-import {NUC_INTERVAL_S, QUARTER_TURNS} from './tuning';
-import {VendorStream} from './vendorStream';
+import {CONNECT_BY} from './reachCamera';
+import {NUC_INTERVAL_S, OPEN_LIMIT_MS, QUARTER_TURNS} from './tuning';
 
-export interface VendorPlatform {
+export interface FlirPlatform {
   native: NativeCamera;
   base64: Base64;
   /** Asks for what finding a handheld and joining its Wi-Fi need. */
@@ -31,52 +31,61 @@ export interface VendorPlatform {
 const FUSION_DISTANCE_M = {min: 0.1, max: 10};
 
 /** A FLIR ONE or FLIR ONE Edge, through the wrappers round FLIR's SDK. */
-export class VendorCamera extends BaseCamera {
-  private session: NativeSession | null = null;
+export class FlirCamera extends BaseCamera {
+  private connection: Connection | null = null;
   /** There from when a camera is connected. */
-  private stream: VendorStream | null = null;
+  private stream: FrameStream | null = null;
   private link: CameraLink = 'usb';
   private released: Promise<void> = Promise.resolve();
 
-  constructor(private readonly platform: VendorPlatform) {
+  constructor(private readonly platform: FlirPlatform) {
     super();
   }
 
-  async connect(link: CameraLink = 'usb'): Promise<void> {
+  async connect(
+    link: CameraLink = 'usb',
+    wantedHandheld: string | null = null,
+  ): Promise<void> {
     const {native, requestNearbyAccess, isEmulated} = this.platform;
-    this.endSession(disconnectedError());
-    const session = new NativeSession(native);
-    this.session = session;
+    this.endConnection(disconnectedError());
+    const connection = new Connection(native);
+    this.connection = connection;
     this.link = link;
-    session.on('disconnected', () => this.disconnect());
-    session.on('discoveryError', cause => {
+    connection.on('disconnected', () => this.disconnect());
+    connection.on('scanError', cause => {
       if (!this.stream) {
-        this.abort(session, new CameraError('connection_failed', cause));
+        this.abort(connection, new CameraError('connection_failed', cause));
       }
     });
     this.enter('disconnected');
 
     try {
-      await session.during(this.released);
+      await connection.during(this.released);
+      await connection.within(
+        OPEN_LIMIT_MS,
+        'The last connection has not ended. Switch the camera off, or restart the app.',
+        native.open(connection.id),
+      );
       const info = await CONNECT_BY[isEmulated() ? 'emulator' : link]({
-        session,
+        connection,
+        wantedHandheld,
         requestNearbyAccess,
-        enter: state => session.ended || this.enter(state),
-        prompt: step => this.prompt(session, step),
+        enter: state => connection.ended || this.enter(state),
+        report: change => connection.ended || this.updateStatus(change),
       });
-      session.assertOpen();
+      connection.assertOpen();
       if (!info.hasThermalStream) {
         throw new CameraError(
           'no_thermal_stream',
           `${info.model || 'This camera'} sends no temperatures.`,
         );
       }
-      this.stream = this.createStream(session, link);
+      this.stream = this.createStream(connection, link);
       this.sendAutoNuc();
       this.sendDistance();
       this.updateStatus({model: info.model, serial: info.serial});
     } catch (error) {
-      throw this.abort(session, asCameraError(error, 'connection_failed'));
+      throw this.abort(connection, asCameraError(error, 'connection_failed'));
     }
   }
 
@@ -85,17 +94,21 @@ export class VendorCamera extends BaseCamera {
     try {
       await stream.start();
     } catch (error) {
-      throw this.abort(stream.session, asCameraError(error, 'stream_failed'));
+      throw this.abort(
+        stream.connection,
+        asCameraError(error, 'stream_failed'),
+      );
     }
   }
 
-  /** It may be asked while the calibration is bad, as that is the way out. */
+  /** It may be asked while calibrating: a bad NUC, or one that hangs, needs another. */
   async runNuc(): Promise<void> {
     if (this.status.state !== 'calibrating') {
       this.assertStreaming();
     }
     try {
-      await this.connected().runNuc();
+      const {connection} = this.connected();
+      await connection.during(connection.native.runNuc());
     } catch (error) {
       throw asCameraError(error, 'stream_failed');
     }
@@ -112,6 +125,13 @@ export class VendorCamera extends BaseCamera {
   override setAutoNuc(on: boolean): void {
     super.setAutoNuc(on);
     this.sendAutoNuc();
+  }
+
+  override setWatched(watched: boolean): void {
+    if (watched && !this.watched) {
+      this.stream?.skipStaleFrames();
+    }
+    super.setWatched(watched);
   }
 
   async grabFrame(): Promise<GrabbedFrame> {
@@ -137,71 +157,61 @@ export class VendorCamera extends BaseCamera {
   }
 
   disconnect(): Promise<void> {
-    this.endSession(disconnectedError());
+    this.endConnection(disconnectedError());
     const {released} = this;
     this.enter('disconnected');
     return released;
   }
 
-  private connected(): VendorStream {
+  private connected(): FrameStream {
     if (!this.stream) {
       throw disconnectedError();
     }
     return this.stream;
   }
 
-  private createStream(session: NativeSession, link: CameraLink): VendorStream {
-    return new VendorStream(session, this.platform.base64, {
+  private createStream(connection: Connection, link: CameraLink): FrameStream {
+    return new FrameStream(connection, this.platform.base64, {
       settings: () => ({
         radiometry: this.radiometry,
         quarterTurns: QUARTER_TURNS[link],
+        withPhoto: this.withPhoto,
+        watched: this.watched,
       }),
       enter: state => this.enter(state),
       emit: frame => this.emitFrame(frame),
       fail: cause =>
-        this.abort(session, new CameraError('stream_failed', cause)),
+        this.abort(connection, new CameraError('stream_failed', cause)),
     });
-  }
-
-  private async prompt<Result>(
-    session: NativeSession,
-    step: () => Promise<Result>,
-  ): Promise<Result> {
-    session.assertOpen();
-    this.updateStatus({prompting: true});
-    const result = await step();
-    session.assertOpen();
-    this.updateStatus({prompting: false});
-    return result;
   }
 
   // Not every camera takes these two settings, and it measures without them.
 
   private sendAutoNuc(): void {
-    this.stream?.session.native
+    this.stream?.connection.native
       .setNucInterval(this.autoNuc ? NUC_INTERVAL_S.on : NUC_INTERVAL_S.off)
       .catch(noop);
   }
 
   private sendDistance(): void {
     const {min, max} = FUSION_DISTANCE_M;
-    this.stream?.session.native
+    this.stream?.connection.native
       .setFusionDistance(clamp(this.radiometry.distanceM, min, max))
       .catch(noop);
   }
 
-  /** Shows the error, unless the session was over already. */
-  private abort(session: NativeSession, error: CameraError): CameraError {
-    if (!session.ended) {
-      this.endSession(error);
+  /** Shows the error, unless the connection was over already. */
+  private abort(connection: Connection, error: CameraError): CameraError {
+    if (!connection.ended) {
+      this.endConnection(error);
       this.fail(error);
     }
     return error;
   }
 
-  private endSession(reason: CameraError): void {
-    this.released = this.session?.end(reason) ?? this.released;
-    this.session = null;
+  private endConnection(reason: CameraError): void {
+    this.released = this.connection?.end(reason) ?? this.released;
+    this.connection = null;
     this.stream = null;
   }
 }

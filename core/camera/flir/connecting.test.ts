@@ -1,9 +1,14 @@
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
 import {describeCameraContract} from '../testing/cameraContract';
 import {createRig, outcome, wait} from './testing/rig';
-import {RELEASE_LIMIT_MS, SDK_CONNECT_LIMIT_MS} from './tuning';
+import {
+  LISTEN_FOR_HANDHELDS_MS,
+  RELEASE_LIMIT_MS,
+  RESCAN_PAUSE_MS,
+  SDK_CONNECT_LIMIT_MS,
+} from './tuning';
 
-describeCameraContract('The vendor camera', () => {
+describeCameraContract('The FLIR camera', () => {
   const {camera, native} = createRig();
   return {camera, leftovers: () => native.listeners.size};
 });
@@ -48,6 +53,25 @@ describe('connecting', () => {
         serial: 'F0123',
       });
       expect(requestNearbyAccess).not.toHaveBeenCalled();
+    });
+
+    test('a camera is found after the system has ended the scan', async () => {
+      native.present.usb = [];
+      const connecting = camera.connect();
+      for (let round = 0; round < 3; round++) {
+        await wait(RESCAN_PAUSE_MS);
+        native.emit('scanEnded');
+      }
+      native.present.usb = ['one'];
+      expect(await outcome(connecting, RESCAN_PAUSE_MS)).toBeUndefined();
+      expect(native.argsOf('scan')).toHaveLength(4);
+    });
+
+    test('a scan that ends once its camera is found is not started again', async () => {
+      await stream();
+      native.emit('scanEnded');
+      await wait(10 * RESCAN_PAUSE_MS);
+      expect(native.argsOf('scan')).toHaveLength(1);
     });
 
     test('a refusal is reported, and a retry may succeed', async () => {
@@ -117,8 +141,7 @@ describe('connecting', () => {
 
       native.takesMs.joinWifi = 5000;
       native.emit('found', 'first');
-      native.emit('found', 'second');
-      await wait(100);
+      await wait(LISTEN_FOR_HANDHELDS_MS + 100);
       expect(camera.status.prompting).toBe(true);
       expect(await outcome(connecting, 5000)).toBeUndefined();
       expect([states.at(-1), native.argsOf('connect')]).toEqual([
@@ -127,10 +150,49 @@ describe('connecting', () => {
       ]);
     });
 
+    const offeredAfterListening = async wanted => {
+      await outcome(
+        camera.connect('handheld', wanted),
+        LISTEN_FOR_HANDHELDS_MS,
+      );
+      return camera.status.handheldsToPick;
+    };
+
+    test('of two, neither is joined, though one is heard late', async () => {
+      setTimeout(
+        () => native.emit('found', 'late'),
+        LISTEN_FOR_HANDHELDS_MS - 1,
+      );
+      expect(await offeredAfterListening(null)).toEqual(['edge', 'late']);
+      native.emit('lost', 'late');
+      await wait(600_000);
+      expect(camera.status.handheldsToPick).toEqual(['edge']);
+      expect(native.argsOf('joinWifi')).toEqual([]);
+    });
+
+    test('the one that is named is joined as soon as it is heard', async () => {
+      native.present.handheld = ['edge', 'mine'];
+      expect(
+        await outcome(camera.connect('handheld', 'mine'), 0),
+      ).toBeUndefined();
+      expect(native.argsOf('joinWifi')).toEqual([['mine']]);
+    });
+
+    test('another is never taken in place of the one that is named', async () => {
+      expect(await offeredAfterListening('mine')).toEqual(['edge']);
+      native.emit('found', 'mine');
+      await wait(0);
+      expect(native.argsOf('joinWifi')).toEqual([['mine']]);
+      expect(camera.status).toMatchObject({
+        handheld: 'mine',
+        handheldsToPick: [],
+      });
+    });
+
     test('a refusal starts no search', async () => {
       requestNearbyAccess.mockResolvedValue(false);
       await expectFailure(camera.connect('handheld'), 'nearby_denied');
-      expect(native.argsOf('discover')).toEqual([]);
+      expect(native.argsOf('scan')).toEqual([]);
     });
 
     test('a join that never ends times out, though it counts as a prompt', async () => {
@@ -142,14 +204,17 @@ describe('connecting', () => {
       native.present.handheld = [];
       const connecting = camera.connect('handheld');
       await outcome(connecting);
-      native.emit('discoveryError', 'Bluetooth is off');
+      native.emit('scanError', 'Bluetooth is off');
       await expectFailure(connecting, 'connection_failed');
       expect(camera.status.errorMessage).toBe('Bluetooth is off');
     });
 
     test('a failure leaves the camera’s Wi-Fi', async () => {
       native.fails.connect = 'Refused';
-      await expectFailure(camera.connect('handheld'), 'connection_failed');
+      await expectFailure(
+        camera.connect('handheld', 'edge'),
+        'connection_failed',
+      );
       expect([native.argsOf('joinWifi').length, native.onWifi]).toEqual([
         1,
         false,
@@ -201,7 +266,7 @@ describe('connecting', () => {
   describe('when a native call never returns', () => {
     beforeEach(async () => {
       native.takesMs.connect = 600_000;
-      await outcome(camera.connect('handheld'));
+      await outcome(camera.connect('handheld', 'edge'));
     });
 
     test('disconnect stops waiting for it', async () => {

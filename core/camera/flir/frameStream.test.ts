@@ -21,7 +21,11 @@ const shownIn = async ms => {
 
 test('the first picture, which is not yet the photo, is never shown', async () => {
   await stream();
-  expect(frames[0]).toMatchObject({minC: 20, maxC: 32, photoJpeg: TINY_JPEG});
+  expect(frames[0]).toMatchObject({
+    minC: 20,
+    photoJpeg: TINY_JPEG,
+    photoAvailable: true,
+  });
 });
 
 describe('while streaming', () => {
@@ -41,7 +45,7 @@ describe('while streaming', () => {
 
   test.each([
     ['a cut grid', cut('grid')],
-    ['a cut photo', cut('photo')],
+    ['a wholly invalid frame', frame => ({...frame, quality: 'EMPTY'})],
     ['an empty grid', frame => ({...frame, grid: '', width: 0})],
     ['no radiometry', frame => ({...frame, radiometry: {}})],
     ['a frame to skip', () => null],
@@ -72,8 +76,8 @@ describe('while streaming', () => {
     expect(await shownIn(3000)).toEqual([]);
   });
 
-  test('the events of an ended session reach neither it nor the next', async () => {
-    const old = native.session;
+  test('the events of an ended connection reach neither it nor the next', async () => {
+    const old = native.connectionId;
     const haunt = async () => {
       const before = [...states];
       native.emit('nuc', 'PROGRESS', old);
@@ -106,8 +110,8 @@ describe('while streaming', () => {
     expect(states.slice(-2)).toEqual(['streaming', 'disconnected']);
   });
 
-  test.each(['PROGRESS', 'VALID_IMG', 'BAD'])(
-    'the NUC state %s is calibrating',
+  test.each(['PROGRESS', 'VALID_IMG', 'INVALID', 'BAD'])(
+    'the NUC state %s is calibrating: frames are processed, not shown, and a NUC can be asked for',
     async state => {
       native.takesMs.readFrame = FRAME_MS;
       await wait(2 * FRAME_MS);
@@ -116,10 +120,9 @@ describe('while streaming', () => {
         [],
         'calibrating',
       ]);
+      expect(native.argsOf('skipFrame').length).toBeGreaterThan(80);
       await outcome(camera.runNuc());
-      expect(native.argsOf('runNuc')).toHaveLength(
-        state === 'PROGRESS' ? 0 : 1,
-      );
+      expect(native.argsOf('runNuc')).toHaveLength(1);
     },
   );
 
@@ -127,7 +130,8 @@ describe('while streaming', () => {
     ['RAD_APPROX', true],
     ['VALID_RAD', false],
     ['DESIRED', false],
-    ['UNKNOWN', false],
+    ['UNKNOWN', true],
+    ['A_LATER_ONE', true],
   ])(
     'in the NUC state %s, frames come, and rough is %s',
     async (state, roughCalibration) => {
@@ -138,6 +142,126 @@ describe('while streaming', () => {
       expect(frames.at(-1)).toMatchObject({roughCalibration});
     },
   );
+
+  test.each([
+    ['EXACT', false],
+    ['ROUGH', true],
+    ['A_LATER_ONE', true],
+  ])(
+    'with pixels that are %s, rough is %s',
+    async (quality, roughCalibration) => {
+      native.tamper = frame => ({...frame, quality});
+      expect(await outcome(camera.grabFrame())).toMatchObject({
+        roughCalibration,
+      });
+      expect(frames.at(-1)).toMatchObject({roughCalibration});
+    },
+  );
+
+  test('a frame that a whole NUC overtakes is not shown', async () => {
+    native.takesMs.readFrame = 1000;
+    await wait(FRAME_MS);
+    native.emit('nuc', 'PROGRESS');
+    native.emit('nuc', 'VALID_RAD');
+    expect(await shownIn(1000)).toEqual([]);
+  });
+
+  test('a camera that is settling gives no frame and no grab, until it has settled', async () => {
+    native.tamper = frame => ({...frame, quality: 'SETTLING'});
+    const refusal = {message: 'The camera is settling.'};
+    const before = frames.length;
+    expect(await outcome(camera.grabFrame())).toMatchObject(refusal);
+    native.emit('nuc', 'RAD_APPROX');
+    expect(await outcome(camera.grabFrame(), 10_000)).toMatchObject(refusal);
+    expect([frames.length, states.slice(-2)]).toEqual([
+      before,
+      ['streaming', 'settling'],
+    ]);
+
+    native.tamper = frame => frame;
+    expect(await shownIn(FRAME_MS)).toHaveLength(1);
+    expect(camera.status).toMatchObject({state: 'streaming', lastNucAt: null});
+  });
+
+  describe('the photo', () => {
+    const asksForPhoto = () => native.argsOf('readFrame').at(-1)[0].withPhoto;
+
+    test('is not made while it is not shown, except for a grab', async () => {
+      camera.setWithPhoto(false);
+      await wait(FRAME_MS);
+      expect(asksForPhoto()).toBe(false);
+      expect((await outcome(camera.grabFrame())).photoJpeg).toEqual(TINY_JPEG);
+      for (const frame of frames.slice(-5)) {
+        expect(frame).toMatchObject({photoJpeg: null, photoAvailable: true});
+      }
+    });
+
+    test.each([
+      ['is cut short', cut('photo')],
+      ['cannot be made', frame => ({...frame, photo: undefined})],
+      [
+        'is not to be had',
+        frame => ({...frame, photo: undefined, photoAvailable: false}),
+      ],
+    ])(
+      'that %s costs neither the temperatures nor a capture',
+      async (_, tamper) => {
+        native.tamper = tamper;
+        const without = {minC: 20, photoJpeg: null, photoAvailable: false};
+        expect(await shownIn(40 * FRAME_MS)).toHaveLength(40);
+        expect(frames.at(-1)).toMatchObject(without);
+        expect(await outcome(camera.grabFrame())).toMatchObject(without);
+      },
+    );
+
+    test('that is broken is not offered again until it has mended', async () => {
+      native.tamper = cut('photo');
+      await wait(FRAME_MS);
+      camera.setWithPhoto(false);
+      await wait(3 * FRAME_MS);
+      expect(frames.at(-1).photoAvailable).toBe(false);
+      native.tamper = frame => frame;
+      await wait(2 * FRAME_MS);
+      expect([frames.at(-1).photoAvailable, asksForPhoto()]).toEqual([
+        true,
+        false,
+      ]);
+    });
+
+    test('of a grab is that of the next frame, if one is broken', async () => {
+      native.tamper = frame =>
+        frame.sequence === 6 ? cut('photo')(frame) : frame;
+      expect(await outcome(camera.grabFrame())).toMatchObject({
+        maxC: 37,
+        photoJpeg: TINY_JPEG,
+      });
+    });
+  });
+
+  describe('while nobody watches', () => {
+    test('the wrapper is asked nothing', async () => {
+      camera.setWatched(false);
+      const before = native.calls.length;
+      await wait(60_000);
+      expect(native.calls).toHaveLength(before);
+    });
+
+    test('frames go stale: the one being read, and those that the SDK holds back', async () => {
+      native.takesMs.readFrame = 50;
+      await wait(FRAME_MS - 30);
+      native.takesMs = {};
+      camera.setWatched(false);
+      camera.setWatched(true);
+      expect(await shownIn(3 * FRAME_MS)).toEqual([9]);
+    });
+
+    test('a grab that was under way is still served', async () => {
+      const grabbing = camera.grabFrame();
+      camera.setWatched(false);
+      expect(await shownIn(500)).toEqual([]);
+      expect(await outcome(grabbing)).toMatchObject({maxC: 36});
+    });
+  });
 
   test('a NUC that the camera refuses is told, and ends nothing', async () => {
     native.fails.runNuc = 'Unsupported';
@@ -204,6 +328,12 @@ describe('while streaming', () => {
       },
     );
   });
+});
+
+test('a camera that never tells its NUC state is rough', async () => {
+  native.firstNucState = null;
+  await stream();
+  expect(frames.at(-1).roughCalibration).toBe(true);
 });
 
 test('a camera that starts with a picture only calibrates before it streams', async () => {

@@ -1,0 +1,15 @@
+/** How far temperatures can be trusted. */
+export type Calibration = 'exact' | 'rough' | 'unusable';
+
+const BY_NUC_STATE = new Map<string, Calibration>([
+  ['VALID_RAD', 'exact'],
+  ['DESIRED', 'exact'],
+  ['PROGRESS', 'unusable'],
+  ['VALID_IMG', 'unusable'],
+  ['INVALID', 'unusable'],
+  ['BAD', 'unusable'],
+]);
+
+/** A state that the SDK does not vouch for, or that is new to us, is rough. */
+export const calibrationIn = (nucState: string): Calibration =>
+  BY_NUC_STATE.get(nucState) ?? 'rough';

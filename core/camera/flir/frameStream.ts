@@ -1,0 +1,182 @@
+import noop from 'lodash-es/noop';
+import once from 'lodash-es/once';
+import type {Base64} from '../../base64';
+import {messageOf} from '../../errors';
+import type {CameraState, RawFrame} from '../camera';
+import {calibratingError, settlingError} from '../camera';
+import type {Calibration} from './calibration';
+import {calibrationIn} from './calibration';
+import type {Connection} from './connection';
+import type {DecodedFrame} from './decodeFrame';
+import {decodeFrame} from './decodeFrame';
+import type {FrameRequest} from './nativeCamera';
+import type {Grab, Grabbed} from './pendingGrabs';
+import {PendingGrabs} from './pendingGrabs';
+import {
+  MAX_BAD_FRAMES,
+  PHOTO_LONG_SIDE,
+  SDK_DELAY_FRAMES,
+  UNPLUG_GRACE_MS,
+} from './tuning';
+
+type Settings = Pick<
+  FrameRequest,
+  'radiometry' | 'quarterTurns' | 'withPhoto'
+> & {
+  watched: boolean;
+};
+
+export interface StreamOwner {
+  settings(): Settings;
+  enter(state: Exclude<CameraState, 'disconnected' | 'error'>): void;
+  emit(frame: RawFrame): void;
+  fail(cause: string): void;
+}
+
+/** Reads a connected camera's frames, one at a time, and always the newest. */
+export class FrameStream {
+  private readonly grabs: PendingGrabs;
+  private calibration: Calibration = 'rough';
+  private frameWaits = false;
+  private reading = false;
+  private hasStreamed = false;
+  private photoBroken = false;
+  private lastSequence: number | null = null;
+  private staleFrames = 0;
+  private failures = 0;
+
+  readonly start: () => Promise<void> = once(() =>
+    this.connection.during(this.connection.native.startStream()),
+  );
+
+  constructor(
+    readonly connection: Connection,
+    private readonly base64: Base64,
+    private readonly owner: StreamOwner,
+  ) {
+    this.grabs = new PendingGrabs(connection);
+    connection.on('frame', () => this.takeWaitingFrames());
+    connection.on('nuc', state => this.follow(calibrationIn(state)));
+    connection.on('streamError', cause =>
+      connection.after(UNPLUG_GRACE_MS, () => owner.fail(cause)),
+    );
+  }
+
+  /** The next frame to be read, with its photo and its radiometric JPEG. */
+  grab(): Promise<Grabbed> {
+    return this.grabs.add();
+  }
+
+  /** Passes over the frame being read, and those that the SDK may hold back. */
+  skipStaleFrames(): void {
+    this.staleFrames = SDK_DELAY_FRAMES;
+  }
+
+  private follow(calibration: Calibration): void {
+    const before = this.calibration;
+    if (calibration === before) {
+      return;
+    }
+    this.calibration = calibration;
+    this.skipStaleFrames();
+    if (calibration === 'unusable') {
+      this.grabs.rejectAll(calibratingError());
+      this.owner.enter('calibrating');
+    } else if (before === 'unusable') {
+      this.owner.enter(this.hasStreamed ? 'streaming' : 'connecting');
+    }
+  }
+
+  private async takeWaitingFrames(): Promise<void> {
+    this.frameWaits = true;
+    if (this.reading) {
+      return;
+    }
+    this.reading = true;
+    try {
+      while (this.frameWaits && !this.connection.ended) {
+        this.frameWaits = false;
+        await this.takeFrame();
+      }
+    } finally {
+      this.reading = false;
+    }
+  }
+
+  private async takeFrame(): Promise<void> {
+    const {watched, withPhoto, ...settings} = this.owner.settings();
+    const grabs = this.grabs.list();
+    const toKeep = grabs.length > 0;
+    if (!watched && !toKeep) {
+      return;
+    }
+    // The SDK may report the end of a NUC only while its frames are processed.
+    if (this.calibration === 'unusable' || this.staleFrames > 0) {
+      this.staleFrames = Math.max(this.staleFrames - 1, 0);
+      await this.connection.native.skipFrame().catch(noop);
+      return;
+    }
+    const request: FrameRequest = {
+      ...settings,
+      // The screen stops asking for a broken photo, which may yet mend.
+      withPhoto: withPhoto || toKeep || this.photoBroken,
+      photoLongSide: toKeep ? PHOTO_LONG_SIDE.kept : PHOTO_LONG_SIDE.live,
+      withRadiometricJpeg: toKeep,
+    };
+    const frame = await this.read(request).catch(error =>
+      this.countFailure(messageOf(error), grabs),
+    );
+    if (frame && !this.connection.ended && this.staleFrames === 0) {
+      this.failures = 0;
+      this.deliver(frame, grabs);
+    }
+  }
+
+  private async read(request: FrameRequest): Promise<DecodedFrame | null> {
+    const frame = await this.connection.native.readFrame(request);
+    const previous = this.lastSequence;
+    if (!frame || (previous !== null && frame.sequence <= previous)) {
+      return null;
+    }
+    this.lastSequence = frame.sequence;
+    // The first read asks the SDK for the photo, but was rendered before that.
+    return previous === null || frame.quality === 'EMPTY'
+      ? null
+      : decodeFrame(this.base64, frame, request);
+  }
+
+  private deliver(decoded: DecodedFrame, grabs: Grab[]): void {
+    const {grid, photoJpeg, radiometry, quality, radiometricJpeg} = decoded;
+    if (quality === 'SETTLING') {
+      this.grabs.rejectAll(settlingError());
+      this.owner.enter('settling');
+      return;
+    }
+    this.photoBroken = decoded.photoBroken;
+    const frame: RawFrame = {
+      grid,
+      photoJpeg,
+      photoAvailable: decoded.photoAvailable,
+      radiometry,
+      roughCalibration: this.calibration !== 'exact' || quality !== 'EXACT',
+    };
+    if (radiometricJpeg) {
+      this.grabs.offer(grabs, {frame, radiometricJpeg}, this.photoBroken);
+    }
+    this.hasStreamed = true;
+    this.owner.enter('streaming');
+    // A listener may have answered the change of state by disconnecting.
+    const {watched, withPhoto} = this.owner.settings();
+    if (watched && !this.connection.ended) {
+      this.owner.emit(withPhoto ? frame : {...frame, photoJpeg: null});
+    }
+  }
+
+  private countFailure(cause: string, grabs: Grab[]): null {
+    this.grabs.countFailure(grabs, cause);
+    if (++this.failures === MAX_BAD_FRAMES) {
+      this.owner.fail(cause);
+    }
+    return null;
+  }
+}
