@@ -5,3 +5,7 @@ apt_install() {
   "${sudo[@]}" apt-get update -qq
   "${sudo[@]}" env DEBIAN_FRONTEND=noninteractive apt-get install -y -qq "$@" >/dev/null
 }
+
+apt_install_missing() {
+  dpkg -s "$@" &>/dev/null || apt_install --no-install-recommends "$@"
+}
