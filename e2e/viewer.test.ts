@@ -1,5 +1,5 @@
 import {SimulatedCamera} from '../core/camera/simulated/simulatedCamera';
-import {grabOnce} from '../core/camera/grabOnce';
+import {grabOnce} from '../core/camera/testing/grabOnce';
 import {projectWith} from '../core/export/testing/exports';
 import {TEXT_FIELDS} from '../core/model/project';
 import {tinyFrame} from '../core/workspace/testing/samples';

@@ -10,7 +10,7 @@ import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
 import {countingSkia} from '../thermal/testing/skia';
 import {ReplayCamera} from './replayCamera';
 import {describeCameraContract} from './testing/cameraContract';
-import {grabOnce} from './grabOnce';
+import {grabOnce} from './testing/grabOnce';
 import {startStreaming} from './testing/grab';
 import {TINY_JPEG} from './testing/scene';
 

@@ -7,7 +7,7 @@ import {PendingCalls} from './pendingCalls';
 
 /** The rate of the supported cameras, 8.7 Hz. */
 export const FRAME_MS = 115;
-export const NUC_MS = 1000;
+const NUC_MS = 1000;
 
 /** A camera with no SDK behind it: it turns counts into frames and files itself. */
 export abstract class SoftwareCamera extends BaseCamera {
@@ -40,7 +40,7 @@ export abstract class SoftwareCamera extends BaseCamera {
   override setWatched(watched: boolean): void {
     const resumed = watched && !this.watched;
     super.setWatched(watched);
-    if (resumed) {
+    if (resumed && this.status.state === 'streaming') {
       this.tick();
     }
   }

@@ -3,7 +3,7 @@ import path from 'node:path';
 import {gunzipSync} from 'node:zlib';
 import {loadSkia} from '../../hosts/node/skia';
 import {capturePath, describeNeeding, SHARED} from '../../testing/needs';
-import {grabOnce} from '../camera/grabOnce';
+import {grabOnce} from '../camera/testing/grabOnce';
 import {ReplayCamera} from '../camera/replayCamera';
 import {LIMITS} from '../model/edition';
 import {CODE_COLD, toCelsius} from '../thermal/grid';

@@ -6,7 +6,7 @@ import omit from 'lodash-es/omit';
 import pickBy from 'lodash-es/pickBy';
 import {loadSkia} from '../../hosts/node/skia';
 import {capturePath, describeNeeding} from '../../testing/needs';
-import {grabOnce} from '../camera/grabOnce';
+import {grabOnce} from '../camera/testing/grabOnce';
 import {ReplayCamera} from '../camera/replayCamera';
 import {createScene} from '../camera/simulated/scene';
 import {SimulatedCamera} from '../camera/simulated/simulatedCamera';

@@ -5,7 +5,7 @@ import {loadSkia} from '../../hosts/node/skia';
 import {capturePath, describeNeeding} from '../../testing/needs';
 import {ReplayCamera} from '../camera/replayCamera';
 import {SimulatedCamera} from '../camera/simulated/simulatedCamera';
-import {grabOnce} from '../camera/grabOnce';
+import {grabOnce} from '../camera/testing/grabOnce';
 import {readRadiometricJpeg} from '../radiometric/radiometricJpeg';
 import {RADIOMETRY_QUANTITIES} from '../thermal/radiometry';
 import {toReadings} from '../thermal/readings';

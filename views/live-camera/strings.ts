@@ -16,8 +16,7 @@ export const strings = {
   seeking: 'Looking for a FLIR ONE Edge nearby.',
   joining: (name: string): string => `Joining ${name}.`,
   pickHandheld: 'Choose your camera',
-  pickHandheldHint:
-    'Each is named after its Wi-Fi. If in doubt, switch yours off and on again.',
+  pickHandheldHint: 'Each is listed under the name of its Wi-Fi network.',
   settling: 'The camera is settling…',
   paused: 'Paused',
   calibrating: 'Calibrating…',

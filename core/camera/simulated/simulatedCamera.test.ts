@@ -2,7 +2,7 @@ import {loadSkia} from '../../../hosts/node/skia';
 import {CENTRE} from '../../thermal/grid';
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
 import {countingSkia, decodePixels} from '../../thermal/testing/skia';
-import {grabOnce} from '../grabOnce';
+import {grabOnce} from '../testing/grabOnce';
 import {describeCameraContract} from '../testing/cameraContract';
 import {startStreaming} from '../testing/grab';
 import {AUTO_NUC_MS, SimulatedCamera} from './simulatedCamera';

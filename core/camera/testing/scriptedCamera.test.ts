@@ -1,5 +1,5 @@
 import {CENTRE} from '../../thermal/grid';
-import {grabOnce} from '../grabOnce';
+import {grabOnce} from './grabOnce';
 import {describeCameraContract} from './cameraContract';
 import {startStreaming} from './grab';
 import {ScriptedCamera} from './scriptedCamera';

@@ -3,7 +3,7 @@
 import {mkdirSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import {SimulatedCamera} from '../../../core/camera/simulated/simulatedCamera';
-import {grabOnce} from '../../../core/camera/grabOnce';
+import {grabOnce} from '../../../core/camera/testing/grabOnce';
 import {openWorkspace} from '../../../core/workspace/openWorkspace';
 import {
   captureRequest,

@@ -1,6 +1,6 @@
-import type {Radiometry} from '../thermal/radiometry';
-import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
-import type {GrabbedFrame, ThermalCamera} from './camera';
+import type {Radiometry} from '../../thermal/radiometry';
+import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
+import type {GrabbedFrame, ThermalCamera} from '../camera';
 
 /** Connects, grabs one frame and disconnects: a capture with no live view. */
 export const grabOnce = async (
