@@ -30,6 +30,7 @@ export const frameOf = (
   return {
     grid,
     photoJpeg,
+    photoAvailable: photoJpeg !== null,
     radiometry,
     roughCalibration,
     ...measure(grid, tally),

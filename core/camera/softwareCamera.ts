@@ -7,7 +7,7 @@ import {PendingCalls} from './pendingCalls';
 
 /** The rate of the supported cameras, 8.7 Hz. */
 export const FRAME_MS = 115;
-export const NUC_MS = 1000;
+const NUC_MS = 1000;
 
 /** A camera with no SDK behind it: it turns counts into frames and files itself. */
 export abstract class SoftwareCamera extends BaseCamera {
@@ -34,6 +34,14 @@ export abstract class SoftwareCamera extends BaseCamera {
     if (this.status.state !== 'calibrating') {
       this.assertStreaming();
       this.calibrate();
+    }
+  }
+
+  override setWatched(watched: boolean): void {
+    const resumed = watched && !this.watched;
+    super.setWatched(watched);
+    if (resumed && this.status.state === 'streaming') {
+      this.tick();
     }
   }
 
@@ -72,7 +80,7 @@ export abstract class SoftwareCamera extends BaseCamera {
   }
 
   protected tick(): void {
-    if (this.status.state === 'streaming') {
+    if (this.status.state === 'streaming' && this.watched) {
       this.emitFrame(frameOf(this.expose(), this.radiometry));
     }
   }

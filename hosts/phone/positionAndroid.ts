@@ -27,7 +27,8 @@ export const createAndroidPositions = (): PositionService => {
     watch: (onFix, onDenied) => {
       let newest = 0;
       const report: typeof onFix = fix => {
-        if (fix.takenAt >= newest) {
+        // A time that lies ahead was told before the clock was set back.
+        if (fix.takenAt >= newest || newest > Date.now() + SILENCE_MS) {
           newest = fix.takenAt;
           onFix(fix);
         }

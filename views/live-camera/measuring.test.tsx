@@ -140,6 +140,20 @@ test('a lost graphics context never passes for a live picture', async () => {
   await shoot(1);
 });
 
+test('the camera sends a photo only for a mode that draws it, and frames only to the screen in front', async () => {
+  const {camera} = await startLive({project: {images: [{}]}});
+  expect(camera.viewing).toEqual({withPhoto: false, watched: true});
+  await tap('MSX');
+  await tap('Last image, 1/5');
+  expect(camera.viewing).toEqual({withPhoto: true, watched: false});
+  await tap('Back');
+  await pass(150);
+  await shoot(2);
+  await tap('Back');
+  expect(camera.viewing.watched).toBe(false);
+  expect(camera.connects).toHaveLength(1);
+});
+
 test('a full disk is reported, and the same tap works once there is room', async () => {
   const {host, images} = await startLive();
   jest.spyOn(host.files, 'create').mockRejectedValueOnce(storageFull());

@@ -3,7 +3,7 @@ import {useInFront} from '../../helpers/navigation';
 import {useServices, useStoreSelector} from '../../store/hooks';
 import {selectPreferences} from '../../store/settings';
 
-/** Connects the camera if need be, keeps it told of auto-NUC, and the screen on. */
+/** Connects the camera if need be, and keeps its frames coming and the screen on while in front. */
 export const useLiveCamera = (): void => {
   const {host, session} = useServices();
   const {autoNuc} = useStoreSelector(selectPreferences);
@@ -15,5 +15,9 @@ export const useLiveCamera = (): void => {
       session.connect();
     }
   }, [session]);
+  useEffect(() => {
+    session.setWatched(inFront);
+    return () => session.setWatched(false);
+  }, [session, inFront]);
   useEffect(() => (inFront ? host.keepAwake() : undefined), [host, inFront]);
 };

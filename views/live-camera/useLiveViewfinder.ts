@@ -37,14 +37,22 @@ export const useLiveViewfinder = (project: Project): Viewfinder => {
 
   useEffect(() => {
     let {radiometry} = viewfinder.choices;
+    let withPhoto: boolean | undefined;
     session.configure({radiometry});
-    return viewfinder.subscribe(() => {
-      if (radiometry !== viewfinder.choices.radiometry) {
-        ({radiometry} = viewfinder.choices);
+    const followChoices = () => {
+      const {choices} = viewfinder;
+      if (withPhoto !== (choices.mode !== 'thermal')) {
+        withPhoto = choices.mode !== 'thermal';
+        session.configure({withPhoto});
+      }
+      if (radiometry !== choices.radiometry) {
+        ({radiometry} = choices);
         session.configure({radiometry});
         void storeRadiometry({id: project.id, radiometry});
       }
-    });
+    };
+    followChoices();
+    return viewfinder.subscribe(followChoices);
   }, [session, viewfinder, storeRadiometry, project.id]);
 
   useEffect(() => {

@@ -9,13 +9,15 @@ export const Veil: FC<{text: string; children?: ReactNode}> = ({
   children,
 }) => (
   <View style={styles.veil}>
-    <ChromeText
-      role="alert"
-      aria-live="polite"
-      numberOfLines={3}
-      style={styles.text}>
-      {text}
-    </ChromeText>
+    {text !== '' && (
+      <ChromeText
+        role="alert"
+        aria-live="polite"
+        numberOfLines={3}
+        style={styles.text}>
+        {text}
+      </ChromeText>
+    )}
     {children}
   </View>
 );
