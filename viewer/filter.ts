@@ -1,8 +1,7 @@
-import round from 'lodash-es/round';
 import type {ThermalImage} from '../core/model/image';
 import {foldCase, holdsAllWords, queryWords} from '../core/model/text';
 import type {Unit} from '../core/thermal/units';
-import {formatNumber, toUnit, unitSign} from '../core/thermal/units';
+import {formatNumber, toTenths, toUnit, unitSign} from '../core/thermal/units';
 
 /** Each part that is set narrows the list. */
 export interface Filter {
@@ -23,7 +22,7 @@ type Filtered = Pick<ThermalImage, 'tags' | 'notes' | 'maxC' | 'rangeStates'>;
 const isMaxAbove = (image: Filtered, limit: number, unit: Unit): boolean =>
   image.maxC === null
     ? image.rangeStates.max === 'above'
-    : round(toUnit(image.maxC, unit), 1) > limit;
+    : toTenths(toUnit(image.maxC, unit)) > limit;
 
 export const passes = (
   image: Filtered,

@@ -10,7 +10,14 @@ import type {TemperatureRange} from './range';
 import {MIN_SPAN_C, scaleEndsWithin} from './range';
 import type {FixedScale} from './scale';
 import type {Unit} from './units';
-import {formatNumber, fromUnit, spanInUnit, toUnit, unitSign} from './units';
+import {
+  formatNumber,
+  fromUnit,
+  spanInUnit,
+  toTenths,
+  toUnit,
+  unitSign,
+} from './units';
 
 const FIT_BINS = 1024;
 const BULK_FRACTIONS = [0.05, 0.95];
@@ -47,12 +54,12 @@ export const fixAt = (
   limits: TemperatureRange,
   unit: Unit,
 ): FixedScale => {
-  const toTenths = (celsius: number) =>
-    fromUnit(round(toUnit(celsius, unit), 1), unit);
+  const asShown = (celsius: number) =>
+    fromUnit(toTenths(toUnit(celsius, unit)), unit);
   const ends = scaleEndsWithin(wanted, limits);
-  const lowC = toTenths(ends.lowC);
+  const lowC = asShown(ends.lowC);
   // Each end may round its own way, which would leave the span too small.
-  const highC = Math.max(toTenths(ends.highC), toTenths(lowC + MIN_SPAN_C));
+  const highC = Math.max(asShown(ends.highC), asShown(lowC + MIN_SPAN_C));
   return {mode: 'fix', lowC, highC};
 };
 

@@ -1,5 +1,4 @@
 import clamp from 'lodash-es/clamp';
-import minBy from 'lodash-es/minBy';
 import sumBy from 'lodash-es/sumBy';
 import type {Point, Size} from './grid';
 import type {MarkerName, Places} from './markers';
@@ -60,24 +59,32 @@ export const placeLabels = (
     if (place && size) {
       const {x, y} = inPicture(place);
       const {width, height} = size;
-      const options = DIRECTIONS.map(([across, down]) => ({
-        ...size,
-        x: clamp(
-          x - width / 2 + across * (markerRadius + width / 2),
-          0,
-          picture.width - width,
-        ),
-        y: clamp(
-          y - height / 2 + down * (markerRadius + height / 2),
-          0,
-          picture.height - height,
-        ),
-      }));
-      const best = minBy(options, box =>
-        Math.round(
+      let best = {x, y, width, height};
+      let leastHidden = Infinity;
+      for (let i = 0; i < DIRECTIONS.length && leastHidden > 0; i++) {
+        const [across, down] = DIRECTIONS[i];
+        const box = {
+          x: clamp(
+            x - width / 2 + across * (markerRadius + width / 2),
+            0,
+            picture.width - width,
+          ),
+          y: clamp(
+            y - height / 2 + down * (markerRadius + height / 2),
+            0,
+            picture.height - height,
+          ),
+          width,
+          height,
+        };
+        const hidden = Math.round(
           MARKER_WEIGHT * covered(box, markers) + covered(box, placed),
-        ),
-      )!;
+        );
+        if (hidden < leastHidden) {
+          best = box;
+          leastHidden = hidden;
+        }
+      }
       placed.push(best);
       corners[name] = {x: best.x, y: best.y};
     }

@@ -25,8 +25,11 @@ const tallyPairs = (pairs: Uint32Array): Tally => {
   const coldPair = CODE_COLD * 0x10001;
   // In an object, since Hermes copies every changing local at every branch.
   const found = {coldest: 0, hottest: 0, cold: 0, overflowed: 0, sum: 0};
-  let low = Infinity;
-  let high = -Infinity;
+  // Most pictures are warmer at one end. Starting just inside the last pixel's
+  // code spares a new extreme at every step on the way there.
+  const last = pairs[pairs.length - 1] >>> 16;
+  let low = last + 1;
+  let high = last - 1;
   let sum = 0;
   for (let i = 0, count = pairs.length; i < count; i += 1) {
     const pair = pairs[i];

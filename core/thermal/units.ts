@@ -22,9 +22,12 @@ const withMinus = (text: string): string => text.replace('-', '−');
 export const formatNumber = (value: number, decimals: number): string =>
   withMinus(String(round(value, decimals)));
 
+/** As a reading is shown. */
+export const toTenths = (value: number): number => Math.round(value * 10) / 10;
+
 /** Always one decimal, so that a changing figure keeps its width: "21.0". */
 export const formatTenths = (value: number): string =>
-  withMinus(round(value, 1).toFixed(1));
+  withMinus(toTenths(value).toFixed(1));
 
 export const formatDegrees = (celsius: number, unit: Unit): string =>
   formatTenths(toUnit(celsius, unit));

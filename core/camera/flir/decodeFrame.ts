@@ -30,7 +30,7 @@ const tidyRadiometry = (readBack: Radiometry, sent: Radiometry): Radiometry =>
     if (!Number.isFinite(readBack[key])) {
       throw new Error(`${label} is missing from the frame.`);
     }
-    return round(readBack[key] - sent[key], DECIMALS) === 0
+    return Math.abs(readBack[key] - sent[key]) < 0.5 / 10 ** DECIMALS
       ? sent[key]
       : clamp(round(readBack[key], DECIMALS), min, max);
   });
