@@ -20,7 +20,9 @@ const CORE = [
   'model',
   'radiometric',
   'thermal',
+  'pngWriter.ts',
   'base64.ts',
+  'bytes.ts',
   'crc32.ts',
   'errors.ts',
 ];

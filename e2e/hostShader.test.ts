@@ -10,9 +10,9 @@ import {setUpRig} from './testing/rig';
 const ENLARGED = {width: 200, height: 148};
 
 const drawPhoto = skia =>
-  drawJpeg(skia, {width: 162, height: 120}, (canvas, own) => {
+  drawJpeg(skia, {width: 162, height: 120}, (canvas, disposeLater) => {
     canvas.drawColor(skia.Skia.Color('tan'));
-    canvas.drawCircle(80, 60, 35, own(skia.Skia.Paint()));
+    canvas.drawCircle(80, 60, 35, disposeLater(skia.Skia.Paint()));
   });
 
 const largestDifference = (ours, theirs) =>

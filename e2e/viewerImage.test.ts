@@ -2,7 +2,7 @@ import {projectWith} from '../core/export/testing/exports';
 import {formatSiteTime} from '../core/model/facts';
 import {MARKER_NAMES} from '../core/thermal/markers';
 import {PALETTE_NAMES} from '../core/thermal/palettes';
-import {decodeImage, opaqueRgba} from '../core/thermal/pictures';
+import {decodePixels} from '../core/thermal/testing/skia';
 import {adjust, openImage} from '../core/workspace/adjust';
 import {choicesOf} from '../core/workspace/rendition';
 import {tinyFrame} from '../core/workspace/testing/samples';
@@ -17,11 +17,7 @@ const boxesOf = locator =>
 const overlap = (a, b) =>
   a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
 
-const coloursOf = (skia, png) => {
-  const image = decodeImage(skia, Uint8Array.from(png));
-  const pixel = opaqueRgba(skia, {width: 1, height: 1});
-  return (x, y) => [...image.readPixels(Math.floor(x), Math.floor(y), pixel)];
-};
+const coloursOf = (skia, png) => decodePixels(skia, Uint8Array.from(png)).at;
 
 const flatTextsOf = async locator =>
   (await locator.allInnerTexts()).map(text => text.replace(/\s+/g, ' '));

@@ -19,9 +19,9 @@ describeNeeding(
   'unzip, Python and 7-Zip accept a real export',
   () => {
     const folder = scratchFolder();
-    let made;
+    let site;
     beforeAll(async () => {
-      made = await projectWith([
+      site = await projectWith([
         {capture: 'c2-breaker-panel'},
         {capture: 'infracam-hot-neutral-wire'},
       ]);
@@ -33,8 +33,8 @@ describeNeeding(
       ['../a:b*?', 'a-b'],
       ['🔥', '[0-9a-f]{8}'],
     ])('of a project named %s', async (name, slug) => {
-      await made.workspace.projects.update(made.id, projectFields({name}));
-      const zip = await made.exportZip();
+      await site.workspace.projects.update(site.id, projectFields({name}));
+      const zip = await site.exportZip();
       expect(zip.name).toMatch(new RegExp(`^project-${slug}-\\d{8}\\.zip$`));
       const file = folder.put(zip.name, zip.bytes);
 
@@ -49,7 +49,7 @@ describeNeeding(
       expect(manifest.project.name).toBe(name);
       expect(times).toMatchObject({
         'project.json': localMinute(manifest.exportedAt),
-        'images/02-thermal.png': localMinute(made.images[1].capturedAt),
+        'images/02-thermal.png': localMinute(site.images[1].capturedAt),
       });
     });
   },

@@ -33,16 +33,18 @@ export const alignPhoto = (
   uprightThermal: Size,
   orientation: Orientation,
 ): Uint8Array | null =>
-  disposing(own => {
+  disposing(disposeLater => {
     const {Skia} = skia;
     const image = decodeImage(skia, encoded);
     if (!image) {
       return null;
     }
-    own(image);
-    const paint = own(Skia.Paint());
+    disposeLater(image);
+    const paint = disposeLater(Skia.Paint());
     if (isYCbCr) {
-      paint.setColorFilter(own(Skia.ColorFilter.MakeMatrix(YCBCR_TO_RGB)));
+      paint.setColorFilter(
+        disposeLater(Skia.ColorFilter.MakeMatrix(YCBCR_TO_RGB)),
+      );
     }
     const thermal = turnedSize(uprightThermal, orientation);
     const width = image.width() / zoom;

@@ -3,7 +3,7 @@ import mapValues from 'lodash-es/mapValues';
 import round from 'lodash-es/round';
 import type {Size} from '../thermal/grid';
 import type {Radiometry} from '../thermal/radiometry';
-import {viewOf} from './bytes';
+import {viewOf} from '../bytes';
 import {checkCalibration} from './checkCalibration';
 import type {Calibration, Conditions} from './equations';
 import {toConditions, ZERO_C_IN_K} from './equations';

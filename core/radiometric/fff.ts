@@ -1,7 +1,7 @@
 import {strToU8} from 'fflate';
 import {crc32} from '../crc32';
 import type {Size} from '../thermal/grid';
-import {concat, startsWith, viewOf} from './bytes';
+import {concat, startsWith, viewOf} from '../bytes';
 import {damaged} from './refusal';
 
 // FFF is FLIR's container of records, which a radiometric JPEG carries.

@@ -1,6 +1,6 @@
 import {strToU8} from 'fflate';
 import type {Size} from '../thermal/grid';
-import {concat, startsWith, viewOf} from './bytes';
+import {concat, startsWith, viewOf} from '../bytes';
 import {cutShort, damaged, noTemperatureData, Refusal} from './refusal';
 
 export const JPEG_START = Uint8Array.of(0xff, 0xd8);

@@ -1,6 +1,6 @@
 import {strToU8} from 'fflate';
 import type {Size} from '../thermal/grid';
-import {startsWith, viewOf} from './bytes';
+import {startsWith, viewOf} from '../bytes';
 import type {Counts} from './equations';
 import type {Segment} from './jpeg';
 import {APP1} from './jpeg';

@@ -1,9 +1,10 @@
+import {concat, startsWith, viewOf} from '../bytes';
+import {PNG_START} from '../pngWriter';
 import type {Size} from '../thermal/grid';
-import {concat, startsWith, viewOf} from './bytes';
 import type {FffRecord, FindRecord} from './fff';
 import {RECORD_HEAD_BYTES, RECORD_TYPES, writeRecordHead} from './fff';
 import {JPEG_START, jpegSize} from './jpeg';
-import {PNG_START, readPng} from './png';
+import {readPng} from './png';
 import {Refusal} from './refusal';
 
 const MAX_PIXELS = 50_000_000;

@@ -1,4 +1,4 @@
-import {strFromU8, strToU8, zlibSync} from 'fflate';
+import {strFromU8} from 'fflate';
 import {
   Z_FINISH,
   Z_STREAM_END,
@@ -6,18 +6,16 @@ import {
   zlibInflateInit2,
   ZStream,
 } from 'pako';
+import {concat, viewOf} from '../bytes';
 import {crc32} from '../crc32';
+import {GREY_16_FORMAT, PNG_START} from '../pngWriter';
 import type {Size} from '../thermal/grid';
-import {concat, viewOf} from './bytes';
-import {FILTER_NONE, PIXEL_BYTES, UNFILTERS} from './pngFilters';
+import {PIXEL_BYTES, UNFILTERS} from './pngFilters';
 import {damaged, Refusal} from './refusal';
 
-// Picture decoders cut samples to 8 bits, so counts need a PNG codec of their own.
+// Picture decoders cut samples to 8 bits, so counts need a PNG reader of their own.
 
-export const PNG_START = Uint8Array.of(137, 80, 78, 71, 13, 10, 26, 10);
 const HEADER_END = 33;
-/** Depth 16, greyscale, deflate, adaptive filters, not interlaced. */
-const GREY_16_FORMAT = [16, 0, 0, 0, 0];
 /** With this much room to spare, pako stays on its fast path to the end. */
 const LONGEST_MATCH = 258;
 const ZLIB_HEAD_BYTES = 2;
@@ -110,41 +108,4 @@ export const decodeGrey16 = (png: Uint8Array, size: Size): Uint8Array => {
     above = row;
   }
   return samples;
-};
-
-const bigEndianBytes = (value: number): Uint8Array =>
-  Uint8Array.of(value >>> 24, value >>> 16, value >>> 8, value);
-
-const writeChunk = (type: string, ...parts: Uint8Array[]): Uint8Array[] => {
-  const body = concat([strToU8(type), ...parts]);
-  return [
-    bigEndianBytes(body.length - type.length),
-    body,
-    bigEndianBytes(crc32(body)),
-  ];
-};
-
-/** Not compressed: that would save some 60 % of the size, but take ten times as long at the shutter. */
-export const encodeGrey16 = (
-  samples: Uint8Array,
-  {width, height}: Size,
-): Uint8Array => {
-  const stride = width * PIXEL_BYTES;
-  const rows = new Uint8Array((stride + 1) * height);
-  for (let y = 0; y < height; y++) {
-    const start = y * (stride + 1);
-    rows[start] = FILTER_NONE;
-    rows.set(samples.subarray(y * stride, (y + 1) * stride), start + 1);
-  }
-  return concat([
-    PNG_START,
-    ...writeChunk(
-      'IHDR',
-      bigEndianBytes(width),
-      bigEndianBytes(height),
-      Uint8Array.from(GREY_16_FORMAT),
-    ),
-    ...writeChunk('IDAT', zlibSync(rows, {level: 0})),
-    ...writeChunk('IEND'),
-  ]);
 };

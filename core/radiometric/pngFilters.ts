@@ -3,7 +3,6 @@
 // Hermes costs far less than reading them from an array or calling a predictor.
 
 export const PIXEL_BYTES = 2;
-export const FILTER_NONE = 0;
 
 type UnfilterLane = (
   filtered: Uint8Array,

@@ -1,6 +1,6 @@
 import type {SkiaKit} from '../thermal/painter';
 import {alignPhoto} from './alignPhoto';
-import {startsWith} from './bytes';
+import {startsWith} from '../bytes';
 import type {CameraInfo} from './cameraInfo';
 import {readCameraInfo, writeCameraInfo} from './cameraInfo';
 import type {Counts} from './equations';

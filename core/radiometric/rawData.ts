@@ -1,4 +1,5 @@
-import {concat, startsWith} from './bytes';
+import {concat, startsWith} from '../bytes';
+import {PNG_START, writePng} from '../pngWriter';
 import type {Counts} from './equations';
 import type {FffRecord} from './fff';
 import {
@@ -7,7 +8,7 @@ import {
   RECORD_TYPES,
   writeRecordHead,
 } from './fff';
-import {decodeGrey16, encodeGrey16, PNG_START} from './png';
+import {decodeGrey16} from './png';
 import {damaged, Refusal} from './refusal';
 
 const MAX_PIXELS = 4_000_000;
@@ -73,7 +74,7 @@ export const writeRawData = (counts: Counts): FffRecord => {
     subtype: SUBTYPES.png,
     bytes: concat([
       writeRecordHead(ORDER_MARK, counts),
-      encodeGrey16(samples, counts),
+      writePng({...counts, samples}),
     ]),
   };
 };

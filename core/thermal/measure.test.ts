@@ -53,15 +53,21 @@ const grids = fc
       .array(code, {minLength: width * height, maxLength: width * height})
       .map(codes => ({width, height, codes: Uint16Array.from(codes)})),
   );
-const share = fc.double({min: 0, max: 1, noNaN: true});
+const fraction = fc.double({min: 0, max: 1, noNaN: true});
 
 describe('measure', () => {
   test('agrees with a naive version on any grid', () => {
     fc.assert(
-      fc.property(grids, fc.record({x: share, y: share}), (grid, spot) => {
-        const {celsiusAt, ...figures} = measure(grid);
-        expect({...figures, spotC: celsiusAt(spot)}).toEqual(naive(grid, spot));
-      }),
+      fc.property(
+        grids,
+        fc.record({x: fraction, y: fraction}),
+        (grid, spot) => {
+          const {celsiusAt, ...figures} = measure(grid);
+          expect({...figures, spotC: celsiusAt(spot)}).toEqual(
+            naive(grid, spot),
+          );
+        },
+      ),
       {numRuns: 1500},
     );
   });

@@ -52,12 +52,12 @@ export interface Painter {
   ): SkiaModule.SkPicture;
   /**
    * For a file: MSX in that mode, and the thermal picture otherwise. It has the
-   * grid's size, enlarged to 640 on the long side if smaller. The caller disposes of it.
+   * grid's size, enlarged to 640 on the long side if smaller.
    */
-  render(
+  renderPng(
     subject: Subject,
     style: PictureStyle,
     pause: Pause,
-  ): Promise<SkiaModule.SkImage>;
+  ): Promise<Uint8Array>;
   dispose(): void;
 }

@@ -1,13 +1,12 @@
 import type {
-  ImageInfo,
   SkCanvas,
-  SkShader,
   SkData,
   SkImage,
   SkRect,
+  SkShader,
 } from '@shopify/react-native-skia';
 import type {Size} from './grid';
-import type {SkiaKit} from './painter';
+import type {Pause, SkiaKit} from './painter';
 
 const JPEG_QUALITY = 88;
 
@@ -16,57 +15,41 @@ interface Disposable {
 }
 
 /** Marks a Skia object for disposal, and returns it. */
-export type Own = <T extends Disposable>(object: T) => T;
+export type DisposeLater = <T extends Disposable>(object: T) => T;
 
-/** Runs `work`, then disposes of all that it owned, even if it throws. */
-export const disposing = <T>(work: (own: Own) => T): T => {
-  const owned: Disposable[] = [];
+/** Runs `work`, then disposes of all that it marked, even if it throws. */
+export const disposing = <T>(work: (disposeLater: DisposeLater) => T): T => {
+  const held: Disposable[] = [];
   try {
     return work(object => {
-      owned.push(object);
+      held.push(object);
       return object;
     });
   } finally {
-    for (let i = owned.length - 1; i >= 0; i--) {
-      owned[i].dispose();
+    for (let i = held.length - 1; i >= 0; i--) {
+      held[i].dispose();
     }
   }
 };
 
 /** Skia's factories answer null when they fail. */
-export const made = <T>(object: T | null, what: string): T => {
+export const orThrow = <T>(object: T | null, what: string): T => {
   if (object === null) {
     throw new Error(`Skia could not make ${what}.`);
   }
   return object;
 };
 
-type Pixels = Uint8Array | Uint16Array | Uint32Array;
-
 /** On a phone Skia takes a view's whole buffer, so views are refused everywhere. */
-export const toData = ({Skia}: SkiaKit, array: Pixels): SkData => {
+export const toData = (
+  {Skia}: SkiaKit,
+  array: Uint8Array | Uint16Array,
+): SkData => {
   if (array.byteLength !== array.buffer.byteLength) {
     throw new Error('Skia needs an array that spans its whole buffer.');
   }
   return Skia.Data.fromBytes(new Uint8Array(array.buffer));
 };
-
-export const opaqueRgba = (skia: SkiaKit, size: Size): ImageInfo => ({
-  ...size,
-  colorType: skia.ColorType.RGBA_8888,
-  alphaType: skia.AlphaType.Opaque,
-});
-
-export const imageOf = (
-  skia: SkiaKit,
-  info: ImageInfo,
-  pixels: Pixels,
-): SkImage =>
-  disposing(own => {
-    const rowBytes = pixels.byteLength / info.height;
-    const data = own(toData(skia, pixels));
-    return made(skia.Skia.Image.MakeImage(info, data, rowBytes), 'a picture');
-  });
 
 /** Covers all of a canvas that is not clipped away. */
 export const fillWith = (
@@ -74,8 +57,8 @@ export const fillWith = (
   canvas: SkCanvas,
   shader: SkShader,
 ): void =>
-  disposing(own => {
-    const paint = own(Skia.Paint());
+  disposing(disposeLater => {
+    const paint = disposeLater(Skia.Paint());
     paint.setShader(shader);
     canvas.drawPaint(paint);
   });
@@ -85,19 +68,21 @@ export const decodeImage = (
   skia: SkiaKit,
   encoded: Uint8Array,
 ): SkImage | null =>
-  disposing(own =>
-    skia.Skia.Image.MakeImageFromEncoded(own(toData(skia, encoded))),
+  disposing(disposeLater =>
+    skia.Skia.Image.MakeImageFromEncoded(disposeLater(toData(skia, encoded))),
   );
 
 /** Draws on the CPU, which any thread may do, also in the background. */
 export const drawImage = (
   {Skia}: SkiaKit,
   {width, height}: Size,
-  draw: (canvas: SkCanvas, own: Own) => void,
+  draw: (canvas: SkCanvas, disposeLater: DisposeLater) => void,
 ): SkImage =>
-  disposing(own => {
-    const surface = own(made(Skia.Surface.Make(width, height), 'a surface'));
-    draw(surface.getCanvas(), own);
+  disposing(disposeLater => {
+    const surface = disposeLater(
+      orThrow(Skia.Surface.Make(width, height), 'a surface'),
+    );
+    draw(surface.getCanvas(), disposeLater);
     return surface.makeImageSnapshot();
   });
 
@@ -107,9 +92,11 @@ export const encodeJpeg = (skia: SkiaKit, image: SkImage): Uint8Array =>
 export const drawJpeg = (
   skia: SkiaKit,
   size: Size,
-  draw: (canvas: SkCanvas, own: Own) => void,
+  draw: (canvas: SkCanvas, disposeLater: DisposeLater) => void,
 ): Uint8Array =>
-  disposing(own => encodeJpeg(skia, own(drawImage(skia, size, draw))));
+  disposing(disposeLater =>
+    encodeJpeg(skia, disposeLater(drawImage(skia, size, draw))),
+  );
 
 export const sizeOf = (image: SkImage): Size => ({
   width: image.width(),
@@ -139,8 +126,10 @@ export const shrinkToJpeg = (
   encoded: Uint8Array,
   longSide: number,
 ): Uint8Array =>
-  disposing(own => {
-    const image = own(made(decodeImage(skia, encoded), 'a picture of a file'));
+  disposing(disposeLater => {
+    const image = disposeLater(
+      orThrow(decodeImage(skia, encoded), 'a picture of a file'),
+    );
     const source = sizeOf(image);
     if (longSideOf(source) <= longSide) {
       return encodeJpeg(skia, image);
@@ -156,3 +145,37 @@ export const shrinkToJpeg = (
       ),
     );
   });
+
+/** About 30 ms of MSX where it is slowest, in WebAssembly. */
+const STRIP_PIXELS = 20_000;
+
+/** Fills a picture on the CPU, and lets the screen draw between its strips. */
+export const drawInStrips = async (
+  skia: SkiaKit,
+  shader: SkShader,
+  size: Size,
+  pause: Pause,
+): Promise<SkImage> => {
+  const surface = orThrow(
+    skia.Skia.Surface.Make(size.width, size.height),
+    'a surface',
+  );
+  const canvas = surface.getCanvas();
+  const height = Math.ceil(STRIP_PIXELS / size.width);
+  try {
+    for (let y = 0; y < size.height; y += height) {
+      await pause();
+      canvas.save();
+      canvas.clipRect(
+        {x: 0, y, width: size.width, height},
+        skia.ClipOp.Intersect,
+        false,
+      );
+      fillWith(skia, canvas, shader);
+      canvas.restore();
+    }
+    return surface.makeImageSnapshot();
+  } finally {
+    surface.dispose();
+  }
+};

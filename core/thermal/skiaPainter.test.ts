@@ -40,14 +40,10 @@ const gridOf = (width, height, celsiusAt) => ({
 const strip = (...celsius) => gridOf(160, 1, x => celsius[x] ?? celsius.at(-1));
 
 const render = (by, grid, style, photo = null, pause = async () => {}) =>
-  by.render({grid, photoJpeg: photo}, style, pause);
+  by.renderPng({grid, photoJpeg: photo}, style, pause);
 
-const saved = async (...subject) => {
-  const picture = await render(painter, ...subject);
-  const png = picture.encodeToBytes(skia.ImageFormat.PNG);
-  picture.dispose();
-  return decodePixels(skia, png);
-};
+const saved = async (...subject) =>
+  decodePixels(skia, await render(painter, ...subject));
 
 const recorded = (grid, style, size, photo = null, loupe) =>
   shown(painter.record({grid, photoJpeg: photo}, style, size, loupe), size);
@@ -200,9 +196,7 @@ describe('the painter', () => {
   test('draws MSX in short steps, and lets the screen draw between them', async () => {
     const pause = jest.fn(async () => {});
     const grid = gridOf(160, 30, x => x);
-    (
-      await render(painter, grid, {...GRAY, mode: 'msx'}, photoJpeg, pause)
-    ).dispose();
+    await render(painter, grid, {...GRAY, mode: 'msx'}, photoJpeg, pause);
     expect(pause).toHaveBeenCalledTimes(4);
   });
 
@@ -257,9 +251,7 @@ describe('the painter', () => {
     };
     const early = play(30);
     expect(play(10_000)).toEqual(early);
-    (
-      await render(other, strip(0), {...GRAY, mode: 'msx'}, photoJpeg)
-    ).dispose();
+    await render(other, strip(0), {...GRAY, mode: 'msx'}, photoJpeg);
     other.dispose();
     expect(counting.live()).toBe(0);
   });

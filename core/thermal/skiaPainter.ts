@@ -6,26 +6,19 @@ import type {
 } from '@shopify/react-native-skia';
 import {createColouring} from './colouring';
 import type {Grid, Size} from './grid';
-import type {
-  Loupe,
-  Painter,
-  Pause,
-  PictureStyle,
-  SkiaKit,
-  Subject,
-} from './painter';
+import type {Loupe, Painter, PictureStyle, SkiaKit, Subject} from './painter';
 import {
   decodeImage,
   disposing,
+  drawInStrips,
   fillWith,
-  imageOf,
   longSideOf,
-  made,
+  orThrow,
   rectOf,
   sizeOf,
+  toData,
   withLongSide,
 } from './pictures';
-import {rasterise} from './raster';
 import {
   MSX_SHADER,
   msxUniforms,
@@ -33,10 +26,9 @@ import {
   thermalUniforms,
 } from './shaders';
 import {endsOf} from './stops';
+import {thermalPng} from './thermalPng';
 
 const STILL_LONG_SIDE = 640;
-/** About 30 ms of MSX where it is slowest, in WebAssembly. */
-const STRIP_PIXELS = 20_000;
 
 interface Photo {
   size: Size;
@@ -52,24 +44,28 @@ const toShader = (skia: SkiaKit, image: SkImage, filter: FilterMode) =>
   );
 
 const gridImage = (skia: SkiaKit, {width, height, codes}: Grid): SkImage =>
-  imageOf(
-    skia,
-    {
+  disposing(disposeLater => {
+    const info = {
       width: width * 2,
       height,
       colorType: skia.ColorType.Gray_8,
       alphaType: skia.AlphaType.Opaque,
-    },
-    codes,
-  );
+    };
+    const image = skia.Skia.Image.MakeImage(
+      info,
+      disposeLater(toData(skia, codes)),
+      info.width,
+    );
+    return orThrow(image, 'a picture of the grid');
+  });
 
 /** Null for a photo that cannot be decoded: the temperatures still show. */
 const decodePhoto = (skia: SkiaKit, jpeg: Uint8Array): Photo | null =>
-  disposing(own => {
+  disposing(disposeLater => {
     const image = decodeImage(skia, jpeg);
     return (
       image && {
-        size: sizeOf(own(image)),
+        size: sizeOf(disposeLater(image)),
         shader: toShader(skia, image, skia.FilterMode.Linear),
       }
     );
@@ -92,7 +88,7 @@ const aimLoupe = (
 export const createPainter = (skia: SkiaKit): Painter => {
   const {Skia} = skia;
   const [thermalEffect, msxEffect] = [THERMAL_SHADER, MSX_SHADER].map(source =>
-    made(Skia.RuntimeEffect.Make(source), 'a shader'),
+    orThrow(Skia.RuntimeEffect.Make(source), 'a shader'),
   );
   const colouring = createColouring(skia);
   let latest: {jpeg: Uint8Array; photo: Photo | null} | undefined;
@@ -118,7 +114,7 @@ export const createPainter = (skia: SkiaKit): Painter => {
     style: PictureStyle,
     size: Size,
   ) =>
-    disposing(own => {
+    disposing(disposeLater => {
       const photo = style.mode === 'thermal' ? null : photoOf(subject);
       canvas.save();
       canvas.clipRect(rectOf(size), skia.ClipOp.Intersect, false);
@@ -132,54 +128,28 @@ export const createPainter = (skia: SkiaKit): Painter => {
         const {grid} = subject;
         const codes = toShader(
           skia,
-          own(gridImage(skia, grid)),
+          disposeLater(gridImage(skia, grid)),
           skia.FilterMode.Nearest,
         );
-        const thermal = own(
+        const thermal = disposeLater(
           thermalEffect.makeShaderWithChildren(
             thermalUniforms(size, grid, endsOf(style.stopsC)),
-            [own(codes), own(colouring(style))],
+            [disposeLater(codes), disposeLater(colouring(style))],
           ),
         );
         fillWith(
           skia,
           canvas,
-          photo ? own(withEdges(thermal, photo, size)) : thermal,
+          photo ? disposeLater(withEdges(thermal, photo, size)) : thermal,
         );
       }
       canvas.restore();
     });
 
-  const drawInStrips = async (shader: SkShader, size: Size, pause: Pause) => {
-    const surface = made(
-      Skia.Surface.Make(size.width, size.height),
-      'a surface',
-    );
-    const canvas = surface.getCanvas();
-    const height = Math.ceil(STRIP_PIXELS / size.width);
-    try {
-      for (let y = 0; y < size.height; y += height) {
-        await pause();
-        canvas.save();
-        canvas.clipRect(
-          {x: 0, y, width: size.width, height},
-          skia.ClipOp.Intersect,
-          false,
-        );
-        fillWith(skia, canvas, shader);
-        canvas.restore();
-      }
-      return surface.makeImageSnapshot();
-    } finally {
-      surface.dispose();
-      shader.dispose();
-    }
-  };
-
   return {
     record: (subject, style, size, loupe) =>
-      disposing(own => {
-        const recorder = own(Skia.PictureRecorder());
+      disposing(disposeLater => {
+        const recorder = disposeLater(Skia.PictureRecorder());
         const canvas = recorder.beginRecording(rectOf(size));
         draw(canvas, subject, style, size);
         if (loupe) {
@@ -188,33 +158,33 @@ export const createPainter = (skia: SkiaKit): Painter => {
         }
         return recorder.finishRecordingAsPicture();
       }),
-    render: async (subject, style, pause) => {
+    renderPng: async (subject, style, pause) => {
       const {grid} = subject;
       const size = withLongSide(
         grid,
         Math.max(longSideOf(grid), STILL_LONG_SIDE),
       );
       const photo = style.mode === 'msx' && photoOf(subject);
-      const thermal = disposing(own =>
-        rasterise(
-          skia,
-          grid,
-          own(colouring(style)),
-          endsOf(style.stopsC),
-          size,
-        ),
-      );
+      const png = thermalPng(skia, colouring, grid, style, size);
       if (!photo) {
-        return thermal;
+        return png;
       }
-      const msx = disposing(own =>
-        withEdges(
-          own(toShader(skia, own(thermal), skia.FilterMode.Nearest)),
+      const msx = disposing(disposeLater => {
+        const thermal = disposeLater(
+          orThrow(decodeImage(skia, png), 'the thermal picture'),
+        );
+        return withEdges(
+          disposeLater(toShader(skia, thermal, skia.FilterMode.Nearest)),
           photo,
           size,
-        ),
+        );
+      });
+      const picture = await drawInStrips(skia, msx, size, pause).finally(() =>
+        msx.dispose(),
       );
-      return drawInStrips(msx, size, pause);
+      return disposing(disposeLater =>
+        disposeLater(picture).encodeToBytes(skia.ImageFormat.PNG),
+      );
     },
     dispose: () => {
       latest?.photo?.shader.dispose();

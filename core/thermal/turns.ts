@@ -1,7 +1,7 @@
 import type {Point, Size} from './grid';
 import {indexAt, pointAt} from './grid';
 import type {SkiaKit} from './painter';
-import {decodeImage, disposing, drawJpeg, made, sizeOf} from './pictures';
+import {decodeImage, disposing, drawJpeg, orThrow, sizeOf} from './pictures';
 
 const turnSize = ({width, height}: Size, quarterTurns: number): Size =>
   quarterTurns % 2 ? {width: height, height: width} : {width, height};
@@ -25,9 +25,9 @@ export const turnJpeg = (
 ): Uint8Array =>
   quarterTurns === 0
     ? jpeg
-    : disposing(own => {
-        const photo = own(
-          made(decodeImage(skia, jpeg), 'a picture of the photo'),
+    : disposing(disposeLater => {
+        const photo = disposeLater(
+          orThrow(decodeImage(skia, jpeg), 'a picture of the photo'),
         );
         const size = turnSize(sizeOf(photo), quarterTurns);
         return drawJpeg(skia, size, canvas => {

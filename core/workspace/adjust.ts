@@ -9,12 +9,7 @@ import {imageFolder} from '../storage/folders';
 import type {Choices} from '../thermal/choices';
 import type {Analyse} from './analyse';
 import {createAnalyser} from './analyse';
-import {
-  assertValidScale,
-  givesRendition,
-  toRendition,
-  withStill,
-} from './rendition';
+import {assertValidScale, givesRendition, toRendition} from './rendition';
 import {cannotAdjust, trustedExposure} from './trustedExposure';
 import type {Workspace} from './workspace';
 
@@ -82,7 +77,7 @@ export const adjust = async (
   {image, exposure, analyse}: OpenedImage,
   choices: Choices,
 ): Promise<ThermalImage> => {
-  const {host, limits, images, housekeeper} = workspace;
+  const {host, limits, images, housekeeper, painter} = workspace;
   const current = await images.get(image.id);
   const captured = capturedRendition(image);
   if (givesRendition(choices, current)) {
@@ -103,13 +98,15 @@ export const adjust = async (
 
   const write = (path: string, bytes: Uint8Array) =>
     writeChecked(host.files, path, bytes);
-  const writeFiles = () =>
-    withStill(workspace, analysis, async ({png}) => [
-      await write(rendition.thermalPngPath, png()),
-      ...(turnedPhoto
-        ? [await write(rendition.visualJpgPath!, turnedPhoto)]
-        : []),
-    ]);
+  const writeFiles = async () => [
+    await write(
+      rendition.thermalPngPath,
+      await painter.renderPng(analysis.frame, analysis.style, host.pause),
+    ),
+    ...(turnedPhoto
+      ? [await write(rendition.visualJpgPath!, turnedPhoto)]
+      : []),
+  ];
 
   return housekeeper.exclusively(() =>
     housekeeper.fill(folder, async () =>

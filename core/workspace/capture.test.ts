@@ -7,7 +7,7 @@ let site;
 let render;
 beforeEach(async () => {
   site = await openSite();
-  render = jest.spyOn(site.workspace.painter, 'render');
+  render = jest.spyOn(site.workspace.painter, 'renderPng');
 });
 afterEach(() => jest.useRealTimers());
 
@@ -152,7 +152,7 @@ test('a project archived while the files are written keeps none of them', async 
   expect(storedPaths(files)).toEqual([]);
 });
 
-test('the picture is disposed of even if the camera fails to encode', async () => {
+test('nothing of Skia’s is left even if the camera fails to encode', async () => {
   const radiometricJpeg = () => {
     throw new Error('no encoder');
   };

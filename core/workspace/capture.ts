@@ -8,9 +8,10 @@ import {writeChecked} from '../storage/checkedFiles';
 import {imageFolder} from '../storage/folders';
 import type {AddedImage} from '../storage/imageStore';
 import type {Choices} from '../thermal/choices';
+import {shrinkToJpeg} from '../thermal/pictures';
 import type {Analysis} from './analyse';
 import {createAnalyser} from './analyse';
-import {assertValidScale, toRendition, withStill} from './rendition';
+import {assertValidScale, toRendition} from './rendition';
 import type {Workspace} from './workspace';
 
 export interface CaptureRequest {
@@ -60,7 +61,7 @@ export const capture = async (
   workspace: Workspace,
   request: CaptureRequest,
 ): Promise<AddedImage> => {
-  const {host, limits, images, housekeeper} = workspace;
+  const {host, limits, images, housekeeper, painter} = workspace;
   const {frame, choices} = request;
   assertValidScale(choices, limits.range);
   const analysis = createAnalyser(host.skia, limits.range)(frame, choices);
@@ -68,17 +69,20 @@ export const capture = async (
   const image = newImage(request, analysis, newId());
   const folder = imageFolder(image.id);
 
-  // Each file is encoded just before its write, in which the screen gets its turn.
-  const write = (path: string, bytes: Uint8Array) =>
-    writeChecked(host.files, path, bytes);
-  const writeFiles = () =>
-    withStill(workspace, analysis, async ({png, jpeg}) => [
-      await write(image.thermalPngPath, png()),
-      await write(image.radiometricPath, frame.radiometricJpeg(jpeg)),
+  const writeFiles = async () => {
+    const png = await painter.renderPng(frame, analysis.style, host.pause);
+    // Each file is made just before its write, in which the screen gets its turn.
+    const write = (path: string, bytes: Uint8Array) =>
+      writeChecked(host.files, path, bytes);
+    const preview = () => shrinkToJpeg(host.skia, png, Infinity);
+    return [
+      await write(image.thermalPngPath, png),
+      await write(image.radiometricPath, frame.radiometricJpeg(preview)),
       ...(frame.photoJpeg
         ? [await write(image.visualJpgPath!, frame.photoJpeg)]
         : []),
-    ]);
+    ];
+  };
 
   return housekeeper.exclusively(async () => {
     await images.assertAddable(image);

@@ -6,14 +6,12 @@ import type {Rendition} from '../model/image';
 import type {Choices} from '../thermal/choices';
 import {fixedScaleSchema} from '../thermal/fixedScale';
 import {placesOf, toPlaceFields} from '../thermal/markers';
-import {encodeJpeg} from '../thermal/pictures';
 import type {Points} from '../thermal/points';
 import {POINT_NAMES} from '../thermal/points';
 import {radiometryOf} from '../thermal/radiometry';
 import type {TemperatureRange} from '../thermal/range';
 import {endsOf} from '../thermal/stops';
 import type {Analysis} from './analyse';
-import type {Workspace} from './workspace';
 
 /** What is stored of an analysis, with its pictures in `folder`. */
 export const toRendition = (
@@ -67,23 +65,5 @@ export const assertValidScale = (
 ): void => {
   if (scale.mode === 'fix') {
     checked(fixedScaleSchema(limits, 'C'), scale);
-  }
-};
-
-/** Draws an analysis for a file, and runs a job while the picture lasts. */
-export const withStill = async <Result>(
-  {painter, host}: Workspace,
-  {frame, style}: Analysis,
-  job: (still: {png(): Uint8Array; jpeg(): Uint8Array}) => Promise<Result>,
-): Promise<Result> => {
-  const picture = await painter.render(frame, style, host.pause);
-  try {
-    await host.pause();
-    return await job({
-      png: () => picture.encodeToBytes(host.skia.ImageFormat.PNG),
-      jpeg: () => encodeJpeg(host.skia, picture),
-    });
-  } finally {
-    picture.dispose();
   }
 };

@@ -17,10 +17,12 @@ const sampleGrid = () => {
 
 /** The live view's pixels, drawn on a surface from `Skia.Surface[makeSurface]`. */
 export const drawSample = (skia, makeSurface, photoJpeg, style, size) =>
-  disposing(own => {
+  disposing(disposeLater => {
     const subject = {grid: sampleGrid(), photoJpeg};
-    const picture = own(own(createPainter(skia)).record(subject, style, size));
-    const surface = own(
+    const picture = disposeLater(
+      disposeLater(createPainter(skia)).record(subject, style, size),
+    );
+    const surface = disposeLater(
       skia.Skia.Surface[makeSurface](size.width, size.height),
     );
     surface.getCanvas().drawPicture(picture);

@@ -88,12 +88,12 @@ describe('with an image and a ZIP stored', () => {
 
 test('start-up leaves the user’s own files in a folder that it shares', async () => {
   const host = await createTestHost();
-  const own = ['exports/a/b.zip', 'images/c.jpg', 'tmp/download.part'];
-  for (const name of [...own, HALF_WRITTEN]) {
+  const usersFiles = ['exports/a/b.zip', 'images/c.jpg', 'tmp/download.part'];
+  for (const name of [...usersFiles, HALF_WRITTEN]) {
     host.files.contents.set(name, new Uint8Array(1));
   }
   await openWorkspace(host, 'demo');
-  expect(storedPaths(host.files)).toEqual(own);
+  expect(storedPaths(host.files)).toEqual(usersFiles);
 });
 
 test('a database that will not open gets a message with the cause', async () => {
