@@ -6,7 +6,7 @@ import type {
   ThunkDispatch,
   UnknownAction,
 } from '@reduxjs/toolkit';
-import {createMigrate, PERSIST, persistReducer} from 'redux-persist';
+import {PERSIST, persistReducer} from 'redux-persist';
 import {messageOf, storageFull} from '../core/errors';
 import type {LiveState} from './live';
 import {liveSlice} from './live';
@@ -15,7 +15,12 @@ import {noticeSlice, reportProblem} from './notice';
 import {records} from './records';
 import type {Services} from './services';
 import type {SettingsState} from './settings';
-import {SETTINGS_UPGRADES, SETTINGS_VERSION, settingsSlice} from './settings';
+import {
+  parseStoredField,
+  restoreSettings,
+  SETTINGS_VERSION,
+  settingsSlice,
+} from './settings';
 
 export interface StoreState {
   settings: SettingsState;
@@ -45,7 +50,9 @@ export const createStore = (services: Services): Store<StoreState> => {
           key: 'settings',
           storage: AsyncStorage,
           version: SETTINGS_VERSION,
-          migrate: createMigrate(SETTINGS_UPGRADES),
+          // @ts-expect-error The library reads this option, but its types omit it.
+          deserialize: parseStoredField,
+          migrate: restoreSettings,
           // By default a slow read is given up on, and the defaults saved over it.
           timeout: 0,
           writeFailHandler: (error): void => {

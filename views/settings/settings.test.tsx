@@ -59,6 +59,20 @@ test('settings stored by version 1 open', async () => {
   await expectSettingsInForce(camera);
 });
 
+test('a stored edition, palette and unit that do not exist leave the app usable', async () => {
+  const wrong = {edition: '"dem0"', defaultPalette: '"irom"', unit: '"K"'};
+  await AsyncStorage.setItem(
+    'persist:settings',
+    JSON.stringify({...STORED_V1, ...wrong}),
+  );
+  await startApp({projects: [{}]});
+  expect(button(/^Panel A, 0\/5/)).toBeOnTheScreen();
+  await goLive();
+  expect(button('Palette: Iron')).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^MIN .* °C$/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Auto NUC off/)).toBeOnTheScreen();
+});
+
 test("About lists the demo's limits in the chosen unit", async () => {
   await startApp();
   await tap('Settings');
