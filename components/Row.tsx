@@ -8,6 +8,8 @@ interface RowProps {
   title: string;
   /** Blank lines are left out. */
   lines?: string[];
+  /** Shows each text in full, instead of its first two lines. */
+  uncut?: boolean;
   onPress: () => void;
   leading?: ReactNode;
   /** Beside the row, and pressed on its own. */
@@ -18,11 +20,13 @@ interface RowProps {
 export const Row: FC<RowProps> = ({
   title,
   lines = [],
+  uncut,
   onPress,
   leading,
   trailing,
 }) => {
   const shown = lines.filter(Boolean);
+  const numberOfLines = uncut ? undefined : 2;
   return (
     <View style={[styles.row, {borderColor: useRoles().hairline}]}>
       <TouchableRipple
@@ -33,11 +37,11 @@ export const Row: FC<RowProps> = ({
         <View style={styles.inner}>
           {leading}
           <View style={styles.grow}>
-            <Text variant="titleMedium" numberOfLines={2}>
+            <Text variant="titleMedium" numberOfLines={numberOfLines}>
               {title}
             </Text>
             {shown.map((line, index) => (
-              <Muted key={index} numberOfLines={2}>
+              <Muted key={index} numberOfLines={numberOfLines}>
                 {line}
               </Muted>
             ))}

@@ -1,9 +1,18 @@
 import difference from 'lodash-es/difference';
 import groupBy from 'lodash-es/groupBy';
+import isEqual from 'lodash-es/isEqual';
+import sortBy from 'lodash-es/sortBy';
+import type {Fact} from '../model/facts';
 import {projectFacts} from '../model/facts';
 import type {ThermalImage} from '../model/image';
 import type {Project, ProjectSummary} from '../model/project';
-import {queryWords, wordsIn} from '../model/text';
+import {FIELD_LABELS} from '../model/project';
+import {
+  holdsAllWords,
+  isLoneCharacter,
+  queryWords,
+  wordsIn,
+} from '../model/text';
 import type {Repository} from '../storage/repository';
 
 export interface SearchResult {
@@ -12,17 +21,52 @@ export interface SearchResult {
   images: ThermalImage[];
 }
 
-/** The date is found both as it is shown and as yyyy-mm-dd. */
-const textsOf = (project: Project): string[] => [
-  project.name,
-  project.inspectionDate,
-  ...projectFacts(project).map(({value}) => value),
-  ...project.tags,
+/** All but the name. The date is found both as it is shown and as yyyy-mm-dd. */
+const searchedFacts = (project: Project): Fact[] => [
+  {label: 'Tags', value: project.tags.join(', ')},
+  ...projectFacts(project),
+  {label: FIELD_LABELS.inspectionDate, value: project.inspectionDate},
 ];
 
+const textsOf = (project: Project): string[] => [
+  project.name,
+  ...searchedFacts(project).map(({value}) => value),
+];
+
+/** For each word that the texts on show lack, the project's first field that has it. */
+export const matchingFacts = (
+  project: Project,
+  words: string[],
+  onShow: string[],
+): Fact[] => {
+  let unseen = difference(words, wordsIn(onShow, words));
+  return searchedFacts(project).filter(({value}) => {
+    const countBefore = unseen.length;
+    unseen = difference(unseen, wordsIn([value], words));
+    return unseen.length < countBefore;
+  });
+};
+
+/** An image must add what its project lacks, and more of the query than an "a". */
+const imageMatches = (
+  imageWords: string[],
+  projectLacks: string[],
+  words: string[],
+): boolean =>
+  imageWords.length === words.length ||
+  (projectLacks.every(word => imageWords.includes(word)) &&
+    !imageWords.every(isLoneCharacter));
+
+/** 0 for a name that is the query, 1 for one that holds it, 2 for any other. */
+const nameRank = (name: string, words: string[]): number => {
+  if (!holdsAllWords([name], words)) {
+    return 2;
+  }
+  return isEqual(queryWords(name), words) ? 0 : 1;
+};
+
 /**
- * A project matches if its fields hold every word. An image matches if its
- * notes and tags hold at least one word, and its project's fields the rest.
+ * Projects found by name come first, then by other fields, then by images.
  * This is not done in SQL, whose LIKE ignores the case of ASCII only.
  */
 export const search = async (
@@ -40,13 +84,17 @@ export const search = async (
       difference(words, wordsIn(textsOf(project), words)),
     ]),
   );
-  const matches = await repository.images.find(({projectId, notes, tags}) => {
-    const own = wordsIn([notes, ...tags], words);
-    const needed = lacking.get(projectId) ?? words;
-    return own.length > 0 && needed.every(word => own.includes(word));
-  });
+  const matches = await repository.images.find(({projectId, notes, tags}) =>
+    imageMatches(
+      wordsIn([notes, ...tags], words),
+      lacking.get(projectId) ?? words,
+      words,
+    ),
+  );
   const imagesOf = groupBy(matches, 'projectId');
-  return projects
-    .filter(({id}) => id in imagesOf || lacking.get(id)?.length === 0)
-    .map(project => ({project, images: imagesOf[project.id] ?? []}));
+  const holdsAll = ({id}: Project) => lacking.get(id)?.length === 0;
+  return [
+    ...sortBy(projects.filter(holdsAll), ({name}) => nameRank(name, words)),
+    ...projects.filter(project => !holdsAll(project) && project.id in imagesOf),
+  ].map(project => ({project, images: imagesOf[project.id] ?? []}));
 };

@@ -1,21 +1,16 @@
 import type {FC} from 'react';
-import {SectionList, View} from 'react-native';
+import {SectionList} from 'react-native';
 import {Loaded} from '../../components/Loaded';
 import {Message} from '../../components/Message';
-import {Row} from '../../components/Row';
-import {strings as shared} from '../../components/strings';
-import {Thumbnail} from '../../components/Thumbnail';
-import {shownPath} from '../../core/model/image';
-import {joinParts} from '../../helpers/format';
-import {useNavigator} from '../../helpers/navigation';
-import {useRoles} from '../../helpers/theme';
+import {queryWords} from '../../core/model/text';
 import {records} from '../../store/records';
+import {ImageResult} from './ImageResult';
+import {ProjectResult} from './ProjectResult';
 import {strings} from './strings';
 
 /** Each matching project, with its matching images under it. */
 export const Results: FC<{query: string}> = ({query}) => {
-  const {open} = useNavigator();
-  const {raised} = useRoles();
+  const words = queryWords(query);
   return (
     <Loaded query={records.useSearchQuery(query)}>
       {results =>
@@ -37,33 +32,9 @@ export const Results: FC<{query: string}> = ({query}) => {
             keyboardDismissMode="on-drag"
             stickySectionHeadersEnabled={false}
             renderSectionHeader={({section: {project}}) => (
-              <View style={{backgroundColor: raised}}>
-                <Row
-                  title={project.name}
-                  lines={[
-                    joinParts(
-                      project.status === 'archived' ? strings.archived : '',
-                      project.customerName,
-                      project.siteName,
-                    ),
-                  ]}
-                  onPress={() => open('ProjectDetail', {projectId: project.id})}
-                />
-              </View>
+              <ProjectResult project={project} words={words} />
             )}
-            renderItem={({item}) => (
-              <Row
-                title={shared.imageTitle(item.number)}
-                lines={[item.notes, item.tags.join(', ')]}
-                leading={<Thumbnail path={shownPath(item)} side={56} />}
-                onPress={() =>
-                  open('ImageDetail', {
-                    projectId: item.projectId,
-                    imageId: item.id,
-                  })
-                }
-              />
-            )}
+            renderItem={({item}) => <ImageResult image={item} words={words} />}
           />
         )
       }

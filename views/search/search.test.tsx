@@ -1,0 +1,38 @@
+import {button, pass, startApp, tap, type} from '../testing/app';
+
+const searchFor = async query => {
+  await type('Search', query);
+  await pass(200);
+  await pass();
+};
+
+test('a result shows what matched', async () => {
+  const notes = `${'Even load on each phase. '.repeat(60)}Replace the busbar.`;
+  await startApp({
+    projects: [
+      {
+        customerName: 'Bakery',
+        deviceId: 'DB-0417',
+        inspectionDate: '2026-03-09',
+        tags: ['yearly'],
+        images: [{notes}],
+      },
+    ],
+  });
+  await tap('Search');
+  await searchFor('busbar');
+  expect(
+    button('Image 1, … each phase. Replace the busbar.'),
+  ).toBeOnTheScreen();
+  for (const [query, row] of [
+    ['db-0417', 'Panel A, Bakery, Asset ID: DB-0417'],
+    [
+      '2026 yearly',
+      'Panel A, Bakery, Tags: yearly, Inspection date: 9 Mar 2026',
+    ],
+    ['panel bakery', 'Panel A, Bakery'],
+  ]) {
+    await searchFor(query);
+    expect(button(row)).toBeOnTheScreen();
+  }
+});
