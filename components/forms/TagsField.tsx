@@ -1,11 +1,12 @@
 import {useField} from 'formik';
 import {useState} from 'react';
 import type {FC} from 'react';
+import {BREAKS} from '../../core/model/oneLine';
 import {splitTags} from '../../core/model/text';
 import {strings} from '../strings';
 import {TextField} from './TextField';
 
-/** Edits the form's `tags` as one line of text. */
+/** Edits the form's `tags` as one line of text. A pasted list gives a tag for each line. */
 export const TagsField: FC = () => {
   const [{value}, , {setValue}] = useField<string[]>('tags');
   const [text, setText] = useState(() => value.join(', '));
@@ -17,8 +18,9 @@ export const TagsField: FC = () => {
       autoCapitalize="none"
       value={text}
       onChangeText={typed => {
-        setText(typed);
-        void setValue(splitTags(typed));
+        const line = typed.replace(BREAKS, ', ');
+        setText(line);
+        void setValue(splitTags(line));
       }}
     />
   );

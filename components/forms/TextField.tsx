@@ -1,10 +1,11 @@
 import {useField} from 'formik';
 import type {FC} from 'react';
+import {BREAKS} from '../../core/model/oneLine';
 import type {TextBoxProps} from './TextBox';
 import {TextBox} from './TextBox';
 
 interface TextFieldProps extends TextBoxProps {
-  /** Return starts a new line, instead of ending the entry. */
+  /** It keeps line breaks, and Return makes one instead of ending the entry. */
   paragraphs?: boolean;
 }
 
@@ -17,7 +18,9 @@ export const TextField: FC<TextFieldProps> = ({paragraphs, ...rest}) => {
       blurOnSubmit={!paragraphs}
       returnKeyType={paragraphs ? 'default' : 'done'}
       value={value}
-      onChangeText={text => setValue(text)}
+      onChangeText={text =>
+        setValue(paragraphs ? text : text.replace(BREAKS, ' '))
+      }
       {...rest}
     />
   );

@@ -6,17 +6,28 @@ import type {ObjectSchema} from 'yup';
 import type {Radiometry} from '../thermal/radiometry';
 import {radiometrySchema} from '../thermal/radiometry';
 import type {Unit} from '../thermal/units';
+import {oneLine} from './oneLine';
 import type {ProjectFields} from './project';
 import {INSPECTION_TYPES, TEXT_FIELD_LABELS} from './project';
-import {tagsSchema, textSchema} from './textSchema';
+import {lineSchema, tagsSchema, textSchema} from './textSchema';
+
+/** Every other field is one line. */
+export const takesParagraphs = (field: string): boolean =>
+  field === 'siteAddress' || field === 'customerContact';
+
+/** A stored name may hold line breaks, or nothing that can be seen. */
+export const shownName = (storedName: string): string =>
+  oneLine(storedName) || 'Unnamed project';
 
 /** Guards the editor and storage. `unit` is that of typed text and messages. */
 export const projectSchema = (unit: Unit = 'C'): ObjectSchema<ProjectFields> =>
   object({
-    name: textSchema('Project name', 80)
-      .trim()
-      .required('Project name is required'),
-    ...mapValues(TEXT_FIELD_LABELS, label => textSchema(label, 200).trim()),
+    name: lineSchema('Project name', 80).required('Project name is required'),
+    ...mapValues(TEXT_FIELD_LABELS, (label, field) =>
+      takesParagraphs(field)
+        ? textSchema(label, 200).trim()
+        : lineSchema(label, 200),
+    ),
     inspectionType: string().oneOf(INSPECTION_TYPES).required(),
     inspectionDate: string()
       .required('Inspection date is required')

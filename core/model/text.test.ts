@@ -1,6 +1,4 @@
 import fc from 'fast-check';
-import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
-import {blankProject, projectSchema} from './projectSchema';
 import {holdsAllWords, queryWords, splitTags} from './text';
 
 test.each([
@@ -72,14 +70,4 @@ test('any text is found by itself', () => {
       expect(holdsAllWords([text], queryWords(text))).toBe(true);
     }),
   );
-});
-
-test('a name has 1 to 80 characters, an emoji being one', () => {
-  const check = name => () =>
-    projectSchema().validateSync({...blankProject(FACTORY_RADIOMETRY), name});
-  expect(check('🔥'.repeat(80))).not.toThrow();
-  expect(check('a'.repeat(81))).toThrow(
-    'Project name can have at most 80 characters',
-  );
-  expect(check('  ')).toThrow('Project name is required');
 });

@@ -1,5 +1,6 @@
 import {array, string} from 'yup';
 import type {ArraySchema, StringSchema} from 'yup';
+import {oneLine} from './oneLine';
 import {distinctTags} from './text';
 
 /** The limit counts characters, so an emoji is one and not two. */
@@ -18,6 +19,11 @@ export const textSchema = (
         (text.length <= 2 * limit && [...text].length <= limit),
     );
 
+export const lineSchema: typeof textSchema = (label, limit) =>
+  textSchema(label, limit).transform(text =>
+    typeof text === 'string' ? oneLine(text) : text,
+  );
+
 const MAX_TAGS = 30;
 const MAX_TAG_LENGTH = 80;
 
@@ -27,6 +33,6 @@ export const tagsSchema: ArraySchema<string[], object, string[], 'd'> = array(
   .defined()
   .default((): string[] => [])
   .transform((tags: (string | undefined)[]) =>
-    distinctTags(tags.map(tag => tag ?? '')),
+    distinctTags(tags.map(tag => oneLine(tag ?? ''))),
   )
   .max(MAX_TAGS, `There can be at most ${MAX_TAGS} tags`);

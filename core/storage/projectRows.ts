@@ -1,5 +1,5 @@
 import type {Project, ProjectSummary} from '../model/project';
-import {blankProject} from '../model/projectSchema';
+import {blankProject, shownName} from '../model/projectSchema';
 import {timestamp} from '../model/stamps';
 import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
 import type {Query} from './database';
@@ -29,10 +29,12 @@ const placeholder = (): Project => ({
 
 export const toSummary = (row: SqlRow): ProjectSummary => {
   const {fields, unreadable} = PROJECTS.read(row);
+  const project = (
+    unreadable.length > 0 ? {...placeholder(), ...fields} : fields
+  ) as Project;
   return {
-    ...((unreadable.length > 0
-      ? {...placeholder(), ...fields}
-      : fields) as Project),
+    ...project,
+    name: shownName(project.name),
     unreadableFields: unreadable,
     imageCount: row.imageCount as number,
     zipCount: row.zipCount as number,

@@ -37,6 +37,7 @@ test.each([
   [['--data', 'd', '--adjust', '03'], {adjust: 3}],
   [['--EDITION', ' Pro '], {edition: 'pro'}],
   [['--project', ' -Süd- '], {projectName: '-Süd-'}],
+  [['--project', 'Main\nboard'], {projectName: 'Main board'}],
   [['--project=--A'], {projectName: '--A'}],
 ])('reads %j', (args, options) => {
   expect(parse(...args)).toMatchObject(options);
@@ -53,6 +54,7 @@ test.each([
   ],
   [['--distance', '1e3'], 'Distance must be a number'],
   [['--edition', 'full'], '--edition "full": The edition must be demo or pro'],
+  [['--project', '\u200b'], 'Project name is required'],
   [['--project', 'x'.repeat(81)], 'at most 80 characters'],
   [['--palette', 'sepia'], 'must be iron, rainbow, gray, arctic or lava'],
   [['--spot', '0.5,0.5'], 'A point is X:Y'],

@@ -6,6 +6,7 @@ import {messageOf} from '../../core/errors';
 import {checked} from '../../core/model/checked';
 import type {Edition} from '../../core/model/edition';
 import {EDITIONS} from '../../core/model/edition';
+import {isBlank} from '../../core/model/oneLine';
 import {blankProject, projectSchema} from '../../core/model/projectSchema';
 import {fieldsFor} from '../../core/thermal/fieldsFor';
 import type {Point} from '../../core/thermal/grid';
@@ -154,6 +155,10 @@ export const parseReplayOptions = (
     ),
   );
   const dataDir = read('data', locate);
+  // A stored project may have a blank name, though no new one can.
+  const projectName = read('project', name =>
+    dataDir && isBlank(name) ? '' : projectNameOf(name),
+  );
   const adjust = read('adjust', imageNumberOf);
   if (adjust && (!dataDir || positionals.length > 0)) {
     throw new Error('--adjust needs --data, and takes no files');
@@ -164,7 +169,7 @@ export const parseReplayOptions = (
     adjust,
     points: pickBy(fieldsFor(POINT_NAMES, '', name => read(name, pointOf))),
     palette: read('palette', oneOf('palette', PALETTE_NAMES)),
-    projectName: read('project', projectNameOf) ?? 'Replay',
+    projectName: projectName ?? 'Replay',
     edition: read('edition', oneOf('edition', EDITIONS)) ?? 'demo',
     radiometry: pickBy(radiometry, value => value !== undefined),
     files: positionals.map(name => ({name, path: locate(name)})),

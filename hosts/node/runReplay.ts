@@ -5,7 +5,7 @@ import type {Host} from '../../core/host';
 import {zipFileName} from '../../core/model/exportRecord';
 import type {ProjectSummary} from '../../core/model/project';
 import {describeProjectDamage} from '../../core/model/project';
-import {blankProject} from '../../core/model/projectSchema';
+import {blankProject, shownName} from '../../core/model/projectSchema';
 import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
 import {exportProject} from '../../core/workspace/exportProject';
 import {rescueFiles} from '../../core/workspace/rescue';
@@ -21,7 +21,7 @@ const findProject = async (
   name: string,
 ): Promise<ProjectSummary | undefined> =>
   sortBy(await projects.list(), 'status').find(
-    project => project.name.normalize() === name.normalize(),
+    project => project.name.normalize() === shownName(name).normalize(),
   );
 
 const deliverRescue = async (

@@ -7,6 +7,7 @@ import {
   INSPECTION_TYPE_LABELS,
   INSPECTION_TYPES,
 } from '../../core/model/project';
+import {takesParagraphs} from '../../core/model/projectSchema';
 import {DateField} from './DateField';
 
 const TYPE_OPTIONS = INSPECTION_TYPES.map(value => ({
@@ -23,11 +24,6 @@ export const GroupField: FC<{field: GroupedField}> = ({field}) => {
     case 'inspectionDate':
       return <DateField {...props} />;
     default:
-      return (
-        <TextField
-          {...props}
-          paragraphs={field === 'siteAddress' || field === 'customerContact'}
-        />
-      );
+      return <TextField {...props} paragraphs={takesParagraphs(field)} />;
   }
 };
