@@ -5,7 +5,6 @@ const TRANSPILED = [
   '@shopify',
   '@gorhom',
   '@reduxjs',
-  'color[^/]*',
   'immer',
   'lodash-es',
   'react-redux',

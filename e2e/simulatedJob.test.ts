@@ -98,12 +98,7 @@ describeNeeding(['chromium'], 'on the simulated camera', () => {
     await user.button('Set date').waitFor();
     await page.goBack();
     await user.tap(/^Inspection date/);
-    const now = new Date();
-    await page
-      .getByTestId(
-        `react-native-paper-dates-day-${now.getFullYear()}-${now.getMonth()}-15`,
-      )
-      .click();
+    await user.tap(/day 15 /);
     await user.tap('Set date');
     await user.button(/^Inspection date, 15 /).waitFor();
   });
