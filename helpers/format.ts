@@ -1,16 +1,12 @@
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
 import {format} from 'date-fns/format';
-import {isToday} from 'date-fns/isToday';
-import {isYesterday} from 'date-fns/isYesterday';
+
+const DAYS_AGO = ["'today'", "'yesterday'"];
 
 /** By this phone's clock: "today, 14:05" or "6 Jan 2027, 14:05". */
-export const formatMoment = (iso: string): string => {
-  if (isToday(iso)) {
-    return format(iso, "'today,' HH:mm");
-  }
-  return format(
-    iso,
-    isYesterday(iso) ? "'yesterday,' HH:mm" : 'd MMM yyyy, HH:mm',
-  );
+export const formatMoment = (iso: string, today: number): string => {
+  const day = DAYS_AGO[differenceInCalendarDays(today, iso)] ?? 'd MMM yyyy';
+  return format(iso, `${day}, HH:mm`);
 };
 
 /** "1 image", "2 images". */

@@ -7,16 +7,18 @@ import {ARCHIVED_MESSAGE} from '../../core/model/project';
 import {useNavigator} from '../../helpers/navigation';
 import {useStoreSelector} from '../../store/hooks';
 import {selectLimits} from '../../store/settings';
+import {useArchiving} from '../projects/useArchiving';
 import {strings} from './strings';
 
 export const ProjectActions: FC<{project: ProjectSummary}> = ({project}) => {
   const {open} = useNavigator();
   const limits = useStoreSelector(selectLimits);
   const props = {projectId: project.id};
-  const blocked =
-    project.status === 'archived'
-      ? ARCHIVED_MESSAGE
-      : atImageLimit(project.imageCount, limits) && imageLimitMessage(limits);
+  const archiving = useArchiving(project);
+  const archived = project.status === 'archived';
+  const blocked = archived
+    ? ARCHIVED_MESSAGE
+    : atImageLimit(project.imageCount, limits) && imageLimitMessage(limits);
 
   return (
     <Footer reason={blocked}>
@@ -32,6 +34,14 @@ export const ProjectActions: FC<{project: ProjectSummary}> = ({project}) => {
         disabled={Boolean(blocked)}
         onPress={() => open('LiveCamera', props)}
       />
+      {archived && (
+        <Action
+          kind="contained"
+          icon="archive-arrow-up-outline"
+          label={archiving.label}
+          onPress={archiving.toggle}
+        />
+      )}
     </Footer>
   );
 };

@@ -2,6 +2,7 @@ import type {FC, ReactElement} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {Loaded} from '../../components/Loaded';
 import type {ProjectStatus} from '../../core/model/project';
+import {useToday} from '../../helpers/useToday';
 import {records} from '../../store/records';
 import {ProjectRow} from './ProjectRow';
 
@@ -11,19 +12,22 @@ interface ProjectListProps {
   header?: ReactElement;
 }
 
-export const ProjectList: FC<ProjectListProps> = ({status, empty, header}) => (
-  <Loaded query={records.useProjectsQuery(status)}>
-    {projects => (
-      <FlatList
-        data={projects}
-        keyExtractor={({id}) => id}
-        renderItem={({item}) => <ProjectRow project={item} />}
-        ListEmptyComponent={empty}
-        ListHeaderComponent={header}
-        contentContainerStyle={styles.content}
-      />
-    )}
-  </Loaded>
-);
+export const ProjectList: FC<ProjectListProps> = ({status, empty, header}) => {
+  const today = useToday();
+  return (
+    <Loaded query={records.useProjectsQuery(status)}>
+      {projects => (
+        <FlatList
+          data={projects}
+          keyExtractor={({id}) => id}
+          renderItem={({item}) => <ProjectRow project={item} today={today} />}
+          ListEmptyComponent={empty}
+          ListHeaderComponent={header}
+          contentContainerStyle={styles.content}
+        />
+      )}
+    </Loaded>
+  );
+};
 
 const styles = StyleSheet.create({content: {flexGrow: 1}});

@@ -5,31 +5,21 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from 'react-native-paper';
 import {Confirm} from '../../components/Confirm';
 import type {ProjectSummary} from '../../core/model/project';
-import {raiseShield} from '../../helpers/tapShield';
 import {TOUCH, useRoles} from '../../helpers/theme';
 import {useStoreDispatch} from '../../store/hooks';
 import {announce} from '../../store/notice';
 import {records} from '../../store/records';
 import {strings} from './strings';
+import {useArchiving} from './useArchiving';
 
 export const ProjectMenu: FC<{project: ProjectSummary}> = ({project}) => {
-  const {id, name, status} = project;
+  const {id, name} = project;
   const dispatch = useStoreDispatch();
   const {muted} = useRoles();
   const [asking, setAsking] = useState(false);
-  const [setStatus] = records.useSetProjectStatusMutation();
   const [deleteProject] = records.useDeleteProjectMutation();
-  const active = status === 'active';
+  const archiving = useArchiving(project);
 
-  const move = async () => {
-    const {error} = await setStatus({
-      id,
-      status: active ? 'archived' : 'active',
-    });
-    if (!error) {
-      dispatch(announce(active ? strings.archived : strings.unarchived));
-    }
-  };
   const remove = async () => {
     setAsking(false);
     const {error} = await deleteProject(id);
@@ -42,17 +32,16 @@ export const ProjectMenu: FC<{project: ProjectSummary}> = ({project}) => {
     <>
       <MenuView
         actions={[
-          {id: 'move', title: active ? strings.archive : strings.unarchive},
+          {id: 'move', title: archiving.label},
           {
             id: 'delete',
             title: strings.delete,
             attributes: {destructive: true},
           },
         ]}
-        onPressAction={({nativeEvent}) => {
-          raiseShield();
-          return nativeEvent.event === 'move' ? move() : setAsking(true);
-        }}>
+        onPressAction={({nativeEvent}) =>
+          nativeEvent.event === 'move' ? archiving.toggle() : setAsking(true)
+        }>
         <View
           accessible
           accessibilityRole="button"

@@ -11,7 +11,12 @@ import {selectLimits} from '../../store/settings';
 import {ProjectMenu} from './ProjectMenu';
 import {strings} from './strings';
 
-export const ProjectRow: FC<{project: ProjectSummary}> = ({project}) => {
+interface ProjectRowProps {
+  project: ProjectSummary;
+  today: number;
+}
+
+export const ProjectRow: FC<ProjectRowProps> = ({project, today}) => {
   const {open} = useNavigator();
   const limits = useStoreSelector(selectLimits);
   return (
@@ -23,7 +28,7 @@ export const ProjectRow: FC<{project: ProjectSummary}> = ({project}) => {
           : project.customerName,
         joinParts(
           formatImageCount(project.imageCount, limits),
-          strings.changed(formatMoment(project.updatedAt)),
+          strings.changed(formatMoment(project.updatedAt, today)),
         ),
       ]}
       leading={<Thumbnail path={project.coverPath} side={72} />}
