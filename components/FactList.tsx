@@ -27,5 +27,5 @@ export const FactList: FC<FactListProps> = ({title, facts}) =>
 const styles = StyleSheet.create({
   fact: {flexDirection: 'row', gap: 12},
   label: {flex: 5},
-  value: {flex: 6},
+  value: {flex: 6, minWidth: 0},
 });

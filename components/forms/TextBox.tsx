@@ -20,8 +20,8 @@ export interface TextBoxProps extends Omit<TextInputProps, 'label' | 'error'> {
   beside?: ReactNode;
 }
 
-/** The sets of errors for which a field has already taken the focus. */
-const shownErrors = new WeakSet<object>();
+/** The last save for which a field took the focus, by its errors. Saves can share them. */
+const focusedAtSave = new WeakMap<object, number>();
 
 const renderInSheet: TextInputProps['render'] = props => (
   <BottomSheetTextInput
@@ -50,8 +50,10 @@ export const TextBox: FC<TextBoxProps> = ({
       : undefined;
 
   const focusIfFirstWrong = useEffectEvent(() => {
-    if (error && !shownErrors.has(errors)) {
-      shownErrors.add(errors);
+    if (error && focusedAtSave.get(errors) !== submitCount) {
+      focusedAtSave.set(errors, submitCount);
+      // A field is scrolled into view only as it gains the focus.
+      input.current?.blur();
       input.current?.focus();
     }
   });
