@@ -6,7 +6,7 @@ import type {
   ThunkDispatch,
   UnknownAction,
 } from '@reduxjs/toolkit';
-import {PERSIST, persistReducer} from 'redux-persist';
+import {PERSIST, persistReducer, REHYDRATE} from 'redux-persist';
 import {messageOf, storageFull} from '../core/errors';
 import type {LiveState} from './live';
 import {liveSlice} from './live';
@@ -69,7 +69,10 @@ export const createStore = (services: Services): Store<StoreState> => {
       standard({
         thunk: {extraArgument: services},
         immutableCheck: false,
-        serializableCheck: {ignoredActions: [PERSIST], ignoreState: true},
+        serializableCheck: {
+          ignoredActions: [PERSIST, REHYDRATE],
+          ignoreState: true,
+        },
       }).concat(records.middleware),
   });
   return store;
