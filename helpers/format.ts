@@ -9,10 +9,6 @@ export const formatMoment = (iso: string, today: number): string => {
   return format(iso, `${day}, HH:mm`);
 };
 
-/** "1 image", "2 images". */
-export const countOf = (count: number, noun: string): string =>
-  `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 export const formatFileSize = (bytes: number): string =>
   bytes < 1e6
     ? `${Math.ceil(bytes / 1e3)} kB`

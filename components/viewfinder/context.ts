@@ -22,7 +22,7 @@ export const useChoice = <Name extends keyof Choices>(
 ): Choices[Name] => useViewed(({choices}) => choices[name]);
 
 export const useHasPhoto = (): boolean =>
-  useViewed(({analysis}) => analysis?.frame.photoJpeg !== null);
+  useViewed(({analysis}) => analysis?.frame.photoAvailable ?? true);
 
 /** The chosen mode, unless it needs a photo that there is not. */
 export const useShownMode = (): ImageMode => {

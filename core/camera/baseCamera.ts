@@ -1,5 +1,5 @@
-import {formatISO} from 'date-fns/formatISO';
 import EventEmitter from 'eventemitter3';
+import {timestamp} from '../model/stamps';
 import type {Radiometry} from '../thermal/radiometry';
 import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
 import type {
@@ -8,11 +8,11 @@ import type {
   CameraListeners,
   CameraState,
   CameraStatus,
+  Frame,
   GrabbedFrame,
-  RawFrame,
   ThermalCamera,
 } from './camera';
-import {calibratingError, disconnectedError, measured} from './camera';
+import {calibratingError, disconnectedError, settlingError} from './camera';
 
 export const NO_CAMERA: CameraStatus = {
   state: 'disconnected',
@@ -22,6 +22,8 @@ export const NO_CAMERA: CameraStatus = {
   errorCode: null,
   errorMessage: null,
   prompting: false,
+  handheld: null,
+  handheldsToPick: [],
 };
 
 /** What all cameras share: events, status, settings and a frame's readings. */
@@ -29,9 +31,11 @@ export abstract class BaseCamera implements ThermalCamera {
   status = NO_CAMERA;
   protected radiometry = FACTORY_RADIOMETRY;
   protected autoNuc = true;
+  protected withPhoto = true;
+  protected watched = true;
   private readonly events = new EventEmitter<keyof CameraListeners>();
 
-  abstract connect(link?: CameraLink): Promise<void>;
+  abstract connect(link?: CameraLink, handheld?: string | null): Promise<void>;
   abstract startStream(): Promise<void>;
   abstract runNuc(): Promise<void>;
   abstract grabFrame(): Promise<GrabbedFrame>;
@@ -53,6 +57,14 @@ export abstract class BaseCamera implements ThermalCamera {
     this.autoNuc = on;
   }
 
+  setWithPhoto(withPhoto: boolean): void {
+    this.withPhoto = withPhoto;
+  }
+
+  setWatched(watched: boolean): void {
+    this.watched = watched;
+  }
+
   protected updateStatus(change: Partial<CameraStatus>): void {
     this.status = {...this.status, ...change};
     this.events.emit('state', this.status);
@@ -67,7 +79,7 @@ export abstract class BaseCamera implements ThermalCamera {
     if (state === 'disconnected') {
       this.updateStatus(NO_CAMERA);
     } else if (previous === 'calibrating' && state === 'streaming') {
-      this.updateStatus({state, lastNucAt: formatISO(new Date())});
+      this.updateStatus({state, lastNucAt: timestamp()});
     } else {
       this.updateStatus({state, errorCode: null, errorMessage: null});
     }
@@ -86,12 +98,15 @@ export abstract class BaseCamera implements ThermalCamera {
     if (this.status.state === 'calibrating') {
       throw calibratingError();
     }
+    if (this.status.state === 'settling') {
+      throw settlingError();
+    }
     if (this.status.state !== 'streaming') {
       throw disconnectedError();
     }
   }
 
-  protected emitFrame(raw: RawFrame): void {
-    this.events.emit('frame', measured(raw));
+  protected emitFrame(frame: Frame): void {
+    this.events.emit('frame', frame);
   }
 }

@@ -1,10 +1,9 @@
-import memoizeOne from 'memoize-one';
 import {createConverter} from '../radiometric/equations';
 import type {Thermogram} from '../radiometric/radiometricJpeg';
 import {writeRadiometricJpeg} from '../radiometric/radiometricJpeg';
+import {measure} from '../thermal/measure';
 import type {Radiometry} from '../thermal/radiometry';
-import type {CameraStatus, GrabbedFrame, RawFrame} from './camera';
-import {measured} from './camera';
+import type {CameraStatus, Frame, GrabbedFrame} from './camera';
 
 /** What a sensor saw, before any radiometry is applied. */
 export interface Exposure extends Omit<Thermogram, 'radiometry'> {
@@ -22,18 +21,21 @@ export const identityOf = ({
   serial: named(serial),
 });
 
-const converterFor = memoizeOne(createConverter);
-
 /** What a camera's SDK would make of an exposure. */
 export const frameOf = (
   {counts, calibration, photoJpeg, roughCalibration = false}: Exposure,
   radiometry: Radiometry,
-): RawFrame => ({
-  grid: converterFor(calibration, radiometry)(counts),
-  photoJpeg,
-  radiometry,
-  roughCalibration,
-});
+): Frame => {
+  const {tally, ...grid} = createConverter(calibration, radiometry)(counts);
+  return {
+    grid,
+    photoJpeg,
+    photoAvailable: photoJpeg !== null,
+    radiometry,
+    roughCalibration,
+    ...measure(grid, tally),
+  };
+};
 
 /** An exposure as a frame to keep, with a radiometric file of our own writing. */
 export const grabExposure = (
@@ -42,7 +44,7 @@ export const grabExposure = (
 ): GrabbedFrame => {
   const takenAt = new Date();
   return {
-    ...measured(frameOf(exposure, radiometry)),
+    ...frameOf(exposure, radiometry),
     ...identityOf(exposure),
     lastNucAt: null,
     fileTurns: 0,

@@ -1,5 +1,6 @@
 import type {Grid, Point} from './grid';
 import {CODE_COLD, CODE_OVERFLOW, indexAt, pointAt, toCelsius} from './grid';
+import type {Tally} from './tally';
 import {tally} from './tally';
 
 /**
@@ -22,9 +23,12 @@ export interface Measurement {
 }
 
 /** Ties go to the first pixel. */
-export const measure = (grid: Grid): Measurement => {
+export const measure = (
+  grid: Grid,
+  counted: Tally = tally(grid.codes),
+): Measurement => {
   const {codes} = grid;
-  const {coldest, hottest, cold, overflowed, sum} = tally(codes);
+  const {coldest, hottest, cold, overflowed, sum} = counted;
   const solved = codes.length - cold - overflowed;
   const commonest = overflowed > cold ? CODE_OVERFLOW : CODE_COLD;
   return {

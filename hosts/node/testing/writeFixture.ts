@@ -2,8 +2,8 @@
 // Run it once for each new version: npx tsx hosts/node/testing/writeFixture.ts
 import {mkdirSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
-import {grabOnce} from '../../../core/camera/grabOnce';
 import {SimulatedCamera} from '../../../core/camera/simulated/simulatedCamera';
+import {grabOnce} from '../../../core/camera/testing/grabOnce';
 import {DATABASE_FILE} from '../../../core/storage/folders';
 import {MIGRATIONS} from '../../../core/storage/migrations';
 import {FIRST_CHOICES} from '../../../core/thermal/choices';

@@ -1,24 +1,33 @@
 import {openAsync} from '@op-engineering/op-sqlite';
 import {messageOf} from '../../../core/errors';
 import type {SqlDriver, SqlRow} from '../../../core/storage/sql';
+import {readPoolFiles} from './poolFiles';
+
+const DATABASE_NAME = 'inspections.db';
 
 // op-sqlite opens every message with advice on headers that does not apply.
-const ADVICE = /^\[op-sqlite\] .*?Original error: /;
+const HEADER_ADVICE = /^\[op-sqlite\] .*?Original error: /;
 
-const throwOriginal = (error: unknown): never => {
-  throw new Error(messageOf(error).replace(ADVICE, ''));
+const throwWithoutAdvice = (error: unknown): never => {
+  throw new Error(messageOf(error).replace(HEADER_ADVICE, ''));
 };
 
 /** SQLite in a worker, on the origin's private file system. */
 export const openDatabase = async (): Promise<SqlDriver> => {
-  const database = await openAsync({name: 'inspections.db'}).catch(
-    throwOriginal,
+  const database = await openAsync({name: DATABASE_NAME}).catch(
+    throwWithoutAdvice,
   );
   return {
     execute: async (sql, params) => {
-      const {rows} = await database.execute(sql, params).catch(throwOriginal);
+      const {rows} = await database
+        .execute(sql, params)
+        .catch(throwWithoutAdvice);
       return rows as SqlRow[];
     },
     close: () => database.closeAsync(),
   };
 };
+
+/** The database as it is, as ordinary SQLite files by name, whether it opens or not. */
+export const readDatabase = (): Promise<Record<string, Uint8Array>> =>
+  readPoolFiles(DATABASE_NAME);
