@@ -58,9 +58,7 @@ describeNeeding(['chromium'], 'on the simulated camera', () => {
     await user.tap('Back');
     await user.tap('Capture');
 
-    const box = await page
-      .getByLabel(/^Picture/)
-      .boundingBox();
+    const box = await page.getByLabel(/^Picture/).boundingBox();
     await page.mouse.move(box.x + box.width / 2, box.y + box.height / 2);
     await page.mouse.down();
     await page.mouse.move(box.x + maxX * box.width, box.y + maxY * box.height, {

@@ -1,7 +1,9 @@
 import {SimulatedCamera} from '../core/camera/simulated/simulatedCamera';
 import {grabOnce} from '../core/camera/testing/grabOnce';
 import {projectWith} from '../core/export/testing/exports';
+import {oneLine} from '../core/model/oneLine';
 import {TEXT_FIELDS} from '../core/model/project';
+import {takesParagraphs} from '../core/model/projectSchema';
 import {tinyFrame} from '../core/workspace/testing/samples';
 import {loadSkia} from '../hosts/node/skia';
 import {describeNeeding} from '../testing/needs';
@@ -124,7 +126,10 @@ describeNeeding(['chromium', 'pdftotext'], 'the viewer', () => {
   test('what users wrote stays text in project.json, viewer and report', async () => {
     const name = HOSTILE.slice(0, 75);
     const tags = [name, '$& "🔥" لوحة'];
-    const texts = Object.fromEntries(TEXT_FIELDS.map(key => [key, HOSTILE]));
+    const line = oneLine(HOSTILE);
+    const texts = Object.fromEntries(
+      TEXT_FIELDS.map(key => [key, takesParagraphs(key) ? HOSTILE : line]),
+    );
     const frame = tinyFrame(undefined, {model: HOSTILE, serial: ''});
     const made = await projectWith([{frame, notes: HOSTILE, tags}, {}], {
       ...texts,
@@ -137,7 +142,12 @@ describeNeeding(['chromium', 'pdftotext'], 'the viewer', () => {
 
     const written = await page.locator('.written').allTextContents();
     const copies = TEXT_FIELDS.length + ['notes', 'camera'].length;
-    expect(written.filter(text => text === HOSTILE)).toHaveLength(copies);
+    expect(written.filter(text => [HOSTILE, line].includes(text))).toHaveLength(
+      copies,
+    );
+    expect(written.filter(text => text === HOSTILE)).toHaveLength(
+      ['address', 'contact', 'notes', 'camera'].length,
+    );
     expect(await page.locator('h1').textContent()).toBe(name);
     expect(await page.locator('li').allTextContents()).toEqual([
       ...tags,
