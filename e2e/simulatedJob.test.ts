@@ -57,6 +57,7 @@ describeNeeding(['chromium'], 'on the simulated camera', () => {
     const [{maxX, maxY}] = (await user.exportZip()).manifest.images;
     await user.tap('Back');
     await user.tap('Capture');
+    await user.button('Shutter').click({trial: true});
 
     const box = await page.getByLabel(/^Picture/).boundingBox();
     await page.mouse.move(box.x + box.width / 2, box.y + box.height / 2);
