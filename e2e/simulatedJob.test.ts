@@ -57,10 +57,9 @@ describeNeeding(['chromium'], 'on the simulated camera', () => {
     const [{maxX, maxY}] = (await user.exportZip()).manifest.images;
     await user.tap('Back');
     await user.tap('Capture');
+    await user.button('Shutter').click({trial: true});
 
-    const box = await page
-      .getByLabel(/^Picture/)
-      .boundingBox();
+    const box = await page.getByLabel(/^Picture/).boundingBox();
     await page.mouse.move(box.x + box.width / 2, box.y + box.height / 2);
     await page.mouse.down();
     await page.mouse.move(box.x + maxX * box.width, box.y + maxY * box.height, {
@@ -98,12 +97,7 @@ describeNeeding(['chromium'], 'on the simulated camera', () => {
     await user.button('Set date').waitFor();
     await page.goBack();
     await user.tap(/^Inspection date/);
-    const now = new Date();
-    await page
-      .getByTestId(
-        `react-native-paper-dates-day-${now.getFullYear()}-${now.getMonth()}-15`,
-      )
-      .click();
+    await user.tap(/day 15 /);
     await user.tap('Set date');
     await user.button(/^Inspection date, 15 /).waitFor();
   });
