@@ -12,6 +12,9 @@ const TRANSPILED = [
 
 const STAND_INS = '<rootDir>/hosts/web/standIns';
 
+/** These start a process for each step. */
+const COMMAND_TESTS = 'hosts/node/replay(?!Options)\\w*\\.test\\.ts$';
+
 const common = {
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSPILED.join('|')})/)`,
@@ -20,6 +23,8 @@ const common = {
     'serialRunner',
   ],
   setupFiles: ['<rootDir>/testing/seed.ts'],
+  // A global is slow to reach in Jest's sandbox, and pixel loops reach for this one.
+  sandboxInjectedGlobals: ['Math'],
 };
 
 module.exports = {
@@ -30,7 +35,17 @@ module.exports = {
       displayName: 'unit',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/e2e/'],
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        '<rootDir>/e2e/',
+        COMMAND_TESTS,
+      ],
+    },
+    {
+      ...common,
+      displayName: 'commands',
+      testEnvironment: 'node',
+      testRegex: COMMAND_TESTS,
     },
     {
       ...common,

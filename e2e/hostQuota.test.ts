@@ -1,6 +1,7 @@
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import {capture} from '../core/workspace/capture';
 import {captureRequest, projectFields} from '../core/workspace/testing/samples';
 import {openWorkspace} from '../core/workspace/workspace';
 import {describeNeeding} from '../testing/needs';
@@ -42,9 +43,9 @@ describeNeeding(['chromium'], "at the browser's quota", () => {
     async kind => {
       const {url, context, page} = await WINDOWS[kind]();
       const {workspace: before} = await workspaceIn(page);
-      const {id} = await before.createProject(projectFields());
-      const first = await before.capture(captureRequest(id));
-      const second = await before.capture(captureRequest(id));
+      const {id} = await before.projects.create(projectFields());
+      const {image: first} = await capture(before, captureRequest(id));
+      const {image: second} = await capture(before, captureRequest(id));
 
       await page.reload();
       // So far below what is stored that giving up a file makes no room.
@@ -54,13 +55,13 @@ describeNeeding(['chromium'], "at the browser's quota", () => {
         quotaSize: 1,
       });
       const {workspace, files} = await workspaceIn(page);
-      await expect(workspace.capture(captureRequest(id))).rejects.toMatchObject(
-        {code: 'storage_full'},
-      );
+      await expect(
+        capture(workspace, captureRequest(id)),
+      ).rejects.toMatchObject({code: 'storage_full'});
 
-      await workspace.deleteImage(first.id);
+      await workspace.images.remove(first.id);
       expect(await files.list('images')).toEqual([second.id]);
-      await workspace.deleteProject(id);
+      await workspace.projects.remove(id);
       expect(await files.list('images')).toEqual([]);
     },
   );

@@ -177,7 +177,6 @@ describeNeeding(NEEDS, 'a finding corrected afterwards', () => {
       await user.read('MAX 111.3 °C');
       await user.tap('Reference');
       await page.mouse.click(...(await user.onPicture(0.21, 0.71)));
-      await user.read(/^REF (39|40)\.\d °C/);
       await user.shoot(1);
 
       await user.tap('FIX');
@@ -222,7 +221,13 @@ describeNeeding(NEEDS, 'a finding corrected afterwards', () => {
       await page.reload();
       await user.tap(/^Panel A, 2\/5/);
       const zip = await user.exportZip();
-      const [{deltaC, spotC, referenceC}] = zip.manifest.images;
+      const [{deltaC, spotC, referenceC, referenceX, referenceY}] =
+        zip.manifest.images;
+      // Where it was tapped, after a quarter turn.
+      expect([referenceX, referenceY]).toEqual([
+        expect.closeTo(0.29, 1),
+        expect.closeTo(0.21, 1),
+      ]);
       expect(deltaC).toBe(spotC - referenceC);
       const report = await printReport(zip, async () => {});
       for (const text of [

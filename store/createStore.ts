@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import {combineReducers, configureStore} from '@reduxjs/toolkit';
 import type {
   Store,
@@ -6,8 +5,10 @@ import type {
   ThunkDispatch,
   UnknownAction,
 } from '@reduxjs/toolkit';
+import isMatch from 'lodash-es/isMatch';
 import {PERSIST, persistReducer, REHYDRATE} from 'redux-persist';
 import {messageOf, storageFull} from '../core/errors';
+import {FACTORY_PREFERENCES} from '../core/model/preferences';
 import type {LiveState} from './live';
 import {liveSlice} from './live';
 import type {Notice} from './notice';
@@ -21,6 +22,7 @@ import {
   SETTINGS_VERSION,
   settingsSlice,
 } from './settings';
+import {createSettingsStorage} from './settingsStorage';
 
 export interface StoreState {
   settings: SettingsState;
@@ -48,7 +50,10 @@ export const createStore = (services: Services): Store<StoreState> => {
       settings: persistReducer(
         {
           key: 'settings',
-          storage: AsyncStorage,
+          storage: createSettingsStorage(
+            (): boolean =>
+              !isMatch(store.getState().settings, FACTORY_PREFERENCES),
+          ),
           version: SETTINGS_VERSION,
           // @ts-expect-error The library reads this option, but its types omit it.
           deserialize: parseStoredField,

@@ -9,6 +9,7 @@ import {
   preferencesSchema,
 } from '../core/model/preferences';
 import {createStore} from './createStore';
+import {preferencesSaved} from './settings';
 
 const FACTORY = {...FACTORY_PREFERENCES, edition: 'demo'};
 const CHOSEN = {
@@ -107,4 +108,20 @@ test('whatever is stored, the settings are valid', async () => {
       expect(EDITIONS).toContain(settings.edition);
     }),
   );
+});
+
+test('a read that fails does not cost the stored settings', async () => {
+  jest.clearAllTimers();
+  await AsyncStorage.setItem('persist:settings', 'the stored ones');
+  jest.spyOn(AsyncStorage, 'getItem').mockRejectedValueOnce(new Error('I/O'));
+  const store = createStore({});
+  await new Promise(resolve => persistStore(store, null, resolve));
+  await jest.advanceTimersByTimeAsync(100);
+  expect(await AsyncStorage.getItem('persist:settings')).toBe(
+    'the stored ones',
+  );
+
+  store.dispatch(preferencesSaved({...FACTORY_PREFERENCES, unit: 'F'}));
+  await jest.advanceTimersByTimeAsync(100);
+  expect(await AsyncStorage.getItem('persist:settings')).toContain('F');
 });

@@ -85,7 +85,13 @@ export const describeSqlContract = (
     });
 
     test('a project comes back as it was given, after reopening', async () => {
-      const fields = {name: AWKWARD, deviceId: '007', tags: [AWKWARD, '1e3']};
+      const line = AWKWARD.replace('\n', '');
+      const fields = {
+        name: line,
+        siteAddress: AWKWARD,
+        deviceId: '007',
+        tags: [line, '1e3'],
+      };
       const project = await create(fields);
       expect(await (await reopen()).projects.get(project.id)).toEqual({
         ...project,
