@@ -82,27 +82,51 @@ export const useInFront = (): boolean => {
   return inFront;
 };
 
-/** While `active`, the system's Back calls `onBack` instead of closing the screen. */
-export const useBackGuard = (active: boolean, onBack: () => void): void => {
+/** By screen. The last is the uppermost, as a sheet is over its page. */
+const backGuards = new Map<string, object[]>();
+
+const setGuards = (id: string, guards: object[]) => {
+  const allowed = guards.length === 0;
+  if (allowed) {
+    backGuards.delete(id);
+  } else {
+    backGuards.set(id, guards);
+  }
+  Navigation.mergeOptions(id, {
+    popGesture: allowed,
+    hardwareBackButton: {popStackOnPress: allowed},
+  });
+};
+
+/** While `active`, the system's Back calls the uppermost `onBack` instead of closing the screen. */
+export const useBackGuard = (
+  active: boolean,
+  onBack: () => void,
+  layer: 'page' | 'overlay' = 'page',
+): void => {
   const id = useContext(ScreenId);
   const pressed = useEffectEvent(onBack);
   useEffect(() => {
     if (!active) {
       return;
     }
-    const allowBack = (allowed: boolean) =>
-      Navigation.mergeOptions(id, {
-        popGesture: allowed,
-        hardwareBackButton: {popStackOnPress: allowed},
-      });
-    allowBack(false);
+    const guard = {};
+    const others = () =>
+      (backGuards.get(id) ?? []).filter(each => each !== guard);
+    setGuards(
+      id,
+      layer === 'page' ? [guard, ...others()] : [...others(), guard],
+    );
     const listener = Navigation.events().registerComponentListener(
-      {navigationButtonPressed: () => pressed()},
+      {
+        navigationButtonPressed: () =>
+          backGuards.get(id)?.at(-1) === guard && pressed(),
+      },
       id,
     );
     return () => {
       listener.remove();
-      allowBack(true);
+      setGuards(id, others());
     };
-  }, [id, active]);
+  }, [id, active, layer]);
 };

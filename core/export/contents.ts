@@ -52,7 +52,11 @@ export const gatherContents = async (
   for (const [done, image] of all.entries()) {
     onProgress?.(done / all.length);
     const sound = 'capturedAt' in image ? (image as ThermalImage) : null;
-    const problems = sound ? [] : ['its record cannot be read'];
+    const problems = sound
+      ? []
+      : [
+          `its record cannot be read${image.notes ? ` (its note was “${image.notes}”)` : ''}`,
+        ];
     const names: Partial<Record<PathField, string>> = {};
     for (const field of PATH_FIELDS.filter(each => image[each])) {
       const {ending, label} = FILE_KINDS[field];

@@ -3,7 +3,8 @@ export interface ExportRecord {
   id: string;
   projectId: string;
   filePath: string;
-  createdAt: string;
+  /** Null where damage has cost it. */
+  createdAt: string | null;
   sizeBytes: number;
   /** Null for a ZIP of format 1 that can no longer be read. */
   imageCount: number | null;

@@ -72,7 +72,7 @@ export type PathField = (typeof PATH_FIELDS)[number];
 
 /** What is left of an image whose record is damaged. */
 export type UnreadableImage = Pick<ThermalImage, 'id' | 'number'> &
-  Partial<Pick<ThermalImage, PathField>>;
+  Partial<Pick<ThermalImage, PathField | 'notes'>>;
 
 export const capturedRendition = (image: ThermalImage): Rendition =>
   image.asCaptured ?? image;

@@ -38,7 +38,7 @@ export class Housekeeper {
   /** Clears what an interrupted run left behind. */
   async start(): Promise<void> {
     await clearScratchFiles(this.files);
-    await this.files.remove(RESCUE_FOLDER).catch(leaveForLater);
+    await this.removeRescue();
     await this.sweep();
     await keepReserve(this.files);
   }
@@ -70,6 +70,7 @@ export class Housekeeper {
           this.database.transact(removeRows),
         );
       } finally {
+        await this.removeRescue();
         await this.sweep();
         await keepReserve(this.files);
       }
@@ -110,9 +111,14 @@ export class Housekeeper {
     });
   }
 
-  private async foldersIn(table: string): Promise<string[]> {
+  /** It holds everything, so it must not outlast a deletion. */
+  private removeRescue(): Promise<void> {
+    return this.files.remove(RESCUE_FOLDER).catch(leaveForLater);
+  }
+
+  private async foldersIn(source: string): Promise<string[]> {
     const rows = await this.database.run(query =>
-      query<{folder: string}>(`SELECT folder FROM ${table}`),
+      query<{folder: string}>(`SELECT folder FROM ${source}`),
     );
     return rows.map(({folder}) => folder);
   }

@@ -29,7 +29,13 @@ export const readImages = async (
     images: sound.map(({fields}) => fields as ThermalImage),
     unreadable: damaged.map(
       ({fields}) =>
-        pick(fields, 'id', 'number', ...PATH_FIELDS) as UnreadableImage,
+        pick(
+          fields,
+          'id',
+          'number',
+          'notes',
+          ...PATH_FIELDS,
+        ) as UnreadableImage,
     ),
   };
 };

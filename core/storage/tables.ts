@@ -117,7 +117,7 @@ export const EXPORTS = new Table<ExportRecord>('exports', {
   id: TEXT,
   projectId: TEXT,
   filePath: TEXT,
-  createdAt: MOMENT,
+  createdAt: orNull(MOMENT),
   sizeBytes: NUMBER,
   imageCount: orNull(NUMBER),
   fingerprint: orNull(TEXT),

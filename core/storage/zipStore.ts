@@ -31,7 +31,7 @@ export class ZipStore {
     }));
   }
 
-  /** The latest first. A ZIP whose record is damaged can simply be made again. */
+  /** The latest first. */
   list(projectId: string): Promise<ExportRecord[]> {
     return this.select('projectId = ? ORDER BY sequence DESC', [projectId]);
   }
@@ -70,10 +70,12 @@ export class ZipStore {
   }
 
   private select(where: string, params?: SqlValue[]): Promise<ExportRecord[]> {
-    return this.database.run(async query =>
-      EXPORTS.readSound(
-        await query(`SELECT * FROM exports WHERE ${where}`, params),
-      ),
-    );
+    return this.database.run(async query => {
+      const rows = await query(`SELECT * FROM exports WHERE ${where}`, params);
+      // Its other columns hold any value of their type.
+      return rows.map(
+        row => ({createdAt: null, ...EXPORTS.read(row).fields}) as ExportRecord,
+      );
+    });
   }
 }

@@ -1,6 +1,6 @@
 // What every screen, page and command says of a frame's readings.
 import {DELTA_LABEL, deltaOf, formatDelta} from './delta';
-import {CODE_ZERO_C} from './grid';
+import {LOWEST_CODE_C} from './grid';
 import type {ReadingName, Readings} from './readings';
 import {formatReading, READING_LABELS, READING_NAMES} from './readings';
 import type {Unit} from './units';
@@ -62,6 +62,6 @@ export const describeOutOfRange = (
   }
   const low = formatNumber(toUnit(rangeLowC, unit), 1);
   const high = formatNumber(toUnit(rangeHighC, unit), 1);
-  const edition = rangeLowC > CODE_ZERO_C ? 'demo’s' : 'measurable';
+  const edition = rangeLowC > LOWEST_CODE_C ? 'demo’s' : 'measurable';
   return `Part of the picture is outside the ${edition} range, ${low} to ${high} ${unitSign(unit)}.`;
 };

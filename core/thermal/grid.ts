@@ -23,12 +23,12 @@ export const CODE_COLD = 0;
 export const CODE_OVERFLOW = 0xffff;
 
 export const CODES_PER_DEGREE = 64;
-export const CODE_ZERO_C = -273;
+export const LOWEST_CODE_C = -273;
 
 export const CENTRE: Point = {x: 0.5, y: 0.5};
 
 export const toExactCode = (celsius: number): number =>
-  (celsius - CODE_ZERO_C) * CODES_PER_DEGREE;
+  (celsius - LOWEST_CODE_C) * CODES_PER_DEGREE;
 
 /** NaN, which stands for "no solution", is cold. */
 export const toCode = (celsius: number): number => {
@@ -43,7 +43,7 @@ export const toCelsius = (code: number): number => {
   }
   return code === CODE_OVERFLOW
     ? Infinity
-    : code / CODES_PER_DEGREE + CODE_ZERO_C;
+    : code / CODES_PER_DEGREE + LOWEST_CODE_C;
 };
 
 /** The index of the pixel under a point. */

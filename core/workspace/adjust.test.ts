@@ -18,8 +18,15 @@ import {decodePixels, paintBlocks} from '../thermal/testing/skia';
 import {adjust, openImage, restoreCaptured} from './adjust';
 import {choicesOf} from './rendition';
 import {tinyFrame} from './testing/samples';
-import {openSite, pathsOf, sceneFrame, storedPaths} from './testing/site';
+import {
+  openSite,
+  pathsOf,
+  sceneFrame,
+  siteOf,
+  storedPaths,
+} from './testing/site';
 import {Viewfinder} from './viewfinder';
+import {openWorkspace} from './workspace';
 
 const WRONG = {...FACTORY_RADIOMETRY, emissivity: 0.65};
 const WARM = {x: 0.8, y: 0.2};
@@ -218,6 +225,29 @@ test('a lost photo costs only the photo, and a lost radiometric file not the way
     'This image cannot be measured again: its radiometric file is damaged.',
   );
   expect(await restoreCaptured(site.workspace, captured.id)).toEqual(captured);
+});
+
+test('a lost picture is drawn again, and going back never trades a good picture for it', async () => {
+  const captured = await site.capture({frame: sceneFrame(SCENE)});
+  const png = bytesAt(captured.thermalPngPath);
+  await site.host.files.remove(captured.thermalPngPath);
+  expect(bytesAt((await site.adjust(captured.id, {})).thermalPngPath)).toEqual(
+    png,
+  );
+  await site.adjust(captured.id, {palette: 'gray'});
+  await expect(restoreCaptured(site.workspace, captured.id)).rejects.toThrow(
+    'The captured picture is lost',
+  );
+  expect(
+    bytesAt((await site.adjust(captured.id, {palette: 'iron'})).thermalPngPath),
+  ).toEqual(png);
+});
+
+test('an image from the full edition keeps its range when the demo adjusts it', async () => {
+  const pro = await openSite({}, 'pro');
+  const {id} = await pro.capture({frame: sceneFrame({spotC: 150})});
+  const demo = siteOf(await openWorkspace(pro.host, 'demo'), pro.id);
+  expect(await demo.adjust(id, {palette: 'gray'})).toMatchObject({maxC: 150});
 });
 
 describe('a file from a camera’s SDK', () => {

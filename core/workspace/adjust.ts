@@ -1,12 +1,14 @@
 import type {Exposure} from '../camera/exposure';
-import {messageOf} from '../errors';
-import type {ThermalImage} from '../model/image';
+import {AppError, messageOf} from '../errors';
+import type {Rendition, ThermalImage} from '../model/image';
 import {capturedRendition} from '../model/image';
 import {newId} from '../model/stamps';
 import {readThermalData} from '../radiometric/radiometricJpeg';
+import type {Fault} from '../storage/checkedFiles';
 import {readChecked, writeChecked} from '../storage/checkedFiles';
 import {imageFolder} from '../storage/folders';
 import type {Choices} from '../thermal/choices';
+import type {TemperatureRange} from '../thermal/range';
 import type {Analyse} from './analyse';
 import {createAnalyser} from './analyse';
 import {assertValidScale, givesRendition, toRendition} from './rendition';
@@ -17,9 +19,22 @@ import type {Workspace} from './workspace';
 export interface OpenedImage {
   image: ThermalImage;
   exposure: Exposure;
+  /** The edition's, unless the image was stored with a wider one. */
+  range: TemperatureRange;
   /** Keeps its last grid, so that saving converts nothing again. */
   analyse: Analyse;
 }
+
+/** Null for a file that is lost for good. One that may yet be read is waited for. */
+const unlessLost = (
+  bytes: Uint8Array | Fault,
+  name: string,
+): Uint8Array | null => {
+  if (bytes === 'cannot be read') {
+    throw cannotAdjust(`its ${name} ${bytes}`);
+  }
+  return typeof bytes === 'string' ? null : bytes;
+};
 
 const readCounts = (file: Uint8Array) => {
   try {
@@ -44,29 +59,53 @@ export const openImage = async (
     throw cannotAdjust(`its radiometric file ${file}`);
   }
   const {visualJpgPath} = capturedRendition(image);
-  const photo = visualJpgPath === null ? null : await read(visualJpgPath);
-  // A photo that is lost costs only the photo. One that may yet be read is waited for.
-  if (photo === 'cannot be read') {
-    throw cannotAdjust(`its photo ${photo}`);
-  }
+  const photo =
+    visualJpgPath === null
+      ? null
+      : unlessLost(await read(visualJpgPath), 'photo');
+  const range = {
+    lowC: Math.min(limits.range.lowC, image.rangeLowC),
+    highC: Math.max(limits.range.highC, image.rangeHighC),
+  };
   return {
     image,
+    range,
     exposure: {
       ...trustedExposure(image, readCounts(file)),
-      photoJpeg: typeof photo === 'string' ? null : photo,
+      photoJpeg: photo,
     },
-    analyse: createAnalyser(host.skia, limits.range),
+    analyse: createAnalyser(host.skia, range),
   };
 };
 
-/** Needs no file but the captured pictures, which are kept for this. */
-export const restoreCaptured = (
-  {images, housekeeper}: Workspace,
+const hasPicture = async (
+  {host, images}: Workspace,
   id: string,
-): Promise<ThermalImage> =>
-  housekeeper.exclusively(() =>
+  {thermalPngPath}: Rendition,
+) => {
+  const check = (await images.checksOf(id)).get(thermalPngPath);
+  const bytes = await readChecked(host.files, thermalPngPath, check);
+  return unlessLost(bytes, 'thermal picture') !== null;
+};
+
+/** Needs no file but the captured picture, which is kept for this. */
+export const restoreCaptured = async (
+  workspace: Workspace,
+  id: string,
+): Promise<ThermalImage> => {
+  const {images, housekeeper} = workspace;
+  if (
+    !(await hasPicture(workspace, id, capturedRendition(await images.get(id))))
+  ) {
+    throw new AppError(
+      'not_adjustable',
+      'The captured picture is lost, so the adjusted one is kept.',
+    );
+  }
+  return housekeeper.exclusively(() =>
     images.setRendition(id, null).finally(() => housekeeper.sweep()),
   );
+};
 
 /**
  * Stores an image as measured under new choices. The new pictures go into a
@@ -74,19 +113,22 @@ export const restoreCaptured = (
  */
 export const adjust = async (
   workspace: Workspace,
-  {image, exposure, analyse}: OpenedImage,
+  {image, exposure, range, analyse}: OpenedImage,
   choices: Choices,
 ): Promise<ThermalImage> => {
-  const {host, limits, images, housekeeper, painter} = workspace;
+  const {host, images, housekeeper, painter} = workspace;
   const current = await images.get(image.id);
   const captured = capturedRendition(image);
-  if (givesRendition(choices, current)) {
+  const isDrawnAs = async (rendition: Rendition) =>
+    givesRendition(choices, rendition) &&
+    hasPicture(workspace, image.id, rendition);
+  if (await isDrawnAs(current)) {
     return current;
   }
-  if (givesRendition(choices, captured)) {
+  if (await isDrawnAs(captured)) {
     return restoreCaptured(workspace, image.id);
   }
-  assertValidScale(choices, limits.range);
+  assertValidScale(choices, range);
   const analysis = analyse(exposure, choices);
   const folder = `${imageFolder(image.id)}/${newId()}`;
   const rendition = toRendition(analysis, choices, folder);

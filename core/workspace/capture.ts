@@ -1,4 +1,3 @@
-import inRange from 'lodash-es/inRange';
 import pick from 'lodash-es/pick';
 import type {GrabbedFrame} from '../camera/camera';
 import type {NewImage} from '../model/image';
@@ -22,15 +21,16 @@ export interface CaptureRequest {
   fix: Fix | null;
 }
 
+const isDistance = (metres: number | null) =>
+  metres !== null && metres >= 0 && metres < Infinity;
+
 /** As much of a fix as makes sense: a bad one never costs the image. */
 const positionOf = (fix: Fix | null) =>
   fix && Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180
     ? {
         lat: fix.lat,
         lon: fix.lon,
-        gpsAccuracyM: inRange(fix.accuracyM ?? NaN, Infinity)
-          ? fix.accuracyM
-          : null,
+        gpsAccuracyM: isDistance(fix.accuracyM) ? fix.accuracyM : null,
       }
     : {lat: null, lon: null, gpsAccuracyM: null};
 

@@ -107,6 +107,24 @@ test('what a damaged project has lost is not made up in its export', async () =>
   expect(projectFacts(project)).toEqual([]);
 });
 
+test('the note of an unreadable image still reaches the export', async () => {
+  await execute(
+    "UPDATE images SET notes = 'Hot lug', nucAtCapture = 'x' WHERE number = 1",
+  );
+  expect((await site.exportZip()).damaged).toEqual([
+    {number: 1, problem: 'its record cannot be read (its note was “Hot lug”)'},
+  ]);
+});
+
+test('no ZIP is hidden by a damaged row, and a rescue does not outlast a deletion', async () => {
+  await site.exportZip();
+  await rescueFiles(site.host);
+  await execute("UPDATE exports SET createdAt = 'x'");
+  const [zip] = await site.workspace.zips.list(site.id);
+  await site.workspace.zips.remove(zip.id);
+  expect(await site.host.files.list('exports')).toEqual([]);
+});
+
 test('a damaged row never makes a deletion take other folders', async () => {
   await execute("UPDATE images SET folder = 'images' WHERE number = 1");
   await site.workspace.images.remove(images[0].id);
@@ -175,7 +193,7 @@ test('no flipped bit ends in a raw error, or leaves the image files without a wa
   const used = [...sound.keys()].filter(at => at < 100 || sound[at] !== 0);
   const flips = fc.sample(
     fc.noBias(fc.tuple(fc.constantFrom(...used), fc.nat(7))),
-    Number(process.env.FLIPS ?? 250),
+    250,
   );
   const outcomes = new Set();
 
@@ -208,7 +226,7 @@ test('no flipped bit ends in a raw error, or leaves the image files without a wa
   }
   outcomes.delete('stranded');
   expect([...outcomes].sort()).toEqual(['damaged', 'exported', 'refused']);
-}, 600_000);
+});
 
 test('what was deleted or rewritten cannot be read in the database', async () => {
   const {workspace} = site;

@@ -1,10 +1,12 @@
 import isEqual from 'lodash-es/isEqual';
+import mapValues from 'lodash-es/mapValues';
 import omit from 'lodash-es/omit';
 import pick from 'lodash-es/pick';
 import {checked} from '../model/checked';
 import type {Rendition} from '../model/image';
 import type {Choices} from '../thermal/choices';
 import {fixedScaleSchema} from '../thermal/fixedScale';
+import {indexAt} from '../thermal/grid';
 import {placesOf, toPlaceFields} from '../thermal/markers';
 import type {Points} from '../thermal/points';
 import {POINT_NAMES} from '../thermal/points';
@@ -49,15 +51,19 @@ export const choicesOf = (rendition: Rendition): Choices => ({
   ...pick(rendition, 'palette', 'mode', 'quarterTurns'),
 });
 
-/** Whether choices would give that rendition again. */
+/** Whether choices would give that rendition again. A point stands for its pixel. */
 export const givesRendition = (
   choices: Choices,
   rendition: Rendition,
-): boolean =>
-  isEqual(
-    {...choices, scale: omit(choices.scale, 'lastFixed')},
-    choicesOf(rendition),
-  );
+): boolean => {
+  const grid = {width: rendition.gridWidth, height: rendition.gridHeight};
+  const effectOf = ({scale, points, ...rest}: Choices) => ({
+    ...rest,
+    scale: omit(scale, 'lastFixed'),
+    pixels: mapValues(points, point => indexAt(grid, point!)),
+  });
+  return isEqual(effectOf(choices), effectOf(choicesOf(rendition)));
+};
 
 export const assertValidScale = (
   {scale}: Choices,

@@ -19,7 +19,7 @@ export interface RescueZip {
 
 /**
  * One ZIP of every image file and the database, as they are. It needs no open
- * database, and changes neither. It lasts until the database next opens.
+ * database, and changes neither. It lasts until the next start or deletion.
  */
 export const rescueFiles = async ({
   files,

@@ -34,7 +34,7 @@ export class Viewfinder {
 
   constructor(
     private readonly analyse: Analyse,
-    readonly limits: TemperatureRange,
+    readonly range: TemperatureRange,
     public choices: Choices,
   ) {}
 
@@ -107,8 +107,8 @@ export class Viewfinder {
   fit(unit: Unit): void {
     if (this.analysis) {
       const {frame} = this.analysis;
-      const bulk = bulkOf(frame.grid, autoEnds(frame, this.limits));
-      this.choose({scale: fixAt(bulk, this.limits, unit)});
+      const bulk = bulkOf(frame.grid, autoEnds(frame, this.range));
+      this.choose({scale: fixAt(bulk, this.range, unit)});
     }
   }
 

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import type {FC} from 'react';
+import {Cover} from '../../components/Cover';
 import {SaveBar} from '../../components/SaveBar';
 import {
   useViewed,
@@ -7,6 +8,7 @@ import {
   ViewfinderProvider,
 } from '../../components/viewfinder/context';
 import {IconKey, KeyGroup} from '../../components/viewfinder/keys/Key';
+import {Veil} from '../../components/viewfinder/stage/Veil';
 import {ViewfinderPage} from '../../components/viewfinder/ViewfinderPage';
 import {asSentence} from '../../core/errors';
 import {capturedRendition, isSimulated} from '../../core/model/image';
@@ -15,19 +17,23 @@ import {adjust} from '../../core/workspace/adjust';
 import {choicesOf, givesRendition} from '../../core/workspace/rendition';
 import {Viewfinder} from '../../core/workspace/viewfinder';
 import {useNavigator} from '../../helpers/navigation';
-import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
+import {useStoreDispatch} from '../../store/hooks';
 import {announce, reportProblem} from '../../store/notice';
-import {selectLimits} from '../../store/settings';
 import {changeRecords} from '../../store/workspaceActions';
 import {strings} from './strings';
 
-const AdjustBar: FC<{opened: OpenedImage}> = ({opened}) => {
+interface AdjustBarProps {
+  opened: OpenedImage;
+  isSaving: boolean;
+  setIsSaving: (isSaving: boolean) => void;
+}
+
+const AdjustBar: FC<AdjustBarProps> = ({opened, isSaving, setIsSaving}) => {
   const {back} = useNavigator();
   const dispatch = useStoreDispatch();
   const viewfinder = useViewfinder();
   const {image} = opened;
   const isChanged = useViewed(({choices}) => !givesRendition(choices, image));
-  const [isSaving, setIsSaving] = useState(false);
 
   const save = async () => {
     setIsSaving(true);
@@ -59,8 +65,8 @@ const AdjustBar: FC<{opened: OpenedImage}> = ({opened}) => {
 
 /** A stored frame under the live screen's own controls. */
 export const AdjustPage: FC<{opened: OpenedImage}> = ({opened}) => {
-  const {range} = useStoreSelector(selectLimits);
-  const {image, exposure, analyse} = opened;
+  const [isSaving, setIsSaving] = useState(false);
+  const {image, exposure, range, analyse} = opened;
   const captured = choicesOf(capturedRendition(image));
   const [viewfinder] = useState(() => {
     const created = new Viewfinder(analyse, range, choicesOf(image));
@@ -71,7 +77,14 @@ export const AdjustPage: FC<{opened: OpenedImage}> = ({opened}) => {
   return (
     <ViewfinderProvider value={viewfinder}>
       <ViewfinderPage
-        topBar={<AdjustBar opened={opened} />}
+        topBar={
+          <AdjustBar
+            opened={opened}
+            isSaving={isSaving}
+            setIsSaving={setIsSaving}
+          />
+        }
+        overlay={isSaving && <Veil text={strings.saving} />}
         isSimulated={isSimulated(image)}
         radiometryBase={{
           label: strings.capturedValues,
@@ -90,6 +103,7 @@ export const AdjustPage: FC<{opened: OpenedImage}> = ({opened}) => {
           />
         </KeyGroup>
       </ViewfinderPage>
+      {isSaving && <Cover />}
     </ViewfinderProvider>
   );
 };

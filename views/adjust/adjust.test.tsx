@@ -2,7 +2,8 @@ import {screen} from '@testing-library/react-native';
 import {storageFull} from '../../core/errors';
 import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
 import {sceneFrame} from '../../core/workspace/testing/site';
-import {layOutStage, startApp, tap, type} from '../testing/app';
+import {pressHardwareBack} from '../../testing/screens/index';
+import {layOutStage, pass, startApp, tap, type} from '../testing/app';
 
 const WRONG = {...FACTORY_RADIOMETRY, emissivity: 0.65};
 
@@ -77,5 +78,25 @@ test('an image that cannot be measured again says why, and can still go back', a
     ),
   ).toBeOnTheScreen();
   await tap('Go back to how it was captured');
+  expect(await images()).toEqual(captured);
+});
+
+test('the system Back closes a sheet first, and then still asks about the changes', async () => {
+  await openAdjust();
+  await tap(/^Radiometry/);
+  await type('Emissivity', '0.7');
+  await pressHardwareBack();
+  await pass();
+  expect(screen.queryByLabelText('Emissivity')).toBeNull();
+  expect(screen.queryByText('Discard your changes?')).toBeNull();
+  await pressHardwareBack();
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('four turns are no adjustment', async () => {
+  const {images, captured} = await openAdjust();
+  for (const name of ['Turn', 'Turn', 'Turn', 'Turn', 'Save']) {
+    await tap(name);
+  }
   expect(await images()).toEqual(captured);
 });

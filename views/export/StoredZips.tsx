@@ -17,7 +17,7 @@ import {strings} from './strings';
 
 /** To the second, since the names of one day's ZIPs are all alike. */
 const timeOf = ({createdAt}: ExportRecord): string =>
-  `${formatDay(createdAt)}, ${createdAt.slice(11, 19)}`;
+  createdAt ? `${formatDay(createdAt)}, ${createdAt.slice(11, 19)}` : '';
 
 const contentsOf = ({imageCount, sizeBytes}: ExportRecord): string =>
   joinParts(

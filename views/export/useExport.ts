@@ -1,8 +1,9 @@
-import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {isDatabaseFailure, messageOf} from '../../core/errors';
 import type {ProjectSummary} from '../../core/model/project';
 import type {ExportResult} from '../../core/workspace/exportProject';
 import {exportProject} from '../../core/workspace/exportProject';
+import {useIsMounted} from '../../helpers/useIsMounted';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {announce, reportProblem} from '../../store/notice';
 import {selectUnit} from '../../store/settings';
@@ -28,7 +29,7 @@ export const useExport = ({
   const [state, setState] = useState<ExportState>(
     imageCount > 0 ? {outcome: 'working', progress: 0} : {outcome: 'empty'},
   );
-  const isWatched = useRef(true);
+  const isWatched = useIsMounted();
 
   const run: RunExport = async acceptDamage => {
     const onProgress = (progress: number) =>
@@ -59,9 +60,6 @@ export const useExport = ({
   const start = useEffectEvent(() => state.outcome === 'working' && run());
   useEffect(() => {
     void start();
-    return () => {
-      isWatched.current = false;
-    };
   }, []);
 
   return [state, run];

@@ -1,5 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {goLive, shoot, startLive, tap} from '../testing/app';
+import {State} from 'react-native-gesture-handler';
+import {
+  fireGestureHandler,
+  getByGestureTestId,
+} from 'react-native-gesture-handler/jest-utils';
+import {goLive, outside, shoot, startLive, tap} from '../testing/app';
 import {touchPicture} from '../testing/gestures';
 
 const SCENE = {
@@ -57,6 +62,21 @@ test('a drag that starts beside a point carries it without a jump', async () => 
   await touchPicture([160, 210], [40, 370]);
   await shoot(1);
   expect(await images()).toMatchObject([{spotX: 0.1, spotY: 0.9}]);
+});
+
+test('a drag that the system cancels leaves the point where it was', async () => {
+  await start();
+  const touch = {x: 30, y: 360};
+  await outside(() =>
+    fireGestureHandler(getByGestureTestId('drag'), [
+      touch,
+      touch,
+      touch,
+      {state: State.CANCELLED},
+    ]),
+  );
+  expectReadouts('SPOT 60.0 °C');
+  expect(screen.queryByLabelText('Enlarged view')).toBeNull();
 });
 
 test('a tap elsewhere fetches the point that was last moved', async () => {

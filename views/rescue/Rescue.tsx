@@ -9,6 +9,7 @@ import {TopBar} from '../../components/TopBar';
 import {messageOf} from '../../core/errors';
 import type {RescueZip} from '../../core/workspace/rescue';
 import {rescueFiles} from '../../core/workspace/rescue';
+import {useIsMounted} from '../../helpers/useIsMounted';
 import {useServices, useStoreDispatch} from '../../store/hooks';
 import {shareZip} from '../../store/workspaceActions';
 import {strings} from './strings';
@@ -19,16 +20,20 @@ export const Rescue: FC = () => {
   const {host} = useServices();
   const [state, setState] = useState<{zip?: RescueZip; failure?: string}>({});
 
+  const isWatched = useIsMounted();
+
   const run = useCallback(() => {
     setState({});
     rescueFiles(host).then(
       zip => {
         setState({zip});
-        return dispatch(shareZip(zip.filePath));
+        if (isWatched.current) {
+          void dispatch(shareZip(zip.filePath));
+        }
       },
       error => setState({failure: messageOf(error)}),
     );
-  }, [dispatch, host]);
+  }, [dispatch, host, isWatched]);
   useEffect(run, [run]);
 
   const {zip, failure} = state;

@@ -8,12 +8,9 @@ import {outside, pass} from './app';
 /** A finger through these places of a picture of 300 × 400. One place is a tap. */
 export const touchPicture = (...places) => {
   const events = places.map(([x, y]) => ({x, y}));
+  const gesture = getByGestureTestId(events.length > 1 ? 'drag' : 'tap');
   return outside(() =>
-    fireGestureHandler(getByGestureTestId('points'), [
-      events[0],
-      ...events,
-      events.at(-1),
-    ]),
+    fireGestureHandler(gesture, [events[0], ...events, events.at(-1)]),
   );
 };
 

@@ -16,8 +16,8 @@ export const ScaleSheet: FC<{onClose: () => void}> = ({onClose}) => {
   const viewfinder = useViewfinder();
   const unit = useStoreSelector(selectUnit);
   const scale = useChoice('scale');
-  const schema = fixedScaleSchema(viewfinder.limits, unit);
-  const {lowC, highC} = scale.mode === 'fix' ? scale : viewfinder.limits;
+  const schema = fixedScaleSchema(viewfinder.range, unit);
+  const {lowC, highC} = scale.mode === 'fix' ? scale : viewfinder.range;
   const {form, ...actions} = useSheetForm({lowC, highC}, schema, {
     settle: (entries, opening) =>
       schema.isValidSync(entries) ? schema.cast(entries) : opening,
@@ -27,7 +27,7 @@ export const ScaleSheet: FC<{onClose: () => void}> = ({onClose}) => {
   return (
     <Sheet title={strings.fixedScale} onClose={onClose} {...actions}>
       <FormikProvider value={form}>
-        {Object.entries(scaleQuantities(viewfinder.limits)).map(
+        {Object.entries(scaleQuantities(viewfinder.range)).map(
           ([end, quantity]) => (
             <NumberField
               key={end}

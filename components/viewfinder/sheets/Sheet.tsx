@@ -60,7 +60,7 @@ export const Sheet: FC<SheetProps> = ({
       sheet.current?.expand();
     }
   };
-  useBackGuard(true, done);
+  useBackGuard(true, done, 'overlay');
   useShieldedLayer();
 
   return (

@@ -7,7 +7,6 @@ import type {Point, Size} from '../../../core/thermal/grid';
 import type {Places} from '../../../core/thermal/markers';
 import type {Loupe} from '../../../core/thermal/painter';
 import {createPainter} from '../../../core/thermal/skiaPainter';
-import type {Analysis} from '../../../core/workspace/analyse';
 import {CHROME} from '../../../helpers/theme';
 import {useServices, useStoreSelector} from '../../../store/hooks';
 import {selectUnit} from '../../../store/settings';
@@ -40,7 +39,6 @@ const outside = ({window}: Loupe, size: Size, places: Places): Places =>
   );
 
 interface DrawingProps {
-  analysis: Analysis;
   size: Size;
   loupe?: Loupe;
 }
@@ -49,34 +47,36 @@ interface DrawingProps {
  * The view takes its own hold on a picture as it gets it, on this thread. So the
  * one before can be disposed of at once, however far behind the UI thread is.
  */
-const Drawing: FC<DrawingProps> = ({analysis: {frame, style}, size, loupe}) => {
+const Drawing: FC<DrawingProps> = ({size, loupe}) => {
+  // Not a prop: in a debug build React would compare its photo byte by byte.
+  const analysis = useViewed(viewfinder => viewfinder.analysis);
   const {skia} = useServices().host;
   const [painter] = useState(() => createPainter(skia));
   const picture = useMemo(
-    () => painter.record(frame, style, size, loupe),
-    [painter, frame, style, size, loupe],
+    () =>
+      analysis && painter.record(analysis.frame, analysis.style, size, loupe),
+    [painter, analysis, size, loupe],
   );
-  useEffect(() => () => picture.dispose(), [picture]);
+  useEffect(() => () => picture?.dispose(), [picture]);
   useEffect(() => painter.dispose, [painter]);
-  return <SkiaPictureView picture={picture} style={size} />;
+  return <SkiaPictureView picture={picture ?? undefined} style={size} />;
 };
 
 /** The picture with its markers, and while a point is dragged, what lies under it. */
 export const MarkedPicture: FC<{size: Size}> = ({size}) => {
-  const analysis = useViewed(viewfinder => viewfinder.analysis);
+  const places = useViewed(({analysis}) => analysis?.places);
   const readings = useViewed(viewfinder => viewfinder.readings);
   const dragged = useViewed(({isDragging, activePoint}) =>
     isDragging ? activePoint : null,
   );
   const unit = useStoreSelector(selectUnit);
-  if (!analysis) {
+  if (!places) {
     return null;
   }
-  const {places} = analysis;
   const loupe = dragged ? loupeFor(places[dragged]!, size) : undefined;
   return (
     <>
-      <Drawing analysis={analysis} size={size} loupe={loupe} />
+      <Drawing size={size} loupe={loupe} />
       <Markers
         places={loupe ? outside(loupe, size, places) : places}
         readings={readings}

@@ -7,6 +7,10 @@ import {useViewfinder} from '../context';
 import {strings} from '../strings';
 import {PointDrag} from './pointDrag';
 
+/** A finger that moves less than this has tapped, however slowly. */
+const TAP_SLOP = 4;
+const LONGEST_TAP_MS = 10_000;
+
 export const PointGestures: FC<{size: Size; children: ReactNode}> = ({
   size,
   children,
@@ -14,14 +18,22 @@ export const PointGestures: FC<{size: Size; children: ReactNode}> = ({
   const viewfinder = useViewfinder();
   const gesture = useMemo(() => {
     const drag = new PointDrag(viewfinder, size);
-    return Gesture.Pan()
-      .withTestId('points')
-      .runOnJS(true)
-      .maxPointers(1)
-      .minDistance(0)
-      .onBegin(touch => drag.begin(touch))
-      .onUpdate(touch => drag.move(touch))
-      .onFinalize(() => drag.end());
+    return Gesture.Race(
+      Gesture.Pan()
+        .withTestId('drag')
+        .runOnJS(true)
+        .maxPointers(1)
+        .minDistance(TAP_SLOP)
+        .onBegin(touch => drag.begin(touch))
+        .onUpdate(touch => drag.move(touch))
+        .onEnd((_, isLifted) => drag.end(isLifted)),
+      Gesture.Tap()
+        .withTestId('tap')
+        .runOnJS(true)
+        .maxDistance(TAP_SLOP)
+        .maxDuration(LONGEST_TAP_MS)
+        .onEnd((touch, isLifted) => isLifted && drag.tap(touch)),
+    );
   }, [viewfinder, size]);
 
   return (

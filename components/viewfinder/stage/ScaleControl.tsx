@@ -25,12 +25,12 @@ const useStops = (): ScaleStops | undefined =>
 const ScaleEnd: FC<
   ScaleProps & {end: keyof TemperatureRange; isFixed: boolean}
 > = ({end, isFixed, onEdit}) => {
-  const {limits} = useViewfinder();
+  const {range} = useViewfinder();
   const unit = useStoreSelector(selectUnit);
   const figure = useViewed(({analysis}) =>
     analysis ? formatDegrees(endsOf(analysis.style.stopsC)[end], unit) : '',
   );
-  const {label} = scaleQuantities(limits)[end];
+  const {label} = scaleQuantities(range)[end];
   const value = `${figure} ${unitSign(unit)}`;
   return isFixed ? (
     <View style={styles.key}>

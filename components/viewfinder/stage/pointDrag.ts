@@ -4,77 +4,71 @@ import type {PointName} from '../../../core/thermal/points';
 import type {Viewfinder} from '../../../core/workspace/viewfinder';
 import {TOUCH} from '../../../helpers/theme';
 
-/** A finger that moves less than this has tapped. */
-const TAP_SLOP = 4;
-
-interface Grip {
+interface Held {
   name: PointName;
-  start: Point;
+  /** Where the point was. */
+  from: Point;
   /** From the finger to the point, so that a point that is picked up does not jump. */
   offset: Point;
 }
 
-const gripAt = (
-  touch: Point,
-  {choices, activePoint}: Viewfinder,
-  size: Size,
-): Grip => {
-  const near = Object.entries(choices.points)
-    .map(([name, {x, y}]) => ({
-      name: name as PointName,
-      offset: {x: x * size.width - touch.x, y: y * size.height - touch.y},
-    }))
-    .map(point => ({
-      ...point,
-      distance: Math.hypot(point.offset.x, point.offset.y),
-    }))
-    .filter(({distance}) => distance < TOUCH / 2);
-  const {name, offset} = minBy(near, 'distance') ?? {
-    name: activePoint,
-    offset: {x: 0, y: 0},
-  };
-  return {name, offset, start: touch};
-};
-
-/**
- * A drag that starts on a point carries it. A tap puts the point under the
- * finger, or else the one that was last moved, exactly there.
- */
+/** Moves the point that is under a finger, or else the one that was last moved. */
 export class PointDrag {
-  private grip?: Grip;
-  /** Where the point is being carried to. There is none for a tap. */
-  private target?: Point;
+  private held?: Held;
 
   constructor(
     private readonly viewfinder: Viewfinder,
     private readonly size: Size,
   ) {}
 
-  begin({x, y}: Point): void {
-    this.grip = gripAt({x, y}, this.viewfinder, this.size);
-    this.target = undefined;
+  tap(touch: Point): void {
+    this.place(this.pointFor(touch).name, touch, false);
+  }
+
+  begin(touch: Point): void {
+    this.held = this.pointFor(touch);
   }
 
   move({x, y}: Point): void {
-    const {grip} = this;
-    if (
-      grip &&
-      (this.target || Math.hypot(x - grip.start.x, y - grip.start.y) > TAP_SLOP)
-    ) {
-      this.target = {x: x + grip.offset.x, y: y + grip.offset.y};
-      this.place(grip, true);
+    if (this.held) {
+      const {name, offset} = this.held;
+      this.place(name, {x: x + offset.x, y: y + offset.y}, true);
     }
   }
 
-  end(): void {
-    if (this.grip) {
-      this.place(this.grip, false);
+  /** A drag that the system took over, as for its back swipe, moves nothing. */
+  end(isLifted: boolean): void {
+    if (this.held) {
+      const {name, from} = this.held;
+      this.viewfinder.movePoint(
+        name,
+        (isLifted && this.viewfinder.choices.points[name]) || from,
+      );
     }
-    this.grip = undefined;
   }
 
-  private place({name, start}: Grip, isDragging: boolean): void {
-    const {x, y} = this.target ?? start;
+  private pointFor(touch: Point): Held {
+    const {choices, activePoint} = this.viewfinder;
+    const points = Object.entries(choices.points).map(([name, from]) => ({
+      name: name as PointName,
+      from,
+      offset: {
+        x: from.x * this.size.width - touch.x,
+        y: from.y * this.size.height - touch.y,
+      },
+    }));
+    const distanceOf = ({offset}: Held) => Math.hypot(offset.x, offset.y);
+    const nearest = minBy(points, distanceOf)!;
+    return distanceOf(nearest) < TOUCH / 2
+      ? nearest
+      : {
+          name: activePoint,
+          from: choices.points[activePoint]!,
+          offset: {x: 0, y: 0},
+        };
+  }
+
+  private place(name: PointName, {x, y}: Point, isDragging: boolean): void {
     const {width, height} = this.size;
     this.viewfinder.movePoint(name, {x: x / width, y: y / height}, isDragging);
   }

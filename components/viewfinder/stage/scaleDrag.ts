@@ -33,9 +33,9 @@ export class ScaleDrag {
         held.start,
         held.grip,
         -down / this.length,
-        viewfinder.limits,
+        viewfinder.range,
       );
-      viewfinder.choose({scale: fixAt(wanted, viewfinder.limits, this.unit)});
+      viewfinder.choose({scale: fixAt(wanted, viewfinder.range, this.unit)});
     }
   }
 }
