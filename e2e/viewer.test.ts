@@ -26,8 +26,8 @@ describeNeeding(['chromium', 'pdftotext'], 'the viewer', () => {
   const openViewer = setUpViewer();
 
   test('"Max above" works in °C, and ">120" passes it', async () => {
-    const made = await projectWith([-22, -4, 50.5, 150].map(c => withMax(c)));
-    const {page, shown} = await openViewer(made);
+    const site = await projectWith([-22, -4, 50.5, 150].map(c => withMax(c)));
+    const {page, shown} = await openViewer(site);
     const field = page.getByLabel('Max above', {exact: true});
     expect(await page.getByRole('search').innerText()).toContain('°C');
     for (const [typed, numbers] of [
@@ -47,8 +47,8 @@ describeNeeding(['chromium', 'pdftotext'], 'the viewer', () => {
   });
 
   test('an unusable "Max above" lists and prints no image', async () => {
-    const made = await projectWith([withMax(30), withMax(60)]);
-    const {page, shown, rows, print} = await openViewer(made);
+    const site = await projectWith([withMax(30), withMax(60)]);
+    const {page, shown, rows, print} = await openViewer(site);
     const button = page.getByRole('button', {name: 'Print report'});
     for (const [typed, problem] of [
       ['1,000', 'Max above must have no thousands separator'],
@@ -72,8 +72,8 @@ describeNeeding(['chromium', 'pdftotext'], 'the viewer', () => {
   });
 
   test('"Max above" works in °F', async () => {
-    const made = await projectWith([30, 50, 150].map(c => withMax(c)));
-    const {page, shown, print} = await openViewer(made, {unit: 'F'});
+    const site = await projectWith([30, 50, 150].map(c => withMax(c)));
+    const {page, shown, print} = await openViewer(site, {unit: 'F'});
     expect(await page.getByRole('search').innerText()).toContain('°F');
     await page.getByLabel('Max above').fill('100');
     expect(await shown()).toEqual([2, 3]);
@@ -85,12 +85,12 @@ describeNeeding(['chromium', 'pdftotext'], 'the viewer', () => {
   });
 
   test('filters combine, and say when nothing is left', async () => {
-    const made = await projectWith([
+    const site = await projectWith([
       {notes: 'Lose Klemme, München', tags: ['Fuse']},
       {notes: 'ЩИТ at 50% load', tags: ['fuse', 'cable']},
       {tags: ['fuse box']},
     ]);
-    const {page, shown} = await openViewer(made);
+    const {page, shown} = await openViewer(site);
     const tag = page.getByLabel('Tag');
     const text = page.getByLabel('Text');
     expect(await tag.locator('option').allTextContents()).toEqual([
@@ -131,12 +131,12 @@ describeNeeding(['chromium', 'pdftotext'], 'the viewer', () => {
       TEXT_FIELDS.map(key => [key, takesParagraphs(key) ? HOSTILE : line]),
     );
     const frame = tinyFrame(undefined, {model: HOSTILE, serial: ''});
-    const made = await projectWith([{frame, notes: HOSTILE, tags}, {}], {
+    const site = await projectWith([{frame, notes: HOSTILE, tags}, {}], {
       ...texts,
       name,
       tags,
     });
-    const {page, manifest, shown, print} = await openViewer(made);
+    const {page, manifest, shown, print} = await openViewer(site);
     expect(manifest.project).toMatchObject({...texts, name, tags});
     expect(manifest.images[0]).toMatchObject({notes: HOSTILE, tags});
 

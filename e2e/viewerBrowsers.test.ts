@@ -8,12 +8,12 @@ import {extractViewer} from './testing/viewerRig';
 
 const folder = scratchFolder();
 const viewer = once(async () => {
-  const made = await projectWith([
+  const site = await projectWith([
     {capture: 'c2-breaker-panel', notes: 'Loose connector', tags: ['fuse']},
     {capture: 'ax8-pipe', notes: 'Loose ЩИТ', tags: ['pipe']},
     {capture: 'infracam-hot-neutral-wire', notes: 'Loose', tags: ['fuse']},
   ]);
-  return extractViewer(folder, made);
+  return extractViewer(folder, site);
 });
 
 const STATE = `({

@@ -19,20 +19,20 @@ describeNeeding(needs, 'a damaged export', () => {
 
   test('prints all that is left of each finding, and says what is not', async () => {
     const notes = ['No photo left', 'No thermal left', 'Gone', 'No file left'];
-    const made = await projectWith(
+    const site = await projectWith(
       notes.map(note => ({capture: 'c2-breaker-panel', notes: note})),
     );
-    const [first, second, third, fourth] = made.images;
-    lose(made, first.visualJpgPath, second.thermalPngPath);
+    const [first, second, third, fourth] = site.images;
+    lose(site, first.visualJpgPath, second.thermalPngPath);
     lose(
-      made,
+      site,
       fourth.radiometricPath,
       fourth.thermalPngPath,
       fourth.visualJpgPath,
     );
-    await spoilRecord(made, third);
+    await spoilRecord(site, third);
 
-    const {page, manifest, shown, print} = await openViewer(made, ACCEPTED);
+    const {page, manifest, shown, print} = await openViewer(site, ACCEPTED);
     expect(await shown()).toEqual([1, 2, 4]);
     expect(await page.evaluate('[...document.images].map(i => i.alt)')).toEqual(
       ['Thermal picture 1', 'Photo 2'],
@@ -44,7 +44,7 @@ describeNeeding(needs, 'a damaged export', () => {
       '3 of 4 images (1 cannot be shown) · Filter: none Damaged or missing ' +
         'Image 01: its photo is missing. ' +
         'Image 02: its thermal picture is missing. ' +
-        'Image 03: its record cannot be read. ' +
+        'Image 03: its record cannot be read (its note was “Gone”). ' +
         'Image 04: its radiometric file is missing and its thermal picture',
     );
     expect(pages).toHaveLength(3);
@@ -57,10 +57,10 @@ describeNeeding(needs, 'a damaged export', () => {
   });
 
   test('under a filter, still names an image that no filter can judge', async () => {
-    const made = await projectWith([{tags: ['fuse']}, {}, {tags: ['fuse']}]);
-    lose(made, made.images[1].thermalPngPath);
-    await spoilRecord(made, made.images[2]);
-    const {page} = await openViewer(made, ACCEPTED);
+    const site = await projectWith([{tags: ['fuse']}, {}, {tags: ['fuse']}]);
+    lose(site, site.images[1].thermalPngPath);
+    await spoilRecord(site, site.images[2]);
+    const {page} = await openViewer(site, ACCEPTED);
     await page.getByLabel('Tag').selectOption('fuse');
     expect(await page.locator('.cover').innerText()).toMatch(
       /1 of 3 images \(1 cannot be shown\) · Filter: tag “fuse”\s+Damaged or missing\s+Image 03: its record cannot be read.\s+Image\s+Note/,
@@ -68,9 +68,9 @@ describeNeeding(needs, 'a damaged export', () => {
   });
 
   test('with no record left, does not pass for an empty project', async () => {
-    const made = await projectWith([{}]);
-    await spoilRecord(made, made.images[0]);
-    const {page} = await openViewer(made, ACCEPTED);
+    const site = await projectWith([{}]);
+    await spoilRecord(site, site.images[0]);
+    const {page} = await openViewer(site, ACCEPTED);
     expect(await page.locator('main').innerText()).toMatch(
       /0 of 1 image .*Image 01: .*No image of this export can be shown/s,
     );

@@ -27,9 +27,9 @@ describeNeeding(['../shared', 'chromium'], "an image's entry", () => {
 
   test('both pictures have hollow markers on their pixels, with values that hide none', async () => {
     const points = {spot: {x: 0.6, y: 0.55}, reference: {x: 0.7, y: 0.55}};
-    const made = await projectWith([{capture: 'c2-breaker-panel', points}]);
-    const [image] = made.images;
-    const {page} = await openViewer(made);
+    const site = await projectWith([{capture: 'c2-breaker-panel', points}]);
+    const [image] = site.images;
+    const {page} = await openViewer(site);
     const frames = await page.locator('.frame').all();
     expect(frames).toHaveLength(2);
     for (const frame of frames) {
@@ -64,22 +64,22 @@ describeNeeding(['../shared', 'chromium'], "an image's entry", () => {
       {length: 640},
       (_, i) => 20 + 20 * (i / 639) ** 3,
     );
-    const made = await projectWith(
+    const site = await projectWith(
       PALETTE_NAMES.map(palette => ({frame: tinyFrame(celsius), palette})),
     );
     // The bar is as high as its picture.
     await (
-      await made.host.openDatabase()
+      await site.host.openDatabase()
     ).execute('UPDATE images SET gridHeight = 480');
-    const {page} = await openViewer(made);
-    for (const [i, image] of made.images.entries()) {
+    const {page} = await openViewer(site);
+    for (const [i, image] of site.images.entries()) {
       const picture = coloursOf(
-        made.host.skia,
-        await made.host.files.read(image.thermalPngPath),
+        site.host.skia,
+        await site.host.files.read(image.thermalPngPath),
       );
       const scale = page.locator('.scale').nth(i);
       const bar = coloursOf(
-        made.host.skia,
+        site.host.skia,
         await scale.getByRole('img').screenshot(),
       );
       const [{top, width, height}] = await boxesOf(scale.getByRole('img'));
@@ -111,10 +111,10 @@ describeNeeding(['../shared', 'chromium'], "an image's entry", () => {
         tinyFrame([10, 20, 60], {roughCalibration: true}),
         tinyFrame([130, 20, 150]),
       ];
-      const made = await projectWith(
+      const site = await projectWith(
         frames.map(frame => ({frame, points: ENDS})),
       );
-      const {page} = await openViewer(made, {unit});
+      const {page} = await openViewer(site, {unit});
       const readings = await flatTextsOf(page.locator('.readings'));
       expect(readings.map(text => text.split('ΔT ')[1])).toEqual([
         ...deltas.map(delta => `${delta} °${unit}`),
@@ -136,15 +136,15 @@ describeNeeding(['../shared', 'chromium'], "an image's entry", () => {
   );
 
   test('an adjusted image says when, and what differed at the shutter', async () => {
-    const made = await projectWith([{capture: 'c2-breaker-panel'}, {}]);
-    const opened = await openImage(made.workspace, made.images[0].id);
+    const site = await projectWith([{capture: 'c2-breaker-panel'}, {}]);
+    const opened = await openImage(site.workspace, site.images[0].id);
     const choices = choicesOf(opened.image);
-    const {adjustedAt} = await adjust(made.workspace, opened, {
+    const {adjustedAt} = await adjust(site.workspace, opened, {
       ...choices,
       radiometry: {...choices.radiometry, emissivity: 0.65},
       quarterTurns: 1,
     });
-    const {page} = await openViewer(made);
+    const {page} = await openViewer(site);
     const [adjusted, untouched] = await flatTextsOf(page.getByRole('article'));
     expect(adjusted).toMatch(/^Image 01 Adjusted .* Emissivity 0\.65 /);
     expect(adjusted).toContain(
@@ -158,10 +158,10 @@ describeNeeding(['../shared', 'chromium'], "an image's entry", () => {
   });
 
   test('a narrow window cuts nothing off', async () => {
-    const made = await projectWith([
+    const site = await projectWith([
       {capture: 'c2-breaker-panel', points: ENDS},
     ]);
-    const {page} = await openViewer(made);
+    const {page} = await openViewer(site);
     await page.setViewportSize({width: 360, height: 640});
     expect(await page.evaluate('document.documentElement.scrollWidth')).toBe(
       360,

@@ -7,7 +7,7 @@ describeNeeding(['../shared', 'chromium', 'pdftotext'], 'the report', () => {
   const openViewer = setUpViewer();
 
   test('acceptance 11: the report lists only the tagged images, and no field can be edited', async () => {
-    const made = await projectWith(
+    const site = await projectWith(
       [
         {
           capture: 'c2-breaker-panel',
@@ -20,7 +20,7 @@ describeNeeding(['../shared', 'chromium', 'pdftotext'], 'the report', () => {
       ],
       {customerName: 'Stadtwerke', siteName: 'Substation 4'},
     );
-    const {page, shown, print} = await openViewer(made);
+    const {page, shown, print} = await openViewer(site);
     expect(await shown()).toEqual([1, 2, 3]);
     expect(
       await page.evaluate('[...document.images].map(i => i.naturalWidth > 0)'),
@@ -45,10 +45,10 @@ describeNeeding(['../shared', 'chromium', 'pdftotext'], 'the report', () => {
     expect(cover).toContain('2 of 3 images · Filter: tag “fuse”');
     for (const text of [
       'Image 01',
-      `${made.images[0].maxC.toFixed(1)} °C`,
+      `${site.images[0].maxC.toFixed(1)} °C`,
       'Emissivity 0.95',
       'Camera FLIR C2',
-      made.images[0].capturedAt.slice(11, 19),
+      site.images[0].capturedAt.slice(11, 19),
       '48.137200, 11.575600 (±4 m)',
       'Loose connector',
     ]) {
@@ -60,7 +60,7 @@ describeNeeding(['../shared', 'chromium', 'pdftotext'], 'the report', () => {
 
   test('the cover has a table of the listed images, which keep their numbers', async () => {
     const points = {spot: {x: 0.9, y: 0.5}, reference: {x: 0.1, y: 0.5}};
-    const made = await projectWith([
+    const site = await projectWith([
       {notes: 'Even load\nNothing to do', tags: ['cable']},
       {notes: 'Deleted'},
       {
@@ -71,8 +71,8 @@ describeNeeding(['../shared', 'chromium', 'pdftotext'], 'the report', () => {
       },
       {points},
     ]);
-    await made.workspace.images.remove(made.images[1].id);
-    const {page, rows, shown, print} = await openViewer(made);
+    await site.workspace.images.remove(site.images[1].id);
+    const {page, rows, shown, print} = await openViewer(site);
     expect(await shown()).toEqual([1, 3, 4]);
     expect(await rows()).toEqual([
       ['01', 'Even load', '60.0 °C', '20.5 °C', '', 'cable'],

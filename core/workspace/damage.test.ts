@@ -28,6 +28,17 @@ const newFolder = scratchFolders();
 
 let file, site, images, execute;
 beforeEach(async () => {
+  // The same ids and times on every run, so that the same bits are flipped.
+  let state = 1;
+  jest
+    .spyOn(Math, 'random')
+    .mockImplementation(
+      () => (state = (state * 48271) % 0x7fffffff) / 0x7fffffff,
+    );
+  jest.useFakeTimers({
+    now: Date.UTC(2027, 0, 6),
+    doNotFake: ['nextTick', 'setImmediate'],
+  });
   file = path.join(newFolder(), DATABASE_FILE);
   site = await openSite({
     openDatabase: async () => {
