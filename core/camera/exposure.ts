@@ -1,4 +1,4 @@
-import {createConverter} from '../radiometric/equations';
+import {convertCounts} from '../radiometric/equations';
 import type {Thermogram} from '../radiometric/radiometricJpeg';
 import {writeRadiometricJpeg} from '../radiometric/radiometricJpeg';
 import {measure} from '../thermal/measure';
@@ -26,7 +26,7 @@ export const frameOf = (
   {counts, calibration, photoJpeg, roughCalibration = false}: Exposure,
   radiometry: Radiometry,
 ): Frame => {
-  const {tally, ...grid} = createConverter(calibration, radiometry)(counts);
+  const {tally, ...grid} = convertCounts(counts, calibration, radiometry);
   return {
     grid,
     photoJpeg,

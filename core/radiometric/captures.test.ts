@@ -10,7 +10,7 @@ import {CODE_COLD, toCelsius} from '../thermal/grid';
 import {FIRST_POINTS} from '../thermal/points';
 import {formatReading, READING_NAMES, toReadings} from '../thermal/readings';
 import {decodePixels} from '../thermal/testing/skia';
-import {createConverter} from './equations';
+import {convertCounts} from './equations';
 import {readRadiometricJpeg, readThermalData} from './radiometricJpeg';
 import {replayFile} from './testing/buildFile';
 
@@ -114,7 +114,7 @@ describeNeeding(['../shared'], 'real captures', () => {
       const {counts, calibration, radiometry} = readThermalData(
         readFileSync(path.join(SHARED, `edge/edge-pro-${name}.jpg`)),
       );
-      const {width, codes} = createConverter(calibration, radiometry)(counts);
+      const {width, codes} = convertCounts(counts, calibration, radiometry);
       const celsius = toCelsius(codes[y * width + x]);
       expect(Math.abs(celsius - shownC)).toBeLessThanOrEqual(0.06);
     },

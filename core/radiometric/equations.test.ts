@@ -4,19 +4,16 @@ import {CODE_COLD, CODE_OVERFLOW, toCode} from '../thermal/grid';
 import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
 import {tally} from '../thermal/tally';
 import {readCameraInfo} from './cameraInfo';
-import {createConverter, equationsFor} from './equations';
+import {convertCounts, equationsFor} from './equations';
 import {cameraInfo} from './testing/buildFile';
 import {anyRadiometry} from './testing/anyRadiometry';
 
 const codesOf = (calibration, radiometry, ...counts) => [
-  ...createConverter(
+  ...convertCounts(
+    {width: counts.length, height: 1, values: Uint16Array.from(counts)},
     calibration,
     radiometry,
-  )({
-    width: counts.length,
-    height: 1,
-    values: Uint16Array.from(counts),
-  }).codes,
+  ).codes,
 ];
 
 test('a count gives the temperature that FLIR Tools gives', () => {
@@ -82,7 +79,7 @@ test('the ends of the counts are no temperature, even where the equations give o
   ]);
 });
 
-describe('a converter that is used again and again', () => {
+describe('converting again and again', () => {
   // Narrow spans, so that counts repeat and neighbours share a code.
   const anyCount = fc.oneof(
     fc.constantFrom(0, 0xffff),
@@ -107,9 +104,12 @@ describe('a converter that is used again and again', () => {
         anyPictures,
         (radiometries, pictures) => {
           for (const radiometry of radiometries) {
-            const convert = createConverter(CALIBRATION, radiometry);
             pictures.forEach(counts =>
-              check(convert(counts), counts, radiometry),
+              check(
+                convertCounts(counts, CALIBRATION, radiometry),
+                counts,
+                radiometry,
+              ),
             );
           }
         },

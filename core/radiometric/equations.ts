@@ -133,33 +133,32 @@ export const equationsFor = (
   };
 };
 
-/** The tally spares a second pass over the grid. */
-export type Converter = (counts: Counts) => Grid & {tally: Tally};
-
-/** Shared by all converters: each conversion fills the entries that it reads. */
+/** Shared by all conversions: each fills the entries that it reads. */
 const codeByCount = new Uint16Array(COUNT_SATURATED + 1);
 
-/** Solves only the counts that occur, once each. A pixel then costs one lookup. */
-export const createConverter = (
+/**
+ * Solves only the counts that occur, once each, so that a pixel costs one
+ * lookup. The tally spares a second pass over the grid.
+ */
+export const convertCounts = (
+  {width, height, values}: Counts,
   calibration: Calibration,
   radiometry: Radiometry,
-): Converter => {
+): Grid & {tally: Tally} => {
   const {celsiusOf} = equationsFor(calibration, radiometry);
-  return ({width, height, values}) => {
-    const census = censusOf(values);
-    const {distinct} = census;
-    for (let i = 0, end = distinct.length; i < end; i += 1) {
-      const count = distinct[i];
-      codeByCount[count] = toCode(celsiusOf(count));
-    }
-    // At either end of what it can count, a sensor has measured nothing.
-    codeByCount[0] = CODE_COLD;
-    codeByCount[COUNT_SATURATED] = CODE_OVERFLOW;
-    return {
-      width,
-      height,
-      codes: lookUp(values, codeByCount),
-      tally: tallyByCensus(census, lookUp(distinct, codeByCount)),
-    };
+  const census = censusOf(values);
+  const {distinct} = census;
+  for (let i = 0, end = distinct.length; i < end; i += 1) {
+    const count = distinct[i];
+    codeByCount[count] = toCode(celsiusOf(count));
+  }
+  // At either end of what it can count, a sensor has measured nothing.
+  codeByCount[0] = CODE_COLD;
+  codeByCount[COUNT_SATURATED] = CODE_OVERFLOW;
+  return {
+    width,
+    height,
+    codes: lookUp(values, codeByCount),
+    tally: tallyByCensus(census, lookUp(distinct, codeByCount)),
   };
 };

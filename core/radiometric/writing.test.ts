@@ -13,7 +13,7 @@ import {SimulatedCamera} from '../camera/simulated/simulatedCamera';
 import {TINY_JPEG} from '../camera/testing/scene';
 import {measure} from '../thermal/measure';
 import {decodePixels} from '../thermal/testing/skia';
-import {createConverter} from './equations';
+import {convertCounts} from './equations';
 import {readRadiometricJpeg} from './radiometricJpeg';
 import {anyRadiometry} from './testing/anyRadiometry';
 import {
@@ -55,10 +55,11 @@ describe('a saved file', () => {
       fc.asyncProperty(anyRadiometry, async radiometry => {
         const frame = await grabOnce(simulated, radiometry);
         const stored = readRadiometricJpeg(skia, fileOf(frame));
-        const grid = createConverter(
+        const grid = convertCounts(
+          stored.counts,
           stored.calibration,
           stored.radiometry,
-        )(stored.counts);
+        );
         expect(bytesOf(grid.codes).equals(bytesOf(frame.grid.codes))).toBe(
           true,
         );
