@@ -1,5 +1,7 @@
+import {countOf} from '../core/model/countOf';
+import {foldCase} from '../core/model/folding';
 import type {ThermalImage} from '../core/model/image';
-import {foldCase, holdsAllWords, queryWords} from '../core/model/text';
+import {holdsAllWords, queryWords} from '../core/model/text';
 import type {Unit} from '../core/thermal/units';
 import {formatNumber, toTenths, toUnit, unitSign} from '../core/thermal/units';
 
@@ -51,4 +53,4 @@ export const describeFilter = (
   ].filter(({value}) => value);
 
 export const formatCount = (shown: number, total: number): string =>
-  `${shown} of ${total} ${total === 1 ? 'image' : 'images'}`;
+  `${shown} of ${countOf(total, 'image')}`;

@@ -1,6 +1,5 @@
 import type {ExportedImage} from '../core/export/manifest';
 import {fileNumber} from '../core/export/manifest';
-import {isSimulated} from '../core/model/image';
 import {DELTA_LABEL} from '../core/thermal/delta';
 import type {Figure, FigureName} from '../core/thermal/figures';
 import {figuresOf, figureWithUnit} from '../core/thermal/figures';
@@ -9,6 +8,7 @@ import type {Unit} from '../core/thermal/units';
 import {html, tagList} from './dom';
 import {firstLine} from './firstLine';
 import {explainFigures} from './legend';
+import {simulatedBadge} from './simulatedBadge';
 
 const COLUMNS: Pick<Figure, 'name' | 'label'>[] = [
   {name: 'max', label: READING_LABELS.max},
@@ -28,8 +28,7 @@ const row = (image: ExportedImage, unit: Unit): HTMLElement => {
     html(
       'td',
       {},
-      isSimulated(image) &&
-        html('span', {class: 'badge simulated'}, 'Simulated'),
+      simulatedBadge(image),
       html('p', {class: 'written', dir: 'auto'}, firstLine(image.notes)),
     ),
     ...COLUMNS.map(({name}) => {

@@ -5,17 +5,18 @@ import {
   captureFacts,
   radiometryFacts,
 } from '../core/model/facts';
-import {isSimulated} from '../core/model/image';
+import {gridSizeOf} from '../core/model/image';
 import {describeOutOfRange, figuresOf} from '../core/thermal/figures';
 import type {Unit} from '../core/thermal/units';
 import {incompleteNotice} from './damage';
 import type {Child} from './dom';
 import {factList, html, titled, titledTags} from './dom';
 import {explainFigures} from './legend';
-import {gridOf, pictures} from './pictures';
+import {pictures} from './pictures';
 import {isUpright} from './pictureSizes';
 import {readings} from './readings';
 import {sheet} from './sheet';
+import {simulatedBadge} from './simulatedBadge';
 
 const row = (...parts: Child[]): HTMLElement =>
   html('div', {class: 'row'}, ...parts);
@@ -48,7 +49,7 @@ const content = (image: ExportedImage, unit: Unit): Child[] => {
   const remarks = [describeOutOfRange(image, unit), ...explainFigures(figures)];
   const legend = html('p', {class: 'legend'}, remarks.join(' ').trim());
   const facts = factGroups(image, unit);
-  if (second && !isUpright(gridOf(image))) {
+  if (second && !isUpright(gridSizeOf(image))) {
     return [
       row(first, values),
       legend,
@@ -71,8 +72,7 @@ export const imageEntry = (
       manifest.project.name,
       [
         html('h2', {}, `Image ${fileNumber(image)}`),
-        isSimulated(image) &&
-          html('span', {class: 'badge simulated'}, 'Simulated'),
+        simulatedBadge(image),
         image.adjustedAt !== null && html('span', {class: 'badge'}, 'Adjusted'),
       ],
       [...incompleteNotice(manifest, image), ...content(image, manifest.unit)],

@@ -1,5 +1,6 @@
 // Sizes are in pixels at 16 to the rem. A page is 816 wide, on screen and on paper.
 import type {Size} from '../core/thermal/grid';
+import {fitWithin} from '../core/thermal/grid';
 
 export const PIXELS_PER_REM = 16;
 
@@ -18,13 +19,8 @@ const ROOM = {
 
 export const isUpright = ({width, height}: Size): boolean => height > width;
 
-const fitted = (shape: Size, room: Size): Size => {
-  const scale = Math.min(room.width / shape.width, room.height / shape.height);
-  return {width: shape.width * scale, height: shape.height * scale};
-};
-
 /** The sizes of an image's one or two pictures, which have its grid's shape. */
 export const pictureSizes = (grid: Size, count: number): Size[] =>
   (count > 1 ? ROOM[isUpright(grid) ? 'upright' : 'wide'] : [ROOM.alone]).map(
-    room => fitted(grid, room),
+    room => fitWithin(grid.width / grid.height, room),
   );

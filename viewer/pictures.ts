@@ -1,15 +1,11 @@
 import type {ExportedImage} from '../core/export/manifest';
+import {gridSizeOf} from '../core/model/image';
 import type {Size} from '../core/thermal/grid';
 import type {Unit} from '../core/thermal/units';
 import {byId, html} from './dom';
 import {overlay} from './overlay';
 import {pictureSizes, PIXELS_PER_REM} from './pictureSizes';
 import {scaleBar} from './scaleBar';
-
-export const gridOf = ({gridWidth, gridHeight}: ExportedImage): Size => ({
-  width: gridWidth,
-  height: gridHeight,
-});
 
 /** Its size is set before the picture has loaded. */
 const frame = (size: Size, ...layers: Element[]): HTMLElement => {
@@ -25,7 +21,7 @@ export const pictures = (image: ExportedImage, unit: Unit): HTMLElement[] => {
     {path: image.thermalPngPath, name: 'Thermal picture', hasScale: true},
     {path: image.visualJpgPath, name: 'Photo', hasScale: false},
   ].filter(({path}) => path !== null);
-  const sizes = pictureSizes(gridOf(image), held.length);
+  const sizes = pictureSizes(gridSizeOf(image), held.length);
   return held.map(({path, name, hasScale}, i) => {
     const picture = byId<HTMLImageElement>(path!);
     picture.alt = `${name} ${image.number}`;

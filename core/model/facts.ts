@@ -25,9 +25,13 @@ export const formatDay = (iso: string): string =>
 export const formatSiteClock = (iso: string): string =>
   `${formatDay(iso)}, ${iso.slice(11, 16)}`;
 
+/** The same to the second: "6 Jan 2027, 14:05:09". */
+export const formatSiteSecond = (iso: string): string =>
+  `${formatDay(iso)}, ${iso.slice(11, 19)}`;
+
 /** The same in full: "6 Jan 2027, 14:05:09 (UTC+01:00)". */
 export const formatSiteTime = (iso: string): string =>
-  `${formatDay(iso)}, ${iso.slice(11, 19)} (UTC${/[+-]\d\d:\d\d$/.exec(iso)?.[0] ?? '+00:00'})`;
+  `${formatSiteSecond(iso)} (UTC${/[+-]\d\d:\d\d$/.exec(iso)?.[0] ?? '+00:00'})`;
 
 type DescribedProject = {[Field in GroupedField]: ProjectFields[Field] | null};
 

@@ -1,3 +1,4 @@
+import type {Size} from '../thermal/grid';
 import type {PlaceFields} from '../thermal/markers';
 import type {Measurement} from '../thermal/measure';
 import type {ImageMode} from '../thermal/modes';
@@ -76,6 +77,14 @@ export type UnreadableImage = Pick<ThermalImage, 'id' | 'number'> &
 
 export const capturedRendition = (image: ThermalImage): Rendition =>
   image.asCaptured ?? image;
+
+export const gridSizeOf = ({
+  gridWidth,
+  gridHeight,
+}: Pick<Rendition, 'gridWidth' | 'gridHeight'>): Size => ({
+  width: gridWidth,
+  height: gridHeight,
+});
 
 /** The picture that was on the screen when the image was saved. */
 export const shownPath = ({

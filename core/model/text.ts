@@ -3,8 +3,6 @@ import uniqBy from 'lodash-es/uniqBy';
 import {foldCase, foldForSearch} from './folding';
 import {isBlank} from './oneLine';
 
-export {foldCase};
-
 /** The comma of "0,85" is part of its number. */
 const DECIMAL_OR_SEPARATOR = /(\d,\d)|[,;、،]/g;
 /** What a sentence puts around a word. Signs such as - + % _ # belong to the word. */

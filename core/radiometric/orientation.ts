@@ -1,5 +1,6 @@
 import {strToU8} from 'fflate';
 import type {Size} from '../thermal/grid';
+import {turnSize} from '../thermal/turns';
 import {startsWith, viewOf} from '../bytes';
 import type {Counts} from './equations';
 import type {Segment} from './jpeg';
@@ -54,8 +55,8 @@ export const readOrientation = (segments: Segment[]): Orientation => {
 };
 
 /** From stored to upright, or back. */
-export const turnedSize = ({width, height}: Size, {swap}: Orientation): Size =>
-  swap ? {width: height, height: width} : {width, height};
+export const turnedSize = (size: Size, {swap}: Orientation): Size =>
+  turnSize(size, swap ? 1 : 0);
 
 /** Counts that are upright already are returned as they are, not copied. */
 export const uprightCounts = (

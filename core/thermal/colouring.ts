@@ -4,18 +4,13 @@ import {toExactCode} from './grid';
 import type {PictureStyle, SkiaKit} from './painter';
 import type {Palette} from './palettes';
 import {PALETTES} from './palettes';
-import {SCALE_PARTS} from './spread';
+import {STOP_FRACTIONS} from './spread';
 import {endsOf, valueAlong} from './stops';
 
-const FRACTIONS = Array.from(
-  {length: SCALE_PARTS + 1},
-  (_, i) => i / SCALE_PARTS,
-);
-
-/** A palette's colour at each of `FRACTIONS`. */
+/** A palette's colour at each of `STOP_FRACTIONS`. */
 const coloursOf = ({Skia}: SkiaKit, {stops}: Palette): Float32Array[] => {
   const colours = stops.map(stop => Skia.Color(stop));
-  return FRACTIONS.map(fraction =>
+  return STOP_FRACTIONS.map(fraction =>
     colours[0].map((_, channel) =>
       valueAlong(
         colours.map(colour => colour[channel]),
@@ -41,7 +36,7 @@ export const createColouring = (skia: SkiaKit): Colouring => {
       {x: toExactCode(lowC), y: 0},
       {x: toExactCode(highC), y: 0},
       palettes[palette],
-      FRACTIONS.map(
+      STOP_FRACTIONS.map(
         fraction => (valueAlong(stopsC, fraction) - lowC) / (highC - lowC),
       ),
       skia.TileMode.Clamp,

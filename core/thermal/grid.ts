@@ -3,6 +3,12 @@ export interface Size {
   height: number;
 }
 
+/** The largest size in `room` whose width is `ratio` times its height. */
+export const fitWithin = (ratio: number, room: Size): Size => {
+  const width = Math.min(room.width, room.height * ratio);
+  return {width, height: width / ratio};
+};
+
 /** A place on a grid: 0–1 from its left and from its top. */
 export interface Point {
   x: number;

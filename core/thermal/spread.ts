@@ -5,11 +5,13 @@ import type {ScaleStops} from './stops';
 
 const BINS = 128;
 /** A multiple of every palette's number of parts, so its colours fall on stops. */
-export const SCALE_PARTS = 16;
-const INNER_FRACTIONS = Array.from(
-  {length: SCALE_PARTS - 1},
-  (_, i) => (i + 1) / SCALE_PARTS,
+const SCALE_PARTS = 16;
+/** Where the stops lie on the palette, both ends included. */
+export const STOP_FRACTIONS = Array.from(
+  {length: SCALE_PARTS + 1},
+  (_, i) => i / SCALE_PARTS,
 );
+const INNER_FRACTIONS = STOP_FRACTIONS.slice(1, -1);
 
 /** At 1 this would be plain equalisation, in which a hot wire fades away. */
 const EMPHASIS = 0.6;

@@ -3,7 +3,7 @@ import {indexAt, pointAt} from './grid';
 import type {SkiaKit} from './painter';
 import {decodeImage, disposing, drawJpeg, orThrow, sizeOf} from './pictures';
 
-const turnSize = ({width, height}: Size, quarterTurns: number): Size =>
+export const turnSize = ({width, height}: Size, quarterTurns: number): Size =>
   quarterTurns % 2 ? {width: height, height: width} : {width, height};
 
 /** The middle of the same pixel, once a grid has made a quarter turn clockwise. */

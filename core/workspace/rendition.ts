@@ -4,6 +4,7 @@ import omit from 'lodash-es/omit';
 import pick from 'lodash-es/pick';
 import {checked} from '../model/checked';
 import type {Rendition} from '../model/image';
+import {gridSizeOf} from '../model/image';
 import type {Choices} from '../thermal/choices';
 import {fixedScaleSchema} from '../thermal/fixedScale';
 import {indexAt} from '../thermal/grid';
@@ -56,7 +57,7 @@ export const givesRendition = (
   choices: Choices,
   rendition: Rendition,
 ): boolean => {
-  const grid = {width: rendition.gridWidth, height: rendition.gridHeight};
+  const grid = gridSizeOf(rendition);
   const effectOf = ({scale, points, ...rest}: Choices) => ({
     ...rest,
     scale: omit(scale, 'lastFixed'),

@@ -9,7 +9,7 @@ import {useShare} from '../../components/share';
 import {countOf} from '../../core/model/countOf';
 import type {ExportRecord} from '../../core/model/exportRecord';
 import {zipFileName} from '../../core/model/exportRecord';
-import {formatDay} from '../../core/model/facts';
+import {formatSiteSecond} from '../../core/model/facts';
 import {formatFileSize, joinParts} from '../../helpers/format';
 import {TOUCH, useRoles} from '../../helpers/theme';
 import {records} from '../../store/records';
@@ -17,7 +17,7 @@ import {strings} from './strings';
 
 /** To the second, since the names of one day's ZIPs are all alike. */
 const timeOf = ({createdAt}: ExportRecord): string =>
-  createdAt ? `${formatDay(createdAt)}, ${createdAt.slice(11, 19)}` : '';
+  createdAt ? formatSiteSecond(createdAt) : '';
 
 const contentsOf = ({imageCount, sizeBytes}: ExportRecord): string =>
   joinParts(

@@ -17,6 +17,7 @@ import {IconKey} from '../../components/viewfinder/keys/Key';
 import type {ThermalImage} from '../../core/model/image';
 import {isSimulated} from '../../core/model/image';
 import {describeOutOfRange} from '../../core/thermal/figures';
+import {fitWithin} from '../../core/thermal/grid';
 import {placesOf} from '../../core/thermal/markers';
 import type {Unit} from '../../core/thermal/units';
 import {formatDegrees} from '../../core/thermal/units';
@@ -41,14 +42,12 @@ export const MeasuredPicture: FC<MeasuredPictureProps> = ({
   const [view, setView] = useState<'thermal' | 'photo'>(
     image.mode === 'visual' ? 'photo' : 'thermal',
   );
-  const ratio = image.gridWidth / image.gridHeight;
   const room = useWindowDimensions();
   // In numbers, because a phone applies aspectRatio before maxWidth, and would crop.
-  const width = Math.min(
-    room.width - SCALE_COLUMN_WIDTH,
-    room.height * HEIGHT_FRACTION * ratio,
-  );
-  const size = {width, height: width / ratio};
+  const size = fitWithin(image.gridWidth / image.gridHeight, {
+    width: room.width - SCALE_COLUMN_WIDTH,
+    height: room.height * HEIGHT_FRACTION,
+  });
   const outOfRange = describeOutOfRange(image, unit);
   return (
     <View style={styles.ground}>

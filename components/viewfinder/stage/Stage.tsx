@@ -2,6 +2,7 @@ import {useEffect, useMemo, useState} from 'react';
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Size} from '../../../core/thermal/grid';
+import {fitWithin} from '../../../core/thermal/grid';
 import {useServices, useStoreSelector} from '../../../store/hooks';
 import {selectUnit} from '../../../store/settings';
 import {Action} from '../../Action';
@@ -49,8 +50,8 @@ export const Stage: FC<StageProps> = ({onEditScale, children}) => {
   const ratio = useViewed(({analysis}) =>
     analysis ? analysis.frame.grid.width / analysis.frame.grid.height : 1,
   );
-  const width = Math.min(room.width, room.height * ratio);
-  const size = useMemo(() => ({width, height: width / ratio}), [width, ratio]);
+  const {width, height} = fitWithin(ratio, room);
+  const size = useMemo(() => ({width, height}), [width, height]);
 
   useEffect(
     () => watchGraphics?.(() => viewfinder.setPictureLost(true)),

@@ -1,9 +1,8 @@
 import {openAsync} from '@op-engineering/op-sqlite';
 import {messageOf} from '../../../core/errors';
+import {DATABASE_FILE} from '../../../core/storage/folders';
 import type {SqlDriver, SqlRow} from '../../../core/storage/sql';
 import {readPoolFiles} from './poolFiles';
-
-const DATABASE_NAME = 'inspections.db';
 
 // op-sqlite opens every message with advice on headers that does not apply.
 const HEADER_ADVICE = /^\[op-sqlite\] .*?Original error: /;
@@ -14,7 +13,7 @@ const throwWithoutAdvice = (error: unknown): never => {
 
 /** SQLite in a worker, on the origin's private file system. */
 export const openDatabase = async (): Promise<SqlDriver> => {
-  const database = await openAsync({name: DATABASE_NAME}).catch(
+  const database = await openAsync({name: DATABASE_FILE}).catch(
     throwWithoutAdvice,
   );
   return {
@@ -30,4 +29,4 @@ export const openDatabase = async (): Promise<SqlDriver> => {
 
 /** The database as it is, as ordinary SQLite files by name, whether it opens or not. */
 export const readDatabase = (): Promise<Record<string, Uint8Array>> =>
-  readPoolFiles(DATABASE_NAME);
+  readPoolFiles(DATABASE_FILE);
