@@ -5,6 +5,7 @@ import {capturePath, describeNeeding} from '../../testing/needs';
 import {
   REPLAY,
   filesUnder,
+  KEPT,
   manifestAt,
   replay,
   start,
@@ -13,7 +14,6 @@ import {
 import {scratchFolders} from './testing/scratch';
 
 const newFolder = scratchFolders();
-const KEPT = ['--out', 'out', '--data', 'data'];
 
 let folder;
 let strips;

@@ -4,11 +4,16 @@ import {unzipSync} from 'fflate';
 import omit from 'lodash-es/omit';
 import {DATABASE_FILE} from '../../core/storage/folders';
 import {describeNeeding, realFile} from '../../testing/needs';
-import {filesUnder, manifestAt, replay, writeStrips} from './testing/command';
+import {
+  filesUnder,
+  KEPT,
+  manifestAt,
+  replay,
+  writeStrips,
+} from './testing/command';
 import {scratchFolders} from './testing/scratch';
 
 const newFolder = scratchFolders();
-const KEPT = ['--out', 'out', '--data', 'data'];
 
 let folder;
 beforeEach(() => {

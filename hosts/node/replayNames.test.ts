@@ -1,10 +1,9 @@
 import path from 'node:path';
 import Database from 'better-sqlite3';
-import {manifestAt, replay} from './testing/command';
+import {KEPT, manifestAt, replay} from './testing/command';
 import {scratchFolders} from './testing/scratch';
 
 const newFolder = scratchFolders();
-const KEPT = ['--out', 'out', '--data', 'data'];
 
 test.each([
   ['Main\nboard', 'Main board'],

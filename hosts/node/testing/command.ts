@@ -20,6 +20,9 @@ export const REPLAY = [
   'hosts/node/replay.ts',
 ];
 
+/** The options with which a later command finds what an earlier one stored. */
+export const KEPT = ['--out', 'out', '--data', 'data'];
+
 /** Starts a command as npm would for a user who is in `folder`. */
 export const start = (folder, [program, ...args], env = {}) => {
   const child = spawn(program, args, {
