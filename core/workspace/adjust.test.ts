@@ -8,6 +8,7 @@ import {DEFAULT_SCENE, exposeScene} from '../camera/testing/scene';
 import {adjustmentFacts, formatSiteTime} from '../model/facts';
 import {capturedRendition} from '../model/image';
 import {anyRadiometry} from '../radiometric/testing/anyRadiometry';
+import * as equations from '../radiometric/equations';
 import {RENDITION_FIELDS} from '../storage/tables';
 import {FIRST_CHOICES} from '../thermal/choices';
 import {CENTRE, CODE_COLD, CODE_OVERFLOW, toCode} from '../thermal/grid';
@@ -202,6 +203,16 @@ test('moving a point does not convert the grid again', async () => {
   expect(after.readings.spotC).toBe(90);
   expect(after.frame).toBe(before.frame);
   expect(after.style.stopsC).toBe(before.style.stopsC);
+});
+
+test('opening converts the grid once, for its check and its first picture', async () => {
+  const image = await site.capture({frame: sceneFrame(SCENE)});
+  const convert = jest.spyOn(equations, 'convertCounts');
+  const {analyse, exposure} = await openImage(site.workspace, image.id);
+
+  expect(analyse(exposure, choicesOf(image)).readings.spotC).toBe(60);
+  expect(convert).toHaveBeenCalledTimes(1);
+  convert.mockRestore();
 });
 
 test('a note written while Adjust is open is kept', async () => {

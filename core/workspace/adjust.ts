@@ -67,14 +67,13 @@ export const openImage = async (
     lowC: Math.min(limits.range.lowC, image.rangeLowC),
     highC: Math.max(limits.range.highC, image.rangeHighC),
   };
+  const analyse = createAnalyser(host.skia, range);
+  const inFile = {...readCounts(file), photoJpeg: photo};
   return {
     image,
     range,
-    exposure: {
-      ...trustedExposure(image, readCounts(file)),
-      photoJpeg: photo,
-    },
-    analyse: createAnalyser(host.skia, range),
+    exposure: trustedExposure(image, inFile, analyse),
+    analyse,
   };
 };
 
@@ -88,23 +87,24 @@ const hasPicture = async (
   return unlessLost(bytes, 'thermal picture') !== null;
 };
 
+const dropAdjustment = ({images, housekeeper}: Workspace, id: string) =>
+  housekeeper.exclusively(() =>
+    images.setRendition(id, null).finally(() => housekeeper.sweep()),
+  );
+
 /** Needs no file but the captured picture, which is kept for this. */
 export const restoreCaptured = async (
   workspace: Workspace,
   id: string,
 ): Promise<ThermalImage> => {
-  const {images, housekeeper} = workspace;
-  if (
-    !(await hasPicture(workspace, id, capturedRendition(await images.get(id))))
-  ) {
+  const captured = capturedRendition(await workspace.images.get(id));
+  if (!(await hasPicture(workspace, id, captured))) {
     throw new AppError(
       'not_adjustable',
       'The captured picture is lost, so the adjusted one is kept.',
     );
   }
-  return housekeeper.exclusively(() =>
-    images.setRendition(id, null).finally(() => housekeeper.sweep()),
-  );
+  return dropAdjustment(workspace, id);
 };
 
 /**
@@ -126,7 +126,7 @@ export const adjust = async (
     return current;
   }
   if (await isDrawnAs(captured)) {
-    return restoreCaptured(workspace, image.id);
+    return dropAdjustment(workspace, image.id);
   }
   assertValidScale(choices, range);
   const analysis = analyse(exposure, choices);

@@ -1,3 +1,4 @@
+import isEqual from 'lodash-es/isEqual';
 import memoizeOne from 'memoize-one';
 import type {Frame} from '../camera/camera';
 import type {Exposure} from '../camera/exposure';
@@ -44,7 +45,10 @@ export const createAnalyser = (
         exposure.photoJpeg && turnJpeg(skia, exposure.photoJpeg, quarterTurns),
     }),
   );
-  const convert = memoizeOne(frameOf);
+  const convert = memoizeOne(
+    frameOf,
+    (next, last) => next[0] === last[0] && isEqual(next[1], last[1]),
+  );
   const stopsFor = memoizeOne(scaleFor);
 
   return (source, {radiometry, points, scale, palette, mode, quarterTurns}) => {

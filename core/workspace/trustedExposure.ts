@@ -1,6 +1,5 @@
 import type {Frame} from '../camera/camera';
 import type {Exposure} from '../camera/exposure';
-import {frameOf} from '../camera/exposure';
 import {AppError} from '../errors';
 import type {GridNotes, Rendition, ThermalImage} from '../model/image';
 import {capturedRendition} from '../model/image';
@@ -8,9 +7,10 @@ import type {Counts} from '../radiometric/equations';
 import {COUNT_SATURATED} from '../radiometric/equations';
 import {turnCounts} from '../radiometric/turnCounts';
 import {placesOf} from '../thermal/markers';
-import {radiometryOf} from '../thermal/radiometry';
 import type {ReadingName} from '../thermal/readings';
 import {nearestFigure, READING_LABELS} from '../thermal/readings';
+import type {Analyse} from './analyse';
+import {choicesOf} from './rendition';
 
 /** How far a file's readings may lie from those that the camera gave. */
 const TOLERANCE_C = 0.2;
@@ -107,26 +107,24 @@ const assertSameReadings = (captured: Rendition, frame: Frame): void => {
 /**
  * The exposure in an image's radiometric file, as it was captured. The file may
  * come from a camera's SDK, so it must first give the readings that were stored.
+ * `analyse` keeps the grid of that check for the first picture.
  */
 export const trustedExposure = (
   image: ThermalImage,
-  inFile: Omit<Exposure, 'photoJpeg'>,
+  inFile: Exposure,
+  analyse: Analyse,
 ): Exposure => {
   const captured = capturedRendition(image);
-  const frameFrom = (exposure: Exposure) =>
-    frameOf(exposure, radiometryOf(captured));
+  const choices = choicesOf(captured);
+  const frameFrom = (exposure: Exposure) => analyse(exposure, choices).frame;
   const upright: Exposure = {
     ...inFile,
     counts: turnCounts(inFile.counts, image.gridNotes.fileTurns),
-    photoJpeg: null,
     roughCalibration: captured.approximate.max,
   };
   const frame = frameFrom(upright);
   const counts = clipAsCaptured(upright.counts, image.gridNotes, frame);
-  const exposure = {...upright, counts};
-  assertSameReadings(
-    captured,
-    counts === upright.counts ? frame : frameFrom(exposure),
-  );
+  const exposure = counts === upright.counts ? upright : {...upright, counts};
+  assertSameReadings(captured, frameFrom(exposure));
   return exposure;
 };
