@@ -81,7 +81,7 @@ export const gatherContents = async (
 
   return {
     manifest: {
-      formatVersion: 2,
+      formatVersion: 3,
       exportedAt,
       unit,
       project: exportedProject(project),

@@ -1,5 +1,7 @@
 import omit from 'lodash-es/omit';
 import pick from 'lodash-es/pick';
+import type {Adjustment} from '../model/adjustments';
+import {adjustmentsOf} from '../model/adjustments';
 import type {PathField, ThermalImage} from '../model/image';
 import {capturedRendition, PATH_FIELDS} from '../model/image';
 import type {Project, ProjectSummary} from '../model/project';
@@ -21,7 +23,7 @@ export type ExportedProject = Omit<
   [Field in NeverBlank]: Project[Field] | null;
 } & {defaultRadiometryJson: string | null};
 
-const INTERNAL_FIELDS = ['quarterTurns', 'gridNotes', 'asCaptured'] as const;
+const INTERNAL_FIELDS = ['gridNotes', 'asCaptured'] as const;
 
 /** Paths are relative to the ZIP's root, and null for a file that it lacks. */
 export interface ExportedImage
@@ -30,6 +32,7 @@ export interface ExportedImage
     Record<PathField, string | null> {
   deltaC: number | null;
   capturedRadiometry: Radiometry;
+  adjustments: Adjustment[];
 }
 
 /** An image that is incomplete or missing. */
@@ -44,7 +47,7 @@ export const describeDamage = ({number, problem}: Damage): string =>
 
 /** project.json. Temperatures are in °C; `unit` is the one to show them in. */
 export interface Manifest {
-  formatVersion: 2;
+  formatVersion: 3;
   exportedAt: string;
   unit: Unit;
   project: ExportedProject;
@@ -82,6 +85,8 @@ export const exportedImage = (
   const delta = deltaOf(image);
   return {
     ...omit(image, INTERNAL_FIELDS),
+    quarterTurns: (image.gridNotes.fileTurns + image.quarterTurns) % 4,
+    adjustments: adjustmentsOf(image),
     deltaC: delta && !delta.bound ? delta.celsius : null,
     capturedRadiometry: radiometryOf(capturedRendition(image)),
     ...fieldsFor(PATH_FIELDS, '', pathOf),

@@ -48,7 +48,7 @@ test('holds project.json, each stored file unchanged, and the viewer', async () 
   expect(Object.keys(manifest).join()).toBe(
     'formatVersion,exportedAt,unit,project,images,damaged',
   );
-  expect(manifest).toMatchObject({formatVersion: 2, unit: 'F', damaged: []});
+  expect(manifest).toMatchObject({formatVersion: 3, unit: 'F', damaged: []});
   expect(manifest.images[0].maxC).toBe(60);
   expect(manifest.images[1].visualJpgPath).toBeNull();
   const {radiometricPath, thermalPngPath, visualJpgPath, ...rest} = images[2];

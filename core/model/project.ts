@@ -25,6 +25,7 @@ export const TEXT_FIELD_LABELS = {
   weather: 'Weather',
   wind: 'Wind',
   ambient: 'Ambient',
+  conclusion: 'Conclusion',
 };
 export type TextField = keyof typeof TEXT_FIELD_LABELS;
 export const TEXT_FIELDS = Object.keys(TEXT_FIELD_LABELS) as TextField[];

@@ -13,7 +13,7 @@ import {lineSchema, tagsSchema, textSchema} from './textSchema';
 
 /** Every other field is one line. */
 export const takesParagraphs = (field: string): boolean =>
-  field === 'siteAddress' || field === 'customerContact';
+  ['siteAddress', 'customerContact', 'conclusion'].includes(field);
 
 /** A stored name may hold line breaks, or nothing that can be seen. */
 export const shownName = (storedName: string): string =>
@@ -25,7 +25,7 @@ export const projectSchema = (unit: Unit = 'C'): ObjectSchema<ProjectFields> =>
     name: lineSchema('Project name', 80).required('Project name is required'),
     ...mapValues(TEXT_FIELD_LABELS, (label, field) =>
       takesParagraphs(field)
-        ? textSchema(label, 200).trim()
+        ? textSchema(label, field === 'conclusion' ? 2000 : 200).trim()
         : lineSchema(label, 200),
     ),
     inspectionType: string().oneOf(INSPECTION_TYPES).required(),

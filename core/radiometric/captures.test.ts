@@ -5,10 +5,9 @@ import {loadSkia} from '../../hosts/node/skia';
 import {capturePath, describeNeeding, SHARED} from '../../testing/needs';
 import {grabOnce} from '../camera/testing/grabOnce';
 import {ReplayCamera} from '../camera/replayCamera';
-import {LIMITS} from '../model/edition';
 import {CODE_COLD, toCelsius} from '../thermal/grid';
-import {FIRST_POINTS} from '../thermal/points';
-import {formatReading, READING_NAMES, toReadings} from '../thermal/readings';
+import {formatReading, READING_NAMES} from '../thermal/readings';
+import {demoReadingsOf} from '../workspace/testing/samples';
 import {decodePixels} from '../thermal/testing/skia';
 import {convertCounts} from './equations';
 import {readRadiometricJpeg, readThermalData} from './radiometricJpeg';
@@ -124,11 +123,7 @@ describeNeeding(['../shared'], 'real captures', () => {
     ['b60-tower-facade.jpg', 'a cold sky', {min: '<−20', max: '2.1'}],
     ['t420-steam-valves.jpg', 'a hot target', {min: '36.4', max: '>120'}],
   ])('show %s, with %s, as out of range at one end', async (name, _, texts) => {
-    const readings = toReadings(
-      await replay(name, about.override),
-      FIRST_POINTS,
-      LIMITS.demo.range,
-    );
+    const readings = demoReadingsOf(await replay(name, about.override));
     const shown = Object.fromEntries(
       READING_NAMES.map(reading => [
         reading,

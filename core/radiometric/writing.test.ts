@@ -2,7 +2,6 @@ import {execFileSync} from 'node:child_process';
 import {readdirSync, readFileSync} from 'node:fs';
 import {inflateSync} from 'node:zlib';
 import fc from 'fast-check';
-import omit from 'lodash-es/omit';
 import pickBy from 'lodash-es/pickBy';
 import {loadSkia} from '../../hosts/node/skia';
 import {capturePath, describeNeeding} from '../../testing/needs';
@@ -63,7 +62,7 @@ describe('a saved file', () => {
         expect(bytesOf(grid.codes).equals(bytesOf(frame.grid.codes))).toBe(
           true,
         );
-        expect(frame).toMatchObject(omit(measure(grid), 'celsiusAt'));
+        expect(frame).toMatchObject(measure(grid));
       }),
       {numRuns: 15},
     );

@@ -34,6 +34,9 @@ export const between = (min: number, max: number): Column<number> =>
 export const oneOf = <Value>(values: readonly Value[]): Column<Value> =>
   where(value => values.includes(value as Value));
 
+export const FRACTION = between(0, 1);
+export const TURNS = oneOf([0, 1, 2, 3]);
+
 export const orNull = <Value>({holds}: Column<Value>): Column<Value | null> =>
   where(value => value === null || holds(value));
 

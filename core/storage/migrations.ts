@@ -143,4 +143,14 @@ export const MIGRATIONS: string[][] = [
     'ALTER TABLE exports ADD fingerprint TEXT',
     'DROP TABLE exportedImages',
   ],
+  [
+    "ALTER TABLE projects ADD conclusion TEXT NOT NULL DEFAULT ''",
+
+    'ALTER TABLE images ADD spotBoxJson TEXT',
+    'ALTER TABLE images ADD referenceBoxJson TEXT',
+    // It is a second copy of those columns, and must gain each new one too.
+    `UPDATE images SET asCapturedJson =
+      json_insert(asCapturedJson, '$.spotBox', NULL, '$.referenceBox', NULL)
+      WHERE json_valid(asCapturedJson)`,
+  ],
 ];

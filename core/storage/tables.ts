@@ -1,12 +1,14 @@
 import mapValues from 'lodash-es/mapValues';
 import type {ExportRecord} from '../model/exportRecord';
-import type {GridNotes, Rendition, ThermalImage} from '../model/image';
+import type {Rendition, ThermalImage} from '../model/image';
 import type {Project} from '../model/project';
 import {INSPECTION_TYPES, TEXT_FIELDS} from '../model/project';
 import {fieldsFor} from '../thermal/fieldsFor';
 import {MARKER_NAMES} from '../thermal/markers';
 import {IMAGE_MODES} from '../thermal/modes';
 import {PALETTE_NAMES} from '../thermal/palettes';
+import type {Box} from '../thermal/points';
+import {BOX_READS, POINT_NAMES} from '../thermal/points';
 import type {Radiometry} from '../thermal/radiometry';
 import {RADIOMETRY_QUANTITIES} from '../thermal/radiometry';
 import {READING_NAMES} from '../thermal/readings';
@@ -14,6 +16,7 @@ import type {Columns} from './columns';
 import {
   between,
   BOOLEAN,
+  FRACTION,
   json,
   listOf,
   MOMENT,
@@ -23,12 +26,12 @@ import {
   recordOf,
   someOf,
   TEXT,
+  TURNS,
 } from './columns';
 import type {StoredFile} from './files';
+import {GRID_NOTES} from './gridNotes';
 import {Table} from './table';
 
-const FRACTION = between(0, 1);
-const TURNS = oneOf([0, 1, 2, 3]);
 const TAGS = json(listOf(TEXT));
 
 const RADIOMETRY: Columns<Radiometry> = mapValues(
@@ -50,6 +53,18 @@ export const PROJECTS = new Table<Project>('projects', {
   updatedAt: MOMENT,
 });
 
+const BOX = json(
+  orNull(
+    recordOf<Box>({
+      reads: oneOf(BOX_READS),
+      left: FRACTION,
+      top: FRACTION,
+      right: FRACTION,
+      bottom: FRACTION,
+    }),
+  ),
+);
+
 const RENDITION: Columns<Rendition> = {
   mode: oneOf(IMAGE_MODES),
   palette: oneOf(PALETTE_NAMES),
@@ -67,6 +82,7 @@ const RENDITION: Columns<Rendition> = {
   rangeHighC: NUMBER,
   ...fieldsFor(MARKER_NAMES, 'X', () => orNull(FRACTION)),
   ...fieldsFor(MARKER_NAMES, 'Y', () => orNull(FRACTION)),
+  ...fieldsFor(POINT_NAMES, 'Box', () => BOX),
   gridWidth: between(1, 0xffff),
   gridHeight: between(1, 0xffff),
   quarterTurns: TURNS,
@@ -96,13 +112,7 @@ export const IMAGES = new Table<ThermalImage>('images', {
   lon: orNull(between(-180, 180)),
   gpsAccuracyM: orNull(NUMBER),
   radiometricPath: TEXT,
-  gridNotes: json(
-    recordOf<GridNotes>({
-      fileTurns: TURNS,
-      coldFraction: FRACTION,
-      overflowedFraction: FRACTION,
-    }),
-  ),
+  gridNotes: json(recordOf(GRID_NOTES)),
   adjustedAt: orNull(MOMENT),
   asCaptured: json(orNull(recordOf(RENDITION))),
 });

@@ -1,18 +1,19 @@
 import {exportedImage} from '../export/manifest';
-import {LIMITS} from '../model/edition';
-import {tinyFrame} from '../workspace/testing/samples';
+import {
+  demoReadingsOf,
+  imageRecord,
+  tinyFrame,
+} from '../workspace/testing/samples';
 import {figuresOf} from './figures';
-import {FIRST_POINTS} from './points';
-import {toReadings} from './readings';
 
 const readingsWith = (spotC, referenceC, roughCalibration = false) =>
-  toReadings(
+  demoReadingsOf(
     {...tinyFrame([spotC, referenceC]), roughCalibration},
     {spot: {x: 0, y: 0}, reference: {x: 1, y: 0}},
-    LIMITS.demo.range,
   );
 const shown = (readings, unit) => figuresOf(readings, unit).at(-1).text;
-const exported = readings => exportedImage(readings, () => null).deltaC;
+const exported = readings =>
+  exportedImage({...imageRecord('p', 'i'), ...readings}, () => null).deltaC;
 
 test.each([
   [72, 42.5, '29.5', '53.1', 29.5],
@@ -44,7 +45,7 @@ test('ΔT is approximate when its sides are', () => {
 });
 
 test('without a reference there is no REF and no ΔT', () => {
-  const readings = toReadings(tinyFrame(), FIRST_POINTS, LIMITS.demo.range);
+  const readings = demoReadingsOf(tinyFrame());
   expect(figuresOf(readings, 'C').map(({label}) => label)).toEqual([
     'MIN',
     'MAX',

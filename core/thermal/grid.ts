@@ -52,12 +52,16 @@ export const toCelsius = (code: number): number => {
     : code / CODES_PER_DEGREE + LOWEST_CODE_C;
 };
 
+/** Which of `cells` in a row lies under a fraction of the row. */
+export const cellAt = (fraction: number, cells: number): number =>
+  Math.min(Math.max(Math.floor(fraction * cells), 0), cells - 1);
+
 /** The index of the pixel under a point. */
-export const indexAt = ({width, height}: Size, {x, y}: Point): number => {
-  const cell = (fraction: number, count: number) =>
-    Math.min(Math.max(Math.floor(fraction * count), 0), count - 1);
-  return cell(y, height) * width + cell(x, width);
-};
+export const indexAt = ({width, height}: Size, {x, y}: Point): number =>
+  cellAt(y, height) * width + cellAt(x, width);
+
+export const celsiusAt = (grid: Grid, point: Point): number =>
+  toCelsius(grid.codes[indexAt(grid, point)]);
 
 /** The middle of a pixel. */
 export const pointAt = ({width, height}: Size, index: number): Point => ({

@@ -1,6 +1,7 @@
 import {fieldsFor} from './fieldsFor';
 import type {Point} from './grid';
-import {POINT_NAMES} from './points';
+import type {Box, PointName, Points} from './points';
+import {isBox, POINT_NAMES} from './points';
 
 /** The readings that have a place on the picture. */
 export const MARKER_NAMES = ['min', 'max', ...POINT_NAMES] as const;
@@ -9,11 +10,16 @@ export type MarkerName = (typeof MARKER_NAMES)[number];
 export type Places = Partial<Record<MarkerName, Point>>;
 
 /** Places as they are stored and exported. A point that was not set is null. */
-export type PlaceFields = Record<`${MarkerName}${'X' | 'Y'}`, number | null>;
+export type PlaceFields = Record<`${MarkerName}${'X' | 'Y'}`, number | null> &
+  Record<`${PointName}Box`, Box | null>;
 
-export const toPlaceFields = (places: Places): PlaceFields => ({
+export const toPlaceFields = (places: Places, points: Points): PlaceFields => ({
   ...fieldsFor(MARKER_NAMES, 'X', name => places[name]?.x ?? null),
   ...fieldsFor(MARKER_NAMES, 'Y', name => places[name]?.y ?? null),
+  ...fieldsFor(POINT_NAMES, 'Box', name => {
+    const probe = points[name];
+    return probe && isBox(probe) ? probe : null;
+  }),
 });
 
 export const placesOf = (fields: PlaceFields): Places => {
@@ -25,6 +31,15 @@ export const placesOf = (fields: PlaceFields): Places => {
     }
   }
   return places;
+};
+
+export const pointsOf = (fields: PlaceFields): Points => {
+  const places = placesOf(fields);
+  return fieldsFor(
+    POINT_NAMES.filter(name => places[name]),
+    '',
+    name => fields[`${name}Box`] ?? places[name]!,
+  );
 };
 
 /** No marker reaches further from its pixel. */

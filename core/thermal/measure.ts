@@ -1,5 +1,5 @@
 import type {Grid, Point} from './grid';
-import {CODE_COLD, CODE_OVERFLOW, indexAt, pointAt, toCelsius} from './grid';
+import {CODE_COLD, CODE_OVERFLOW, pointAt, toCelsius} from './grid';
 import type {Tally} from './tally';
 import {tally} from './tally';
 
@@ -13,8 +13,6 @@ export interface Measurement {
   avgC: number;
   coldest: Point;
   hottest: Point;
-  /** The temperature under a measuring point: the spot, or any other. */
-  celsiusAt(point: Point): number;
   /** The average leaves out cold or overflowed pixels. */
   partialAverage: boolean;
   /** The parts of the grid that are cold and that are overflowed, 0–1. */
@@ -37,7 +35,6 @@ export const measure = (
     avgC: toCelsius(solved > 0 ? sum / solved : commonest),
     coldest: pointAt(grid, coldest),
     hottest: pointAt(grid, hottest),
-    celsiusAt: point => toCelsius(codes[indexAt(grid, point)]),
     partialAverage: solved < codes.length,
     coldFraction: cold / codes.length,
     overflowedFraction: overflowed / codes.length,

@@ -1,3 +1,4 @@
+import type {Area} from './area';
 import type {Point} from './grid';
 import {CENTRE} from './grid';
 
@@ -8,7 +9,19 @@ import {CENTRE} from './grid';
 export const POINT_NAMES = ['spot', 'reference'] as const;
 export type PointName = (typeof POINT_NAMES)[number];
 
+export const BOX_READS = ['hottest', 'coldest', 'average'] as const;
+export type BoxRead = (typeof BOX_READS)[number];
+
+export interface Box extends Area {
+  reads: BoxRead;
+}
+
+/** What a point reads: one pixel, or a box. */
+export type Probe = Point | Box;
+
+export const isBox = (probe: Probe): probe is Box => 'reads' in probe;
+
 /** The spot is always there, and any other point once the user adds it. */
-export type Points = {spot: Point} & Partial<Record<PointName, Point>>;
+export type Points = {spot: Probe} & Partial<Record<PointName, Probe>>;
 
 export const FIRST_POINTS: Points = {spot: CENTRE};

@@ -1,21 +1,15 @@
-import {LIMITS} from '../model/edition';
+import {demoReadingsOf, tinyFrame} from '../workspace/testing/samples';
 import {figuresOf} from './figures';
-import {FIRST_POINTS} from './points';
-import {toReadings} from './readings';
 
 const read = ({spotC = 25, ...frame}) =>
-  toReadings(
-    {
+  demoReadingsOf(
+    tinyFrame([spotC], {
       minC: 10,
       maxC: 30,
       avgC: 20,
-      celsiusAt: () => spotC,
       partialAverage: false,
-      roughCalibration: false,
       ...frame,
-    },
-    FIRST_POINTS,
-    LIMITS.demo.range,
+    }),
   );
 const shown = (readings, unit) =>
   figuresOf(readings, unit).map(({text}) => text);

@@ -1,6 +1,4 @@
-import {fieldsFor} from './fieldsFor';
-import type {Measurement} from './measure';
-import type {Points} from './points';
+import type {Findings} from './findings';
 import {POINT_NAMES} from './points';
 import type {TemperatureRange} from './range';
 import type {Unit} from './units';
@@ -41,41 +39,30 @@ const stateOf = (
   return celsius >= lowC ? 'in' : 'below';
 };
 
-/** Applies an edition's range to a frame. The limits themselves are in range. */
+/** Applies an edition's range. The limits themselves are in range. */
 export const toReadings = (
-  frame: Measurement & {roughCalibration: boolean},
-  points: Points,
+  findings: Findings,
+  {roughCalibration}: {roughCalibration: boolean},
   range: TemperatureRange,
 ): Readings => {
-  const trueC = {
-    min: frame.minC,
-    max: frame.maxC,
-    avg: frame.avgC,
-    ...fieldsFor(
-      POINT_NAMES,
-      '',
-      name => points[name] && frame.celsiusAt(points[name]),
-    ),
-  };
-  const taken = READING_NAMES.filter(name => trueC[name] !== undefined);
-  const rangeStates = fieldsFor(taken, '', name =>
-    stateOf(trueC[name]!, range),
-  );
-  return {
-    ...fieldsFor(READING_NAMES, 'C', name =>
-      rangeStates[name] === 'in' ? trueC[name]! : null,
-    ),
-    rangeStates,
-    outOfRange: taken.some(name => rangeStates[name] !== 'in'),
-    approximate: fieldsFor(
-      taken,
-      '',
-      name =>
-        frame.roughCalibration || (name === 'avg' && frame.partialAverage),
-    ),
+  const readings = {
+    rangeStates: {},
+    outOfRange: false,
+    approximate: {},
     rangeLowC: range.lowC,
     rangeHighC: range.highC,
-  };
+  } as Readings;
+  for (const name of READING_NAMES) {
+    const found = findings[name];
+    const state = found && stateOf(found.celsius, range);
+    readings[`${name}C`] = state === 'in' ? found!.celsius : null;
+    if (found) {
+      readings.rangeStates[name] = state;
+      readings.outOfRange ||= state !== 'in';
+      readings.approximate[name] = roughCalibration || found.isPartial;
+    }
+  }
+  return readings;
 };
 
 /** A reading's value, or the limit that it lies beyond. */

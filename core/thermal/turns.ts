@@ -1,38 +1,56 @@
+// Turns are clockwise quarters. A negative number of them undoes as many.
+import type {Block} from './area';
+import {areaOf, blockIn} from './area';
 import type {Point, Size} from './grid';
-import {indexAt, pointAt} from './grid';
-import type {SkiaKit} from './painter';
-import {decodeImage, disposing, drawJpeg, orThrow, sizeOf} from './pictures';
+import {cellAt, pointAt} from './grid';
+import type {Probe} from './points';
+import {isBox} from './points';
 
 export const turnSize = ({width, height}: Size, quarterTurns: number): Size =>
   quarterTurns % 2 ? {width: height, height: width} : {width, height};
 
-/** The middle of the same pixel, once a grid has made a quarter turn clockwise. */
-export const turnPoint = (grid: Size, point: Point): Point => {
-  const index = indexAt(grid, point);
-  const column = index % grid.width;
-  const row = Math.floor(index / grid.width);
-  return pointAt(
-    turnSize(grid, 1),
-    column * grid.height + grid.height - 1 - row,
-  );
+const turnBlock = (grid: Size, block: Block, quarterTurns: number): Block =>
+  quarterTurns % 4 === 0
+    ? block
+    : turnBlock(
+        turnSize(grid, 1),
+        {
+          x: grid.height - block.y - block.height,
+          y: block.x,
+          ...turnSize(block, 1),
+        },
+        quarterTurns - 1,
+      );
+
+/** The middle of the same pixel, on the turned grid. */
+export const turnPoint = (
+  grid: Size,
+  point: Point,
+  quarterTurns: number,
+): Point => {
+  const pixel = {
+    x: cellAt(point.x, grid.width),
+    y: cellAt(point.y, grid.height),
+    width: 1,
+    height: 1,
+  };
+  const {x, y} = turnBlock(grid, pixel, quarterTurns);
+  const turned = turnSize(grid, quarterTurns);
+  return pointAt(turned, y * turned.width + x);
 };
 
-/** Always from the original, so that no run of turns costs more than one encoding. */
-export const turnJpeg = (
-  skia: SkiaKit,
-  jpeg: Uint8Array,
+/** Reads the same pixels on the turned grid. All probes of those pixels give the same. */
+export const turnProbe = (
+  grid: Size,
+  probe: Probe,
   quarterTurns: number,
-): Uint8Array =>
-  quarterTurns === 0
-    ? jpeg
-    : disposing(disposeLater => {
-        const photo = disposeLater(
-          orThrow(decodeImage(skia, jpeg), 'a picture of the photo'),
-        );
-        const size = turnSize(sizeOf(photo), quarterTurns);
-        return drawJpeg(skia, size, canvas => {
-          canvas.translate(size.width / 2, size.height / 2);
-          canvas.rotate(90 * quarterTurns, 0, 0);
-          canvas.drawImage(photo, -photo.width() / 2, -photo.height() / 2);
-        });
-      });
+): Probe =>
+  isBox(probe)
+    ? {
+        reads: probe.reads,
+        ...areaOf(
+          turnSize(grid, quarterTurns),
+          turnBlock(grid, blockIn(grid, probe), quarterTurns),
+        ),
+      }
+    : turnPoint(grid, probe, quarterTurns);

@@ -133,7 +133,7 @@ export const adjust = async (
   const folder = `${imageFolder(image.id)}/${newId()}`;
   const rendition = toRendition(analysis, choices, folder);
   const turnedPhoto =
-    choices.quarterTurns === 0 ? null : analysis.frame.photoJpeg;
+    choices.quarterTurns === 0 ? null : analysis.subject.photoJpeg;
   if (!turnedPhoto) {
     rendition.visualJpgPath = captured.visualJpgPath;
   }
@@ -143,7 +143,7 @@ export const adjust = async (
   const writeFiles = async () => [
     await write(
       rendition.thermalPngPath,
-      await painter.renderPng(analysis.frame, analysis.style, host.pause),
+      await painter.renderPng(analysis.subject, analysis.style, host.pause),
     ),
     ...(turnedPhoto
       ? [await write(rendition.visualJpgPath!, turnedPhoto)]

@@ -8,6 +8,8 @@ import {SimulatedCamera} from '../camera/simulated/simulatedCamera';
 import {grabOnce} from '../camera/testing/grabOnce';
 import {readRadiometricJpeg} from '../radiometric/radiometricJpeg';
 import {RADIOMETRY_QUANTITIES} from '../thermal/radiometry';
+import {findingsOf} from '../thermal/findings';
+import {pointsOf} from '../thermal/markers';
 import {toReadings} from '../thermal/readings';
 import {scaleFor} from '../thermal/scale';
 import {EDITIONS} from '../model/edition';
@@ -57,7 +59,7 @@ const expectSameReadings = async createCamera => {
       const {range} = workspace.limits;
       expect(image).toMatchObject({
         ...radiometry,
-        ...toReadings(again, {spot: {x: image.spotX, y: image.spotY}}, range),
+        ...toReadings(findingsOf(again, pointsOf(image)), again, range),
         scaleStopsC: scaleFor(scale, again, range),
         ...{maxX: again.hottest.x, maxY: again.hottest.y},
       });

@@ -7,19 +7,17 @@ import type {Rendition} from '../model/image';
 import {gridSizeOf} from '../model/image';
 import type {Choices} from '../thermal/choices';
 import {fixedScaleSchema} from '../thermal/fixedScale';
-import {indexAt} from '../thermal/grid';
-import {placesOf, toPlaceFields} from '../thermal/markers';
-import type {Points} from '../thermal/points';
-import {POINT_NAMES} from '../thermal/points';
+import {pointsOf, toPlaceFields} from '../thermal/markers';
 import {radiometryOf} from '../thermal/radiometry';
 import type {TemperatureRange} from '../thermal/range';
 import {endsOf} from '../thermal/stops';
+import {turnProbe} from '../thermal/turns';
 import type {Analysis} from './analyse';
 
 /** What is stored of an analysis, with its pictures in `folder`. */
 export const toRendition = (
-  {frame, readings, places, style}: Analysis,
-  {scale, quarterTurns}: Choices,
+  {frame, subject, readings, places, style}: Analysis,
+  {points, scale, quarterTurns}: Choices,
   folder: string,
 ): Rendition => {
   const {lowC, highC} = endsOf(style.stopsC);
@@ -31,9 +29,9 @@ export const toRendition = (
     scaleHighC: highC,
     scaleStopsC: style.stopsC,
     ...readings,
-    ...toPlaceFields(places),
-    gridWidth: frame.grid.width,
-    gridHeight: frame.grid.height,
+    ...toPlaceFields(places, points),
+    gridWidth: subject.grid.width,
+    gridHeight: subject.grid.height,
     quarterTurns,
     ...frame.radiometry,
     thermalPngPath: `${folder}/thermal.png`,
@@ -44,7 +42,7 @@ export const toRendition = (
 /** The choices that gave a rendition. */
 export const choicesOf = (rendition: Rendition): Choices => ({
   radiometry: radiometryOf(rendition),
-  points: pick(placesOf(rendition), POINT_NAMES) as Points,
+  points: pointsOf(rendition),
   scale:
     rendition.scaleMode === 'fix'
       ? {mode: 'fix', lowC: rendition.scaleLowC, highC: rendition.scaleHighC}
@@ -52,7 +50,7 @@ export const choicesOf = (rendition: Rendition): Choices => ({
   ...pick(rendition, 'palette', 'mode', 'quarterTurns'),
 });
 
-/** Whether choices would give that rendition again. A point stands for its pixel. */
+/** Whether choices would give that rendition again. A point stands for its pixels. */
 export const givesRendition = (
   choices: Choices,
   rendition: Rendition,
@@ -61,7 +59,7 @@ export const givesRendition = (
   const effectOf = ({scale, points, ...rest}: Choices) => ({
     ...rest,
     scale: omit(scale, 'lastFixed'),
-    pixels: mapValues(points, point => indexAt(grid, point!)),
+    pixels: mapValues(points, probe => turnProbe(grid, probe!, 0)),
   });
   return isEqual(effectOf(choices), effectOf(choicesOf(rendition)));
 };

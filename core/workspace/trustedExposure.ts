@@ -6,7 +6,9 @@ import {capturedRendition} from '../model/image';
 import type {Counts} from '../radiometric/equations';
 import {COUNT_SATURATED} from '../radiometric/equations';
 import {turnCounts} from '../radiometric/turnCounts';
+import {celsiusAt} from '../thermal/grid';
 import {placesOf} from '../thermal/markers';
+import type {PointName} from '../thermal/points';
 import type {ReadingName} from '../thermal/readings';
 import {nearestFigure, READING_LABELS} from '../thermal/readings';
 import type {Analyse} from './analyse';
@@ -79,9 +81,14 @@ const assertSameReadings = (captured: Rendition, frame: Frame): void => {
       'its radiometric file has another shape than its picture',
     );
   }
-  const atPlaces = Object.entries(placesOf(captured)).map(
-    ([name, place]) => [name, frame.celsiusAt(place)] as [ReadingName, number],
-  );
+  const atPlaces = Object.entries(placesOf(captured))
+    .filter(
+      ([name]) => captured[`${name as PointName}Box`]?.reads !== 'average',
+    )
+    .map(
+      ([name, place]) =>
+        [name, celsiusAt(frame.grid, place)] as [ReadingName, number],
+    );
   const fromFile: [ReadingName, number][] = [
     ['min', frame.minC],
     ['max', frame.maxC],

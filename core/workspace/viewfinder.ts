@@ -5,12 +5,13 @@ import omit from 'lodash-es/omit';
 import type {Choices} from '../thermal/choices';
 import {bulkOf, fixAt} from '../thermal/fixedScale';
 import type {Point} from '../thermal/grid';
+import {CENTRE} from '../thermal/grid';
 import type {PointName} from '../thermal/points';
 import type {TemperatureRange} from '../thermal/range';
 import type {Readings} from '../thermal/readings';
 import type {ScaleMode} from '../thermal/scale';
 import {autoEnds} from '../thermal/scale';
-import {turnPoint} from '../thermal/turns';
+import {turnProbe} from '../thermal/turns';
 import type {Unit} from '../thermal/units';
 import type {Analyse, Analysis, Source} from './analyse';
 
@@ -80,7 +81,7 @@ export class Viewfinder {
   /** A new point starts beside the spot, on the side with more room. */
   togglePoint(name: Exclude<PointName, 'spot'>): void {
     const {points} = this.choices;
-    const {x, y} = points.spot;
+    const {x, y} = this.analysis?.places.spot ?? CENTRE;
     if (points[name]) {
       this.choose({points: omit(points, name)});
     } else {
@@ -115,10 +116,10 @@ export class Viewfinder {
   /** A quarter turn clockwise. Each point stays on its pixel. */
   turn(): void {
     if (this.analysis) {
-      const {grid} = this.analysis.frame;
+      const {grid} = this.analysis.subject;
       const {points, quarterTurns} = this.choices;
       this.choose({
-        points: mapValues(points, point => turnPoint(grid, point!)),
+        points: mapValues(points, probe => turnProbe(grid, probe!, 1)),
         quarterTurns: (quarterTurns + 1) % 4,
       });
     }

@@ -64,7 +64,7 @@ const soundImages = async () => {
   }
   await workspace.close();
   for (const file of filesUnder(folder).filter(name => name.endsWith('.zip'))) {
-    expect(manifestAt(path.join(folder, file)).formatVersion).toBe(2);
+    expect(manifestAt(path.join(folder, file)).formatVersion).toBe(3);
   }
   return images;
 };

@@ -1,19 +1,17 @@
-import {SkiaPictureView} from '@shopify/react-native-skia';
 import pickBy from 'lodash-es/pickBy';
-import {useEffect, useMemo, useState} from 'react';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Point, Size} from '../../../core/thermal/grid';
 import type {Places} from '../../../core/thermal/markers';
 import type {Loupe} from '../../../core/thermal/painter';
-import {createPainter} from '../../../core/thermal/skiaPainter';
 import {CHROME} from '../../../helpers/theme';
-import {useServices, useStoreSelector} from '../../../store/hooks';
+import {useStoreSelector} from '../../../store/hooks';
 import {selectUnit} from '../../../store/settings';
 import {Marker} from '../../thermal/Marker';
 import {Markers} from '../../thermal/Markers';
 import {useViewed} from '../context';
 import {strings} from '../strings';
+import {Drawing} from './Drawing';
 
 const LOUPE_SIDE = 104;
 const LOUPE_ZOOM = 3;
@@ -37,30 +35,6 @@ const outside = ({window}: Loupe, size: Size, places: Places): Places =>
       y * size.height > LOUPE_SIDE ||
       Math.abs(x * size.width - window.x - LOUPE_SIDE / 2) > LOUPE_SIDE / 2,
   );
-
-interface DrawingProps {
-  size: Size;
-  loupe?: Loupe;
-}
-
-/**
- * The view takes its own hold on a picture as it gets it, on this thread. So the
- * one before can be disposed of at once, however far behind the UI thread is.
- */
-const Drawing: FC<DrawingProps> = ({size, loupe}) => {
-  // Not a prop: in a debug build React would compare its photo byte by byte.
-  const analysis = useViewed(viewfinder => viewfinder.analysis);
-  const {skia} = useServices().host;
-  const [painter] = useState(() => createPainter(skia));
-  const picture = useMemo(
-    () =>
-      analysis && painter.record(analysis.frame, analysis.style, size, loupe),
-    [painter, analysis, size, loupe],
-  );
-  useEffect(() => () => picture?.dispose(), [picture]);
-  useEffect(() => painter.dispose, [painter]);
-  return <SkiaPictureView picture={picture ?? undefined} style={size} />;
-};
 
 /** The picture with its markers, and while a point is dragged, what lies under it. */
 export const MarkedPicture: FC<{size: Size}> = ({size}) => {

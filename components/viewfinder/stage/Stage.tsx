@@ -48,7 +48,7 @@ export const Stage: FC<StageProps> = ({onEditScale, children}) => {
   const [room, setRoom] = useState<Size>({width: 0, height: 0});
   const isLost = useViewed(({isPictureLost}) => isPictureLost);
   const ratio = useViewed(({analysis}) =>
-    analysis ? analysis.frame.grid.width / analysis.frame.grid.height : 1,
+    analysis ? analysis.subject.grid.width / analysis.subject.grid.height : 1,
   );
   const {width, height} = fitWithin(ratio, room);
   const size = useMemo(() => ({width, height}), [width, height]);

@@ -1,6 +1,8 @@
 import minBy from 'lodash-es/minBy';
+import pick from 'lodash-es/pick';
 import type {Point, Size} from '../../../core/thermal/grid';
 import type {PointName} from '../../../core/thermal/points';
+import {POINT_NAMES} from '../../../core/thermal/points';
 import type {Viewfinder} from '../../../core/workspace/viewfinder';
 import {TOUCH} from '../../../helpers/theme';
 
@@ -42,14 +44,15 @@ export class PointDrag {
       const {name, from} = this.held;
       this.viewfinder.movePoint(
         name,
-        (isLifted && this.viewfinder.choices.points[name]) || from,
+        (isLifted && this.viewfinder.analysis!.places[name]) || from,
       );
     }
   }
 
   private pointFor(touch: Point): Held {
-    const {choices, activePoint} = this.viewfinder;
-    const points = Object.entries(choices.points).map(([name, from]) => ({
+    const {activePoint} = this.viewfinder;
+    const places = pick(this.viewfinder.analysis!.places, POINT_NAMES);
+    const points = Object.entries(places).map(([name, from]) => ({
       name: name as PointName,
       from,
       offset: {
@@ -63,7 +66,7 @@ export class PointDrag {
       ? nearest
       : {
           name: activePoint,
-          from: choices.points[activePoint]!,
+          from: places[activePoint]!,
           offset: {x: 0, y: 0},
         };
   }

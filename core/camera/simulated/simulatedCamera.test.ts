@@ -1,5 +1,5 @@
 import {loadSkia} from '../../../hosts/node/skia';
-import {CENTRE} from '../../thermal/grid';
+import {celsiusAt, CENTRE} from '../../thermal/grid';
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
 import {countingSkia, decodePixels} from '../../thermal/testing/skia';
 import {grabOnce} from '../testing/grabOnce';
@@ -27,7 +27,7 @@ describe('the simulated camera', () => {
     expect(frame.grid).toMatchObject({width: 120, height: 160});
     expect(frame.maxC).toBeCloseTo(150, 0);
     expect(frame.minC).toBeGreaterThan(15);
-    expect(frame.celsiusAt(CENTRE)).toBeLessThan(100);
+    expect(celsiusAt(frame.grid, CENTRE)).toBeLessThan(100);
     expect(decodePixels(skia, frame.photoJpeg)).toMatchObject({
       width: 480,
       height: 640,

@@ -1,4 +1,4 @@
-import {CENTRE} from '../../thermal/grid';
+import {celsiusAt, CENTRE} from '../../thermal/grid';
 import {grabOnce} from './grabOnce';
 import {describeCameraContract} from './cameraContract';
 import {startStreaming} from './grab';
@@ -15,7 +15,7 @@ describe('the scripted camera', () => {
     const points = [{x: 0, y: 0, celsius: -20}];
     const scene = {spotC: 150, points, photo: false, roughCalibration: true};
     const frame = await grabOnce(new ScriptedCamera({scene}));
-    expect(frame.celsiusAt(CENTRE)).toBe(150);
+    expect(celsiusAt(frame.grid, CENTRE)).toBe(150);
     expect(frame).toMatchObject({
       minC: -20,
       maxC: 150,

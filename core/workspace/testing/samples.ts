@@ -50,6 +50,10 @@ export const captureRequest = (
   fix,
 });
 
+export const demoReadingsOf = (frame, points = FIRST_CHOICES.points) =>
+  createAnalyser(null, LIMITS.demo.range)(frame, {...FIRST_CHOICES, points})
+    .readings;
+
 /** An image's record alone, with its files under `images/<id>`. */
 export const imageRecord = (projectId, id, change = {}) => {
   const request = captureRequest(projectId, change);
