@@ -21,6 +21,12 @@ export type Probe = Point | Box;
 
 export const isBox = (probe: Probe): probe is Box => 'reads' in probe;
 
+export const PROBE_KINDS = ['pixel', ...BOX_READS] as const;
+export type ProbeKind = (typeof PROBE_KINDS)[number];
+
+export const kindOfProbe = (probe: Probe): ProbeKind =>
+  isBox(probe) ? probe.reads : 'pixel';
+
 /** The spot is always there, and any other point once the user adds it. */
 export type Points = {spot: Probe} & Partial<Record<PointName, Probe>>;
 
