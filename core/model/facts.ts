@@ -1,13 +1,16 @@
 // What the app, the viewer and the report say of a project and of an image.
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
+import upperFirst from 'lodash-es/upperFirst';
 import {MODE_LABELS} from '../thermal/modes';
 import {PALETTES} from '../thermal/palettes';
 import {formatQuantity} from '../thermal/quantity';
 import type {Radiometry} from '../thermal/radiometry';
 import {RADIOMETRY_KEYS, RADIOMETRY_QUANTITIES} from '../thermal/radiometry';
+import {READING_LABELS} from '../thermal/readings';
 import type {Unit} from '../thermal/units';
 import {formatDegrees, formatNumber, unitSign} from '../thermal/units';
+import type {Adjustment} from './adjustments';
 import type {PathField, ThermalImage} from './image';
 import type {GroupedField, ProjectFields} from './project';
 import {FIELD_LABELS, INSPECTION_TYPE_LABELS} from './project';
@@ -109,20 +112,37 @@ export const captureFacts = (image: DescribedImage, unit: Unit): Fact[] => {
   ].filter(({value}) => value);
 };
 
-/** When an image was adjusted, and the radiometry that differed at the shutter. */
+const ADJUSTMENT_WORDS: Record<Adjustment, string> = {
+  radiometry: 'radiometry',
+  spot: READING_LABELS.spot,
+  reference: READING_LABELS.reference,
+  turn: 'rotation',
+  scale: 'scale',
+  palette: 'palette',
+  mode: 'image mode',
+};
+
+/** When and how an image was adjusted, and the radiometry that differed at the shutter. */
 export const adjustmentFacts = (
   image: Radiometry & Pick<ThermalImage, 'adjustedAt'>,
   captured: Radiometry,
   unit: Unit,
+  adjustments: Adjustment[] = [],
 ): Fact[] =>
-  image.adjustedAt === null
-    ? []
-    : [
-        {label: 'Adjusted', value: formatSiteTime(image.adjustedAt)},
-        ...radiometryFacts(captured, unit)
-          .filter(
-            (_, i) =>
-              image[RADIOMETRY_KEYS[i]] !== captured[RADIOMETRY_KEYS[i]],
-          )
-          .map(({label, value}) => ({label: `${label} at capture`, value})),
-      ];
+  [
+    {
+      label: 'Adjusted',
+      value: image.adjustedAt ? formatSiteTime(image.adjustedAt) : '',
+    },
+    {
+      label: 'Changed',
+      value: upperFirst(
+        adjustments.map(name => ADJUSTMENT_WORDS[name]).join(', '),
+      ),
+    },
+    ...radiometryFacts(captured, unit)
+      .filter(
+        (_, i) => image[RADIOMETRY_KEYS[i]] !== captured[RADIOMETRY_KEYS[i]],
+      )
+      .map(({label, value}) => ({label: `${label} at capture`, value})),
+  ].filter(({value}) => value);
