@@ -1,4 +1,5 @@
 import {openSqlite} from '../../hosts/node/sqlite';
+import {isDatabaseFailure} from '../errors';
 import {Database} from './database';
 import {prepareSchema} from './schema';
 
@@ -50,4 +51,24 @@ test('a migration that fails leaves the version before it', async () => {
   ).rejects.toMatchObject({message: expect.stringContaining('syntax error')});
   expect(await read('SELECT * FROM notes')).toEqual([{text: 'kept'}]);
   expect(await read('PRAGMA user_version')).toEqual([{user_version: 1}]);
+});
+
+test.each([
+  'UPDATE notes SET WHERE text = 1',
+  'SELECT tag FROM notes',
+  'SELECT * FROM tags',
+  'INSERT INTO notes (tag) VALUES (1)',
+  "INSERT INTO notes (rowid) VALUES ('a')",
+  'INSERT INTO notes (rowid) VALUES (1)',
+  "SELECT json('{')",
+])('our own mistake in %s does not pass for damage', async sql => {
+  expect(await read(sql).catch(isDatabaseFailure)).toBe(false);
+});
+
+test('a sound statement that fails on a changed schema is damage', async () => {
+  await read('ALTER TABLE notes RENAME text TO texu');
+  await prepareSchema(database, [FIRST]);
+  expect(await read('SELECT text FROM notes').catch(isDatabaseFailure)).toBe(
+    true,
+  );
 });

@@ -16,23 +16,14 @@ export const unreadableDatabase = (cause: string): AppError =>
     `The project database cannot be read (${cause}). It and the images were left as they are.`,
   );
 
-/** SQLite's words for a file, a schema or a row that is not what was stored. */
+/** SQLite's words for a damaged file. No mistake in a statement gives them. */
 const DAMAGE =
-  /malformed|not a database|file format|readonly|no such|has no|constraint|mismatch|cannot store|syntax|expected/;
-
-// Drivers agree on SQLite's messages, but not on how they pass on its codes.
-const explain = (error: unknown): unknown => {
-  const message = messageOf(error);
-  if (/database or disk is full/.test(message)) {
-    return storageFull();
-  }
-  return DAMAGE.test(message) && !(error instanceof AppError)
-    ? unreadableDatabase(message)
-    : error;
-};
+  /image is malformed|malformed database|not a database|file format|readonly/;
 
 /** One connection, lent to one job at a time: no read sees uncommitted work. */
 export class Database {
+  /** Under a damaged schema, a sound statement can fail in any way. */
+  hasDamagedSchema = false;
   private readonly turn = new Mutex();
   private inTransaction = false;
 
@@ -75,9 +66,20 @@ export class Database {
     try {
       return (await this.driver.execute(sql, params)) as Row[];
     } catch (error) {
-      throw explain(error);
+      throw this.explain(error);
     }
   };
+
+  // Drivers agree on SQLite's messages, but not on how they pass on its codes.
+  private explain(error: unknown): unknown {
+    const message = messageOf(error);
+    if (/database or disk is full/.test(message)) {
+      return storageFull();
+    }
+    return this.hasDamagedSchema || DAMAGE.test(message)
+      ? unreadableDatabase(message)
+      : error;
+  }
 
   private async rollBack(): Promise<void> {
     if (!this.inTransaction) {

@@ -80,7 +80,7 @@ export class ImageStore {
     return this.database.run(async query => {
       // Whole rows are read only for the matches: they cost far more than the text.
       const texts = IMAGE_TEXTS.readSound(
-        await query('SELECT id, projectId, notes, tagsJson FROM images'),
+        await query(`SELECT ${IMAGE_TEXTS.columnList} FROM images`),
       );
       const ids = texts.filter(matches).map(({id}) => id);
       return IMAGES.readSound(
@@ -122,6 +122,9 @@ export class ImageStore {
   ): Promise<ThermalImage> {
     return this.database.transact(async query => {
       const image = await readImage(query, id);
+      if (!adjustment && !image.asCaptured) {
+        return image;
+      }
       const captured = pick(capturedRendition(image), RENDITION_FIELDS);
       const change = {
         ...(adjustment?.rendition ?? captured),
@@ -142,15 +145,19 @@ export class ImageStore {
     });
   }
 
-  /** Changes the notes, the tags or both. */
+  /** Changes the notes, the tags or both. What is as it was is no change. */
   annotate(id: string, annotation: Partial<Annotation>): Promise<void> {
     return this.database.transact(async query => {
       const change = pick(
         checked(annotationSchema, annotation),
         Object.keys(annotation),
       );
-      await markChanged(query, await projectIdOf(query, id));
-      await IMAGES.update(query, id, change);
+      const projectId = await projectIdOf(query, id);
+      const changes = await IMAGES.changesIn(query, id, IMAGES.toRow(change));
+      if (changes.length > 0) {
+        await IMAGES.update(query, id, change);
+        await markChanged(query, projectId);
+      }
     });
   }
 

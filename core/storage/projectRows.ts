@@ -56,13 +56,10 @@ export const nextRevision = async (query: Query): Promise<number> => {
 };
 
 /** Dates a change to a project or to one of its images. */
-export const markChanged = async (query: Query, id: string): Promise<void> =>
-  PROJECTS.update(
-    query,
-    id,
-    {updatedAt: timestamp()},
-    {revision: await nextRevision(query)},
-  );
+export const markChanged = async (query: Query, id: string): Promise<void> => {
+  const revision = await nextRevision(query);
+  await PROJECTS.update(query, id, {updatedAt: timestamp()}, {revision});
+};
 
 export const takeImageNumber = async (
   query: Query,

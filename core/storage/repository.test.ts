@@ -12,9 +12,11 @@ import {MemoryFiles} from './testing/memoryFiles';
 
 let stores;
 let project;
+let driver;
 beforeEach(async () => {
+  driver = await openSqlite(':memory:');
   stores = await openRepository(
-    {files: new MemoryFiles(), openDatabase: () => openSqlite(':memory:')},
+    {files: new MemoryFiles(), openDatabase: async () => driver},
     LIMITS.demo,
   );
   project = await stores.projects.create(projectFields());
@@ -136,11 +138,40 @@ test('what is gone is reported as such', async () => {
   );
 });
 
-test('saving a project as it is changes nothing', async () => {
-  const before = await stores.projects.get(project.id);
-  jest.useFakeTimers({now: 2e12});
-  await stores.projects.update(project.id, projectFields({name: ' Panel A '}));
-  expect(await stores.projects.get(project.id)).toEqual(before);
+test.each([
+  [
+    'a project as it is',
+    () =>
+      stores.projects.update(project.id, projectFields({name: ' Panel A '})),
+  ],
+  [
+    'the status that it has',
+    () => stores.projects.setStatus(project.id, 'active'),
+  ],
+  [
+    'the radiometry in force',
+    () =>
+      stores.projects.setLiveRadiometry(project.id, {
+        ...FACTORY_RADIOMETRY,
+        airC: 5,
+      }),
+  ],
+  ['no annotation at all', () => stores.images.annotate('a', {})],
+  [
+    'the same note and tags',
+    () => stores.images.annotate('a', {notes: 'n', tags: ['fuse ', 'FUSE']}),
+  ],
+  ['an image as it was captured', () => stores.images.setRendition('a', null)],
+])('saving %s writes nothing', async (_, save) => {
+  await stores.images.annotate('a', {notes: 'n', tags: ['fuse']});
+  await stores.projects.setLiveRadiometry(project.id, {
+    ...FACTORY_RADIOMETRY,
+    airC: 5,
+  });
+  const countWrites = () => driver.execute('SELECT total_changes()');
+  const before = await countWrites();
+  await save();
+  expect(await countWrites()).toEqual(before);
 });
 
 test('the radiometry in force is the one last set, live or as new defaults', async () => {

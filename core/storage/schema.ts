@@ -1,7 +1,10 @@
+import {strToU8} from 'fflate';
+import {crc32} from '../crc32';
 import {AppError} from '../errors';
 import type {Database, Query} from './database';
 import {unreadableDatabase} from './database';
 import {MIGRATIONS} from './migrations';
+import type {SqlValue} from './sql';
 
 const SETTINGS = [
   'PRAGMA foreign_keys = ON',
@@ -16,11 +19,18 @@ const SETTINGS = [
   'PRAGMA temp_store = MEMORY',
 ];
 
+const readPragma = async (query: Query, name: string): Promise<SqlValue> =>
+  Object.values((await query(`PRAGMA ${name}`))[0])[0];
+
+/** Kept as the application id, since SQLite takes a flipped letter for a name. */
+const schemaCheck = async (query: Query): Promise<number> => {
+  const rows = await query('SELECT sql FROM sqlite_schema ORDER BY name');
+  return crc32(strToU8(rows.map(({sql}) => sql).join())) | 0;
+};
+
 /** Only reads, so that a database which is refused stays as it was. */
 const usableVersion = async (query: Query, latest: number): Promise<number> => {
-  const [{user_version: version}] = await query<{user_version: number}>(
-    'PRAGMA user_version',
-  );
+  const version = Number(await readPragma(query, 'user_version'));
   if (version > latest) {
     throw new AppError(
       'database_newer',
@@ -31,10 +41,7 @@ const usableVersion = async (query: Query, latest: number): Promise<number> => {
   if (version <= 0 && tables.length > 0) {
     throw unreadableDatabase('another program made it');
   }
-  const [{integrity_check: verdict}] = await query<{integrity_check: string}>(
-    'PRAGMA integrity_check(1)',
-  );
-  if (verdict !== 'ok') {
+  if ((await readPragma(query, 'integrity_check(1)')) !== 'ok') {
     throw unreadableDatabase('it is damaged');
   }
   return version;
@@ -59,8 +66,15 @@ export const prepareSchema = async (
     await database.run(runAll(['VACUUM']));
   }
   for (let version = found; version < migrations.length; version++) {
-    await database.transact(
-      runAll([...migrations[version], `PRAGMA user_version = ${version + 1}`]),
-    );
+    await database.transact(async query => {
+      await runAll(migrations[version])(query);
+      await query(`PRAGMA user_version = ${version + 1}`);
+      await query(`PRAGMA application_id = ${await schemaCheck(query)}`);
+    });
   }
+  database.hasDamagedSchema = await database.run(
+    async query =>
+      (await readPragma(query, 'application_id')) !==
+      (await schemaCheck(query)),
+  );
 };

@@ -38,6 +38,11 @@ export class Table<Fields extends object> {
     );
   }
 
+  /** For a SELECT. */
+  get columnList(): string {
+    return this.columns.map(({name}) => name).join();
+  }
+
   read(row: SqlRow): ReadRow<Fields> {
     const result: ReadRow<Fields> = {fields: {}, unreadable: []};
     for (const column of this.columns) {
@@ -74,6 +79,14 @@ export class Table<Fields extends object> {
     );
   }
 
+  /** The columns in which `wanted` differs from the stored row. */
+  async changesIn(query: Query, id: string, wanted: SqlRow): Promise<string[]> {
+    const sql = `SELECT * FROM ${this.name} WHERE id = ?`;
+    const [stored] = await query(sql, [id]);
+    return Object.keys(wanted).filter(name => stored?.[name] !== wanted[name]);
+  }
+
+  /** Writes only the columns that differ, and nothing if none does. */
   async update(
     query: Query,
     id: string,
@@ -81,11 +94,13 @@ export class Table<Fields extends object> {
     internal?: SqlRow,
   ): Promise<void> {
     const row = {...this.toRow(change), ...internal};
-    const settings = Object.keys(row).map(name => `${name} = ?`);
-    await query(`UPDATE ${this.name} SET ${settings} WHERE id = ?`, [
-      ...Object.values(row),
-      id,
-    ]);
+    const names = await this.changesIn(query, id, row);
+    if (names.length > 0) {
+      await query(
+        `UPDATE ${this.name} SET ${names.map(name => `${name} = ?`)} WHERE id = ?`,
+        [...names.map(name => row[name]), id],
+      );
+    }
   }
 
   /** Refuses a value that its column does not hold. */
