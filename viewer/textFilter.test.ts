@@ -15,6 +15,9 @@ test.each([
   'cafe',
   'muller',
   '-4',
+  'loose-connector',
+  'fuse/urgent',
+  '#fuse',
 ])('the text %s finds the image', text => {
   expect(passesWith({text})).toBe(true);
 });

@@ -1,6 +1,6 @@
 import {foldForSearch} from './folding';
 import {oneLine} from './oneLine';
-import {placesOf} from './text';
+import {wordOffsets} from './text';
 
 const CHARACTERS_BEFORE = 20;
 const CHARACTERS_AFTER = 40;
@@ -12,7 +12,7 @@ const PIECE = /\S{1,20}\p{M}*\s*/gu;
 export const excerpt = (text: string, words: string[]): string => {
   const pieces = oneLine(text).match(PIECE) ?? [];
   const folded = pieces.map(foldForSearch);
-  const found = placesOf(folded.join(''), words).flatMap((place, index) =>
+  const found = wordOffsets(folded.join(''), words).flatMap((place, index) =>
     place < 0
       ? []
       : {

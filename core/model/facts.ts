@@ -21,8 +21,8 @@ export interface Fact {
 }
 
 /** The day written in an ISO date or time, wherever it is read: "6 Jan 2027". */
-export const formatDay = (iso: string): string =>
-  format(parseISO(iso.slice(0, 10)), 'd MMM yyyy');
+export const formatDay = (iso: string, pattern = 'd MMM yyyy'): string =>
+  format(parseISO(iso.slice(0, 10)), pattern);
 
 /** The site's own clock, wherever it is read: "6 Jan 2027, 14:05". */
 export const formatSiteClock = (iso: string): string =>

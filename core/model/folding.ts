@@ -18,6 +18,7 @@ const BEYOND_ASCII = /[\u0080-\uffff]/;
 const APOSTROPHES = /[‘’‚‛ʻʼ´′]/g;
 const QUOTES = /[“”„‟″]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
+const ARABIC_DIGITS = /[٠-٩۰-۹]/g;
 /** Latin and Greek only. Elsewhere a mark makes another letter: й is not и, nor ガ カ. */
 const ACCENTED =
   /[À-ɏ\u0370-\u03ff\u1e00-\u1fff][\u0300-\u036f]*|[A-Z][\u0300-\u036f]+/g;
@@ -33,6 +34,7 @@ export const foldForSearch = (text: string): string =>
         text
           .replace(APOSTROPHES, "'")
           .replace(QUOTES, '"')
-          .replace(DASHES, '-'),
+          .replace(DASHES, '-')
+          .replace(ARABIC_DIGITS, digit => String(digit.charCodeAt(0) % 16)),
       ).replace(ACCENTED, withoutAccents)
     : text.toUpperCase();

@@ -25,6 +25,23 @@ test.each([
   ['16A fuse on L3', 'fuse a 3'],
   ['Panel', 'p'],
   ['配电柜', '电 柜'],
+  ['loose connector', 'loose-connector'],
+  ['loose-connector', 'loose connector'],
+  ['urgent fuse', 'fuse/urgent'],
+  ['urgent fuse', '#fuse #urgent'],
+  ['urgent fuse', 'fuse+urgent'],
+  ['loose connector', 'loose-'],
+  ['Breaker 27', 'breaker #27'],
+  ['Breaker 27', 'breaker-27'],
+  ['Breaker 27', 'breaker,27'],
+  ['Breaker #27.', 'brea 27'],
+  ['Breaker 04', 'breaker 4'],
+  ['Breakers 14,20,4', 'breaker 20'],
+  ['قاطع ٢٧', 'قاطع 27'],
+  ['DB-0417', 'db-04'],
+  ['0501234567', '4567'],
+  ['0501234567', '0501'],
+  ['52.4 °C', '52'],
 ])('%j is found by %j', (text, query) => {
   expect(holdsAllWords([text], queryWords(query))).toBe(true);
 });
@@ -43,6 +60,17 @@ test.each([
   ['why', '?'],
   ['Panel B', 'panel a'],
   ['Room 12', 'room 2'],
+  ['2027', '27'],
+  ['2027', '20'],
+  ['+49 171 5551700', '17'],
+  ['Breaker 14 at 27.4 °C', 'breaker 27'],
+  ['Breaker 14 at 27.4 °C', 'breaker 4'],
+  ['Breaker 104', 'breaker 4'],
+  ['قاطع ٢٠٢٧', 'قاطع ٢٧'],
+  ['150%', '50%'],
+  ['116A', '16a'],
+  ['−40 °C', '-4'],
+  ['2026-09-03', '2026-03-09'],
 ])('%j is not found by %j', (text, query) => {
   expect(holdsAllWords([text], queryWords(query))).toBe(false);
 });

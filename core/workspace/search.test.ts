@@ -29,6 +29,7 @@ describe('matching', () => {
         inspectionType: 'solar',
         inspectionDate: '2026-03-09',
         tags: ['warranty'],
+        conclusion: 'All strings were inspected.\nOne diode has failed.',
       },
       [['Connector at 50% load', 'a_b']],
     );
@@ -75,6 +76,12 @@ describe('matching', () => {
     ['cafe', {Bakery: []}],
     ['muller', {Bakery: []}],
     ['-4', {Bakery: []}],
+    ['diode', {Roof: []}],
+    ['march', {Roof: []}],
+    ['9 March 2026', {Roof: []}],
+    ['loose-connector', {Bakery: [1]}],
+    ['fuse/urgent', {Bakery: [2]}],
+    ['#fuse', {Bakery: [2]}],
     ['loose fuse', {}],
     ['roof fuse', {}],
     ['customer', {}],
@@ -108,4 +115,51 @@ test('a name ranks before other fields and images, and an "a" finds no image', a
     ['Cellar', [1]],
   ]);
   expect(await found('Panel A fuse')).toEqual([['Panel A', [1]]]);
+});
+
+describe('a short number', () => {
+  beforeAll(async () => {
+    ({workspace} = await openSite());
+    const [sample] = await workspace.projects.list();
+    await workspace.projects.remove(sample.id);
+    for (let job = 1; job <= 24; job++) {
+      const id = await addProject(
+        {name: `Job ${job}`, inspectionDate: '2027-01-20', ambient: '12 °C'},
+        job === 3 ? [['Pipe at 20 °C']] : [],
+      );
+      await workspace.projects.setStatus(id, 'archived');
+    }
+    await addProject(
+      {
+        name: 'Bakery',
+        inspectionDate: '2027-01-06',
+        customerContact: '0171 555 1700',
+        siteAddress: 'Mill Lane 14',
+        deviceId: '417',
+      },
+      [14, 20, 4, 27].map(number => [`Breaker ${number}`]),
+    );
+  });
+
+  test.each([
+    ['breaker 27', {Bakery: [4]}],
+    ['breaker 20', {Bakery: [2]}],
+    ['breaker 4', {Bakery: [3]}],
+    ['breaker 14', {Bakery: [1]}],
+    ['breaker 17', {}],
+    ['breaker 6', {}],
+    ['breaker 1', {}],
+    ['27', {Bakery: [4]}],
+    ['bakery 27', {Bakery: [4]}],
+    ['bakery 417', {Bakery: []}],
+    ['breaker 2027', {Bakery: [1, 2, 3, 4]}],
+    ['breaker 6 jan', {Bakery: [1, 2, 3, 4]}],
+    ['job 20', {'Job 20': []}],
+    ['job 2', {'Job 2': []}],
+    ['job 12', {'Job 12': []}],
+    ['job 1', {'Job 1': []}],
+    ['job 27', {}],
+  ])('%j finds %j', async (query, expected) => {
+    expect(await found(query)).toEqual(Object.entries(expected));
+  });
 });

@@ -15,6 +15,7 @@ test('a result shows what matched', async () => {
         deviceId: 'DB-0417',
         inspectionDate: '2026-03-09',
         tags: ['yearly'],
+        conclusion: 'No fault was found.',
         images: [{notes}],
       },
     ],
@@ -30,6 +31,8 @@ test('a result shows what matched', async () => {
       '2026 yearly',
       'Panel A, Bakery, Tags: yearly, Inspection date: 9 Mar 2026',
     ],
+    ['march', 'Panel A, Bakery, Inspection date: 9 March 2026'],
+    ['fault', 'Panel A, Bakery, Conclusion: No fault was found.'],
     ['panel bakery', 'Panel A, Bakery'],
   ]) {
     await searchFor(query);
