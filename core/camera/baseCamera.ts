@@ -70,7 +70,7 @@ export abstract class BaseCamera implements ThermalCamera {
     this.events.emit('state', this.status);
   }
 
-  /** Enters a state. Going from `calibrating` to `streaming` dates the NUC. */
+  /** Enters a state. Leaving `calibrating`, still connected, dates the NUC. */
   protected enter(state: Exclude<CameraState, 'error'>): void {
     const previous = this.status.state;
     if (state === previous) {
@@ -78,7 +78,7 @@ export abstract class BaseCamera implements ThermalCamera {
     }
     if (state === 'disconnected') {
       this.updateStatus(NO_CAMERA);
-    } else if (previous === 'calibrating' && state === 'streaming') {
+    } else if (previous === 'calibrating') {
       this.updateStatus({state, lastNucAt: timestamp()});
     } else {
       this.updateStatus({state, errorCode: null, errorMessage: null});

@@ -11,7 +11,7 @@ import {useSession} from './useSession';
 
 const NucState: FC = () => {
   const {autoNuc} = useStoreSelector(selectPreferences);
-  const lastNucAt = useSession(({state}) => state.camera.lastNucAt);
+  const lastNucAt = useSession(({state}) => state.lastNuc.lastNucAt);
   const now = useTick();
   const seconds = lastNucAt
     ? Math.max(Math.floor((now - Date.parse(lastNucAt)) / 1000), 0)

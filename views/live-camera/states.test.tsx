@@ -82,6 +82,10 @@ test('there is no capture during a NUC, and the time since it shows after', asyn
   await pass(5500);
   expectLive();
   expect(screen.getByText(/^Auto NUC on · [345] s ago$/)).toBeOnTheScreen();
+  for (const state of ['background', 'active']) {
+    await setAppState(state);
+    expect(screen.getByText(/^Auto NUC on · \d s ago$/)).toBeOnTheScreen();
+  }
 });
 
 test('the background releases the camera until the app returns', async () => {

@@ -90,6 +90,53 @@ test('a NUC whose end is never reported fails, and Retry recovers', async () => 
   expect(await phaseAfter(1000)).toBe('live');
 });
 
+describe('the last NUC', () => {
+  const nucAtCapture = async () =>
+    (await outcome(session.grabFrame())).lastNucAt;
+  let nucAt;
+  beforeEach(async () => {
+    session.connect('usb');
+    await wait(1000);
+    await outcome(session.runNuc(), 2000);
+    nucAt = await nucAtCapture();
+    expect(nucAt).toMatch(/^\d{4}-/);
+  });
+
+  test.each([
+    ['a pause', () => [false, true].forEach(on => session.setForeground(on))],
+    ['Retry', () => session.connect()],
+    [
+      'an unplug',
+      () => [native.unplug(), wait(100).then(() => native.plugIn())],
+    ],
+    [
+      'leaving the project',
+      () => [session.replaceCamera(createRig().camera), session.connect()],
+    ],
+  ])('is still known after %s', async (_, interrupt) => {
+    await interrupt();
+    expect(session.state.lastNuc.lastNucAt).toBe(nucAt);
+    expect(await phaseAfter(1000)).toBe('live');
+    expect(await nucAtCapture()).toBe(nucAt);
+  });
+
+  test('says nothing of another camera', async () => {
+    native.serial = 'F0456';
+    session.connect();
+    await wait(1000);
+    expect(await nucAtCapture()).toBeNull();
+  });
+
+  test('may be one that ended before the first picture', async () => {
+    native.firstNucState = 'PROGRESS';
+    session.connect();
+    await wait(1000);
+    native.emit('nuc', 'VALID_RAD');
+    await wait(1000);
+    expect(Date.parse(await nucAtCapture())).toBeGreaterThan(Date.parse(nucAt));
+  });
+});
+
 test('coming back from another screen costs no reconnect, and shows only a new frame', async () => {
   session.connect('usb');
   await wait(1000);

@@ -95,7 +95,9 @@ export class CameraSession {
     if (!this.camera || this.state.phase !== 'live') {
       throw new CameraError('disconnected', 'The picture is not live.');
     }
-    return this.camera.grabFrame();
+    const {lastNucAt} = this.state.lastNuc;
+    const frame = await this.camera.grabFrame();
+    return {...frame, lastNucAt: frame.lastNucAt ?? lastNucAt};
   }
 
   private send(event: SessionEvent): void {

@@ -37,6 +37,8 @@ export interface SessionState {
   unplugged: boolean;
   foreground: boolean;
   watched: boolean;
+  /** Outlasts the connection, which every pause ends. */
+  lastNuc: Pick<CameraStatus, 'model' | 'serial' | 'lastNucAt'>;
 }
 
 export type SessionEvent =
@@ -56,17 +58,18 @@ export const CLOSED: SessionState = {
   unplugged: false,
   foreground: true,
   watched: true,
+  lastNuc: NO_CAMERA,
 };
 
 /** Whether the camera should be switched on in this state. */
 export const wantsCamera = ({phase}: SessionState): boolean =>
   phase !== 'closed' && phase !== 'paused' && phase !== 'failed';
 
-/** Forgets all that was known of the camera. */
+/** Forgets all that was known of the connection. */
 const reset = (
-  {link, foreground, watched}: SessionState,
+  {link, foreground, watched, lastNuc}: SessionState,
   change: Partial<SessionState>,
-): SessionState => ({...CLOSED, link, foreground, watched, ...change});
+): SessionState => ({...CLOSED, link, foreground, watched, lastNuc, ...change});
 
 const connect = (
   state: SessionState,
@@ -87,6 +90,17 @@ const pause = (state: SessionState): SessionState =>
     phase: 'paused',
     handheld: state.camera.handheld ?? state.handheld,
   });
+
+/** A NUC stands until a later one, or until another camera names itself. */
+const withLastNuc = (
+  state: SessionState,
+  camera: CameraStatus,
+): SessionState => {
+  const {model, serial} = state.lastNuc;
+  const isAnother =
+    camera.model !== '' && (camera.model !== model || camera.serial !== serial);
+  return camera.lastNucAt || isAnother ? {...state, lastNuc: camera} : state;
+};
 
 const follow = (state: SessionState, camera: CameraStatus): SessionState => {
   switch (camera.state) {
@@ -155,7 +169,7 @@ export const nextState = (
   }
   switch (event.type) {
     case 'status':
-      return follow(state, event.status);
+      return follow(withLastNuc(state, event.status), event.status);
     case 'frame':
       return state.phase === 'live' ? state : {...state, phase: 'live'};
     case 'deadline':

@@ -29,6 +29,7 @@ export class FakeNativeCamera implements NativeCamera {
   present = {usb: ['one'], handheld: ['edge'], emulator: ['emulated']};
   /** Answers to USB prompts, as values or promises. After these, it is granted. */
   usbAnswers = [];
+  serial = 'F0123';
   hasThermalStream = true;
   firstNucState = 'VALID_RAD';
   /** How long a step takes, by its name. */
@@ -106,8 +107,8 @@ export class FakeNativeCamera implements NativeCamera {
       if (this.source === 'handheld' && !this.onWifi) {
         throw new Error('No route to the camera');
       }
-      const {hasThermalStream} = this;
-      return {model: 'FLIR ONE Pro', serial: 'F0123', hasThermalStream};
+      const {serial, hasThermalStream} = this;
+      return {model: 'FLIR ONE Pro', serial, hasThermalStream};
     });
 
   startStream = () =>
