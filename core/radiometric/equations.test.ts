@@ -32,11 +32,11 @@ test('the two directions undo each other, with any window and F', () => {
       fc.record({f: between(0.5, 2.5), windowTransmission: between(0.5, 1)}),
       between(-40, 600),
       (radiometry, constants, celsius) => {
-        const {celsiusOf, countOf} = equationsFor(
+        const {celsiusOf, countFor} = equationsFor(
           {...CALIBRATION, ...constants},
           radiometry,
         );
-        expect(celsiusOf(countOf(celsius))).toBeCloseTo(celsius, 6);
+        expect(celsiusOf(countFor(celsius))).toBeCloseTo(celsius, 6);
       },
     ),
   );

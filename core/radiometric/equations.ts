@@ -110,7 +110,7 @@ export interface Equations {
   /** −Infinity or Infinity where a count is too low or too high to explain. */
   celsiusOf(count: number): number;
   /** Not rounded, nor limited to what a sensor can count. */
-  countOf(celsius: number): number;
+  countFor(celsius: number): number;
 }
 
 export const equationsFor = (
@@ -128,7 +128,7 @@ export const equationsFor = (
       const log = Math.log(r1 / (r2 * radiance) + f);
       return log > 0 ? b / log - ZERO_C_IN_K : Infinity;
     },
-    countOf: celsius =>
+    countFor: celsius =>
       gain * blackBodySignal(calibration, celsius + ZERO_C_IN_K) + straySignal,
   };
 };

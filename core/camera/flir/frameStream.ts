@@ -4,8 +4,8 @@ import type {Base64} from '../../base64';
 import {messageOf} from '../../errors';
 import type {CameraState, RawFrame} from '../camera';
 import {calibratingError, settlingError} from '../camera';
-import type {Calibration} from './calibration';
-import {calibrationIn} from './calibration';
+import type {Trust} from './trust';
+import {trustIn} from './trust';
 import type {Connection} from './connection';
 import type {DecodedFrame} from './decodeFrame';
 import {decodeFrame} from './decodeFrame';
@@ -36,7 +36,7 @@ export interface StreamOwner {
 /** Reads a connected camera's frames, one at a time, and always the newest. */
 export class FrameStream {
   private readonly grabs: PendingGrabs;
-  private calibration: Calibration = 'rough';
+  private trust: Trust = 'rough';
   private frameWaits = false;
   private reading = false;
   private hasStreamed = false;
@@ -56,7 +56,7 @@ export class FrameStream {
   ) {
     this.grabs = new PendingGrabs(connection);
     connection.on('frame', () => this.takeWaitingFrames());
-    connection.on('nuc', state => this.follow(calibrationIn(state)));
+    connection.on('nuc', state => this.follow(trustIn(state)));
     connection.on('streamError', cause =>
       connection.after(UNPLUG_GRACE_MS, () => owner.fail(cause)),
     );
@@ -72,14 +72,14 @@ export class FrameStream {
     this.staleFrames = SDK_DELAY_FRAMES;
   }
 
-  private follow(calibration: Calibration): void {
-    const before = this.calibration;
-    if (calibration === before) {
+  private follow(trust: Trust): void {
+    const before = this.trust;
+    if (trust === before) {
       return;
     }
-    this.calibration = calibration;
+    this.trust = trust;
     this.skipStaleFrames();
-    if (calibration === 'unusable') {
+    if (trust === 'unusable') {
       this.grabs.rejectAll(calibratingError());
       this.owner.enter('calibrating');
     } else if (before === 'unusable') {
@@ -111,7 +111,7 @@ export class FrameStream {
       return;
     }
     // The SDK may report the end of a NUC only while its frames are processed.
-    if (this.calibration === 'unusable' || this.staleFrames > 0) {
+    if (this.trust === 'unusable' || this.staleFrames > 0) {
       this.staleFrames = Math.max(this.staleFrames - 1, 0);
       await this.connection.native.skipFrame().catch(noop);
       return;
@@ -158,7 +158,7 @@ export class FrameStream {
       photoJpeg,
       photoAvailable: decoded.photoAvailable,
       radiometry,
-      roughCalibration: this.calibration !== 'exact' || quality !== 'EXACT',
+      roughCalibration: this.trust !== 'exact' || quality !== 'EXACT',
     };
     if (radiometricJpeg) {
       this.grabs.offer(grabs, {frame, radiometricJpeg}, this.photoBroken);

@@ -57,7 +57,7 @@ export interface NativeEvent {
   detail: string;
 }
 
-export interface CameraInfo {
+export interface ConnectedCamera {
   model: string;
   serial: string;
   hasThermalStream: boolean;
@@ -78,7 +78,7 @@ export interface NativeCamera {
   /** On iOS this is left to `connect`. */
   joinWifi(cameraName: string): Promise<void>;
   /** Only the Android SDK takes a time limit. */
-  connect(cameraName: string, timeoutMs: number): Promise<CameraInfo>;
+  connect(cameraName: string, timeoutMs: number): Promise<ConnectedCamera>;
   /** Starts `frame` and `nuc` events. */
   startStream(): Promise<void>;
   /** The newest frame, or null if the SDK says to skip it. */

@@ -1,7 +1,7 @@
 import type {CameraStatus} from '../camera';
 import {CameraError} from '../camera';
 import type {Connection} from './connection';
-import type {CameraInfo} from './nativeCamera';
+import type {ConnectedCamera} from './nativeCamera';
 import {Scan} from './scan';
 import {
   LISTEN_FOR_HANDHELDS_MS,
@@ -31,7 +31,10 @@ const prompting = async <Result>(
   return result;
 };
 
-const connectTo = (connection: Connection, name: string): Promise<CameraInfo> =>
+const connectTo = (
+  connection: Connection,
+  name: string,
+): Promise<ConnectedCamera> =>
   connection.during(connection.native.connect(name, SDK_CONNECT_LIMIT_MS));
 
 /** False if the camera was unplugged before the user had answered. */
@@ -64,7 +67,7 @@ const askUsbAccess = async (
   return answer !== null;
 };
 
-const usb = async (context: ConnectContext): Promise<CameraInfo> => {
+const usb = async (context: ConnectContext): Promise<ConnectedCamera> => {
   const {connection, enter} = context;
   const scan = new Scan(connection, 'usb');
   for (;;) {
@@ -101,7 +104,7 @@ const findHandheld = async ({
   return present.find(isWanted)!;
 };
 
-const handheld = async (context: ConnectContext): Promise<CameraInfo> => {
+const handheld = async (context: ConnectContext): Promise<ConnectedCamera> => {
   const {connection, requestNearbyAccess, enter, report} = context;
   enter('connecting');
   if (!(await prompting(context, requestNearbyAccess))) {
@@ -127,7 +130,7 @@ const handheld = async (context: ConnectContext): Promise<CameraInfo> => {
 const emulator = async ({
   connection,
   enter,
-}: ConnectContext): Promise<CameraInfo> => {
+}: ConnectContext): Promise<ConnectedCamera> => {
   enter('connecting');
   return connectTo(connection, await new Scan(connection, 'emulator').first());
 };

@@ -37,14 +37,14 @@ export const TINY_JPEG = Uint8Array.from(
   character => character.charCodeAt(0),
 );
 
-const countOf = (celsius: number) =>
+const countFor = (celsius: number) =>
   celsius === -Infinity ? 0 : sense(Math.min(celsius, 1000));
 
 export const exposeScene = (scene: Scene): Exposure => {
   const {width, height, backgroundC, spotC = backgroundC, points = []} = scene;
-  const values = new Uint16Array(width * height).fill(countOf(backgroundC));
+  const values = new Uint16Array(width * height).fill(countFor(backgroundC));
   for (const point of [{...CENTRE, celsius: spotC}, ...points]) {
-    values[indexAt(scene, point)] = countOf(point.celsius);
+    values[indexAt(scene, point)] = countFor(point.celsius);
   }
   return {
     ...SCRIPTED_IDENTITY,

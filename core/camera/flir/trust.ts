@@ -1,7 +1,7 @@
 /** How far temperatures can be trusted. */
-export type Calibration = 'exact' | 'rough' | 'unusable';
+export type Trust = 'exact' | 'rough' | 'unusable';
 
-const BY_NUC_STATE = new Map<string, Calibration>([
+const BY_NUC_STATE = new Map<string, Trust>([
   ['VALID_RAD', 'exact'],
   ['DESIRED', 'exact'],
   ['PROGRESS', 'unusable'],
@@ -11,5 +11,5 @@ const BY_NUC_STATE = new Map<string, Calibration>([
 ]);
 
 /** A state that the SDK does not vouch for, or that is new to us, is rough. */
-export const calibrationIn = (nucState: string): Calibration =>
+export const trustIn = (nucState: string): Trust =>
   BY_NUC_STATE.get(nucState) ?? 'rough';
