@@ -12,6 +12,7 @@ import {Provider} from 'react-redux';
 import {persistStore} from 'redux-persist';
 import {PersistGate} from 'redux-persist/integration/react';
 import {Cover} from '../components/Cover';
+import {ErrorBoundary} from '../components/ErrorBoundary';
 import type {Host} from '../core/host';
 import type {ScreenName, Screens} from '../helpers/navigation';
 import {ScreenId} from '../helpers/navigation';
@@ -28,6 +29,7 @@ import {ProjectEditor} from './project-editor/ProjectEditor';
 import {Archived} from './projects/Archived';
 import {Projects} from './projects/Projects';
 import {Rescue} from './rescue/Rescue';
+import {ScreenFailure} from './screen-failure/ScreenFailure';
 import {Search} from './search/Search';
 import {Settings} from './settings/Settings';
 
@@ -79,9 +81,18 @@ export const registerScreens = (host: Host): void => {
     string,
     FC<object>,
   ][]) {
+    const fallback = (error: unknown, retry: () => void) => (
+      <ScreenFailure
+        error={error}
+        isFirst={Screen === Projects}
+        onRetry={retry}
+      />
+    );
     const Root: FC<NavigationProps> = ({componentId, ...props}) => (
       <Providers id={componentId}>
-        <Screen {...props} />
+        <ErrorBoundary fallback={fallback}>
+          <Screen {...props} />
+        </ErrorBoundary>
       </Providers>
     );
     Navigation.registerComponent(name, () => Root);

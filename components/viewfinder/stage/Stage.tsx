@@ -6,6 +6,7 @@ import {fitWithin} from '../../../core/thermal/grid';
 import {useServices, useStoreSelector} from '../../../store/hooks';
 import {selectUnit} from '../../../store/settings';
 import {Action} from '../../Action';
+import {ErrorBoundary} from '../../ErrorBoundary';
 import {Readouts} from '../../thermal/Readouts';
 import {useViewed, useViewfinder} from '../context';
 import {strings} from '../strings';
@@ -67,9 +68,11 @@ export const Stage: FC<StageProps> = ({onEditScale, children}) => {
           style={styles.room}
           onLayout={({nativeEvent}) => setRoom(nativeEvent.layout)}>
           {width > 0 && !isLost && (
-            <PointGestures size={size}>
-              <MarkedPicture size={size} />
-            </PointGestures>
+            <ErrorBoundary onError={() => viewfinder.setPictureLost(true)}>
+              <PointGestures size={size}>
+                <MarkedPicture size={size} />
+              </PointGestures>
+            </ErrorBoundary>
           )}
           {isLost ? <Lost /> : children}
         </View>
@@ -83,8 +86,9 @@ const styles = StyleSheet.create({
   stage: {flex: 1, minHeight: 0, flexDirection: 'row'},
   room: {
     flex: 1,
+    minWidth: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    overflow: 'hidden',
+    marginLeft: 10,
   },
 });
