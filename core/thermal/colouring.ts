@@ -1,5 +1,5 @@
 import type {SkShader} from '@shopify/react-native-skia';
-import mapValues from 'lodash-es/mapValues';
+import memoize from 'lodash-es/memoize';
 import {toExactCode} from './grid';
 import type {PictureStyle, SkiaKit} from './painter';
 import type {Palette} from './palettes';
@@ -29,13 +29,13 @@ export type Colouring = (
  * a gradient whose x is a grid's code. The caller disposes of it.
  */
 export const createColouring = (skia: SkiaKit): Colouring => {
-  const palettes = mapValues(PALETTES, palette => coloursOf(skia, palette));
+  const coloursFor = memoize((palette: Palette) => coloursOf(skia, palette));
   return ({palette, stopsC}) => {
     const {lowC, highC} = endsOf(stopsC);
     return skia.Skia.Shader.MakeLinearGradient(
       {x: toExactCode(lowC), y: 0},
       {x: toExactCode(highC), y: 0},
-      palettes[palette],
+      coloursFor(PALETTES[palette]),
       STOP_FRACTIONS.map(
         fraction => (valueAlong(stopsC, fraction) - lowC) / (highC - lowC),
       ),

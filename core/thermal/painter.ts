@@ -41,7 +41,10 @@ export interface Loupe {
 /** Lets the screen draw in the middle of long work. */
 export type Pause = () => Promise<void>;
 
-/** Draws frames in one colouring, for the screen and for saved files. */
+/**
+ * Draws frames in one colouring, for the screen and for saved files. It calls
+ * Skia only as it draws, so making one cannot fail.
+ */
 export interface Painter {
   /** For the screen. The caller disposes of the picture. */
   record(
@@ -59,5 +62,6 @@ export interface Painter {
     style: PictureStyle,
     pause: Pause,
   ): Promise<Uint8Array>;
+  /** Frees what it holds. It can still draw. */
   dispose(): void;
 }

@@ -2,6 +2,7 @@ import type {
   FilterMode,
   SkCanvas,
   SkImage,
+  SkRuntimeEffect,
   SkShader,
 } from '@shopify/react-native-skia';
 import {createColouring} from './colouring';
@@ -87,11 +88,12 @@ const aimLoupe = (
 // Skia counts references, so a picture outlives the objects drawn into it.
 export const createPainter = (skia: SkiaKit): Painter => {
   const {Skia} = skia;
-  const [thermalEffect, msxEffect] = [THERMAL_SHADER, MSX_SHADER].map(source =>
-    orThrow(Skia.RuntimeEffect.Make(source), 'a shader'),
-  );
+  let effects: Record<string, SkRuntimeEffect> = {};
   const colouring = createColouring(skia);
   let latest: {jpeg: Uint8Array; photo: Photo | null} | undefined;
+
+  const effectOf = (source: string) =>
+    (effects[source] ??= orThrow(Skia.RuntimeEffect.Make(source), 'a shader'));
 
   const photoOf = ({photoJpeg: jpeg}: Subject): Photo | null => {
     if (jpeg && latest?.jpeg !== jpeg) {
@@ -103,7 +105,7 @@ export const createPainter = (skia: SkiaKit): Painter => {
   };
 
   const withEdges = (thermal: SkShader, photo: Photo, size: Size) =>
-    msxEffect.makeShaderWithChildren(msxUniforms(size, photo.size), [
+    effectOf(MSX_SHADER).makeShaderWithChildren(msxUniforms(size, photo.size), [
       thermal,
       photo.shader,
     ]);
@@ -132,7 +134,7 @@ export const createPainter = (skia: SkiaKit): Painter => {
           skia.FilterMode.Nearest,
         );
         const thermal = disposeLater(
-          thermalEffect.makeShaderWithChildren(
+          effectOf(THERMAL_SHADER).makeShaderWithChildren(
             thermalUniforms(size, grid, endsOf(style.stopsC)),
             [disposeLater(codes), disposeLater(colouring(style))],
           ),
@@ -189,8 +191,8 @@ export const createPainter = (skia: SkiaKit): Painter => {
     dispose: () => {
       latest?.photo?.shader.dispose();
       latest = undefined;
-      thermalEffect.dispose();
-      msxEffect.dispose();
+      Object.values(effects).forEach(effect => effect.dispose());
+      effects = {};
     },
   };
 };

@@ -19,3 +19,8 @@ jest.mock('react-native/Libraries/Utilities/BackHandler', () => ({
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({
   findNodeHandle: () => 1,
 }));
+
+// The gesture and sheet libraries earn this from StrictMode. It is theirs to mend.
+const {error} = console;
+console.error = (...parts) =>
+  /^%s is deprecated in StrictMode/.test(parts[0]) || error(...parts);

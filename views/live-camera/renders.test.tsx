@@ -1,20 +1,20 @@
 import {screen} from '@testing-library/react-native';
-import countBy from 'lodash-es/countBy';
 import {outside, pass, startLive} from '../testing/app';
 
-const mockCreated = [];
+const mockRendered = new Set();
 const mockPictures = [];
 
-// Whatever renders makes elements, and in a test build each element goes through here.
+// Whatever renders makes elements, and a debug build notes who made each.
 jest.mock('react/jsx-runtime', () => {
   const runtime = jest.requireActual('react/jsx-runtime');
-  const counted =
+  const noted =
     create =>
-    (type, ...rest) => {
-      mockCreated.push(type);
-      return create(type, ...rest);
+    (...parts) => {
+      const element = create(...parts);
+      mockRendered.add(element._owner?.type);
+      return element;
     };
-  return {...runtime, jsx: counted(runtime.jsx), jsxs: counted(runtime.jsxs)};
+  return {...runtime, jsx: noted(runtime.jsx), jsxs: noted(runtime.jsxs)};
 });
 
 jest.mock('../../core/thermal/skiaPainter', () => ({
@@ -28,8 +28,12 @@ jest.mock('../../core/thermal/skiaPainter', () => ({
   }),
 }));
 
-const nameOf = type =>
-  type.displayName ?? type.name ?? (type.type && nameOf(type.type));
+/** By name, without React Native's own. */
+const renderedComponents = () =>
+  [...mockRendered]
+    .map(type => type?.displayName ?? type?.name)
+    .filter(name => name && !['View', 'Text'].includes(name))
+    .sort();
 
 beforeEach(() => (mockPictures.length = 0));
 
@@ -37,24 +41,20 @@ test('a frame renders the picture, its markers and the figures, and nothing else
   const {camera} = await startLive({
     script: {paced: false, scene: {spotC: 30}},
   });
-  mockCreated.length = 0;
+  mockRendered.clear();
   await outside(() => camera.show({spotC: 35}));
-  const names = mockCreated
-    .filter(type => typeof type === 'function' || type.type)
-    .map(nameOf);
-  // Every component that is rendered, or offered new props, is in this list.
-  expect(countBy(names)).toEqual({
-    Readouts: 1,
-    Drawing: 1,
-    Markers: 1,
-    MarkerShape: 3,
-    PictureLabel: 1,
-    ScaleBar: 1,
-    PaletteGradient: 1,
-    ChromeText: 17,
-    Text: 17,
-    View: 18,
-  });
+  expect(renderedComponents()).toEqual([
+    'ChromeText',
+    'Drawing',
+    'MarkedPicture',
+    'Markers',
+    'PictureLabel',
+    'Readouts',
+    'ScaleBar',
+    'ScaleEnd',
+    'ViewedBar',
+    'ViewedReadouts',
+  ]);
   expect(screen.getByLabelText('High 35.0 °C')).toBeOnTheScreen();
 });
 

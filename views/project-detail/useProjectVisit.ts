@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
+import {useIsMounted} from '../../helpers/useIsMounted';
 import {leaveProject, setForeground} from '../../store/cameraActions';
 import {useStoreDispatch} from '../../store/hooks';
 
@@ -9,13 +10,16 @@ import {useStoreDispatch} from '../../store/hooks';
  */
 export const useProjectVisit = (): void => {
   const dispatch = useStoreDispatch();
+  const isMounted = useIsMounted();
   useEffect(() => {
     const listener = AppState.addEventListener('change', state =>
       dispatch(setForeground(state !== 'background')),
     );
+    // By then, effects that were only run again have mounted the screen again.
+    const leaveIfClosed = () => isMounted.current || dispatch(leaveProject());
     return () => {
       listener.remove();
-      dispatch(leaveProject());
+      void Promise.resolve().then(leaveIfClosed);
     };
-  }, [dispatch]);
+  }, [dispatch, isMounted]);
 };

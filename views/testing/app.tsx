@@ -1,4 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {Activity, StrictMode} from 'react';
 import {AppState} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import {ScriptedCamera} from '../../core/camera/testing/scriptedCamera';
@@ -62,6 +63,22 @@ export const chooseFromMenu = async (project, action) => {
   await pass();
 };
 
+// StrictMode runs each effect twice as its component mounts.
+const App = ({mode = 'visible'}) => (
+  <StrictMode>
+    <Activity mode={mode}>
+      <ScreenStack />
+    </Activity>
+  </StrictMode>
+);
+
+/** Cleans up every effect of the open screens and runs it again, as Fast Refresh does. */
+export const rerunEffects = async () => {
+  screen.rerender(<App mode="hidden" />);
+  screen.rerender(<App />);
+  await pass();
+};
+
 /** Shows the app on a host, as a start of the app does. */
 export const boot = async host => {
   registerScreens(host);
@@ -70,7 +87,7 @@ export const boot = async host => {
       root: {stack: {children: [{component: {name: 'Projects'}}]}},
     }),
   );
-  render(<ScreenStack />);
+  render(<App />);
   await pass();
 };
 

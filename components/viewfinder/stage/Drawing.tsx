@@ -1,5 +1,6 @@
 import {SkiaPictureView} from '@shopify/react-native-skia';
-import {useEffect, useMemo, useState} from 'react';
+import type {SkPicture} from '@shopify/react-native-skia';
+import {memo, useEffect, useLayoutEffect, useState} from 'react';
 import type {FC} from 'react';
 import type {Size} from '../../../core/thermal/grid';
 import type {Loupe} from '../../../core/thermal/painter';
@@ -12,6 +13,9 @@ interface DrawingProps {
   loupe?: Loupe;
 }
 
+/** Skia's view draws again each time that it renders. */
+const PictureView = memo(SkiaPictureView);
+
 /**
  * The view takes its own hold on a picture as it gets it, on this thread. So the
  * one before can be disposed of at once, however far behind the UI thread is.
@@ -21,12 +25,16 @@ export const Drawing: FC<DrawingProps> = ({size, loupe}) => {
   const analysis = useViewed(viewfinder => viewfinder.analysis);
   const {skia} = useServices().host;
   const [painter] = useState(() => createPainter(skia));
-  const picture = useMemo(
-    () =>
-      analysis && painter.record(analysis.subject, analysis.style, size, loupe),
-    [painter, analysis, size, loupe],
-  );
-  useEffect(() => () => picture?.dispose(), [picture]);
+  const [picture, setPicture] = useState<SkPicture>();
+
+  useLayoutEffect(() => {
+    const recorded = analysis
+      ? painter.record(analysis.subject, analysis.style, size, loupe)
+      : undefined;
+    setPicture(recorded);
+    return () => recorded?.dispose();
+  }, [painter, analysis, size, loupe]);
   useEffect(() => painter.dispose, [painter]);
-  return <SkiaPictureView picture={picture ?? undefined} style={size} />;
+
+  return <PictureView picture={picture} style={size} />;
 };
