@@ -1,7 +1,7 @@
 import {array, string} from 'yup';
 import type {ArraySchema, StringSchema} from 'yup';
 import {oneLine} from './oneLine';
-import {distinctTags} from './text';
+import {distinctTags} from './tags';
 
 /** The limit counts characters, so an emoji is one and not two. */
 export const textSchema = (
