@@ -13,7 +13,6 @@ export const strings = {
   keepEditing: 'Keep editing',
   tags: 'Tags',
   tagsHint: 'Separate tags with commas',
-  changeSign: 'Plus or minus',
   presets: 'Choose a material',
   lowEmissivity:
     'Reflections dominate at this emissivity. Stick electrical tape on the surface and measure the tape at 0.96.',

@@ -1,14 +1,9 @@
 import {useField} from 'formik';
-import {useRef} from 'react';
 import type {FC} from 'react';
-import {StyleSheet} from 'react-native';
-import {IconButton} from 'react-native-paper';
 import type {Entry, Quantity} from '../../core/thermal/quantity';
 import {formatAmount, suffixOf} from '../../core/thermal/quantity';
 import type {Unit} from '../../core/thermal/units';
-import {flipSign, isSigned} from '../../core/thermal/units';
-import {RADIUS, TOUCH} from '../../helpers/theme';
-import {strings} from '../strings';
+import {SIGNED_KEYBOARD} from './signedKeyboard';
 import {TextBox} from './TextBox';
 
 interface NumberFieldProps {
@@ -18,47 +13,23 @@ interface NumberFieldProps {
 }
 
 export const NumberField: FC<NumberFieldProps> = ({name, quantity, unit}) => {
-  const [{value}, , {setValue}] = useField<Entry>(name);
-  const text =
-    typeof value === 'number' ? formatAmount(quantity, value, unit) : value;
+  const [{value}, {initialValue = value}, {setValue}] = useField<Entry>(name);
+  const show = (entry: Entry) =>
+    typeof entry === 'number' ? formatAmount(quantity, entry, unit) : entry;
   const suffix = suffixOf(quantity, unit);
-  // Typing replaces a field's whole text, which must not undo the ± before it.
-  const minusPressed = useRef(false);
-  const type = (typed: string) => {
-    const keepsMinus = minusPressed.current && !isSigned(typed);
-    minusPressed.current = false;
-    void setValue(keepsMinus ? flipSign(typed) : typed);
-  };
-  const changeSign = () => {
-    const flipped = flipSign(text);
-    minusPressed.current = isSigned(flipped);
-    void setValue(flipped);
-  };
   return (
     <TextBox
       name={name}
       label={suffix ? `${quantity.label} (${suffix})` : quantity.label}
-      keyboardType="decimal-pad"
+      keyboardType={quantity.min < 0 ? SIGNED_KEYBOARD : 'decimal-pad'}
+      autoCorrect={false}
       returnKeyType="done"
       selectTextOnFocus
-      value={text}
-      onChangeText={type}
-      beside={
-        // The number pad of iOS has no minus.
-        quantity.min < 0 && (
-          <IconButton
-            icon="plus-minus-variant"
-            mode="contained"
-            accessibilityLabel={strings.changeSign}
-            onPress={changeSign}
-            style={styles.sign}
-          />
-        )
+      value={show(value)}
+      // What is shown is rounded, so typing it again must not replace what is stored.
+      onChangeText={typed =>
+        setValue(typed === show(initialValue) ? initialValue : typed)
       }
     />
   );
 };
-
-const styles = StyleSheet.create({
-  sign: {width: TOUCH, height: TOUCH, borderRadius: RADIUS, margin: 0},
-});

@@ -4,8 +4,8 @@ import {
 } from '@gorhom/bottom-sheet';
 import {useFormikContext} from 'formik';
 import {useEffect, useEffectEvent, useRef} from 'react';
-import type {ComponentProps, FC, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import type {ComponentProps, FC} from 'react';
+import {StyleSheet} from 'react-native';
 import type {TextInput as NativeInput} from 'react-native';
 import {TextInput} from 'react-native-paper';
 import type {TextInputProps} from 'react-native-paper';
@@ -17,7 +17,6 @@ export interface TextBoxProps extends Omit<TextInputProps, 'label' | 'error'> {
   name: string;
   label: string;
   required?: boolean;
-  beside?: ReactNode;
 }
 
 /** The last save for which a field took the focus, by its errors. Saves can share them. */
@@ -30,13 +29,7 @@ const renderInSheet: TextInputProps['render'] = props => (
 );
 
 /** An underlined input. When a save is refused, the first wrong one takes the focus. */
-export const TextBox: FC<TextBoxProps> = ({
-  name,
-  label,
-  required,
-  beside,
-  ...rest
-}) => {
+export const TextBox: FC<TextBoxProps> = ({name, label, required, ...rest}) => {
   const {getFieldMeta, setFieldTouched, errors, submitCount, isSubmitting} =
     useFormikContext();
   const {muted} = useRoles();
@@ -65,32 +58,23 @@ export const TextBox: FC<TextBoxProps> = ({
 
   return (
     <FieldFrame label={label} required={required} error={error}>
-      <View style={styles.row}>
-        <TextInput
-          ref={input}
-          dense
-          aria-label={label}
-          error={Boolean(error)}
-          placeholderTextColor={muted}
-          onBlur={() => setFieldTouched(name)}
-          style={styles.box}
-          contentStyle={styles.content}
-          {...(inSheet && {render: renderInSheet})}
-          {...rest}
-        />
-        {beside}
-      </View>
+      <TextInput
+        ref={input}
+        dense
+        aria-label={label}
+        error={Boolean(error)}
+        placeholderTextColor={muted}
+        onBlur={() => setFieldTouched(name)}
+        style={styles.box}
+        contentStyle={styles.content}
+        {...(inSheet && {render: renderInSheet})}
+        {...rest}
+      />
     </FieldFrame>
   );
 };
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'flex-end', gap: 8},
-  box: {
-    flex: 1,
-    minWidth: 0,
-    backgroundColor: 'transparent',
-    paddingHorizontal: 0,
-  },
+  box: {backgroundColor: 'transparent', paddingHorizontal: 0},
   content: {minHeight: TOUCH, paddingTop: 14, paddingBottom: 12},
 });

@@ -1,14 +1,22 @@
 import mapValues from 'lodash-es/mapValues';
+import round from 'lodash-es/round';
 import {mixed} from 'yup';
 import type {MixedSchema} from 'yup';
 import type {Unit} from './units';
-import {formatNumber, fromUnit, parseNumber, toUnit, unitSign} from './units';
+import {
+  formatNumber,
+  fromUnit,
+  LENGTH_UNITS,
+  parseNumber,
+  toUnit,
+  unitSign,
+} from './units';
 
 /** A number that users may type, and its limits as stored. */
 export interface Quantity {
   label: string;
-  /** Temperatures are stored in °C and shown in the user's unit. */
-  suffix: 'temperature' | 'm' | '%' | '';
+  /** Temperatures are stored in °C and lengths in metres, and both are shown in the user's unit. */
+  suffix: 'temperature' | 'length' | '%' | '';
   min: number;
   max: number;
 }
@@ -19,18 +27,49 @@ export interface Quantity {
  */
 export type Entry = number | string;
 
-export const suffixOf = ({suffix}: Quantity, unit: Unit): string =>
-  suffix === 'temperature' ? unitSign(unit) : suffix;
+/** How a quantity is shown and typed in the user's unit. */
+interface Notation {
+  sign: string;
+  decimals: number;
+  fromStored(stored: number): number;
+  toStored(shown: number): number;
+}
+
+const notationOf = ({suffix}: Quantity, unit: Unit): Notation => {
+  switch (suffix) {
+    case 'temperature':
+      return {
+        sign: unitSign(unit),
+        decimals: 2,
+        fromStored: celsius => toUnit(celsius, unit),
+        toStored: degrees => fromUnit(degrees, unit),
+      };
+    case 'length': {
+      const {sign, metres} = LENGTH_UNITS[unit];
+      return {
+        sign,
+        decimals: unit === 'F' ? 2 : 3,
+        fromStored: stored => stored / metres,
+        toStored: shown => round(shown * metres, 9),
+      };
+    }
+    default:
+      return {sign: suffix, decimals: 3, fromStored: Number, toStored: Number};
+  }
+};
+
+export const suffixOf = (quantity: Quantity, unit: Unit): string =>
+  notationOf(quantity, unit).sign;
 
 /** A stored value in the user's unit, without its suffix. */
 export const formatAmount = (
   quantity: Quantity,
   value: number,
   unit: Unit,
-): string =>
-  quantity.suffix === 'temperature'
-    ? formatNumber(toUnit(value, unit), 2)
-    : formatNumber(value, 3);
+): string => {
+  const {fromStored, decimals} = notationOf(quantity, unit);
+  return formatNumber(fromStored(value), decimals);
+};
 
 export const formatQuantity = (
   quantity: Quantity,
@@ -39,21 +78,29 @@ export const formatQuantity = (
 ): string =>
   `${formatAmount(quantity, value, unit)} ${suffixOf(quantity, unit)}`.trim();
 
+/** Whatever its limits. Text that is no number stays as it is. */
+export const inStoredUnit = (
+  quantity: Quantity,
+  entry: Entry,
+  unit: Unit,
+): Entry => {
+  const typed = typeof entry === 'string' ? parseNumber(entry) : NaN;
+  return Number.isNaN(typed)
+    ? entry
+    : notationOf(quantity, unit).toStored(typed);
+};
+
 /** Checks an `Entry`, and casts it to the number to store. */
 export const quantitySchema = (
   quantity: Quantity,
   unit: Unit,
 ): MixedSchema<number> => {
-  const {label, suffix, min, max} = quantity;
-  const read = (text: string) =>
-    fromUnit(parseNumber(text), suffix === 'temperature' ? unit : 'C');
+  const {label, min, max} = quantity;
   return mixed<number>()
     .transform(entry =>
-      typeof entry === 'string'
-        ? entry.trim()
-          ? read(entry)
-          : undefined
-        : entry,
+      typeof entry === 'string' && !entry.trim()
+        ? undefined
+        : inStoredUnit(quantity, entry, unit),
     )
     .required(`${label} is required`)
     .test((value, {createError}) => {

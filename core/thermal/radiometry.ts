@@ -23,7 +23,7 @@ export const RADIOMETRY_QUANTITIES: Record<keyof Radiometry, Quantity> = {
     min: -50,
     max: 200,
   },
-  distanceM: {label: 'Distance', suffix: 'm', min: 0.2, max: 100},
+  distanceM: {label: 'Distance', suffix: 'length', min: 0.2, max: 100},
   airC: {label: 'Air temperature', suffix: 'temperature', min: -40, max: 60},
   humidityPct: {label: 'Humidity', suffix: '%', min: 0, max: 100},
 };

@@ -1,4 +1,4 @@
-import {flipSign, formatDegrees, fromUnit, parseNumber} from './units';
+import {formatDegrees, formatRoughLength, fromUnit, parseNumber} from './units';
 
 test.each([
   ['0,85', 0.85],
@@ -36,12 +36,7 @@ test('typed °F land exactly on whole °C', () => {
   expect([69.8, 248, -4].map(f => fromUnit(f, 'F'))).toEqual([21, 120, -20]);
 });
 
-test('flips the sign of typed text', () => {
-  expect(['5', '−5', ' -5', '+5', ''].map(flipSign)).toEqual([
-    '−5',
-    '5',
-    '5',
-    '−5',
-    '−',
-  ]);
+test('a rough length is in feet with °F', () => {
+  expect(formatRoughLength(4.4, 'C')).toBe('4 m');
+  expect(formatRoughLength(4.4, 'F')).toBe('14 ft');
 });

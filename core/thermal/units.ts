@@ -16,6 +16,12 @@ export const spanInUnit = (celsius: number, unit: Unit): number =>
 export const fromUnit = (value: number, unit: Unit): number =>
   unit === 'F' ? round(((value - 32) * 5) / 9, 9) : value;
 
+/** Those who measure in °F measure in feet. */
+export const LENGTH_UNITS: Record<Unit, {sign: string; metres: number}> = {
+  C: {sign: 'm', metres: 1},
+  F: {sign: 'ft', metres: 0.3048},
+};
+
 const withMinus = (text: string): string => text.replace('-', '−');
 
 /** At most `decimals` places, with no trailing zeros and a true minus sign. */
@@ -36,6 +42,10 @@ export const formatDegrees = (celsius: number, unit: Unit): string =>
 export const formatTemperature = (celsius: number, unit: Unit): string =>
   `${formatNumber(toUnit(celsius, unit), 2)} ${unitSign(unit)}`;
 
+/** In whole metres or feet: "16 ft". */
+export const formatRoughLength = (metres: number, unit: Unit): string =>
+  `${Math.round(metres / LENGTH_UNITS[unit].metres)} ${LENGTH_UNITS[unit].sign}`;
+
 /** A number as people type it: "0,85", ".85", " 0.85 ", "−5". Else NaN. */
 export const parseNumber = (text: string): number => {
   const plain = text
@@ -44,12 +54,4 @@ export const parseNumber = (text: string): number => {
     .replace(/^[−–]/, '-')
     .replace(',', '.');
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
-};
-
-export const isSigned = (text: string): boolean => /^\s*[-+−–]/.test(text);
-
-/** Typed text with its minus sign added or taken away. */
-export const flipSign = (text: string): string => {
-  const digits = text.trim().replace(/^[-+−–]/, '');
-  return /^\s*[-−–]/.test(text) ? digits : `−${digits}`;
 };

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
 import {resetScreens} from '../../testing/screens/index';
 import {boot, field, goLive, shoot, startLive, tap, type} from '../testing/app';
@@ -69,12 +69,35 @@ test('swiping the sheet down with a refused value gives the error that Done give
   ).toBeOnTheScreen();
 });
 
-test('± and then a number typed over the field give a negative number', async () => {
+test('only the fields that can be negative get a keyboard with a minus', async () => {
+  await startLive();
+  await tap(/^Radiometry/);
+  const labels = screen
+    .getAllByDisplayValue(/./)
+    .filter(({props}) => props.keyboardType !== 'decimal-pad')
+    .map(({props}) => [props['aria-label'], props.keyboardType]);
+  expect(labels).toEqual([
+    ['Reflected temperature (°C)', 'numbers-and-punctuation'],
+    ['Air temperature (°C)', 'numbers-and-punctuation'],
+  ]);
+});
+
+test('a temperature has the sign that was typed, whatever came before', async () => {
   const {camera} = await startLive();
   await tap(/^Radiometry/);
-  fireEvent.press(screen.getAllByRole('button', {name: 'Plus or minus'})[0]);
-  await type('Reflected temperature (°C)', '5');
-  expect(camera.settings.radiometry.reflectedC).toBe(-5);
-  await type('Reflected temperature (°C)', '7');
-  expect(camera.settings.radiometry.reflectedC).toBe(7);
+  for (const celsius of [8, -8, 12, -5, -15]) {
+    await type('Reflected temperature (°C)', String(celsius));
+    await type('Humidity (%)', String(50 + celsius));
+    expect(camera.settings.radiometry.reflectedC).toBe(celsius);
+  }
+});
+
+test('with °F a distance is typed and shown in feet, and stored in metres', async () => {
+  const {images} = await startLive({unit: 'F'});
+  await setLive('Distance (ft)', '10');
+  await shoot(1);
+  expect(await images()).toMatchObject([{distanceM: 3.048}]);
+  await tap('Back');
+  await tap(/^Image 1,/);
+  expect(screen.getByText('10 ft')).toBeOnTheScreen();
 });

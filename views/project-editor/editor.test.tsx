@@ -103,16 +103,18 @@ test('a save that fails keeps the form, and can be tried again', async () => {
   expect(button(/^Loft,/)).toBeOnTheScreen();
 });
 
-test('editing in °F changes only the temperature that was typed', async () => {
+test('editing in °F changes only the value that was changed', async () => {
   const defaultRadiometry = {...FACTORY_RADIOMETRY, airC: 21.3777};
   const {workspace} = await startApp({projects: [{defaultRadiometry}]});
   await chooseFahrenheit();
   await tap(/^Panel A,/);
   await tap('Edit');
   await type('Reflected temperature (°F)', '50');
+  await type('Distance (ft)', '3.2');
+  await type('Distance (ft)', '3.28');
   await tap('Save');
   expect(await workspace.projects.list('active')).toMatchObject([
-    {defaultRadiometry: {reflectedC: 10, airC: 21.3777}},
+    {defaultRadiometry: {reflectedC: 10, airC: 21.3777, distanceM: 1}},
   ]);
   expect(screen.getByText('50 °F')).toBeOnTheScreen();
 });

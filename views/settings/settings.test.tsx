@@ -53,6 +53,35 @@ test('each setting takes effect, and survives a restart', async () => {
   await expectSettingsInForce(camera);
 });
 
+test('switching the unit converts a typed distance, and changes no other', async () => {
+  const {workspace} = await startApp();
+  await tap('Settings');
+  await type('Distance (m)', '150');
+  await tap('°F');
+  expect(field('Distance (ft)')).toHaveDisplayValue('492.13');
+  await tap('Save');
+  expect(
+    screen.getByText('Distance must be from 0.66 to 328.08 ft'),
+  ).toBeOnTheScreen();
+  await type('Distance (ft)', '7');
+  for (const name of [
+    '°C',
+    '°F',
+    'Save',
+    'Settings',
+    '°C',
+    'Save',
+    'New project',
+  ]) {
+    await tap(name);
+  }
+  await type('Project name', 'Loft');
+  await tap('Save');
+  expect(await workspace.projects.list()).toMatchObject([
+    {defaultRadiometry: {...FACTORY_RADIOMETRY, distanceM: 2.1336}},
+  ]);
+});
+
 test('settings stored by version 1 open', async () => {
   await AsyncStorage.setItem('persist:settings', JSON.stringify(STORED_V1));
   const {camera} = await startApp();

@@ -2,6 +2,7 @@ export const strings = {
   title: 'Settings',
   display: 'Display',
   unit: 'Temperature unit',
+  unitHint: 'With °F, distances are in feet.',
   palette: 'Default palette',
   camera: 'Camera',
   autoNuc: 'Automatic calibration (NUC)',
