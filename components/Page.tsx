@@ -8,7 +8,7 @@ interface PageProps {
   topBar: ReactNode;
   /** Stays under the thumb while the rest scrolls. Toasts appear above it. */
   footer?: ReactNode;
-  /** Takes the place of the floating toast. */
+  /** Takes the place of the toast. */
   toast?: ReactNode;
   black?: boolean;
   children: ReactNode;

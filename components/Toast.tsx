@@ -5,6 +5,7 @@ import {TOUCH} from '../helpers/theme';
 import {strings} from './strings';
 import {useNotice} from './useNotice';
 
+/** News floats, and goes by itself. A problem stays, so it takes room of its own and covers nothing. */
 export const Toast: FC = () => {
   const {notice, dismiss} = useNotice();
   return (
@@ -20,7 +21,7 @@ export const Toast: FC = () => {
         }
         onDismiss={dismiss}
         pointerEvents={notice.problem ? 'auto' : 'none'}
-        wrapperStyle={styles.wrapper}>
+        wrapperStyle={[styles.wrapper, notice.problem && styles.inFlow]}>
         {notice.text}
       </Snackbar>
     )
@@ -30,5 +31,6 @@ export const Toast: FC = () => {
 const styles = StyleSheet.create({
   // The page is already clear of the system's bars.
   wrapper: {paddingBottom: 0, paddingHorizontal: 0},
+  inFlow: {position: 'relative'},
   dismiss: {minHeight: TOUCH},
 });
