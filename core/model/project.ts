@@ -1,3 +1,5 @@
+import maxBy from 'lodash-es/maxBy';
+import omitBy from 'lodash-es/omitBy';
 import type {Radiometry} from '../thermal/radiometry';
 
 export const INSPECTION_TYPE_LABELS = {
@@ -64,7 +66,7 @@ export type ProjectStatus = 'active' | 'archived';
 export interface Project extends ProjectFields {
   id: string;
   status: ProjectStatus;
-  /** Set on the live screen since the defaults were last changed. */
+  /** The values in force, once one was set on the live screen. */
   liveRadiometry: Radiometry | null;
   createdAt: string;
   /** The last change to the project's fields or to any of its images. */
@@ -82,6 +84,23 @@ export interface ProjectSummary extends Project {
 
 export const radiometryInForce = (project: Project): Radiometry =>
   project.liveRadiometry ?? project.defaultRadiometry;
+
+/** A default that is changed comes into force. The other values stay as last set. */
+export const liveRadiometryUnder = (
+  newDefaults: Radiometry,
+  {defaultRadiometry, liveRadiometry}: Project,
+): Radiometry | null =>
+  liveRadiometry && {
+    ...liveRadiometry,
+    ...omitBy(
+      newDefaults,
+      (value, key) => value === defaultRadiometry[key as keyof Radiometry],
+    ),
+  };
+
+/** Of the project that was created last. */
+export const latestInspector = (projects: Project[]): string =>
+  maxBy(projects, ({createdAt}) => Date.parse(createdAt))?.inspectorName ?? '';
 
 export const ARCHIVED_MESSAGE =
   'This project is archived. Unarchive it to add images.';

@@ -9,6 +9,7 @@ import type {
   ProjectStatus,
   ProjectSummary,
 } from '../model/project';
+import {liveRadiometryUnder} from '../model/project';
 import {projectSchema} from '../model/projectSchema';
 import {newId, timestamp} from '../model/stamps';
 import type {Radiometry} from '../thermal/radiometry';
@@ -71,10 +72,11 @@ export class ProjectStore {
     return this.database.transact(async query => {
       const stored = await readProject(query, id);
       const fields = checked(fieldsSchema, typed);
-      const project = {...stored, ...fields};
-      if (!isEqual(fields.defaultRadiometry, stored.defaultRadiometry)) {
-        project.liveRadiometry = null;
-      }
+      const project = {
+        ...stored,
+        ...fields,
+        liveRadiometry: liveRadiometryUnder(fields.defaultRadiometry, stored),
+      };
       if (!isEqual(project, stored) || stored.unreadableFields.length > 0) {
         await PROJECTS.update(query, id, project);
         await markChanged(query, id);
@@ -82,7 +84,7 @@ export class ProjectStore {
     });
   }
 
-  /** It stays in force until it is set again, or new defaults are saved. */
+  /** Each value stays in force until it is set again, here or in the defaults. */
   setLiveRadiometry(id: string, liveRadiometry: Radiometry): Promise<void> {
     return this.database.transact(query =>
       PROJECTS.update(query, id, {liveRadiometry}),

@@ -1,11 +1,20 @@
+import differenceWith from 'lodash-es/differenceWith';
+import isEqual from 'lodash-es/isEqual';
 import type {FC} from 'react';
+import {Text} from 'react-native-paper';
 import {FactList} from '../../components/FactList';
 import {Group} from '../../components/Group';
 import {Muted} from '../../components/Muted';
 import {formatImageCount} from '../../core/model/edition';
 import {projectFacts, radiometryFacts} from '../../core/model/facts';
 import type {ProjectSummary} from '../../core/model/project';
-import {describeProjectDamage, FIELD_GROUPS} from '../../core/model/project';
+import {
+  describeProjectDamage,
+  FIELD_GROUPS,
+  FIELD_LABELS,
+  radiometryInForce,
+} from '../../core/model/project';
+import {joinTags} from '../../core/model/tags';
 import {joinParts} from '../../helpers/format';
 import {useStoreSelector} from '../../store/hooks';
 import {selectLimits, selectUnit} from '../../store/settings';
@@ -20,6 +29,12 @@ export const ProjectHeadline: FC<SummaryProps> = ({project}) => {
     project.imageCount,
     useStoreSelector(selectLimits),
   );
+  const unit = useStoreSelector(selectUnit);
+  const setLive = differenceWith(
+    radiometryFacts(radiometryInForce(project), unit),
+    radiometryFacts(project.defaultRadiometry, unit),
+    isEqual,
+  );
   return (
     <Group>
       <Muted numberOfLines={2}>
@@ -29,6 +44,7 @@ export const ProjectHeadline: FC<SummaryProps> = ({project}) => {
           project.siteName,
         )}
       </Muted>
+      {setLive.length > 0 && <Muted>{strings.inForce(setLive)}</Muted>}
       {project.unreadableFields.length > 0 && (
         <Muted role="alert">{describeProjectDamage(project)}</Muted>
       )}
@@ -40,11 +56,18 @@ export const ProjectFacts: FC<SummaryProps> = ({project}) => {
   const unit = useStoreSelector(selectUnit);
   return (
     <>
+      {project.conclusion ? (
+        <Group title={FIELD_LABELS.conclusion}>
+          <Text variant="bodyMedium" selectable>
+            {project.conclusion}
+          </Text>
+        </Group>
+      ) : null}
       <FactList
         title={strings.project}
         facts={[
           {label: strings.name, value: project.name},
-          {label: strings.tags, value: project.tags.join(', ')},
+          {label: strings.tags, value: joinTags(project.tags)},
         ].filter(({value}) => value)}
       />
       {FIELD_GROUPS.map(({title, fields}) => (

@@ -1,3 +1,5 @@
+import type {Fact} from '../../core/model/facts';
+
 export const strings = {
   capture: 'Capture',
   edit: 'Edit',
@@ -5,6 +7,8 @@ export const strings = {
   noImages: 'No images yet',
   noImagesDetail: 'Images appear here with their readings.',
   radiometry: 'Default radiometry',
+  inForce: (facts: Fact[]): string =>
+    `In force instead of the defaults: ${facts.map(({label, value}) => `${label} ${value}`).join(', ')}`,
   project: 'Project',
   name: 'Name',
   tags: 'Tags',

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import type {FC} from 'react';
 import {PendingPage} from '../../components/PendingPage';
+import {latestInspector} from '../../core/model/project';
 import {blankProject} from '../../core/model/projectSchema';
 import type {Screens} from '../../helpers/navigation';
 import {useStoreSelector} from '../../store/hooks';
@@ -11,7 +12,13 @@ import {strings} from './strings';
 
 const NewProject: FC = () => {
   const {defaultRadiometry} = useStoreSelector(selectPreferences);
-  const [fields] = useState(() => blankProject(defaultRadiometry));
+  // The list under this screen has already read both.
+  const active = records.useProjectsQuery('active').data ?? [];
+  const archived = records.useProjectsQuery('archived').data ?? [];
+  const [fields] = useState(() => ({
+    ...blankProject(defaultRadiometry),
+    inspectorName: latestInspector([...active, ...archived]),
+  }));
   const [create] = records.useCreateProjectMutation();
   return <ProjectForm title={strings.newTitle} fields={fields} save={create} />;
 };
