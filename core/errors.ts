@@ -4,6 +4,7 @@ export type AppErrorCode =
   | 'image_limit'
   | 'project_archived'
   | 'not_found'
+  | 'image_unreadable'
   | 'invalid_input'
   | 'not_adjustable'
   | 'database_newer'
@@ -22,6 +23,9 @@ export class AppError extends Error {
 
 export const storageFull = (): AppError =>
   new AppError('storage_full', 'Not enough storage');
+
+export const isStorageFull = (error: unknown): boolean =>
+  error instanceof AppError && error.code === 'storage_full';
 
 export const messageOf = (error: unknown): string =>
   (error as Partial<Error> | undefined)?.message ?? String(error);

@@ -1,12 +1,15 @@
 // The records of a plain ZIP (no ZIP64) whose entries are stored, not deflated.
 import {clamp} from 'date-fns/clamp';
+import {strFromU8} from 'fflate';
 import sumBy from 'lodash-es/sumBy';
+import {viewOf} from '../bytes';
 import {AppError} from '../errors';
 
 export interface ZipEntry {
   /** ASCII, which every reader decodes alike. */
   name: string;
-  modified: Date;
+  /** As `dosTime` gives it. */
+  modified: number;
   sizeBytes: number;
   crc32: number;
   /** Where its local header starts. */
@@ -15,7 +18,7 @@ export interface ZipEntry {
 
 const LOCAL_HEADER_BYTES = 30;
 const DIRECTORY_HEADER_BYTES = 46;
-const END_RECORD_BYTES = 22;
+export const END_RECORD_BYTES = 22;
 const MAX_ENTRIES = 0xffff;
 const MAX_BYTES = 0xffffffff;
 /** 1.0, and as "made by" also MS-DOS, whose attributes may all be zero. */
@@ -48,7 +51,7 @@ export const assertFitsZip = (entries: Sized[]): void => {
 };
 
 /** Local time in steps of two seconds, within the years that the field holds. */
-const dosTime = (moment: Date): number => {
+export const dosTime = (moment: Date): number => {
   const date = clamp(moment, {
     start: new Date(1980, 0, 1),
     end: new Date(2107, 11, 31, 23, 59, 58),
@@ -75,7 +78,7 @@ const header = (
   const view = new DataView(bytes.buffer);
   view.setUint32(0, signature, true);
   view.setUint16(at, VERSION, true);
-  view.setUint32(at + 6, dosTime(entry.modified), true);
+  view.setUint32(at + 6, entry.modified, true);
   view.setUint32(at + 10, entry.crc32, true);
   view.setUint32(at + 14, entry.sizeBytes, true);
   view.setUint32(at + 18, entry.sizeBytes, true);
@@ -111,4 +114,26 @@ export const directory = (entries: ZipEntry[], offset: number): Uint8Array => {
   view.setUint32(at + 12, length, true);
   view.setUint32(at + 16, offset, true);
   return bytes;
+};
+
+export const directoryOffsetIn = (endRecord: Uint8Array): number =>
+  viewOf(endRecord).getUint32(16, true);
+
+/** What `directory` was made from. Damaged bytes give entries that make other bytes. */
+export const entriesIn = (bytes: Uint8Array): ZipEntry[] => {
+  const view = viewOf(bytes);
+  const entries: ZipEntry[] = [];
+  for (let at = 0; at + DIRECTORY_HEADER_BYTES < bytes.length; ) {
+    const nameAt = at + DIRECTORY_HEADER_BYTES;
+    const end = nameAt + view.getUint16(at + 28, true);
+    entries.push({
+      name: strFromU8(bytes.subarray(nameAt, end), true),
+      modified: view.getInt32(at + 12, true),
+      crc32: view.getUint32(at + 16, true),
+      sizeBytes: view.getUint32(at + 20, true),
+      offset: view.getUint32(at + 42, true),
+    });
+    at = end;
+  }
+  return entries;
 };

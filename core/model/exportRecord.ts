@@ -6,7 +6,7 @@ export interface ExportRecord {
   /** Null where damage has cost it. */
   createdAt: string | null;
   sizeBytes: number;
-  /** Null for a ZIP of format 1 that can no longer be read. */
+  /** Null in format 1. */
   imageCount: number | null;
   /** Equal for two ZIPs of one day that hold the same. Null in format 1. */
   fingerprint: string | null;

@@ -7,6 +7,8 @@ import isPlainObject from 'lodash-es/isPlainObject';
 export interface Column<Value> {
   /** Stored as JSON text, in a column with "Json" after the field's name. */
   json?: boolean;
+  /** Fields that older JSON lacks, with their values there. */
+  laterFields?: object;
   holds(value: unknown): value is Value;
 }
 
@@ -65,7 +67,8 @@ export const recordOf = <Fields>(columns: Columns<Fields>): Column<Fields> =>
       ),
   );
 
-export const json = <Value>(column: Column<Value>): Column<Value> => ({
+export const json = <Value>(column: Column<Value>, laterFields?: Partial<Value>): Column<Value> => ({
   ...column,
   json: true,
+  laterFields,
 });

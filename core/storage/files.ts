@@ -17,6 +17,8 @@ export interface Files {
   create(path: string): Promise<FileWriter>;
   /** The whole file, spanning its whole buffer, or null if there is none. */
   read(path: string): Promise<Uint8Array | null>;
+  /** So many bytes from `position`, which must all lie within the file. */
+  readPart(path: string, position: number, length: number): Promise<Uint8Array>;
   /** In bytes, or null if there is no such file. */
   sizeOf(path: string): Promise<number | null>;
   /** Renames durably, making the target's folders. The target must not exist. */

@@ -11,13 +11,16 @@ export const zipFolder = (id: string): string => `exports/${id}`;
 export const RESCUE_FOLDER = zipFolder('rescue');
 
 /** By the disk alone. On a desktop, the user's own files may lie among them. */
-export const listImageFolders = async (files: Files): Promise<string[]> =>
-  (await files.list('images'))
-    .filter(name => ID.test(name))
-    .sort()
-    .map(imageFolder);
+const listOwnFolders = async (files: Files, parent: string) =>
+  (await files.list(parent)).filter(name => ID.test(name)).sort();
 
-/** Every file of an image, its adjusted pictures included. */
+export const listImageFolders = async (files: Files): Promise<string[]> =>
+  (await listOwnFolders(files, 'images')).map(imageFolder);
+
+export const listZipFolders = async (files: Files): Promise<string[]> =>
+  (await listOwnFolders(files, 'exports')).map(zipFolder);
+
+/** Those of an image's adjustment too. */
 export const listFilesUnder = async (
   files: Files,
   folder: string,

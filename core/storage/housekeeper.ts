@@ -4,6 +4,7 @@ import type {Database, Query} from './database';
 import type {Files} from './files';
 import {listImageFolders, RESCUE_FOLDER} from './folders';
 import {drawingOnReserve, keepReserve} from './reserve';
+import {guardOldImages} from './rowUpgrades';
 import {clearScratchFiles} from './scratch';
 
 /** A damaged row must not make a sweep take more than one image or ZIP. */
@@ -35,12 +36,15 @@ export class Housekeeper {
     return this.turn.runExclusive(job);
   }
 
-  /** Clears what an interrupted run left behind. */
+  /** Clears what an interrupted run left behind, and ends an upgrade. */
   async start(): Promise<void> {
     await clearScratchFiles(this.files);
     await this.removeRescue();
     await this.sweep();
-    await keepReserve(this.files);
+    // Checks take room too, and must leave enough of it to delete.
+    if (await keepReserve(this.files)) {
+      await guardOldImages(this.database).catch(leaveForLater);
+    }
   }
 
   /**
@@ -63,10 +67,10 @@ export class Housekeeper {
   }
 
   /** Takes its turn to remove rows, and then the folders that they owned. */
-  discard(removeRows: (query: Query) => Promise<void>): Promise<void> {
+  discard<Result>(removeRows: (query: Query) => Promise<Result>): Promise<Result> {
     return this.exclusively(async () => {
       try {
-        await drawingOnReserve(this.files, () =>
+        return await drawingOnReserve(this.files, () =>
           this.database.transact(removeRows),
         );
       } finally {

@@ -1,9 +1,11 @@
-import partition from 'lodash-es/partition';
 import pick from 'lodash-es/pick';
+import {AppError} from '../errors';
 import type {ThermalImage, UnreadableImage} from '../model/image';
 import {PATH_FIELDS} from '../model/image';
 import type {Query} from './database';
 import type {FileCheck} from './files';
+import {passesRowCheck} from './rowCheck';
+import type {SqlRow} from './sql';
 import {found} from './table';
 import {FILE_CHECKS, IMAGES} from './tables';
 
@@ -13,39 +15,42 @@ export interface ProjectImages {
   unreadable: UnreadableImage[];
 }
 
+export const toImages = (rows: SqlRow[]): ProjectImages => {
+  const result: ProjectImages = {images: [], unreadable: []};
+  for (const row of rows) {
+    const {fields, unreadable} = IMAGES.read(row);
+    if (unreadable.length === 0 && passesRowCheck(row)) {
+      result.images.push(fields as ThermalImage);
+    } else {
+      const left = pick(fields, 'id', 'number', 'notes', ...PATH_FIELDS);
+      result.unreadable.push(left as UnreadableImage);
+    }
+  }
+  return result;
+};
+
+export const selectImages = (query: Query, projectId: string): Promise<SqlRow[]> =>
+  query('SELECT * FROM images WHERE projectId = ? ORDER BY sequence', [projectId]);
+
 export const readImages = async (
   query: Query,
   projectId: string,
-): Promise<ProjectImages> => {
-  const rows = await query(
-    'SELECT * FROM images WHERE projectId = ? ORDER BY sequence',
-    [projectId],
-  );
-  const [sound, damaged] = partition(
-    rows.map(row => IMAGES.read(row)),
-    ({unreadable}) => unreadable.length === 0,
-  );
-  return {
-    images: sound.map(({fields}) => fields as ThermalImage),
-    unreadable: damaged.map(
-      ({fields}) =>
-        pick(
-          fields,
-          'id',
-          'number',
-          'notes',
-          ...PATH_FIELDS,
-        ) as UnreadableImage,
-    ),
-  };
-};
+): Promise<ProjectImages> => toImages(await selectImages(query, projectId));
 
 export const readImage = async (
   query: Query,
   id: string,
 ): Promise<ThermalImage> => {
-  const rows = await query('SELECT * FROM images WHERE id = ?', [id]);
-  return found('image', IMAGES.readSound(rows));
+  const {images, unreadable} = toImages(
+    await query('SELECT * FROM images WHERE id = ?', [id]),
+  );
+  if (unreadable.length > 0) {
+    throw new AppError(
+      'image_unreadable',
+      'This image’s record is damaged. An export still takes its files.',
+    );
+  }
+  return found('image', images);
 };
 
 /** What the files of an image, or of a project's images, measured when saved. */

@@ -17,8 +17,9 @@ import type {Database, Query} from './database';
 import type {FileCheck, StoredFile} from './files';
 import type {Housekeeper} from './housekeeper';
 import type {ProjectImages} from './imageRows';
-import {readChecks, readImage, readImages} from './imageRows';
+import {readChecks, readImage, readImages, toImages} from './imageRows';
 import {markChanged, readProject, takeImageNumber} from './projectRows';
+import {writeRowCheck} from './rowCheck';
 import {found} from './table';
 import {FILE_CHECKS, IMAGE_TEXTS, IMAGES, RENDITION_FIELDS} from './tables';
 
@@ -83,12 +84,11 @@ export class ImageStore {
         await query(`SELECT ${IMAGE_TEXTS.columnList} FROM images`),
       );
       const ids = texts.filter(matches).map(({id}) => id);
-      return IMAGES.readSound(
-        await query(
-          'SELECT * FROM images WHERE id IN (SELECT value FROM json_each(?)) ORDER BY sequence',
-          [JSON.stringify(ids)],
-        ),
+      const rows = await query(
+        'SELECT * FROM images WHERE id IN (SELECT value FROM json_each(?)) ORDER BY sequence',
+        [JSON.stringify(ids)],
       );
+      return toImages(rows).images;
     });
   }
 
@@ -105,6 +105,7 @@ export class ImageStore {
       const imageCount = (await this.countIfFree(query, projectId)) + 1;
       const image = {...draft, number: await takeImageNumber(query, projectId)};
       await IMAGES.insert(query, image, {folder});
+      await writeRowCheck(query, id);
       await addChecks(query, id, checks);
       await markChanged(query, projectId);
       return {image, imageCount};
@@ -140,6 +141,7 @@ export class ImageStore {
       await IMAGES.update(query, id, change, {
         adjustedFolder: adjustment?.folder ?? null,
       });
+      await writeRowCheck(query, id);
       await markChanged(query, image.projectId);
       return {...image, ...change};
     });

@@ -1,6 +1,7 @@
 /**
  * Entry n takes a database from schema version n to n + 1, in one transaction.
- * A released entry never changes: append a new one.
+ * What a released entry gives never changes: append a new one. It must fit on
+ * a full disk, so it rewrites no image's row: rowUpgrades.ts does that.
  */
 export const MIGRATIONS: string[][] = [
   [
@@ -127,12 +128,6 @@ export const MIGRATIONS: string[][] = [
     'ALTER TABLE images ADD adjustedAt TEXT',
     'ALTER TABLE images ADD asCapturedJson TEXT',
     'ALTER TABLE images ADD adjustedFolder TEXT',
-    // Each image keeps the number that it showed, and its linear scale.
-    `UPDATE images SET
-      scaleStopsCJson = json_array(scaleLowC, scaleHighC),
-      number = (SELECT count(*) FROM images AS earlier
-        WHERE earlier.projectId = images.projectId
-        AND earlier.sequence <= images.sequence)`,
     `CREATE TRIGGER imageAdjusted AFTER UPDATE OF adjustedFolder ON images BEGIN
       INSERT INTO leftovers
         SELECT OLD.adjustedFolder WHERE OLD.adjustedFolder IS NOT NULL;
@@ -148,9 +143,6 @@ export const MIGRATIONS: string[][] = [
 
     'ALTER TABLE images ADD spotBoxJson TEXT',
     'ALTER TABLE images ADD referenceBoxJson TEXT',
-    // It is a second copy of those columns, and must gain each new one too.
-    `UPDATE images SET asCapturedJson =
-      json_insert(asCapturedJson, '$.spotBox', NULL, '$.referenceBox', NULL)
-      WHERE json_valid(asCapturedJson)`,
+    'ALTER TABLE images ADD rowCheck TEXT',
   ],
 ];

@@ -1,4 +1,4 @@
-import {AppError, messageOf} from '../errors';
+import {AppError, isStorageFull, messageOf} from '../errors';
 import type {Limits} from '../model/edition';
 import {Database, unreadableDatabase} from './database';
 import type {Files} from './files';
@@ -6,6 +6,7 @@ import {Housekeeper} from './housekeeper';
 import {ImageStore} from './imageStore';
 import {ProjectStore} from './projectStore';
 import {drawingOnReserve} from './reserve';
+import {numberOldImages} from './rowUpgrades';
 import {prepareSchema} from './schema';
 import type {SqlDriver} from './sql';
 import {ZipStore} from './zipStore';
@@ -31,10 +32,19 @@ const connect = async (storage: Storage): Promise<Database> => {
   let opened: Database | undefined;
   try {
     const database = (opened = new Database(await storage.openDatabase()));
-    await drawingOnReserve(storage.files, () => prepareSchema(database));
+    await drawingOnReserve(storage.files, async () => {
+ await prepareSchema(database);
+ await numberOldImages(database);
+});
     return database;
   } catch (error) {
     await opened?.close().catch(() => {});
+    if (isStorageFull(error)) {
+      throw new AppError(
+        'storage_full',
+        'Not enough storage to open the projects. Free a megabyte or two on this device, and try again. Nothing is lost.',
+      );
+    }
     throw error instanceof AppError
       ? error
       : unreadableDatabase(messageOf(error));

@@ -1,6 +1,7 @@
 // Deleting a row, or upgrading the database, takes room for SQLite's journal.
-// This file holds that room back, so that both still work on a full disk.
-import {AppError} from '../errors';
+// This file holds that room back, so that both still work on a full disk. Both
+// can be done in small steps, so it need not grow with what is stored.
+import {isStorageFull} from '../errors';
 import type {Files} from './files';
 import {withScratchFile} from './scratch';
 import {writeFile} from './writeFile';
@@ -10,7 +11,8 @@ const NAME = 'room';
 const PATH = `${FOLDER}/${NAME}`;
 const BYTES = 512 * 1024;
 
-export const keepReserve = async (files: Files): Promise<void> => {
+/** Resolves to whether the room is held. */
+export const keepReserve = async (files: Files): Promise<boolean> => {
   try {
     if (!(await files.list(FOLDER)).includes(NAME)) {
       await withScratchFile(files, async path => {
@@ -18,8 +20,10 @@ export const keepReserve = async (files: Files): Promise<void> => {
         await files.move(path, PATH);
       });
     }
+    return true;
   } catch {
     // There is no room to hold back now. Each start and deletion tries again.
+    return false;
   }
 };
 
@@ -29,7 +33,7 @@ export const drawingOnReserve = <Result>(
   job: () => Promise<Result>,
 ): Promise<Result> =>
   job().catch(async error => {
-    if (!(error instanceof AppError && error.code === 'storage_full')) {
+    if (!isStorageFull(error)) {
       throw error;
     }
     await files.remove(PATH);

@@ -1,6 +1,6 @@
 import {strToU8} from 'fflate';
 import {crc32} from '../crc32';
-import {AppError} from '../errors';
+import {AppError, isStorageFull} from '../errors';
 import type {Database, Query} from './database';
 import {unreadableDatabase} from './database';
 import {MIGRATIONS} from './migrations';
@@ -62,8 +62,13 @@ export const prepareSchema = async (
   );
   await database.run(runAll(SETTINGS));
   if (found === 1) {
-    // Version 1 did not overwrite what was deleted.
-    await database.run(runAll(['VACUUM']));
+    // Version 1 did not overwrite what was deleted. Doing it now takes room
+    // for a second database, the lack of which must not keep the projects shut.
+    await database.run(runAll(['VACUUM'])).catch(error => {
+      if (!isStorageFull(error)) {
+        throw error;
+      }
+    });
   }
   for (let version = found; version < migrations.length; version++) {
     await database.transact(async query => {

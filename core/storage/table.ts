@@ -10,9 +10,13 @@ export interface ReadRow<Fields> {
   unreadable: (keyof Fields)[];
 }
 
-const decode = ({json}: Column<unknown>, stored: SqlValue): unknown => {
+const decode = ({json, laterFields}: Column<unknown>, stored: SqlValue): unknown => {
+  if (!json || typeof stored !== 'string') {
+    return stored;
+  }
   try {
-    return json && typeof stored === 'string' ? JSON.parse(stored) : stored;
+    const value = JSON.parse(stored);
+    return laterFields ? {...laterFields, ...value} : value;
   } catch {
     return undefined;
   }

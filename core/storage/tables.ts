@@ -92,6 +92,9 @@ const RENDITION: Columns<Rendition> = {
 };
 export const RENDITION_FIELDS = Object.keys(RENDITION) as (keyof Rendition)[];
 
+/** Each field that database 2 lacked, as an image that was adjusted earlier has it. */
+const LATER_RENDITION_FIELDS = {spotBox: null, referenceBox: null};
+
 const TEXTS = {id: TEXT, projectId: TEXT, notes: TEXT, tags: TAGS};
 
 /** The part of an image that Search looks through. */
@@ -114,7 +117,7 @@ export const IMAGES = new Table<ThermalImage>('images', {
   radiometricPath: TEXT,
   gridNotes: json(recordOf(GRID_NOTES)),
   adjustedAt: orNull(MOMENT),
-  asCaptured: json(orNull(recordOf(RENDITION))),
+  asCaptured: json(orNull(recordOf(RENDITION)), LATER_RENDITION_FIELDS),
 });
 
 export const FILE_CHECKS = new Table<StoredFile>('imageFiles', {

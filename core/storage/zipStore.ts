@@ -1,12 +1,12 @@
 import type {ExportRecord} from '../model/exportRecord';
 import type {ProjectSummary} from '../model/project';
-import type {Database} from './database';
+import type {Database, Query} from './database';
 import type {FileCheck} from './files';
 import type {Housekeeper} from './housekeeper';
 import type {ProjectImages} from './imageRows';
-import {readChecks, readImages} from './imageRows';
+import {readChecks, readImages, selectImages} from './imageRows';
 import {readProject} from './projectRows';
-import type {SqlValue} from './sql';
+import type {SqlRow} from './sql';
 import {found} from './table';
 import {EXPORTS} from './tables';
 
@@ -16,6 +16,18 @@ export interface ProjectRows extends ProjectImages {
   /** By stored path. */
   checks: Map<string, FileCheck>;
 }
+
+/** A project's rows as SQLite gives them, damaged or not. */
+interface RawRows {
+  project: SqlRow;
+  images: SqlRow[];
+  exports: SqlRow[];
+}
+
+const selectZips = (query: Query, projectId: string) =>
+  query('SELECT * FROM exports WHERE projectId = ? ORDER BY sequence DESC', [
+    projectId,
+  ]);
 
 export class ZipStore {
   constructor(
@@ -31,9 +43,26 @@ export class ZipStore {
     }));
   }
 
+  readRawRows(id: string): Promise<RawRows> {
+    return this.database.run(async query => ({
+      project: found(
+        'project',
+        await query('SELECT * FROM projects WHERE id = ?', [id]),
+      ),
+      images: await selectImages(query, id),
+      exports: await selectZips(query, id),
+    }));
+  }
+
   /** The latest first. */
   list(projectId: string): Promise<ExportRecord[]> {
-    return this.select('projectId = ? ORDER BY sequence DESC', [projectId]);
+    return this.database.run(async query => {
+      const rows = await selectZips(query, projectId);
+      // Its other columns hold any value of their type.
+      return rows.map(
+        row => ({createdAt: null, ...EXPORTS.read(row).fields}) as ExportRecord,
+      );
+    });
   }
 
   /** The record takes over `folder`, which must hold its ZIP. */
@@ -47,35 +76,6 @@ export class ZipStore {
     return this.housekeeper.discard(async query => {
       found('ZIP', await query('SELECT 1 FROM exports WHERE id = ?', [id]));
       await query('DELETE FROM exports WHERE id = ?', [id]);
-    });
-  }
-
-  /** Those from database 1, which did not record what a ZIP holds. */
-  listUncounted(): Promise<ExportRecord[]> {
-    return this.select('imageCount IS NULL');
-  }
-
-  /** Records the numbers of a ZIP's images, so that none is given again. */
-  setImageNumbers(
-    {id, projectId}: ExportRecord,
-    numbers: number[],
-  ): Promise<void> {
-    return this.database.transact(async query => {
-      await EXPORTS.update(query, id, {imageCount: numbers.length});
-      await query(
-        'UPDATE projects SET lastImageNumber = max(lastImageNumber, ?) WHERE id = ?',
-        [Math.max(0, ...numbers), projectId],
-      );
-    });
-  }
-
-  private select(where: string, params?: SqlValue[]): Promise<ExportRecord[]> {
-    return this.database.run(async query => {
-      const rows = await query(`SELECT * FROM exports WHERE ${where}`, params);
-      // Its other columns hold any value of their type.
-      return rows.map(
-        row => ({createdAt: null, ...EXPORTS.read(row).fields}) as ExportRecord,
-      );
     });
   }
 }

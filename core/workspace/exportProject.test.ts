@@ -121,6 +121,10 @@ describe('a second export', () => {
     ['midnight', () => jest.useFakeTimers({now: Date.now() + 24 * 3600e3})],
     ['an update of the viewer', () => (site.host.viewerTemplate += ' ')],
     ['the loss of the ZIP', () => site.host.files.remove(first.filePath)],
+    [
+      'a flipped bit in the ZIP',
+      () => (site.host.files.contents.get(first.filePath)[999] ^= 1),
+    ],
   ])('is a new ZIP after %s', async (_, change) => {
     await change();
     expect((await site.exportZip()).outcome).toBe('created');

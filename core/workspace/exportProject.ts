@@ -1,4 +1,5 @@
 import noop from 'lodash-es/noop';
+import {checkZip} from '../export/checkZip';
 import type {ContentsOptions} from '../export/contents';
 import {fingerprintOf, gatherContents} from '../export/contents';
 import type {Damage} from '../export/manifest';
@@ -16,7 +17,7 @@ export interface ExportOptions extends Omit<ContentsOptions, 'exportedAt'> {
 }
 
 export type ExportResult =
-  /** With `unchanged`, the latest ZIP already held all of it. */
+  /** With `unchanged`, the latest ZIP held all of it, and passed its check. */
   | {outcome: 'created' | 'unchanged'; record: ExportRecord; damaged: Damage[]}
   /** No ZIP was made. */
   | {outcome: 'damaged'; damaged: Damage[]};
@@ -51,7 +52,7 @@ export const exportProject = (
     const [latest] = await zips.list(projectId);
     if (
       latest?.fingerprint === fingerprint &&
-      latest.sizeBytes === (await files.sizeOf(latest.filePath))
+      !(await checkZip(files, latest.filePath))
     ) {
       return {outcome: 'unchanged', record: latest, damaged};
     }

@@ -5,7 +5,6 @@ import type {Repository} from '../storage/repository';
 import {openRepository} from '../storage/repository';
 import type {Painter} from '../thermal/painter';
 import {createPainter} from '../thermal/skiaPainter';
-import {countOldZips} from './oldZips';
 
 export type WorkspaceHost = Omit<
   Host,
@@ -25,7 +24,6 @@ export const openWorkspace = async (
 ): Promise<Workspace> => {
   const limits = LIMITS[edition];
   const repository = await openRepository(host, limits);
-  await countOldZips(host.files, repository.zips);
   const painter = createPainter(host.skia);
   return {
     ...repository,

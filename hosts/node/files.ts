@@ -39,6 +39,13 @@ export const createFiles = (root: string): Files => {
     create: stored => writing(() => createWriter(locate(stored))),
     read: stored =>
       unlessMissing(readFile(locate(stored)).then(wholeBytes), null),
+    readPart: async (stored, position, length) => {
+      const handle = await open(locate(stored));
+      const {buffer, bytesRead} = await handle
+        .read(new Uint8Array(length), 0, length, position)
+        .finally(() => handle.close());
+      return buffer.subarray(0, bytesRead);
+    },
     sizeOf: stored =>
       unlessMissing(
         stat(locate(stored)).then(({size}) => size),

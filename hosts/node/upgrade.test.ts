@@ -2,7 +2,7 @@ import {execFileSync} from 'node:child_process';
 import {cpSync, readFileSync} from 'node:fs';
 import path from 'node:path';
 import Sqlite from 'better-sqlite3';
-import pick from 'lodash-es/pick';
+import {checkZip} from '../../core/export/checkZip';
 import {DATABASE_FILE} from '../../core/storage/folders';
 import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
 import {adjust, openImage, restoreCaptured} from '../../core/workspace/adjust';
@@ -10,6 +10,7 @@ import {capture} from '../../core/workspace/capture';
 import {exportProject} from '../../core/workspace/exportProject';
 import {choicesOf} from '../../core/workspace/rendition';
 import {captureRequest} from '../../core/workspace/testing/samples';
+import {pathsOf} from '../../core/workspace/testing/site';
 import {openWorkspace} from '../../core/workspace/workspace';
 import {describeNeeding, SHARED} from '../../testing/needs';
 import {createNodeHost} from './host';
@@ -41,58 +42,103 @@ test('the upgrade overwrites what version 1 had deleted', async () => {
   expect(stored().includes('SECRET')).toBe(false);
 });
 
-describeNeeding(['../shared'], 'the released format 1', () => {
-  const source = path.join(SHARED, 'format-1');
+const BOXES = {
+  spot: {reads: 'hottest', left: 0, top: 0, right: 1, bottom: 1},
+  reference: {reads: 'average', left: 0.1, top: 0.1, right: 0.3, bottom: 0.3},
+};
 
-  test('opens with every value and file unchanged, and can be adjusted and put back', async () => {
-    const released = JSON.parse(
-      readFileSync(path.join(source, 'project.json'), 'utf8'),
-    );
-    const dataDir = copyOf(source);
-    const workspace = await open(dataDir);
-    const {id} = released.project;
+describeNeeding(['../shared'], 'what a released version stored', () =>
+  describe.each([
+    ['format-1', 4],
+    ['format-2', 5],
+  ])('%s', (name, nextNumber) => {
+    const source = path.join(SHARED, name);
+    let released, dataDir, workspace, id;
+    beforeEach(async () => {
+      released = JSON.parse(
+        readFileSync(path.join(source, 'project.json'), 'utf8'),
+      );
+      ({id} = released.project);
+      dataDir = copyOf(source);
+      workspace = await open(dataDir);
+    });
+    afterEach(() => workspace.close());
+
     const exported = async () => {
       const {record} = await exportProject(workspace, id, {unit: 'C'});
       return manifestAt(path.join(dataDir, record.filePath));
     };
-    expect(await workspace.zips.list(id)).toMatchObject([{imageCount: 3}]);
-    const upgraded = await exported();
-    expect(upgraded).toMatchObject(pick(released, 'project', 'images'));
-    for (const image of upgraded.images) {
-      expect(image.scaleStopsC).toEqual([image.scaleLowC, image.scaleHighC]);
-      const opened = await openImage(workspace, image.id);
-      await adjust(workspace, opened, {
-        ...choicesOf(opened.image),
-        radiometry: FACTORY_RADIOMETRY,
+    const expectUnchanged = files => {
+      const bytesIn = (folder, file) => readFileSync(path.join(folder, file));
+      expect(
+        files.filter(
+          file => !bytesIn(dataDir, file).equals(bytesIn(source, file)),
+        ),
+      ).toEqual([]);
+    };
+    const storedFiles = () =>
+      filesUnder(source).filter(file => file !== DATABASE_FILE);
+
+    test('opens with every value and file unchanged, and its ZIP can be shared', async () => {
+      const zips = await workspace.zips.list(id);
+      expect(zips).toHaveLength(1);
+      expect(await checkZip(workspace.host.files, zips[0].filePath)).toBeNull();
+      expect(await exported()).toMatchObject({
+        project: {...released.project, conclusion: ''},
+        images: released.images.map(image => ({
+          scaleStopsC: [image.scaleLowC, image.scaleHighC],
+          ...image,
+          spotBox: null,
+          referenceBox: null,
+        })),
+        damaged: [],
       });
-    }
-    expect((await exported()).images[0]).toMatchObject({
-      maxC: expect.closeTo(87.8, 1),
-      capturedRadiometry: {emissivity: 0.65},
+      expectUnchanged(storedFiles());
+      const {image} = await capture(workspace, captureRequest(id));
+      expect(image.number).toBe(nextNumber);
     });
 
-    await Promise.all(
-      upgraded.images.map(image => restoreCaptured(workspace, image.id)),
-    );
-    expect((await exported()).images).toEqual(upgraded.images);
-    await workspace.close();
-    for (const file of filesUnder(source).filter(
-      name => name !== DATABASE_FILE,
-    )) {
-      expect(
-        readFileSync(path.join(dataDir, file)).equals(
-          readFileSync(path.join(source, file)),
-        ),
-      ).toBe(true);
-    }
-  });
+    test('its figures are guarded from the upgrade on', async () => {
+      runSql(dataDir, 'UPDATE images SET minC = minC * 2 WHERE number = 1');
+      expect((await workspace.images.ofProject(id)).unreadable).toMatchObject([
+        {number: 1},
+      ]);
+    });
 
-  test('never gives again a number that only its ZIP still holds', async () => {
-    const dataDir = copyOf(source);
-    runSql(dataDir, 'DELETE FROM images WHERE sequence > 1');
-    const workspace = await open(dataDir);
-    const [{id}] = await workspace.projects.list();
-    expect((await capture(workspace, captureRequest(id))).image.number).toBe(4);
-    await workspace.close();
-  });
-});
+    test('its images are adjusted, with boxes, and go back to how they were captured', async () => {
+      const {images} = await workspace.images.ofProject(id);
+      for (const image of images) {
+        await adjust(workspace, await openImage(workspace, image.id), {
+          ...choicesOf(image),
+          radiometry: FACTORY_RADIOMETRY,
+          points: BOXES,
+        });
+      }
+      const adjusted = (await exported()).images;
+      expect(adjusted).toMatchObject(
+        adjusted.map(({maxC}) => ({
+          spotC: maxC,
+          spotBox: BOXES.spot,
+          referenceBox: BOXES.reference,
+          capturedRadiometry: {emissivity: 0.65},
+        })),
+      );
+      expect(adjusted[0].maxC).toBeCloseTo(87.8, 1);
+
+      for (const image of images) {
+        await restoreCaptured(workspace, image.id);
+      }
+      const restored = (await workspace.images.ofProject(id)).images;
+      expect(restored).toEqual(
+        images.map(image => ({
+          ...image,
+          ...image.asCaptured,
+          adjustedAt: null,
+          asCaptured: null,
+        })),
+      );
+      expect(restored[0].maxC).toBeCloseTo(111.3, 1);
+      expectUnchanged(restored.flatMap(pathsOf));
+    });
+  }),
+);

@@ -50,6 +50,9 @@ export const files: Files = {
       ? base64.decode(await fs.readFile(absolute(path), 'base64'))
       : null,
 
+  readPart: async (path, position, length) =>
+    base64.decode(await fs.read(absolute(path), length, position, 'base64')),
+
   sizeOf: async path =>
     (await fs.exists(absolute(path)))
       ? (await fs.stat(absolute(path))).size

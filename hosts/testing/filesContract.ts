@@ -32,6 +32,15 @@ export const describeFilesContract = (
       expect((await files.read('tmp/a')).buffer.byteLength).toBe(3);
     });
 
+    test('reads a part of a file, and gives its size', async () => {
+      await put('tmp/a', 1, 2, 3, 4, 5);
+      expect([...(await files.readPart('tmp/a', 1, 2))]).toEqual([2, 3]);
+      expect([...(await files.readPart('tmp/a', 3, 2))]).toEqual([4, 5]);
+      await expect(files.readPart('tmp/none', 0, 1)).rejects.toBeDefined();
+      expect(await files.sizeOf('tmp/a')).toBe(5);
+      expect(await files.sizeOf('tmp/none')).toBeNull();
+    });
+
     test('tells a missing file from an empty one', async () => {
       await (await files.create('tmp/empty')).finish();
       expect(await contentOf('tmp/empty')).toEqual([]);

@@ -67,6 +67,7 @@ export const withFaults = (files, driver) => {
       files: {
         create,
         read: plain('read'),
+        readPart: plain('readPart'),
         sizeOf: plain('sizeOf'),
         move: plain('move'),
         remove: plain('remove'),

@@ -42,6 +42,14 @@ export class MemoryFiles implements Files {
     return this.contents.get(path)?.slice() ?? null;
   }
 
+  async readPart(path, position, length) {
+    const bytes = this.contents.get(path);
+    if (!(position >= 0 && length > 0 && position + length <= bytes?.length)) {
+      throw new Error(`Read outside ${path}`);
+    }
+    return bytes.slice(position, position + length);
+  }
+
   async sizeOf(path) {
     return this.contents.get(path)?.length ?? null;
   }

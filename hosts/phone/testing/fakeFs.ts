@@ -75,6 +75,12 @@ export const write = async (file, text, position, encoding) => {
 export const readFile = async (file, encoding) =>
   fs.readFileSync(file).toString(encoding === 'base64' ? 'base64' : 'utf8');
 
+export const read = async (file, length, position, encoding) =>
+  fs
+    .readFileSync(file)
+    .subarray(position, position + length)
+    .toString(encoding === 'base64' ? 'base64' : 'utf8');
+
 export const stat = async file => ({size: fs.statSync(file).size});
 
 export const moveFile = async (from, to) => {

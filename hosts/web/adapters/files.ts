@@ -10,6 +10,12 @@ import {
   reportingFullQuota,
 } from './opfs';
 
+const blobAt = async (path: string): Promise<Blob> =>
+  (await openFile(path)).getFile();
+
+const bytesOf = async (blob: Blob): Promise<Uint8Array> =>
+  new Uint8Array(await blob.arrayBuffer());
+
 /** The app's folder on the origin's private file system. */
 export const createFiles = (): Files => {
   const urls = createObjectUrls();
@@ -49,13 +55,10 @@ export const createFiles = (): Files => {
     remove,
     create: path => reportingFullQuota(() => create(path)),
     move: (from, to) => reportingFullQuota(() => move(from, to)),
-    read: path =>
-      unlessMissing(async () => {
-        const file = await (await openFile(path)).getFile();
-        return new Uint8Array(await file.arrayBuffer());
-      }),
-    sizeOf: path =>
-      unlessMissing(async () => (await (await openFile(path)).getFile()).size),
+    read: path => unlessMissing(async () => bytesOf(await blobAt(path))),
+    readPart: async (path, position, length) =>
+      bytesOf((await blobAt(path)).slice(position, position + length)),
+    sizeOf: path => unlessMissing(async () => (await blobAt(path)).size),
     list: async path => {
       const folder = await unlessMissing(() => openFolder(path));
       const names: string[] = [];
