@@ -19,7 +19,8 @@ export interface Screens {
   LiveCamera: {projectId: string};
   ImageDetail: {projectId: string; imageId: string};
   Adjust: {projectId: string; imageId: string};
-  Rescue: object;
+  /** Without an id, it is for every project. */
+  Rescue: {projectId?: string};
   Export: {projectId: string};
   Search: object;
   Settings: object;

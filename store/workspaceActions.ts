@@ -21,7 +21,8 @@ export const changeRecords =
     }
   };
 
-export const shareZip =
+/** Only for a ZIP that has just been written or checked. */
+export const openShareSheet =
   (path: string): Thunk<Promise<void>> =>
   async (dispatch, _getState, {host, session}) => {
     // While the phone is on a handheld camera's Wi-Fi, no app can send the ZIP on.

@@ -2,6 +2,7 @@ import {readFileSync, rmSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
 import fc from 'fast-check';
 import {unzipSync} from 'fflate';
+import omit from 'lodash-es/omit';
 import {createFiles} from '../../hosts/node/files';
 import {openSqlite} from '../../hosts/node/sqlite';
 import {scratchFolders} from '../../hosts/node/testing/scratch';
@@ -12,9 +13,9 @@ import {DATABASE_FILE, readDatabaseFiles} from '../storage/folders';
 import {figuresOf} from '../thermal/figures';
 import {capture} from './capture';
 import {exportProject} from './exportProject';
-import {rescueFiles} from './rescue';
+import {findAllFiles, rescueFiles} from './rescue';
 import {search} from './search';
-import {captureRequest, projectFields} from './testing/samples';
+import {captureRequest, outcomeOf, projectFields} from './testing/samples';
 import {
   manifestOf,
   openSite,
@@ -44,7 +45,15 @@ beforeEach(async () => {
     openDatabase: async () => {
       const driver = await openSqlite(file);
       ({execute} = driver);
-      return driver;
+      // No test here cuts the power, so none need wait for the disk.
+      return {
+        ...driver,
+        execute: (sql, params) =>
+          driver.execute(
+            sql.replace('synchronous = FULL', 'synchronous = OFF'),
+            params,
+          ),
+      };
     },
     readDatabase: () => readDatabaseFiles(createFiles(path.dirname(file))),
     viewerTemplate: '<!-- project data -->',
@@ -58,12 +67,16 @@ beforeEach(async () => {
 const entriesAt = async filePath =>
   unzipSync(await site.host.files.read(filePath));
 
+const rescueAll = async () =>
+  rescueFiles(site.host.files, await findAllFiles(site.host));
+
 describe.each([
   ['tagsJson', '["a'],
   ['rangeStatesJson', '{"min":"im"}'],
   ['palette', 'irom'],
   ['capturedAt', '2027-13-06T10:00:00.000+01:00'],
   ['emissivity', 1e9],
+  ['minC', 16.25],
 ])('an image whose %s is %j', (column, value) => {
   beforeEach(() =>
     execute(`UPDATE images SET ${column} = ? WHERE number = 1`, [value]),
@@ -82,9 +95,51 @@ describe.each([
     ]);
     expect(Object.keys(await entriesAt(record.filePath))).toHaveLength(8);
 
+    expect(await outcomeOf(workspace.images.get(images[0].id))).toBe(
+      'image_unreadable',
+    );
+
     await workspace.images.remove(images[0].id);
     expect((await site.exportZip()).damaged).toEqual([]);
   });
+});
+
+test('a valid but other value in any figure, place, box or radiometry is damage, in the as-captured copy too', async () => {
+  const box = {reads: 'hottest', left: 0.25, top: 0, right: 0.5, bottom: 1};
+  const {id} = await site.capture({
+    frame: sceneFrame(),
+    points: {spot: box, reference: box},
+  });
+  await site.adjust(id, {palette: 'lava'});
+  const [row] = await execute('SELECT * FROM images WHERE id = ?', [id]);
+  const changes = [
+    ...Object.entries(row)
+      .filter(([, value]) => typeof value === 'number')
+      .map(([column, value]) => [
+        column,
+        Number.isInteger(value) ? value + 9 : value * 0.999,
+      ]),
+    ...['spotBoxJson', 'referenceBoxJson', 'asCapturedJson'].map(column => [
+      column,
+      row[column].replace('0.25', '0.24'),
+    ]),
+    ['asCapturedJson', row.asCapturedJson.replace('0.95', '0.94')],
+  ];
+  expect(changes.length).toBeGreaterThan(25);
+  for (const [column, value] of changes) {
+    const set = to =>
+      execute(`UPDATE images SET ${column} = ? WHERE id = ?`, [to, id]);
+    await set(value);
+    await site.workspace.images.annotate(id, {notes: column});
+    expect([column, await site.images()]).toEqual([column, images]);
+    await set(row[column]);
+  }
+  expect(await site.images()).toHaveLength(3);
+});
+
+test('a column that a later migration adds makes no row damaged', async () => {
+  await execute('ALTER TABLE images ADD later INTEGER NOT NULL DEFAULT 7');
+  expect(await site.images()).toEqual(images);
 });
 
 test('a damaged project is named, keeps its sound fields and its images, and is mended by saving it', async () => {
@@ -129,7 +184,7 @@ test('the note of an unreadable image still reaches the export', async () => {
 
 test('no ZIP is hidden by a damaged row, and a rescue does not outlast a deletion', async () => {
   await site.exportZip();
-  await rescueFiles(site.host);
+  await rescueAll();
   await execute("UPDATE exports SET createdAt = 'x'");
   const [zip] = await site.workspace.zips.list(site.id);
   await site.workspace.zips.remove(zip.id);
@@ -143,9 +198,7 @@ test('a damaged row never makes a deletion take other folders', async () => {
 });
 
 const expectRescued = async database => {
-  const {filePath, imageCount} = await rescueFiles(site.host);
-  const entries = await entriesAt(filePath);
-  expect(imageCount).toBe(2);
+  const entries = await entriesAt((await rescueAll()).filePath);
   for (const stored of images.flatMap(pathsOf)) {
     expect(
       Buffer.from(entries[stored]).equals(site.host.files.contents.get(stored)),
@@ -163,17 +216,7 @@ test('the images of a lost database are found, and can be rescued', async () => 
   await expectRescued(readFileSync(file));
 });
 
-test('a rescue goes on past a file that cannot be read, and names it', async () => {
-  const {files} = site.host;
-  const read = files.read.bind(files);
-  files.read = stored =>
-    stored === images[0].visualJpgPath
-      ? Promise.reject(new Error('EIO'))
-      : read(stored);
-  const {filePath, unreadable} = await rescueFiles(site.host);
-  expect(unreadable).toEqual([images[0].visualJpgPath]);
-  expect(Object.keys(await entriesAt(filePath))).toHaveLength(8);
-});
+const withoutTyped = image => omit(image, 'notes', 'tags');
 
 /** All that the screens do with what is stored. Resolves to how many images reach a ZIP whole. */
 const useEverything = async workspace => {
@@ -185,6 +228,7 @@ const useEverything = async workspace => {
       [figuresOf, captureFacts, radiometryFacts].forEach(describe =>
         describe(image, 'F'),
       );
+      expect(images.map(withoutTyped)).toContainEqual(withoutTyped(image));
       await workspace.images.annotate(image.id, {notes: 'n'});
     }
     const {record, damaged} = await exportProject(workspace, project.id, {
@@ -196,16 +240,15 @@ const useEverything = async workspace => {
   return whole;
 };
 
-test('no flipped bit ends in a raw error, or leaves the image files without a way out', async () => {
+test('no flipped bit changes a figure, ends in a raw error, or leaves the files without a way out', async () => {
   await site.workspace.close();
   const sound = readFileSync(file);
   const files = new Map(site.host.files.contents);
   // Most of the file is unused room.
   const used = [...sound.keys()].filter(at => at < 100 || sound[at] !== 0);
-  const flips = fc.sample(
-    fc.noBias(fc.tuple(fc.constantFrom(...used), fc.nat(7))),
-    250,
-  );
+  const flips = fc
+    .sample(fc.noBias(fc.tuple(fc.nat(used.length - 1), fc.nat(7))), 250)
+    .map(([index, bit]) => [used[index], bit]);
   const outcomes = new Set();
 
   for (const [at, bit] of flips) {

@@ -1,60 +1,130 @@
+// The way out after damage: one ZIP of files as they are, vouched for or not.
 import {lightFormat} from 'date-fns/lightFormat';
-import {writeZip} from '../export/zipWriter';
+import {strToU8} from 'fflate';
+import intersection from 'lodash-es/intersection';
+import {zipName} from '../export/zipName';
+import type {ZipWriter} from '../export/zipWriter';
+import {SLICE_BYTES, writeZip} from '../export/zipWriter';
 import type {Host} from '../host';
+import type {Files} from '../storage/files';
 import {
   DATABASE_FILE,
+  imageFolder,
   listFilesUnder,
   listImageFolders,
+  listZipFolders,
   RESCUE_FOLDER,
+  zipFolder,
 } from '../storage/folders';
 import {withScratchFile} from '../storage/scratch';
+import type {Workspace} from './workspace';
+
+export interface RescueContents {
+  zipName: string;
+  imageFolders: string[];
+  /** After a lost database, these are the last copy of notes and readings. */
+  storedZips: string[];
+  /** The database, or a project's rows of it, as files by name. */
+  readRecords: Host['readDatabase'];
+}
 
 export interface RescueZip {
   filePath: string;
   sizeBytes: number;
-  imageCount: number;
-  /** What the disk would not give. */
+  /** What the disk would not give, or not in full. */
   unreadable: string[];
 }
 
-/**
- * One ZIP of every image file and the database, as they are. It needs no open
- * database, and changes neither. It lasts until the next start or deletion.
- */
-export const rescueFiles = async ({
+const zipsIn = async (files: Files, folders: string[]): Promise<string[]> =>
+  (
+    await Promise.all(
+      folders.map(folder => listFilesUnder(files, folder).catch(() => [])),
+    )
+  ).flat();
+
+/** Of every project. It needs no open database. */
+export const findAllFiles = async ({
   files,
   readDatabase,
-}: Pick<Host, 'files' | 'readDatabase'>): Promise<RescueZip> => {
+}: Pick<Host, 'files' | 'readDatabase'>): Promise<RescueContents> => ({
+  zipName: `thermal-inspection-rescue-${lightFormat(new Date(), 'yyyyMMdd')}.zip`,
+  imageFolders: await listImageFolders(files),
+  storedZips: await zipsIn(files, await listZipFolders(files)),
+  readRecords: readDatabase,
+});
+
+/** Nothing of any other project, and so not the database. */
+export const findProjectFiles = async (
+  {host: {files}, zips}: Workspace,
+  id: string,
+): Promise<RescueContents> => {
+  const rows = await zips.readRawRows(id);
+  const zipFolders = rows.exports.map(row => zipFolder(`${row.id}`));
+  return {
+    zipName: `rescue-${zipName({id, name: `${rows.project.name}`}, new Date())}`,
+    imageFolders: intersection(
+      await listImageFolders(files),
+      rows.images.map(row => imageFolder(`${row.id}`)),
+    ),
+    storedZips: await zipsIn(
+      files,
+      intersection(await listZipFolders(files), zipFolders),
+    ),
+    readRecords: async () => ({
+      'records.json': strToU8(JSON.stringify(rows, null, 2)),
+    }),
+  };
+};
+
+/** Changes nothing that it holds. It lasts until the next start or deletion. */
+export const rescueFiles = async (
+  files: Files,
+  {zipName: name, imageFolders, storedZips, readRecords}: RescueContents,
+): Promise<RescueZip> => {
   const now = new Date();
-  const filePath = `${RESCUE_FOLDER}/thermal-inspection-rescue-${lightFormat(now, 'yyyyMMdd')}.zip`;
-  const folders = await listImageFolders(files);
+  const filePath = `${RESCUE_FOLDER}/${name}`;
   const unreadable: string[] = [];
-  const orSkip = <Value>(name: string, reading: Promise<Value>) =>
+  const orSkip = <Value>(what: string, reading: Promise<Value>) =>
     reading.catch(() => {
-      unreadable.push(name);
+      unreadable.push(what);
     });
 
-  await files.remove(RESCUE_FOLDER);
-  const sizeBytes = await withScratchFile(files, async draftPath => {
-    const size = await writeZip(files, draftPath, async zip => {
-      const database = await orSkip(DATABASE_FILE, readDatabase());
-      for (const [name, bytes] of Object.entries(database ?? {})) {
-        await zip.add(name, now, bytes);
-      }
-      for (const folder of folders) {
-        for (const path of (await orSkip(
-          folder,
-          listFilesUnder(files, folder),
-        )) ?? []) {
-          const bytes = await orSkip(path, files.read(path));
-          if (bytes) {
-            await zip.add(encodeURI(path), now, bytes);
-          }
+  const addFile = async (zip: ZipWriter, path: string) => {
+    const size = (await orSkip(path, files.sizeOf(path))) ?? 0;
+    const sliceAt = async (at: number) =>
+      at < size &&
+      orSkip(path, files.readPart(path, at, Math.min(SLICE_BYTES, size - at)));
+    let slice = await sliceAt(0);
+    if (slice) {
+      await zip.stream(path.replace(/[^ -~]/g, '_'), now, async append => {
+        for (let at = SLICE_BYTES; slice; at += SLICE_BYTES) {
+          await append(slice);
+          slice = await sliceAt(at);
         }
-      }
-    });
+      });
+    }
+  };
+
+  const addAll = async (zip: ZipWriter) => {
+    const records = await orSkip(DATABASE_FILE, readRecords());
+    for (const [recordsName, bytes] of Object.entries(records ?? {})) {
+      await zip.add(recordsName, now, bytes);
+    }
+    const paths = [...storedZips];
+    for (const folder of imageFolders) {
+      paths.push(
+        ...((await orSkip(folder, listFilesUnder(files, folder))) ?? []),
+      );
+    }
+    for (const path of paths) {
+      await addFile(zip, path);
+    }
+  };
+
+  await files.remove(RESCUE_FOLDER);
+  return withScratchFile(files, async draftPath => {
+    const sizeBytes = await writeZip(files, draftPath, addAll);
     await files.move(draftPath, filePath);
-    return size;
+    return {filePath, sizeBytes, unreadable};
   });
-  return {filePath, sizeBytes, imageCount: folders.length, unreadable};
 };

@@ -1,15 +1,16 @@
-import {existsSync} from 'node:fs';
+import {createHash} from 'node:crypto';
+import {createReadStream, existsSync} from 'node:fs';
 import {
   copyFile,
   link,
   open,
   readdir,
-  readFile,
   rename,
   rm,
   stat,
 } from 'node:fs/promises';
 import path from 'node:path';
+import {pipeline} from 'node:stream/promises';
 import {hasCode, makeFolder, syncFolder, writing} from './disk';
 
 const draftName = (pid: number) => `.thermal-inspection-${pid}.part`;
@@ -46,6 +47,12 @@ const claimName = async (draft: string, target: string): Promise<boolean> => {
   return true;
 };
 
+const digestOf = async (file: string): Promise<string> => {
+  const hash = createHash('sha256');
+  await pipeline(createReadStream(file), hash);
+  return hash.digest('hex');
+};
+
 /** An earlier delivery of the very same bytes. */
 const findCopy = async (
   file: string,
@@ -57,7 +64,7 @@ const findCopy = async (
     if (
       name.startsWith(path.parse(file).name) &&
       (await stat(other)).size === size &&
-      (await readFile(other)).equals(await readFile(file))
+      (await digestOf(other)) === (await digestOf(file))
     ) {
       return other;
     }

@@ -1,3 +1,4 @@
+import sortBy from 'lodash-es/sortBy';
 import {messageOf} from '../../core/errors';
 import {formatImageCount} from '../../core/model/edition';
 import type {ThermalImage} from '../../core/model/image';
@@ -66,17 +67,18 @@ export const adjustImage = async (
   options: ReplayOptions,
   report: Reporter,
 ): Promise<void> => {
-  const {images} = await workspace.images.ofProject(project.id);
-  const stored = images.find(({number}) => number === options.adjust);
+  const {images, unreadable} = await workspace.images.ofProject(project.id);
+  const all = sortBy([...images, ...unreadable], 'number');
+  const stored = all.find(({number}) => number === options.adjust);
   if (!stored) {
-    const numbers = images.map(({number}) => number).join(', ') || 'none';
+    const numbers = all.map(({number}) => number).join(', ') || 'none';
     throw new Error(
       `“${project.name}” has no image ${options.adjust}. It has: ${numbers}.`,
     );
   }
   const image = await openImage(workspace, stored.id)
     .then(opened =>
-      adjust(workspace, opened, withOptions(choicesOf(stored), options)),
+      adjust(workspace, opened, withOptions(choicesOf(opened.image), options)),
     )
     .catch(explainedBy(`Image ${stored.number}`));
   report.saved(`Saved image ${image.number} again: ${describeReadings(image)}`);

@@ -3,13 +3,12 @@ import {isDatabaseFailure, messageOf} from '../../core/errors';
 import {describeDamage} from '../../core/export/manifest';
 import type {Host} from '../../core/host';
 import {countOf} from '../../core/model/countOf';
-import {zipFileName} from '../../core/model/exportRecord';
 import type {ProjectSummary} from '../../core/model/project';
 import {describeProjectDamage} from '../../core/model/project';
 import {blankProject, shownName} from '../../core/model/projectSchema';
 import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
 import {exportProject} from '../../core/workspace/exportProject';
-import {rescueFiles} from '../../core/workspace/rescue';
+import {findAllFiles, rescueFiles} from '../../core/workspace/rescue';
 import type {Workspace} from '../../core/workspace/workspace';
 import {openWorkspace} from '../../core/workspace/workspace';
 import {adjustImage, captureFiles} from './replayImages';
@@ -17,48 +16,64 @@ import type {ReplayOptions} from './replayOptions';
 import type {Reporter} from './reporter';
 import {explainedBy} from './reporter';
 
+/** With no files there is nothing to make a project for, unless it is the first. */
 const findProject = async (
   {projects}: Workspace,
-  name: string,
-): Promise<ProjectSummary | undefined> =>
-  sortBy(await projects.list(), 'status').find(
-    project => project.name.normalize() === shownName(name).normalize(),
+  {projectName, dataDir, files, adjust}: ReplayOptions,
+): Promise<ProjectSummary | undefined> => {
+  const all = sortBy(await projects.list(), 'status');
+  const project = all.find(
+    ({name}) => name.normalize() === shownName(projectName).normalize(),
   );
+  if (!project && files.length === 0 && (adjust || all.length > 0)) {
+    const names = all.map(({name}) => `“${name}”`).join(', ') || 'none';
+    throw new Error(
+      `There is no project “${projectName}” in ${dataDir}. It has: ${names}.`,
+    );
+  }
+  return project;
+};
 
 const deliverRescue = async (
   host: Host,
   found: string,
   report: Reporter,
 ): Promise<void> => {
-  const {filePath, imageCount, unreadable} = await rescueFiles(host);
+  const contents = await findAllFiles(host);
+  const {filePath, unreadable} = await rescueFiles(host.files, contents);
+  const {zipName, imageFolders, storedZips} = contents;
   report.problem(
-    `${found} The files of ${countOf(imageCount, 'image')} and the database are in ${zipFileName({filePath})}, as they are.`,
+    `${found} The files of ${countOf(imageFolders.length, 'image')}, ${countOf(storedZips.length, 'stored ZIP')} and the database are in ${zipName}, as they are.`,
   );
   unreadable.forEach(path => report.problem(`${path} cannot be read.`));
   await host.share(filePath);
 };
 
+/** Resolves to whether its images were all whole. */
 const deliverProject = async (
   host: Host,
   workspace: Workspace,
   projectId: string,
   {outDir}: ReplayOptions,
   report: Reporter,
-): Promise<void> => {
+): Promise<boolean> => {
   const result = await exportProject(workspace, projectId, {
     unit: 'C',
     acceptDamage: true,
   }).catch(explainedBy('No ZIP was made'));
   result.damaged.map(describeDamage).forEach(report.problem);
-  const [latest, ...earlier] = await workspace.zips.list(projectId);
+  const [latest] = await workspace.zips.list(projectId);
   await host
     .share(latest.filePath)
     .catch(explainedBy(`Cannot write to ${outDir}`));
-  // Each earlier one was delivered in its turn. One of format 1, or one that may
-  // hold what is damaged now, is not this command's to remove.
-  for (const {id, fingerprint} of earlier) {
-    if (fingerprint && result.damaged.length === 0) {
-      await workspace.zips.remove(id);
+  return result.damaged.length === 0;
+};
+
+/** Each was delivered in its turn. One of format 1 is not this command's to remove. */
+const removeEarlierZips = async ({zips}: Workspace, projectId: string) => {
+  for (const {id, fingerprint} of (await zips.list(projectId)).slice(1)) {
+    if (fingerprint) {
+      await zips.remove(id);
     }
   }
 };
@@ -75,10 +90,7 @@ const runInWorkspace = async (
     const found = `${countOf(stranded, 'image')} ${stranded > 1 ? 'are' : 'is'} in no project: the database was lost or replaced.`;
     await deliverRescue(host, found, report);
   }
-  const existing = await findProject(workspace, name);
-  if (!existing && adjustedNumber) {
-    throw new Error(`There is no project “${name}” in ${options.dataDir}.`);
-  }
+  const existing = await findProject(workspace, options);
   if (!existing && stranded > 0 && files.length === 0) {
     return;
   }
@@ -97,7 +109,17 @@ const runInWorkspace = async (
     options,
     report,
   );
-  await deliverProject(host, workspace, project.id, options, report);
+  const isWhole = await deliverProject(
+    host,
+    workspace,
+    project.id,
+    options,
+    report,
+  );
+  // After any damage, an earlier ZIP may be the last copy of what it cost.
+  if (isWhole && stranded === 0 && !existing?.unreadableFields.length) {
+    await removeEarlierZips(workspace, project.id);
+  }
 };
 
 /** Captures or adjusts in the named project, and then delivers its ZIP. */

@@ -22,6 +22,7 @@ const ProjectExport: FC<{project: ProjectSummary}> = ({project}) => {
     <>
       <View style={styles.half}>
         <ExportStatus
+          projectId={project.id}
           state={isDeleted ? {outcome: 'deleted'} : state}
           run={run}
         />

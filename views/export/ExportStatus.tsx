@@ -4,17 +4,22 @@ import {ProgressBar} from 'react-native-paper';
 import {Action} from '../../components/Action';
 import {Message} from '../../components/Message';
 import {RescueAction} from '../../components/RescueAction';
-import {ShareAction} from '../../components/share';
+import {ShareAction} from '../../components/zips/ShareAction';
 import {describeDamage} from '../../core/export/manifest';
 import {strings} from './strings';
 import type {ExportState, RunExport} from './useExport';
 
 interface ExportStatusProps {
+  projectId: string;
   state: ExportState | {outcome: 'deleted'};
   run: RunExport;
 }
 
-export const ExportStatus: FC<ExportStatusProps> = ({state, run}) => {
+export const ExportStatus: FC<ExportStatusProps> = ({
+  projectId,
+  state,
+  run,
+}) => {
   const runAs = (label: string, acceptDamage?: boolean) => (
     <Action kind="contained" label={label} onPress={() => run(acceptDamage)} />
   );
@@ -73,7 +78,7 @@ export const ExportStatus: FC<ExportStatusProps> = ({state, run}) => {
           title={strings.damaged}
           detail={state.damaged.map(describeDamage).join('\n')}>
           {runAs(strings.exportIntact, true)}
-          <RescueAction />
+          <RescueAction projectId={projectId} />
         </Message>
       );
     case 'failed':
@@ -83,7 +88,7 @@ export const ExportStatus: FC<ExportStatusProps> = ({state, run}) => {
           title={state.message}
           detail={`${strings.failed}.`}>
           {runAs(strings.retry)}
-          {state.isDatabaseFailure && <RescueAction />}
+          {state.isDatabaseFailure && <RescueAction projectId={projectId} />}
         </Message>
       );
   }

@@ -1,17 +1,16 @@
 import {useState} from 'react';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
-import {Icon, IconButton} from 'react-native-paper';
+import {IconButton} from 'react-native-paper';
 import {Confirm} from '../../components/Confirm';
 import {Group} from '../../components/Group';
-import {Row} from '../../components/Row';
-import {useShare} from '../../components/share';
+import {ZipRow} from '../../components/zips/ZipRow';
 import {countOf} from '../../core/model/countOf';
 import type {ExportRecord} from '../../core/model/exportRecord';
 import {zipFileName} from '../../core/model/exportRecord';
 import {formatSiteSecond} from '../../core/model/facts';
 import {formatFileSize, joinParts} from '../../helpers/format';
-import {TOUCH, useRoles} from '../../helpers/theme';
+import {TOUCH} from '../../helpers/theme';
 import {records} from '../../store/records';
 import {strings} from './strings';
 
@@ -27,8 +26,6 @@ const contentsOf = ({imageCount, sizeBytes}: ExportRecord): string =>
 
 /** Every ZIP of the project that is still here, to share again or to delete. */
 export const StoredZips: FC<{zips: ExportRecord[]}> = ({zips}) => {
-  const share = useShare();
-  const {muted} = useRoles();
   const [deleteZip] = records.useDeleteZipMutation();
   const [toDelete, setToDelete] = useState<ExportRecord>();
 
@@ -36,14 +33,13 @@ export const StoredZips: FC<{zips: ExportRecord[]}> = ({zips}) => {
     <>
       {zips.length > 0 && <Group title={strings.stored} />}
       {zips.map((zip, index) => (
-        <Row
+        <ZipRow
           key={zip.id}
-          title={zipFileName(zip)}
+          filePath={zip.filePath}
           lines={[
             joinParts(index === 0 ? strings.latest : '', timeOf(zip)),
             contentsOf(zip),
           ]}
-          leading={<Icon source="share-variant" size={24} color={muted} />}
           trailing={
             <IconButton
               icon="trash-can-outline"
@@ -52,7 +48,6 @@ export const StoredZips: FC<{zips: ExportRecord[]}> = ({zips}) => {
               style={styles.delete}
             />
           }
-          onPress={() => share(zip.filePath)}
         />
       ))}
       {toDelete && (

@@ -118,6 +118,32 @@ test('an unchanged project shares its latest ZIP again, and a changed one makes 
   ).toBeOnTheScreen();
 });
 
+test.each([
+  ['is damaged', (contents, path) => (contents.get(path)[999] ^= 1)],
+  ['is missing', (contents, path) => contents.delete(path)],
+])(
+  'a stored ZIP that %s says so, is never shared, and is made anew',
+  async (fault, spoil) => {
+    const {host} = await openProject();
+    await tap('Export');
+    await screen.findByText('ZIP created');
+    const [spoilt] = zips(host);
+    spoil(host.files.contents, spoilt);
+    host.share.mockClear();
+    await tap('Share');
+    expect(
+      screen.getByText(`This ZIP ${fault}, so it was not shared.`),
+    ).toBeOnTheScreen();
+    await tap('Back');
+    await tap('Export');
+    await screen.findByText('ZIP created');
+    await tap(new RegExp(`^project-panel-a.*, This ZIP ${fault}$`));
+    expect(host.share.mock.calls).toEqual([
+      zips(host).filter(path => path !== spoilt),
+    ]);
+  },
+);
+
 test('no ZIP is listed while a new one is on its way, so none moves under the finger', async () => {
   const {host, images, workspace} = await openProject();
   await tap('Export');

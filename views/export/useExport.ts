@@ -1,13 +1,14 @@
-import {useEffect, useEffectEvent, useState} from 'react';
+import {useState} from 'react';
 import {isDatabaseFailure, messageOf} from '../../core/errors';
 import type {ProjectSummary} from '../../core/model/project';
 import type {ExportResult} from '../../core/workspace/exportProject';
 import {exportProject} from '../../core/workspace/exportProject';
 import {useIsMounted} from '../../helpers/useIsMounted';
+import {useOnOpen} from '../../helpers/useOnOpen';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {announce, reportProblem} from '../../store/notice';
 import {selectUnit} from '../../store/settings';
-import {changeRecords, shareZip} from '../../store/workspaceActions';
+import {changeRecords, openShareSheet} from '../../store/workspaceActions';
 import {strings} from './strings';
 
 export type ExportState =
@@ -53,14 +54,11 @@ export const useExport = ({
           : reportProblem(strings.failed),
       );
     } else if ('record' in result) {
-      await dispatch(shareZip(result.record.filePath));
+      await dispatch(openShareSheet(result.record.filePath));
     }
   };
 
-  const start = useEffectEvent(() => state.outcome === 'working' && run());
-  useEffect(() => {
-    void start();
-  }, []);
+  useOnOpen(() => state.outcome === 'working' && run());
 
   return [state, run];
 };

@@ -1,61 +1,46 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useState} from 'react';
 import type {FC} from 'react';
-import {Action} from '../../components/Action';
-import {Message} from '../../components/Message';
+import {Loaded} from '../../components/Loaded';
+import type {Query} from '../../components/Loaded';
 import {Page} from '../../components/Page';
-import {ShareAction} from '../../components/share';
-import {Spinner} from '../../components/Spinner';
 import {TopBar} from '../../components/TopBar';
-import {messageOf} from '../../core/errors';
-import type {RescueZip} from '../../core/workspace/rescue';
-import {rescueFiles} from '../../core/workspace/rescue';
-import {useIsMounted} from '../../helpers/useIsMounted';
+import {isDatabaseFailure, messageOf} from '../../core/errors';
+import type {RescueContents} from '../../core/workspace/rescue';
+import {findAllFiles, findProjectFiles} from '../../core/workspace/rescue';
+import type {Screens} from '../../helpers/navigation';
+import {useOnOpen} from '../../helpers/useOnOpen';
 import {useServices, useStoreDispatch} from '../../store/hooks';
-import {shareZip} from '../../store/workspaceActions';
+import {inWorkspace} from '../../store/records';
+import {RescueSteps} from './RescueSteps';
 import {strings} from './strings';
 
-/** Makes one ZIP of every image file and the database, without opening that. */
-export const Rescue: FC = () => {
+const useContents = (projectId?: string): Query<RescueContents> => {
   const dispatch = useStoreDispatch();
   const {host} = useServices();
-  const [state, setState] = useState<{zip?: RescueZip; failure?: string}>({});
-
-  const isWatched = useIsMounted();
-
-  const run = useCallback(() => {
-    setState({});
-    rescueFiles(host).then(
-      zip => {
-        setState({zip});
-        if (isWatched.current) {
-          void dispatch(shareZip(zip.filePath));
-        }
-      },
-      error => setState({failure: messageOf(error)}),
+  const [found, setFound] = useState<Partial<Query<RescueContents>>>({});
+  const refetch = () =>
+    (projectId
+      ? dispatch(inWorkspace(each => findProjectFiles(each, projectId)))
+      : findAllFiles(host)
+    ).then(
+      data => setFound({data}),
+      error =>
+        setFound({
+          error: {
+            message: messageOf(error),
+            isDatabaseFailure: isDatabaseFailure(error),
+          },
+        }),
     );
-  }, [dispatch, host, isWatched]);
-  useEffect(run, [run]);
-
-  const {zip, failure} = state;
-  return (
-    <Page topBar={<TopBar title={strings.title} />}>
-      {zip && (
-        <Message
-          icon="check-circle-outline"
-          title={strings.created}
-          detail={strings.describe(zip)}>
-          <ShareAction path={zip.filePath} />
-        </Message>
-      )}
-      {failure !== undefined && (
-        <Message
-          icon="alert-circle-outline"
-          title={strings.failed}
-          detail={failure}>
-          <Action kind="contained" label={strings.retry} onPress={run} />
-        </Message>
-      )}
-      {!zip && failure === undefined && <Spinner />}
-    </Page>
-  );
+  useOnOpen(refetch);
+  return {...found, refetch};
 };
+
+/** The files of one project, or of all without opening the database. */
+export const Rescue: FC<Screens['Rescue']> = ({projectId}) => (
+  <Page topBar={<TopBar title={strings.title} />}>
+    <Loaded query={useContents(projectId)}>
+      {contents => <RescueSteps contents={contents} isOfAll={!projectId} />}
+    </Loaded>
+  </Page>
+);
