@@ -15,6 +15,8 @@ interface SegmentsProps<Value> {
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** The ground of the chosen one. */
+  colour?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,6 +25,7 @@ export const Segments = <Value extends string>({
   options,
   value,
   onChange,
+  colour = CHROME.text,
   style,
 }: SegmentsProps<Value>): ReactNode => (
   <View style={[styles.segments, style]}>
@@ -37,7 +40,7 @@ export const Segments = <Value extends string>({
           disabled={option.disabled}
           rippleColor={CHROME.pressed}
           onPress={() => onChange(option.value)}
-          style={[styles.segment, chosen && styles.chosen]}>
+          style={[styles.segment, chosen && {backgroundColor: colour}]}>
           <ChromeText
             style={[
               chosen && styles.chosenText,
@@ -62,11 +65,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: TOUCH,
     minHeight: TOUCH,
-    paddingHorizontal: 4,
+    paddingHorizontal: 1,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  chosen: {backgroundColor: CHROME.text},
   chosenText: {color: CHROME.ground},
   disabled: {color: CHROME.disabled},
 });

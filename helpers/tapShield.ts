@@ -1,6 +1,7 @@
 // The second half of a double tap, which gloves make common, would land on
 // whatever the first half put under the finger: the shutter, say, or Delete.
-// So nothing can be tapped for a moment after a screen, sheet or dialog changes.
+// So nothing can be tapped for a moment after the shutter is pressed, or a screen,
+// sheet or dialog changes.
 import EventEmitter from 'eventemitter3';
 import {useLayoutEffect, useSyncExternalStore} from 'react';
 

@@ -1,29 +1,60 @@
-import type {FigureName} from '../core/thermal/figures';
-import type {Point} from '../core/thermal/grid';
+import type {Area} from '../core/thermal/area';
+import type {Point, Size} from '../core/thermal/grid';
 import type {MarkerName} from '../core/thermal/markers';
 import {MARKER_RADIUS, MARKER_SHAPES} from '../core/thermal/markers';
 import {svg} from './dom';
 
-export const hasMarker = (name: FigureName): name is MarkerName =>
-  name in MARKER_SHAPES;
-
 /** Edged in black, to show on any colour. */
-export const marker = (name: MarkerName, {x, y}: Point): SVGElement => {
+const edged = (
+  d: string,
+  line: Record<string, string>,
+  scale = 1,
+): SVGElement[] => [
+  svg('path', {d, stroke: '#000', 'stroke-width': 2 + 2 / scale}),
+  svg('path', {d, ...line}),
+];
+
+export const marker = (
+  name: MarkerName,
+  {x, y}: Point,
+  scale = 1,
+): SVGElement => {
   const {path, colour} = MARKER_SHAPES[name];
   return svg(
     'g',
-    {class: `marker ${name}`, transform: `translate(${x} ${y})`},
-    svg('path', {class: 'edge', d: path}),
-    svg('path', {d: path, stroke: colour}),
+    {
+      class: `marker ${name}`,
+      transform: `translate(${x} ${y}) scale(${scale})`,
+    },
+    ...edged(path, {stroke: colour}, scale),
   );
 };
 
-/** A marker by itself, to stand beside its reading. */
-export const markerKey = (name: MarkerName): SVGElement => {
-  const side = 2 * MARKER_RADIUS;
+export const boxOutline = (
+  name: MarkerName,
+  {left, top, right, bottom}: Area,
+  {width, height}: Size,
+): SVGElement => {
+  const {colour, isDashed} = MARKER_SHAPES[name];
   return svg(
-    'svg',
-    {viewBox: `0 0 ${side} ${side}`, 'aria-hidden': 'true'},
-    marker(name, {x: MARKER_RADIUS, y: MARKER_RADIUS}),
+    'g',
+    {class: `box ${name}-box`},
+    ...edged(
+      `M${left * width} ${top * height}H${right * width}V${bottom * height}H${left * width}Z`,
+      {stroke: colour, 'stroke-dasharray': isDashed ? '6 4' : 'none'},
+    ),
   );
 };
+
+const KEY_SIDE = 2 * MARKER_RADIUS;
+const KEY_BOX = {left: 0.15, top: 0.15, right: 0.85, bottom: 0.85};
+
+/** A marker or its box by itself, to stand beside its reading. */
+export const markerKey = (name: MarkerName, isBox: boolean): SVGElement =>
+  svg(
+    'svg',
+    {viewBox: `0 0 ${KEY_SIDE} ${KEY_SIDE}`, 'aria-hidden': 'true'},
+    isBox
+      ? boxOutline(name, KEY_BOX, {width: KEY_SIDE, height: KEY_SIDE})
+      : marker(name, {x: MARKER_RADIUS, y: MARKER_RADIUS}),
+  );

@@ -3,11 +3,16 @@ import type {ExportedImage} from '../core/export/manifest';
 import {describeFigure, figuresOf} from '../core/thermal/figures';
 import type {Point, Size} from '../core/thermal/grid';
 import {placeLabels} from '../core/thermal/labels';
-import type {MarkerName} from '../core/thermal/markers';
-import {MARKER_NAMES, placesOf} from '../core/thermal/markers';
+import {
+  boxOf,
+  MARKER_NAMES,
+  markedPixels,
+  marksOf,
+} from '../core/thermal/markers';
+import {POINT_NAMES} from '../core/thermal/points';
 import type {Unit} from '../core/thermal/units';
 import {html, svg} from './dom';
-import {marker} from './markers';
+import {boxOutline, marker} from './markers';
 
 const LABEL_FONT = '500 13px Roboto, system-ui, sans-serif';
 const LABEL_HEIGHT = 19;
@@ -30,27 +35,43 @@ const label = (text: string, {x, y}: Point): SVGElement =>
     svg('text', {x: LABEL_PADDING, y: LABEL_BASELINE}, text),
   );
 
-/** An image's markers and their values, to lie over a picture of that size. */
-export const overlay = (
+/** The figures, each beside its marker on a picture of that size. */
+export const labels = (
   image: ExportedImage,
   unit: Unit,
   size: Size,
-): SVGElement => {
-  const places = placesOf(image);
-  const names: MarkerName[] = MARKER_NAMES.filter(name => places[name]);
+): SVGElement[] => {
   const texts = Object.fromEntries(
     figuresOf(image, unit).map(each => [each.name, describeFigure(each, unit)]),
   );
-  const corners = placeLabels(places, mapValues(texts, labelSize), size);
+  const corners = placeLabels(
+    marksOf(image),
+    mapValues(texts, labelSize),
+    size,
+  );
+  return MARKER_NAMES.filter(name => corners[name]).map(name =>
+    label(texts[name], corners[name]!),
+  );
+};
+
+/** An image's boxes and markers, to lie over a picture of that size. */
+export const overlay = (
+  image: ExportedImage,
+  size: Size,
+  figures: SVGElement[],
+): SVGElement => {
+  const marks = marksOf(image);
   const layer = svg(
     'svg',
     {viewBox: `0 0 ${size.width} ${size.height}`, 'aria-hidden': 'true'},
-    ...names.map(name => label(texts[name], corners[name]!)),
-    // The extremes come last, on top.
-    ...[...names].reverse().map(name => {
-      const {x, y} = places[name]!;
-      return marker(name, {x: x * size.width, y: y * size.height});
+    ...POINT_NAMES.map(name => {
+      const box = boxOf(marks.points, name);
+      return box !== null && boxOutline(name, box, size);
     }),
+    ...figures,
+    ...markedPixels(marks).map(({name, x, y, scale}) =>
+      marker(name, {x: x * size.width, y: y * size.height}, scale),
+    ),
   );
   layer.style.font = LABEL_FONT;
   return layer;

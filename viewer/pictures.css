@@ -16,15 +16,11 @@ figure {
   }
 }
 
-.marker {
+.marker,
+.box {
   fill: none;
   stroke-width: 2;
   stroke-linejoin: round;
-
-  .edge {
-    stroke: #000;
-    stroke-width: 4;
-  }
 }
 
 .label {

@@ -2,7 +2,6 @@ import type {Figure} from '../core/thermal/figures';
 import {figureWithUnit} from '../core/thermal/figures';
 import type {Unit} from '../core/thermal/units';
 import {html} from './dom';
-import {hasMarker, markerKey} from './markers';
 
 export const readings = (figures: Figure[], unit: Unit): HTMLElement =>
   html(
@@ -12,12 +11,7 @@ export const readings = (figures: Figure[], unit: Unit): HTMLElement =>
       html(
         'div',
         {},
-        html(
-          'dt',
-          {},
-          figure.label,
-          hasMarker(figure.name) && markerKey(figure.name),
-        ),
+        html('dt', {}, figure.label),
         html('dd', {}, figureWithUnit(figure, unit)),
       ),
     ),

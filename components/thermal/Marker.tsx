@@ -7,15 +7,19 @@ import {CHROME} from '../../helpers/theme';
 
 const SIDE = 2 * MARKER_RADIUS;
 
-const MarkerShape: FC<{kind: MarkerName}> = ({kind}) => {
+const MarkerShape: FC<{kind: MarkerName; scale?: number}> = ({
+  kind,
+  scale = 1,
+}) => {
   const {path, colour} = MARKER_SHAPES[kind];
+  const side = SIDE / scale;
   const outline = {d: path, fill: 'none', strokeLinejoin: 'round'} as const;
   return (
     <Svg
       width={SIDE}
       height={SIDE}
-      viewBox={`${-MARKER_RADIUS} ${-MARKER_RADIUS} ${SIDE} ${SIDE}`}>
-      <Path {...outline} stroke={CHROME.ground} strokeWidth={4} />
+      viewBox={`${-side / 2} ${-side / 2} ${side} ${side}`}>
+      <Path {...outline} stroke={CHROME.ground} strokeWidth={2 + 2 / scale} />
       <Path {...outline} stroke={colour} strokeWidth={2} />
     </Svg>
   );

@@ -11,5 +11,10 @@ export const RangeNote: FC<{text: string | null}> = ({text}) => (
 );
 
 const styles = StyleSheet.create({
-  note: {color: CHROME.warning, fontSize: 11, textAlign: 'center'},
+  note: {
+    color: CHROME.warning,
+    fontSize: 11,
+    textAlign: 'center',
+    pointerEvents: 'none',
+  },
 });

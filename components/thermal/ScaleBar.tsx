@@ -9,7 +9,7 @@ import {CHROME} from '../../helpers/theme';
 import {ChromeText} from '../ChromeText';
 import {Gradient} from './Gradient';
 
-export const SCALE_COLUMN_WIDTH = 64;
+export const SCALE_COLUMN_WIDTH = 66;
 export const BAR_WIDTH = 14;
 
 /** Beside a picture, so that the scale covers none of it. */
@@ -45,7 +45,14 @@ export const ScaleBar: FC<ScaleBarProps> = ({palette, stopsC, unit}) => (
 const TICK_HEIGHT = 16;
 
 const styles = StyleSheet.create({
-  column: {width: SCALE_COLUMN_WIDTH, paddingLeft: 6, paddingRight: 4, gap: 4},
+  column: {
+    width: SCALE_COLUMN_WIDTH,
+    // Room for a marker that overhangs the picture, and for a tap on it.
+    paddingLeft: 10,
+    paddingRight: 4,
+    gap: 4,
+    pointerEvents: 'box-none',
+  },
   scale: {flex: 1},
   bar: {flex: 1, width: BAR_WIDTH, borderWidth: 1, borderColor: CHROME.muted},
   tick: {

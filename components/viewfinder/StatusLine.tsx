@@ -46,7 +46,12 @@ export const StatusLine: FC = () => {
 };
 
 const styles = StyleSheet.create({
-  line: {minHeight: 26, justifyContent: 'center', paddingHorizontal: 4},
+  line: {
+    minHeight: 26,
+    justifyContent: 'center',
+    paddingHorizontal: 4,
+    pointerEvents: 'box-none',
+  },
   notice: {
     flexDirection: 'row',
     alignSelf: 'center',

@@ -5,7 +5,8 @@ import {Page} from '../Page';
 import {SimulatedBanner} from '../thermal/SimulatedBanner';
 import {useViewed} from './context';
 import {KEY_GAP, KeyGroup} from './keys/Key';
-import {RadiometryKey, ReferenceKey} from './keys/measuringKeys';
+import {PointKeys, ReferenceKey} from './keys/pointKeys';
+import {RadiometryKey} from './keys/RadiometryKey';
 import {ModeKeys, PaletteKey, ScaleKeys} from './keys/styleKeys';
 import {PaletteSheet} from './sheets/PaletteSheet';
 import type {RadiometryBase} from './sheets/RadiometrySheet';
@@ -39,7 +40,7 @@ export const ViewfinderPage: FC<ViewfinderPageProps> = ({
   notice,
   children,
 }) => {
-  const hasPicture = useViewed(({analysis}) => analysis !== null);
+  const hasPicture = useViewed(({source}) => source !== null);
   const [sheet, setSheet] = useState<'palette' | 'radiometry' | 'scale'>();
   const close = () => setSheet(undefined);
 
@@ -47,11 +48,20 @@ export const ViewfinderPage: FC<ViewfinderPageProps> = ({
     <>
       <Page
         black
-        topBar={topBar}
+        topBar={
+          <View
+            aria-disabled={Boolean(sheet)}
+            style={sheet && styles.behindSheet}>
+            {topBar}
+          </View>
+        }
         toast={<StatusLine />}
         footer={
           <View style={styles.keys}>
             {notice}
+            <View style={styles.row}>
+              <PointKeys />
+            </View>
             <View style={styles.row}>
               <PaletteKey onPress={() => setSheet('palette')} />
               <ModeKeys />
@@ -83,6 +93,8 @@ export const ViewfinderPage: FC<ViewfinderPageProps> = ({
 };
 
 const styles = StyleSheet.create({
+  // A tap there only closes the sheet.
+  behindSheet: {opacity: 0.3},
   keys: {paddingHorizontal: KEY_GAP, paddingBottom: 8, gap: KEY_GAP},
   row: {flexDirection: 'row', alignItems: 'center', gap: KEY_GAP},
 });

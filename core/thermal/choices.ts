@@ -1,6 +1,6 @@
 import type {ImageMode} from './modes';
 import type {PaletteName} from './palettes';
-import type {Points} from './points';
+import type {Points, Probe} from './points';
 import {FIRST_POINTS} from './points';
 import type {Radiometry} from './radiometry';
 import {FACTORY_RADIOMETRY} from './radiometry';
@@ -10,6 +10,8 @@ import type {ScaleSetting} from './scale';
 export interface Choices {
   radiometry: Radiometry;
   points: Points;
+  /** Where the reference was when it was last switched off. */
+  lastReference: Probe | null;
   scale: ScaleSetting;
   palette: PaletteName;
   mode: ImageMode;
@@ -20,6 +22,7 @@ export interface Choices {
 export const FIRST_CHOICES: Choices = {
   radiometry: FACTORY_RADIOMETRY,
   points: FIRST_POINTS,
+  lastReference: null,
   scale: {mode: 'auto'},
   palette: 'iron',
   mode: 'thermal',

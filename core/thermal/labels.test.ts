@@ -1,36 +1,88 @@
 import fc from 'fast-check';
 import clamp from 'lodash-es/clamp';
 import inRange from 'lodash-es/inRange';
-import {placeLabels} from './labels';
+import {createSteadyLabels, placeLabels} from './labels';
 
-const PICTURE = {width: 296, height: 222};
-const LABEL = {width: 80, height: 22};
+const PICTURE = {width: 225, height: 300};
+const LABEL = {width: 64, height: 34};
+const SIZES = {spot: LABEL, reference: LABEL};
+const at = (x, y) => ({x: x / PICTURE.width, y: y / PICTURE.height});
+const inPixels = ({x, y}) => ({x: x * PICTURE.width, y: y * PICTURE.height});
+const distance = (a, b) => Math.hypot(a.x - b.x, a.y - b.y);
+const marksAt = places => ({
+  places,
+  points: {spot: places.spot, reference: places.reference},
+});
+
 const fraction = fc.integer({min: 0, max: 100}).map(value => value / 100);
 const place = fc.record({x: fraction, y: fraction});
+const anyPlaces = fc.record({
+  min: place,
+  max: place,
+  spot: place,
+  reference: place,
+});
 
-test('a label stays on the picture, and hides no marked pixel', () => {
+test('a label stays on the picture, hides no marked pixel, and is nearest to its own', () => {
+  let shown = 0;
+  const numRuns = 500;
   fc.assert(
-    fc.property(
-      fc.record({min: place, max: place, spot: place, reference: place}),
-      places => {
-        const corners = placeLabels(
-          places,
-          {spot: LABEL, reference: LABEL},
-          PICTURE,
-        );
-        expect(Object.keys(corners)).toHaveLength(2);
-        for (const corner of Object.values(corners)) {
-          expect(corner).toEqual({
-            x: clamp(corner.x, 0, PICTURE.width - LABEL.width),
-            y: clamp(corner.y, 0, PICTURE.height - LABEL.height),
-          });
-          const isHidden = ({x, y}) =>
-            inRange(x * PICTURE.width - corner.x, LABEL.width) &&
-            inRange(y * PICTURE.height - corner.y, LABEL.height);
-          expect(Object.values(places).filter(isHidden)).toEqual([]);
+    fc.property(anyPlaces, places => {
+      const corners = placeLabels(marksAt(places), SIZES, PICTURE);
+      for (const [name, corner] of Object.entries(corners)) {
+        shown += 1;
+        expect(corner).toEqual({
+          x: clamp(corner.x, 0, PICTURE.width - LABEL.width),
+          y: clamp(corner.y, 0, PICTURE.height - LABEL.height),
+        });
+        const middle = {
+          x: corner.x + LABEL.width / 2,
+          y: corner.y + LABEL.height / 2,
+        };
+        const own = inPixels(places[name]);
+        for (const other of Object.values(places).map(inPixels)) {
+          expect(
+            inRange(other.x - corner.x, LABEL.width) &&
+              inRange(other.y - corner.y, LABEL.height),
+          ).toBe(false);
+          // Two markers that lie on each other cannot be told apart by distance.
+          if (distance(own, other) > 8) {
+            expect(distance(middle, own)).toBeLessThanOrEqual(
+              distance(middle, other),
+            );
+          }
         }
-      },
-    ),
-    {numRuns: 500},
+      }
+    }),
+    {numRuns},
   );
+  expect(shown).toBeGreaterThan(0.98 * 2 * numRuns);
+});
+
+test('two points on neighbouring wires both have a label', () => {
+  for (let x = 20; x < 185; x += 5) {
+    const places = {
+      max: at(x, 200),
+      spot: at(x, 200),
+      reference: at(x + 21, 200),
+    };
+    expect(
+      Object.keys(placeLabels(marksAt(places), SIZES, PICTURE)),
+    ).toHaveLength(2);
+  }
+});
+
+test('a live label ignores an extreme that hops about, and gives way to one that stays', () => {
+  const cornersFor = createSteadyLabels(SIZES, PICTURE);
+  const still = {max: at(5, 5), spot: at(110, 150), reference: at(110, 250)};
+  const first = cornersFor(marksAt({...still, min: at(220, 5)}));
+  for (const min of fc.sample(place, 300)) {
+    expect(cornersFor(marksAt({...still, min}))).toEqual(first);
+  }
+  const inTheWay = marksAt({
+    ...still,
+    min: at(first.spot.x + 30, first.spot.y + 15),
+  });
+  const later = Array.from({length: 10}, () => cornersFor(inTheWay));
+  expect(later.at(-1).spot).not.toEqual(first.spot);
 });

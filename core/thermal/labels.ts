@@ -1,93 +1,194 @@
+// Where the labels of markers go. All sizes are in the units of the picture.
 import clamp from 'lodash-es/clamp';
-import sumBy from 'lodash-es/sumBy';
+import type {Area} from './area';
+import {centreOf} from './area';
 import type {Point, Size} from './grid';
-import type {MarkerName, Places} from './markers';
-import {MARKER_NAMES, MARKER_RADIUS} from './markers';
+import type {MarkerName, Marks, Places} from './markers';
+import {boxOf, FOUND_SCALE, MARKER_NAMES, MARKER_SHAPES} from './markers';
 
-interface Box extends Point, Size {}
+export type LabelSizes = Partial<Record<MarkerName, Size>>;
 
-/** Where a label's middle may lie from its marker, in the order of preference. */
-const DIRECTIONS = [
-  [0, -1],
-  [0, 1],
-  [1, 0],
-  [-1, 0],
-  [1, -1],
-  [-1, -1],
-  [1, 1],
-  [-1, 1],
-  [0, -1.8],
-  [0, 1.8],
-];
+interface Outline {
+  name: MarkerName;
+  /** Its box, or else its pixel. */
+  area: Area;
+  /** What its shape takes up around its pixel. */
+  shape: Area;
+}
 
-const overlap = (a: Box, b: Box): number =>
-  Math.max(Math.min(a.x + a.width, b.x + b.width) - Math.max(a.x, b.x), 0) *
-  Math.max(Math.min(a.y + a.height, b.y + b.height) - Math.max(a.y, b.y), 0);
+/** Where a label may lie from its marker, in the order of preference. */
+const DIRECTIONS = [1, 1.5].flatMap(far =>
+  [
+    [0, 1],
+    [0.5, 1],
+    [1, 0],
+    [1, 0.5],
+    [1, 1],
+  ].flatMap(([across, down]) => [
+    {x: across * far, y: -down * far},
+    {x: across * far, y: down * far},
+    {x: -across * far, y: -down * far},
+    {x: -across * far, y: down * far},
+  ]),
+);
 
-const covered = (box: Box, others: Box[]): number =>
-  sumBy(others, other => overlap(box, other));
+/** A label is plainly its marker's once it is this much further from any other. */
+const PLAIN_LEAD = 8;
+const BOX_EDGE = 6;
 
-/** Hiding part of a marker is this much worse than hiding part of a label. */
-const MARKER_WEIGHT = 2;
+const around = ({x, y}: Point, reach = 0): Area => ({
+  left: x - reach,
+  top: y - reach,
+  right: x + reach,
+  bottom: y + reach,
+});
+
+const areaAt = ({x, y}: Point, {width, height}: Size): Area => ({
+  left: x,
+  top: y,
+  right: x + width,
+  bottom: y + height,
+});
+
+const gap = (a: Area, b: Area): number =>
+  Math.hypot(
+    Math.max(a.left - b.right, b.left - a.right, 0),
+    Math.max(a.top - b.bottom, b.top - a.bottom, 0),
+  );
+
+const overlap = (a: Area, b: Area): boolean =>
+  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
+
+const outlinesOf = (
+  {places, points}: Marks,
+  {width, height}: Size,
+): Outline[] =>
+  MARKER_NAMES.filter(name => places[name]).map(name => {
+    const box = boxOf(points, name);
+    const at = {x: places[name]!.x * width, y: places[name]!.y * height};
+    const {reach} = MARKER_SHAPES[name];
+    return {
+      name,
+      shape: around(at, box ? reach * FOUND_SCALE : reach),
+      area: box
+        ? {
+            left: box.left * width,
+            top: box.top * height,
+            right: box.right * width,
+            bottom: box.bottom * height,
+          }
+        : around(at),
+    };
+  });
 
 /**
- * The top left corner of each label, on the side of its marker where it hides
- * the least of any marker or other label. All sizes are in the units of `picture`.
+ * How far a label is from being plainly its own marker's, by its edge and by its
+ * middle. Infinity if it hides a marker, or lies nearer to another that stands apart.
  */
-export const placeLabels = (
-  places: Places,
-  labels: Partial<Record<MarkerName, Size>>,
-  picture: Size,
-  markerRadius = MARKER_RADIUS,
-): Places => {
-  const inPicture = ({x, y}: Point): Point => ({
-    x: x * picture.width,
-    y: y * picture.height,
-  });
-  const markers = Object.values(places)
-    .map(inPicture)
-    .map(({x, y}) => ({
-      x: x - markerRadius,
-      y: y - markerRadius,
-      width: 2 * markerRadius,
-      height: 2 * markerRadius,
-    }));
-  const placed: Box[] = [];
-  const corners: Places = {};
-  for (const name of [...MARKER_NAMES].reverse()) {
-    const [place, size] = [places[name], labels[name]];
-    if (place && size) {
-      const {x, y} = inPicture(place);
-      const {width, height} = size;
-      let best = {x, y, width, height};
-      let leastHidden = Infinity;
-      for (let i = 0; i < DIRECTIONS.length && leastHidden > 0; i++) {
-        const [across, down] = DIRECTIONS[i];
-        const box = {
-          x: clamp(
-            x - width / 2 + across * (markerRadius + width / 2),
-            0,
-            picture.width - width,
-          ),
-          y: clamp(
-            y - height / 2 + down * (markerRadius + height / 2),
-            0,
-            picture.height - height,
-          ),
-          width,
-          height,
-        };
-        const hidden = Math.round(
-          MARKER_WEIGHT * covered(box, markers) + covered(box, placed),
-        );
-        if (hidden < leastHidden) {
-          best = box;
-          leastHidden = hidden;
-        }
+const doubtOf = (label: Area, own: Outline, outlines: Outline[]): number => {
+  const middle = around(centreOf(label));
+  const toEdge = gap(label, own.area);
+  const toMiddle = gap(middle, own.area);
+  let doubt = 0;
+  for (const other of outlines) {
+    if (overlap(label, other.shape)) {
+      return Infinity;
+    }
+    if (other !== own) {
+      const lead = Math.min(
+        gap(label, other.area) - toEdge,
+        gap(middle, other.area) - toMiddle,
+      );
+      if (lead < 0 && gap(own.area, other.area) > PLAIN_LEAD) {
+        return Infinity;
       }
-      placed.push(best);
-      corners[name] = {x: best.x, y: best.y};
+      doubt += Math.max(PLAIN_LEAD - lead, 0);
+    }
+  }
+  return doubt;
+};
+
+const cornersAround = (
+  {area, shape}: Outline,
+  label: Size,
+  picture: Size,
+): Point[] => {
+  const {x, y} = centreOf(area);
+  const reach = (shape.right - shape.left) / 2;
+  const across = Math.max(area.right - x + BOX_EDGE, reach) + label.width / 2;
+  const down = Math.max(area.bottom - y + BOX_EDGE, reach) + label.height / 2;
+  return DIRECTIONS.map(direction => ({
+    x: clamp(
+      x - label.width / 2 + direction.x * across,
+      0,
+      picture.width - label.width,
+    ),
+    y: clamp(
+      y - label.height / 2 + direction.y * down,
+      0,
+      picture.height - label.height,
+    ),
+  }));
+};
+
+/** The top left corner of each label. One that could only mislead gets none. */
+export const placeLabels = (
+  marks: Marks,
+  sizes: LabelSizes,
+  picture: Size,
+): Places => {
+  const outlines = outlinesOf(marks, picture);
+  const placed: Area[] = [];
+  const corners: Places = {};
+  // The points choose first.
+  for (const own of [...outlines].reverse().filter(({name}) => sizes[name])) {
+    const size = sizes[own.name]!;
+    let leastDoubt = Infinity;
+    for (const corner of cornersAround(own, size, picture)) {
+      const label = areaAt(corner, size);
+      const doubt = placed.some(other => overlap(label, other))
+        ? Infinity
+        : doubtOf(label, own, outlines);
+      if (doubt < leastDoubt - 1) {
+        corners[own.name] = corner;
+        leastDoubt = doubt;
+      }
+    }
+    if (corners[own.name]) {
+      placed.push(areaAt(corners[own.name]!, size));
     }
   }
   return corners;
+};
+
+/** About a second. In an even scene MIN and MAX land anywhere, for a frame each. */
+const FRAMES_TO_WAIT = 8;
+
+/**
+ * For a live picture whose points, labels and size stay as they are. Labels hold
+ * still until an extreme has stayed in the way of one.
+ */
+export const createSteadyLabels = (
+  sizes: LabelSizes,
+  picture: Size,
+): ((marks: Marks) => Places) => {
+  let corners: Places = {};
+  let patience = 0;
+  return marks => {
+    const outlines = outlinesOf(marks, picture);
+    const isPlain = outlines.every(own => {
+      const [size, corner] = [sizes[own.name], corners[own.name]];
+      return (
+        !size ||
+        (corner && doubtOf(areaAt(corner, size), own, outlines) < Infinity)
+      );
+    });
+    if (!isPlain && patience-- === 0) {
+      corners = placeLabels(marks, sizes, picture);
+    }
+    if (isPlain || patience < 0) {
+      patience = FRAMES_TO_WAIT;
+    }
+    return corners;
+  };
 };

@@ -9,17 +9,25 @@ export type MarkerName = (typeof MARKER_NAMES)[number];
 
 export type Places = Partial<Record<MarkerName, Point>>;
 
+/** All that is drawn over a picture. */
+export interface Marks {
+  places: Places;
+  points: Points;
+}
+
+export const boxOf = (points: Points, name: MarkerName): Box | null => {
+  const probe = points[name as PointName];
+  return probe && isBox(probe) ? probe : null;
+};
+
 /** Places as they are stored and exported. A point that was not set is null. */
 export type PlaceFields = Record<`${MarkerName}${'X' | 'Y'}`, number | null> &
   Record<`${PointName}Box`, Box | null>;
 
-export const toPlaceFields = (places: Places, points: Points): PlaceFields => ({
+export const toPlaceFields = ({places, points}: Marks): PlaceFields => ({
   ...fieldsFor(MARKER_NAMES, 'X', name => places[name]?.x ?? null),
   ...fieldsFor(MARKER_NAMES, 'Y', name => places[name]?.y ?? null),
-  ...fieldsFor(POINT_NAMES, 'Box', name => {
-    const probe = points[name];
-    return probe && isBox(probe) ? probe : null;
-  }),
+  ...fieldsFor(POINT_NAMES, 'Box', name => boxOf(points, name)),
 });
 
 export const placesOf = (fields: PlaceFields): Places => {
@@ -42,24 +50,58 @@ export const pointsOf = (fields: PlaceFields): Points => {
   );
 };
 
+export const marksOf = (fields: PlaceFields): Marks => ({
+  places: placesOf(fields),
+  points: pointsOf(fields),
+});
+
 /** No marker reaches further from its pixel. */
 export const MARKER_RADIUS = 19;
 
+/** A point's marker is this much smaller inside its box. */
+export const FOUND_SCALE = 0.55;
+
+interface MarkerShape {
+  /** An SVG path around 0,0. */
+  path: string;
+  /** How far it is drawn from its pixel. */
+  reach: number;
+  colour: string;
+  /** Of its box. */
+  isDashed?: boolean;
+}
+
 /**
- * Outlines around 0,0, as SVG paths. Each is hollow, so that its pixel shows;
- * all differ in black and white too; and the points are wide enough to hold an
- * extreme without hiding it.
+ * Each is hollow, so that its pixel shows; all differ in black and white too;
+ * and the points are wide enough to hold an extreme without hiding it.
  */
-export const MARKER_SHAPES: Record<MarkerName, {path: string; colour: string}> =
-  {
-    min: {path: 'M0 9L-8 -5H8Z', colour: '#4da3ff'},
-    max: {path: 'M0 -9L-8 5H8Z', colour: '#ff5247'},
-    spot: {
-      path: 'M-12 0a12 12 0 1 0 24 0a12 12 0 1 0 -24 0M-17 0h9M17 0h-9M0 -17v9M0 17v-9',
-      colour: '#ffffff',
-    },
-    reference: {
-      path: 'M-12 -5v-7h7M5 -12h7v7M12 5v7h-7M-5 12h-7v-7',
-      colour: '#4dffb0',
-    },
-  };
+export const MARKER_SHAPES: Record<MarkerName, MarkerShape> = {
+  min: {path: 'M0 9L-8 -5H8Z', reach: 11, colour: '#4da3ff'},
+  max: {path: 'M0 -9L-8 5H8Z', reach: 11, colour: '#ff5247'},
+  spot: {
+    path: 'M-12 0a12 12 0 1 0 24 0a12 12 0 1 0 -24 0M-17 0h9M17 0h-9M0 -17v9M0 17v-9',
+    reach: MARKER_RADIUS,
+    colour: '#ffffff',
+  },
+  reference: {
+    path: 'M-12 -5v-7h7M5 -12h7v7M12 5v7h-7M-5 12h-7v-7',
+    reach: 15,
+    colour: '#4dffb0',
+    isDashed: true,
+  },
+};
+
+/** In the order of drawing, with the extremes on top. An average has no pixel to mark. */
+export const markedPixels = ({
+  places,
+  points,
+}: Marks): (Point & {name: MarkerName; scale: number})[] =>
+  MARKER_NAMES.filter(
+    name => places[name] && boxOf(points, name)?.reads !== 'average',
+  )
+    .map(name => ({
+      name,
+      ...places[name]!,
+      scale: boxOf(points, name) ? FOUND_SCALE : 1,
+    }))
+    .reverse();

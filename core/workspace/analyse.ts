@@ -11,7 +11,7 @@ import type {Choices} from '../thermal/choices';
 import type {Finding, Findings} from '../thermal/findings';
 import {findingsOf} from '../thermal/findings';
 import type {Grid, Point} from '../thermal/grid';
-import type {Places} from '../thermal/markers';
+import type {Marks, Places} from '../thermal/markers';
 import type {PictureStyle, SkiaKit, Subject} from '../thermal/painter';
 import type {Probe} from '../thermal/points';
 import {isBox, POINT_NAMES} from '../thermal/points';
@@ -29,13 +29,12 @@ import {turnPoint, turnProbe, turnSize} from '../thermal/turns';
 export type Source = Frame | Exposure;
 
 /** A frame's readings, and how its picture is drawn. */
-export interface Analysis {
+export interface Analysis extends Marks {
   /** As it was captured, whatever the turn. */
   frame: Frame;
   /** The frame as it is shown, turned. Places lie on this. */
   subject: Subject;
   readings: Readings;
-  places: Places;
   style: PictureStyle;
 }
 
@@ -115,6 +114,7 @@ export const createAnalyser = (
       subject: quarterTurns === 0 ? frame : turn(frame, quarterTurns),
       readings: toReadings(findings, frame, range),
       places,
+      points,
       style: {
         mode: frame.photoJpeg ? mode : 'thermal',
         palette,

@@ -16,8 +16,8 @@ import type {Analysis} from './analyse';
 
 /** What is stored of an analysis, with its pictures in `folder`. */
 export const toRendition = (
-  {frame, subject, readings, places, style}: Analysis,
-  {points, scale, quarterTurns}: Choices,
+  {frame, subject, readings, places, points, style}: Analysis,
+  {scale, quarterTurns}: Choices,
   folder: string,
 ): Rendition => {
   const {lowC, highC} = endsOf(style.stopsC);
@@ -29,7 +29,7 @@ export const toRendition = (
     scaleHighC: highC,
     scaleStopsC: style.stopsC,
     ...readings,
-    ...toPlaceFields(places, points),
+    ...toPlaceFields({places, points}),
     gridWidth: subject.grid.width,
     gridHeight: subject.grid.height,
     quarterTurns,
@@ -43,6 +43,7 @@ export const toRendition = (
 export const choicesOf = (rendition: Rendition): Choices => ({
   radiometry: radiometryOf(rendition),
   points: pointsOf(rendition),
+  lastReference: null,
   scale:
     rendition.scaleMode === 'fix'
       ? {mode: 'fix', lowC: rendition.scaleLowC, highC: rendition.scaleHighC}
@@ -57,7 +58,7 @@ export const givesRendition = (
 ): boolean => {
   const grid = gridSizeOf(rendition);
   const effectOf = ({scale, points, ...rest}: Choices) => ({
-    ...rest,
+    ...omit(rest, 'lastReference'),
     scale: omit(scale, 'lastFixed'),
     pixels: mapValues(points, probe => turnProbe(grid, probe!, 0)),
   });

@@ -1,18 +1,14 @@
 import EventEmitter from 'eventemitter3';
-import clamp from 'lodash-es/clamp';
 import mapValues from 'lodash-es/mapValues';
-import omit from 'lodash-es/omit';
 import type {Choices} from '../thermal/choices';
 import {bulkOf, fixAt} from '../thermal/fixedScale';
-import type {Point} from '../thermal/grid';
-import {CENTRE} from '../thermal/grid';
-import type {PointName} from '../thermal/points';
 import type {TemperatureRange} from '../thermal/range';
 import type {Readings} from '../thermal/readings';
 import type {ScaleMode} from '../thermal/scale';
 import {autoEnds} from '../thermal/scale';
 import {turnProbe} from '../thermal/turns';
 import type {Unit} from '../thermal/units';
+import {Aiming} from './aiming';
 import type {Analyse, Analysis, Source} from './analyse';
 
 /**
@@ -23,14 +19,11 @@ export class Viewfinder {
   analysis: Analysis | null = null;
   /** False for a frozen picture, whose readings must not pass for new ones. */
   isCurrent = false;
-  /** The screen has lost its graphics context, and shows no picture. */
+  /** Nothing could be drawn, or the screen has lost its graphics context. */
   isPictureLost = false;
-  /** The point that was last added or moved, which a tap elsewhere fetches. */
-  activePoint: PointName = 'spot';
-  /** A finger is dragging the active point. */
-  isDragging = false;
+  source: Source | null = null;
+  readonly aiming: Aiming = new Aiming(this);
 
-  private source: Source | null = null;
   private readonly events = new EventEmitter<'change'>();
 
   constructor(
@@ -60,33 +53,12 @@ export class Viewfinder {
 
   setPictureLost(isLost: boolean): void {
     this.isPictureLost = isLost;
-    this.events.emit('change');
+    this.refresh();
   }
 
   choose(change: Partial<Choices>): void {
     this.choices = {...this.choices, ...change};
-    if (!this.choices.points[this.activePoint]) {
-      this.activePoint = 'spot';
-    }
     this.refresh();
-  }
-
-  movePoint(name: PointName, to: Point, isDragging = false): void {
-    this.activePoint = name;
-    this.isDragging = isDragging;
-    const point = {x: clamp(to.x, 0, 1), y: clamp(to.y, 0, 1)};
-    this.choose({points: {...this.choices.points, [name]: point}});
-  }
-
-  /** A new point starts beside the spot, on the side with more room. */
-  togglePoint(name: Exclude<PointName, 'spot'>): void {
-    const {points} = this.choices;
-    const {x, y} = this.analysis?.places.spot ?? CENTRE;
-    if (points[name]) {
-      this.choose({points: omit(points, name)});
-    } else {
-      this.movePoint(name, {x: x < 0.5 ? x + 0.25 : x - 0.25, y});
-    }
   }
 
   /** FIX brings back the user's last values, and starts from `fit` without any. */
@@ -113,20 +85,28 @@ export class Viewfinder {
     }
   }
 
-  /** A quarter turn clockwise. Each point stays on its pixel. */
+  /** A quarter turn clockwise. Each point stays on its pixels. */
   turn(): void {
     if (this.analysis) {
       const {grid} = this.analysis.subject;
-      const {points, quarterTurns} = this.choices;
+      const {points, lastReference, quarterTurns} = this.choices;
       this.choose({
         points: mapValues(points, probe => turnProbe(grid, probe!, 1)),
+        lastReference: lastReference && turnProbe(grid, lastReference, 1),
         quarterTurns: (quarterTurns + 1) % 4,
       });
     }
   }
 
+  // Frames and taps come from outside React, where a throw would close the app.
   private refresh(): void {
-    this.analysis = this.source && this.analyse(this.source, this.choices);
+    try {
+      this.analysis = this.source && this.analyse(this.source, this.choices);
+    } catch (error) {
+      console.warn(error);
+      this.analysis = null;
+      this.isPictureLost = true;
+    }
     this.events.emit('change');
   }
 }

@@ -34,6 +34,15 @@ test.each([
     ['--spot', '0,25: 1', '--reference=.5:0'],
     {points: {spot: {x: 0.25, y: 1}, reference: {x: 0.5, y: 0}}},
   ],
+  [
+    ['--spot', ' Hottest :0,1:.2: 0.3:1', '--reference=average:0:0:0:0'],
+    {
+      points: {
+        spot: {reads: 'hottest', left: 0.1, top: 0.2, right: 0.3, bottom: 1},
+        reference: {reads: 'average', right: 0},
+      },
+    },
+  ],
   [['--data', 'd', '--adjust', '03'], {adjust: 3}],
   [['--EDITION', ' Pro '], {edition: 'pro'}],
   [['--project', ' -Süd- '], {projectName: '-Süd-'}],
@@ -58,6 +67,10 @@ test.each([
   [['--project', 'x'.repeat(81)], 'at most 80 characters'],
   [['--palette', 'sepia'], 'must be iron, rainbow, gray, arctic or lava'],
   [['--spot', '0.5,0.5'], 'A point is X:Y'],
+  [['--spot', 'max:0:0:1:1'], 'must be hottest, coldest or average'],
+  [['--spot', 'coldest:0:0:1'], 'a box READS:LEFT:TOP:RIGHT:BOTTOM'],
+  [['--spot', '0:0:1:1'], 'a box READS:LEFT:TOP:RIGHT:BOTTOM'],
+  [['--spot', 'average:0.6:0:0.4:1'], 'LEFT before RIGHT'],
   [['--reference', '50:50'], 'each from 0 to 1'],
   [['--data', 'd', '--adjust', '1.5'], 'a whole number from 1'],
   [['--adjust', '1'], '--adjust needs --data'],

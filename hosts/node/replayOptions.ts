@@ -9,11 +9,10 @@ import {EDITIONS} from '../../core/model/edition';
 import {isBlank} from '../../core/model/oneLine';
 import {blankProject, projectSchema} from '../../core/model/projectSchema';
 import {fieldsFor} from '../../core/thermal/fieldsFor';
-import type {Point} from '../../core/thermal/grid';
 import type {PaletteName} from '../../core/thermal/palettes';
 import {PALETTE_NAMES} from '../../core/thermal/palettes';
-import type {Points} from '../../core/thermal/points';
-import {POINT_NAMES} from '../../core/thermal/points';
+import type {Points, Probe} from '../../core/thermal/points';
+import {BOX_READS, POINT_NAMES} from '../../core/thermal/points';
 import {quantitySchema} from '../../core/thermal/quantity';
 import type {Radiometry} from '../../core/thermal/radiometry';
 import {
@@ -34,6 +33,8 @@ Captures each FLIR radiometric JPEG into a project, and exports the project.
   --palette NAME   ${PALETTE_NAMES.join(', ')}
   --spot X:Y       0 to 1 from the left and from the top (0.5:0.5)
   --reference X:Y  a second point, which gives ΔT
+                   either may be a box: READS:LEFT:TOP:RIGHT:BOTTOM, where
+                   READS is ${BOX_READS.join(', ')}
   --emissivity N   these five replace the project's default radiometry
   --reflected °C
   --distance m
@@ -110,12 +111,28 @@ const oneOf =
     return name;
   };
 
-const pointOf = (text: string): Point => {
-  const parts = text.split(':').map(parseNumber);
-  if (parts.length !== 2 || !parts.every(part => part >= 0 && part <= 1)) {
-    throw new Error('A point is X:Y, each from 0 to 1');
+const fractionsOf = (parts: string[], count: number): number[] => {
+  const fractions = parts.map(parseNumber);
+  if (parts.length !== count || !fractions.every(at => at >= 0 && at <= 1)) {
+    throw new Error(
+      'A point is X:Y, and a box READS:LEFT:TOP:RIGHT:BOTTOM, each place from 0 to 1',
+    );
   }
-  return {x: parts[0], y: parts[1]};
+  return fractions;
+};
+
+const probeOf = (text: string): Probe => {
+  const [first, ...sides] = text.split(':');
+  if (!/^\s*\p{L}/u.test(first)) {
+    const [x, y] = fractionsOf([first, ...sides], 2);
+    return {x, y};
+  }
+  const reads = oneOf('box’s reading', BOX_READS)(first);
+  const [left, top, right, bottom] = fractionsOf(sides, 4);
+  if (left > right || top > bottom) {
+    throw new Error('A box has LEFT before RIGHT, and TOP before BOTTOM');
+  }
+  return {reads, left, top, right, bottom};
 };
 
 const imageNumberOf = (text: string): number => {
@@ -167,7 +184,7 @@ export const parseReplayOptions = (
     outDir,
     dataDir,
     adjust,
-    points: pickBy(fieldsFor(POINT_NAMES, '', name => read(name, pointOf))),
+    points: pickBy(fieldsFor(POINT_NAMES, '', name => read(name, probeOf))),
     palette: read('palette', oneOf('palette', PALETTE_NAMES)),
     projectName: projectName ?? 'Replay',
     edition: read('edition', oneOf('edition', EDITIONS)) ?? 'demo',

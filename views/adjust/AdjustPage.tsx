@@ -35,6 +35,7 @@ const AdjustBar: FC<AdjustBarProps> = ({opened, isSaving, setIsSaving}) => {
   const {image} = opened;
   const isChanged = useViewed(({choices}) => !givesRendition(choices, image));
 
+  // Also with no change, which draws a lost picture again.
   const save = async () => {
     setIsSaving(true);
     try {
@@ -44,7 +45,9 @@ const AdjustBar: FC<AdjustBarProps> = ({opened, isSaving, setIsSaving}) => {
         ),
       );
       await back();
-      dispatch(announce(adjustedAt ? strings.saved : strings.restored));
+      if (isChanged) {
+        dispatch(announce(adjustedAt ? strings.saved : strings.restored));
+      }
     } catch (error) {
       dispatch(
         reportProblem(`${asSentence(error)} The image was not changed.`),
@@ -58,7 +61,7 @@ const AdjustBar: FC<AdjustBarProps> = ({opened, isSaving, setIsSaving}) => {
       title={strings.title(image.number)}
       isChanged={isChanged}
       isSaving={isSaving}
-      onSave={isChanged ? save : back}
+      onSave={save}
     />
   );
 };

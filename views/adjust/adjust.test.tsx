@@ -1,9 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {storageFull} from '../../core/errors';
 import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
+import {capture} from '../../core/workspace/capture';
+import {captureRequest} from '../../core/workspace/testing/samples';
 import {sceneFrame} from '../../core/workspace/testing/site';
 import {pressHardwareBack} from '../../testing/screens/index';
-import {layOutStage, pass, startApp, tap, type} from '../testing/app';
+import {button, layOutStage, pass, startApp, tap, type} from '../testing/app';
 
 const WRONG = {...FACTORY_RADIOMETRY, emissivity: 0.65};
 
@@ -99,4 +101,51 @@ test('four turns are no adjustment', async () => {
     await tap(name);
   }
   expect(await images()).toEqual(captured);
+});
+
+test('a box turns with the picture, and As captured brings it back', async () => {
+  const spot = {
+    reads: 'hottest',
+    left: 0.25,
+    top: 0.5,
+    right: 0.75,
+    bottom: 0.75,
+  };
+  const {images, workspace} = await startApp({projects: [{}]});
+  const [{id}] = await workspace.projects.list();
+  const frame = sceneFrame(
+    {spotC: 60, width: 12, height: 16},
+    FACTORY_RADIOMETRY,
+  );
+  await capture(workspace, captureRequest(id, {frame, points: {spot}}));
+  const captured = await images();
+  await tap(/^Panel A,/);
+  await tap(/^Image 1,/);
+  await tap('Adjust');
+  await tap('Turn');
+  await tap('Save');
+  expect(await images()).toMatchObject([
+    {spotC: 60, spotBox: {left: 0.25, top: 0.25, right: 0.5, bottom: 0.75}},
+  ]);
+  await tap('Adjust');
+  await tap('Pixel');
+  await tap('As captured');
+  await tap('Save');
+  expect(await images()).toEqual(captured);
+});
+
+test('Save looks off while a sheet is open, as a tap there only closes the sheet', async () => {
+  await openAdjust();
+  await tap(/^Radiometry/);
+  expect(button('Save')).toBeDisabled();
+  await tap('Done');
+  expect(button('Save')).toBeEnabled();
+});
+
+test('an adjusted image says so on its tile', async () => {
+  await openAdjust();
+  await tap('Turn');
+  await tap('Save');
+  await tap('Back');
+  expect(button(/^Image 1,.*Adjusted$/)).toBeOnTheScreen();
 });

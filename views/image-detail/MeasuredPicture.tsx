@@ -18,14 +18,18 @@ import type {ThermalImage} from '../../core/model/image';
 import {isSimulated} from '../../core/model/image';
 import {describeOutOfRange} from '../../core/thermal/figures';
 import {fitWithin} from '../../core/thermal/grid';
-import {placesOf} from '../../core/thermal/markers';
+import {marksOf} from '../../core/thermal/markers';
+import {describePoints} from '../../core/thermal/probeWords';
 import type {Unit} from '../../core/thermal/units';
 import {formatDegrees} from '../../core/thermal/units';
+import {joinParts} from '../../helpers/format';
 import {CHROME} from '../../helpers/theme';
 import {strings} from './strings';
 
 /** The most of the window's height that the picture takes, so that the notes show too. */
 const HEIGHT_FRACTION = 0.55;
+/** Room for a marker at the picture's edge. */
+const OVERHANG = 10;
 
 interface MeasuredPictureProps {
   image: ThermalImage;
@@ -45,7 +49,7 @@ export const MeasuredPicture: FC<MeasuredPictureProps> = ({
   const room = useWindowDimensions();
   // In numbers, because a phone applies aspectRatio before maxWidth, and would crop.
   const size = fitWithin(image.gridWidth / image.gridHeight, {
-    width: room.width - SCALE_COLUMN_WIDTH,
+    width: room.width - SCALE_COLUMN_WIDTH - OVERHANG,
     height: room.height * HEIGHT_FRACTION,
   });
   const outOfRange = describeOutOfRange(image, unit);
@@ -63,8 +67,8 @@ export const MeasuredPicture: FC<MeasuredPictureProps> = ({
             path={view === 'photo' ? image.visualJpgPath : image.thermalPngPath}
           />
           <Markers
-            places={placesOf(image)}
-            readings={image}
+            marks={marksOf(image)}
+            readings={view === 'thermal' ? image : null}
             unit={unit}
             size={size}
           />
@@ -81,6 +85,9 @@ export const MeasuredPicture: FC<MeasuredPictureProps> = ({
           </ScaleColumn>
         )}
       </View>
+      <ChromeText caption numberOfLines={2} style={styles.points}>
+        {joinParts(...describePoints(image))}
+      </ChromeText>
       {outOfRange && <RangeNote text={outOfRange} />}
       <View style={styles.keys}>
         <Segments
@@ -108,7 +115,13 @@ export const MeasuredPicture: FC<MeasuredPictureProps> = ({
 
 const styles = StyleSheet.create({
   ground: {backgroundColor: CHROME.ground},
-  stage: {flexDirection: 'row', justifyContent: 'center', marginBottom: 4},
+  stage: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    marginLeft: OVERHANG,
+    marginVertical: OVERHANG / 2,
+  },
+  points: {textAlign: 'center', paddingVertical: 2},
   keys: {flexDirection: 'row', padding: 4, gap: 4},
   views: {flex: 2},
 });

@@ -1,13 +1,14 @@
 import type {FC} from 'react';
 import {ActivityIndicator, Pressable, StyleSheet, View} from 'react-native';
 import {useViewed, useViewfinder} from '../../components/viewfinder/context';
+import {raiseShield} from '../../helpers/tapShield';
 import {CHROME} from '../../helpers/theme';
 import {captureImage} from '../../store/cameraActions';
 import {useStoreDispatch, useStoreSelector} from '../../store/hooks';
 import {selectLive} from '../../store/live';
 import {strings} from './strings';
 
-const SIDE = 72;
+const SIDE = 64;
 
 export const Shutter: FC<{projectId: string; full: boolean}> = ({
   projectId,
@@ -25,7 +26,11 @@ export const Shutter: FC<{projectId: string; full: boolean}> = ({
       aria-label={strings.shutter}
       disabled={disabled}
       hitSlop={8}
-      onPress={() => dispatch(captureImage(projectId, viewfinder.choices))}
+      onPress={() => {
+        // A fast phone has saved the image before the second half of a double tap.
+        raiseShield();
+        void dispatch(captureImage(projectId, viewfinder.choices));
+      }}
       style={({pressed}) => [
         styles.ring,
         {borderColor: colour},

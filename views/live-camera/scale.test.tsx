@@ -41,6 +41,8 @@ test('typed values show at once, outlast AUTO, and Cancel takes them back', asyn
 
 test.each([
   ['top', 10, -100, '20.0', '50.0'],
+  ['High button', -5, -100, '20.0', '50.0'],
+  ['Low button', 205, -100, '30.0', '40.0'],
   ['middle', 100, 50, '15.0', '35.0'],
   ['bottom', 190, -100, '30.0', '40.0'],
 ])(

@@ -8,16 +8,26 @@ import {formatSiteClock} from '../../core/model/facts';
 import type {ThermalImage} from '../../core/model/image';
 import {isSimulated, shownPath} from '../../core/model/image';
 import {describeFigure, figuresOf} from '../../core/thermal/figures';
+import {CENTRE} from '../../core/thermal/grid';
 import {joinParts} from '../../helpers/format';
 import {useNavigator} from '../../helpers/navigation';
+import {CHROME} from '../../helpers/theme';
 import {useStoreSelector} from '../../store/hooks';
 import {selectUnit} from '../../store/settings';
+import {strings as imageStrings} from '../image-detail/strings';
 
 interface ImageTileProps {
   image: ThermalImage;
   left: boolean;
 }
 
+const TALLEST = 3 / 4;
+
+/** A spot that is still in the middle has not been aimed. */
+const findingY = ({spotY, maxY}: ThermalImage): number =>
+  spotY === CENTRE.y ? maxY! : spotY!;
+
+/** The whole picture below its time, with its labels in the half that the finding is not in. */
 export const ImageTile: FC<ImageTileProps> = ({image, left}) => {
   const {open} = useNavigator();
   const unit = useStoreSelector(selectUnit);
@@ -25,6 +35,8 @@ export const ImageTile: FC<ImageTileProps> = ({image, left}) => {
   const figures = figuresOf(image, unit)
     .filter(({name}) => name === 'max' || name === 'delta')
     .map(figure => describeFigure(figure, unit));
+  const adjusted = image.adjustedAt ? [imageStrings.adjusted] : [];
+  const remarks = joinParts(...adjusted, image.tags.join(', '));
   return (
     <Pressable
       role="button"
@@ -32,6 +44,7 @@ export const ImageTile: FC<ImageTileProps> = ({image, left}) => {
         strings.imageTitle(image.number),
         time,
         ...figures,
+        ...adjusted,
         ...image.tags,
       ].join(', ')}
       onPress={() =>
@@ -42,20 +55,25 @@ export const ImageTile: FC<ImageTileProps> = ({image, left}) => {
         left ? styles.left : styles.right,
         pressed && styles.pressed,
       ]}>
-      <View style={styles.inner}>
+      <PictureLabel style={[styles.small, styles.time]}>
+        {joinParts(`${image.number}`, time)}
+      </PictureLabel>
+      <View
+        style={[
+          styles.picture,
+          {aspectRatio: Math.max(image.gridWidth / image.gridHeight, TALLEST)},
+          findingY(image) < 0.5 && styles.labelsBelow,
+        ]}>
         <StoredPicture path={shownPath(image)} />
-        <PictureLabel style={styles.small}>
-          {joinParts(`${image.number}`, time)}
-        </PictureLabel>
         <View style={styles.labels}>
           {isSimulated(image) && <SimulatedBanner />}
-          {image.tags.length > 0 && (
-            <PictureLabel style={styles.small}>
-              {image.tags.join(', ')}
-            </PictureLabel>
+          {remarks !== '' && (
+            <PictureLabel style={styles.small}>{remarks}</PictureLabel>
           )}
           {figures.map(figure => (
-            <PictureLabel key={figure}>{figure}</PictureLabel>
+            <PictureLabel key={figure} style={styles.small}>
+              {figure}
+            </PictureLabel>
           ))}
         </View>
       </View>
@@ -64,11 +82,13 @@ export const ImageTile: FC<ImageTileProps> = ({image, left}) => {
 };
 
 const styles = StyleSheet.create({
-  tile: {width: '50%', aspectRatio: 1, paddingBottom: 2},
+  tile: {width: '50%', paddingBottom: 2},
   left: {paddingRight: 1},
   right: {paddingLeft: 1},
   pressed: {opacity: 0.7},
-  inner: {flex: 1, justifyContent: 'space-between'},
+  time: {backgroundColor: CHROME.ground},
+  picture: {width: '100%'},
+  labelsBelow: {justifyContent: 'flex-end'},
   labels: {alignItems: 'flex-start', padding: 4, gap: 2},
-  small: {fontSize: 12, maxWidth: '100%'},
+  small: {fontSize: 12, maxWidth: '100%', paddingVertical: 2},
 });

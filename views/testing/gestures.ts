@@ -3,11 +3,15 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
+import {PEAK_REACH} from '../../core/workspace/aiming';
 import {outside, pass} from './app';
 
 /** A finger through these places of a picture of 300 × 400. One place is a tap. */
 export const touchPicture = (...places) => {
-  const events = places.map(([x, y]) => ({x, y}));
+  const events = places.map(([x, y]) => ({
+    x: x + PEAK_REACH,
+    y: y + PEAK_REACH,
+  }));
   const gesture = getByGestureTestId(events.length > 1 ? 'drag' : 'tap');
   return outside(() =>
     fireGestureHandler(gesture, [events[0], ...events, events.at(-1)]),
@@ -17,15 +21,15 @@ export const touchPicture = (...places) => {
 /** Drags a scale bar that is 200 high, from `y` down by `travel`. */
 export const dragScaleBar = async (y, travel) => {
   fireEvent(screen.getByTestId('scale'), 'layout', {
-    nativeEvent: {layout: {height: 200}},
+    nativeEvent: {layout: {y: 52, height: 200}},
   });
   await pass();
   await outside(() =>
     fireGestureHandler(getByGestureTestId('scale'), [
-      {y},
-      {y},
-      {y, translationY: travel},
-      {y, translationY: travel},
+      {y: 52 + y},
+      {y: 52 + y},
+      {y: 52 + y + travel},
+      {y: 52 + y + travel},
     ]),
   );
 };

@@ -1,17 +1,20 @@
 import pickBy from 'lodash-es/pickBy';
+import {useContext} from 'react';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Point, Size} from '../../../core/thermal/grid';
 import type {Places} from '../../../core/thermal/markers';
 import type {Loupe} from '../../../core/thermal/painter';
+import {isBox} from '../../../core/thermal/points';
 import {CHROME} from '../../../helpers/theme';
 import {useStoreSelector} from '../../../store/hooks';
 import {selectUnit} from '../../../store/settings';
 import {Marker} from '../../thermal/Marker';
 import {Markers} from '../../thermal/Markers';
-import {useViewed} from '../context';
+import {useChoice, useViewed, useViewfinder} from '../context';
 import {strings} from '../strings';
 import {Drawing} from './Drawing';
+import {IsDragging} from './PointGestures';
 
 const LOUPE_SIDE = 104;
 const LOUPE_ZOOM = 3;
@@ -36,33 +39,31 @@ const outside = ({window}: Loupe, size: Size, places: Places): Places =>
       Math.abs(x * size.width - window.x - LOUPE_SIDE / 2) > LOUPE_SIDE / 2,
   );
 
-/** The picture with its markers, and while a point is dragged, what lies under it. */
+/** The picture with its markers, and while one pixel is dragged, what lies under it. */
 export const MarkedPicture: FC<{size: Size}> = ({size}) => {
-  const places = useViewed(({analysis}) => analysis?.places);
+  const {selected, probe} = useViewfinder().aiming;
+  const points = useChoice('points');
+  const places = useViewed(({analysis}) => analysis?.places) ?? {};
   const readings = useViewed(viewfinder => viewfinder.readings);
-  const dragged = useViewed(({isDragging, activePoint}) =>
-    isDragging ? activePoint : null,
-  );
   const unit = useStoreSelector(selectUnit);
-  if (!places) {
-    return null;
-  }
-  const loupe = dragged ? loupeFor(places[dragged]!, size) : undefined;
+  const loupe =
+    useContext(IsDragging) && !isBox(probe) ? loupeFor(probe, size) : undefined;
   return (
     <>
       <Drawing size={size} loupe={loupe} />
       <Markers
-        places={loupe ? outside(loupe, size, places) : places}
+        marks={{places: loupe ? outside(loupe, size, places) : places, points}}
         readings={readings}
         unit={unit}
         size={size}
+        selected={selected}
       />
-      {dragged && loupe && (
+      {loupe && (
         <View
           role="img"
           aria-label={strings.loupe}
           style={[styles.loupe, {left: loupe.window.x}]}>
-          <Marker kind={dragged} />
+          <Marker kind={selected} />
         </View>
       )}
     </>

@@ -1,8 +1,9 @@
-import {useMemo} from 'react';
+import {createContext, useEffect, useMemo, useState} from 'react';
 import type {FC, ReactNode} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import type {Size} from '../../../core/thermal/grid';
+import type {Point, Size} from '../../../core/thermal/grid';
+import {PEAK_REACH} from '../../../core/workspace/aiming';
 import {useViewfinder} from '../context';
 import {strings} from '../strings';
 import {PointDrag} from './pointDrag';
@@ -11,36 +12,60 @@ import {PointDrag} from './pointDrag';
 const TAP_SLOP = 4;
 const LONGEST_TAP_MS = 10_000;
 
+/** Whether a finger is dragging. It is the gesture's own state, so it ends with it. */
+export const IsDragging = createContext(false);
+
+/** Takes touches on the picture, and just beside it, where a peak at its edge is tapped. */
 export const PointGestures: FC<{size: Size; children: ReactNode}> = ({
   size,
   children,
 }) => {
+  const [isDragging, setIsDragging] = useState(false);
   const viewfinder = useViewfinder();
+  useEffect(() => {
+    viewfinder.aiming.picture = size;
+  }, [viewfinder, size]);
+
   const gesture = useMemo(() => {
-    const drag = new PointDrag(viewfinder, size);
+    const {aiming} = viewfinder;
+    const placeOf = ({x, y}: Point): Point => ({
+      x: (x - PEAK_REACH) / aiming.picture.width,
+      y: (y - PEAK_REACH) / aiming.picture.height,
+    });
+    let drag: PointDrag | undefined;
     return Gesture.Race(
       Gesture.Pan()
         .withTestId('drag')
         .runOnJS(true)
         .maxPointers(1)
         .minDistance(TAP_SLOP)
-        .onBegin(touch => drag.begin(touch))
-        .onUpdate(touch => drag.move(touch))
-        .onEnd((_, isLifted) => drag.end(isLifted)),
+        .onBegin(touch => {
+          drag = new PointDrag(viewfinder, placeOf(touch));
+        })
+        .onStart(() => setIsDragging(true))
+        .onUpdate(touch => drag?.move(placeOf(touch)))
+        .onEnd((_, isLifted) => (isLifted ? drag?.lift() : drag?.cancel()))
+        .onFinalize(() => setIsDragging(false)),
       Gesture.Tap()
         .withTestId('tap')
         .runOnJS(true)
         .maxDistance(TAP_SLOP)
         .maxDuration(LONGEST_TAP_MS)
-        .onEnd((touch, isLifted) => isLifted && drag.tap(touch)),
+        .onEnd((touch, isLifted) => isLifted && aiming.tap(placeOf(touch))),
     );
-  }, [viewfinder, size]);
+  }, [viewfinder]);
 
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} aria-label={strings.picture} style={size}>
-        {children}
+      <View collapsable={false} style={styles.reach}>
+        <View aria-label={strings.picture} style={size}>
+          <IsDragging value={isDragging}>{children}</IsDragging>
+        </View>
       </View>
     </GestureDetector>
   );
 };
+
+const styles = StyleSheet.create({
+  reach: {margin: -PEAK_REACH, padding: PEAK_REACH},
+});

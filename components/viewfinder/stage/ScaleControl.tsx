@@ -1,8 +1,9 @@
+import {useMemo} from 'react';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {scaleQuantities} from '../../../core/thermal/fixedScale';
 import type {TemperatureRange} from '../../../core/thermal/range';
-import type {ScaleStops} from '../../../core/thermal/stops';
 import {endsOf} from '../../../core/thermal/stops';
 import {formatDegrees, unitSign} from '../../../core/thermal/units';
 import {useStoreSelector} from '../../../store/hooks';
@@ -12,19 +13,18 @@ import {ScaleBar, ScaleColumn} from '../../thermal/ScaleBar';
 import {useChoice, useShownMode, useViewed, useViewfinder} from '../context';
 import {Key} from '../keys/Key';
 import {strings} from '../strings';
+import {ScaleDrag} from './scaleDrag';
 import {ScaleGrips} from './ScaleGrips';
 
 interface ScaleProps {
   onEdit: () => void;
 }
 
-const useStops = (): ScaleStops | undefined =>
-  useViewed(({analysis}) => analysis?.style.stopsC);
-
-/** One end's figure. In FIX it is a button. */
-const ScaleEnd: FC<
-  ScaleProps & {end: keyof TemperatureRange; isFixed: boolean}
-> = ({end, isFixed, onEdit}) => {
+/** One end's figure. With `onEdit` it is a button. */
+const ScaleEnd: FC<Partial<ScaleProps> & {end: keyof TemperatureRange}> = ({
+  end,
+  onEdit,
+}) => {
   const {range} = useViewfinder();
   const unit = useStoreSelector(selectUnit);
   const figure = useViewed(({analysis}) =>
@@ -32,7 +32,7 @@ const ScaleEnd: FC<
   );
   const {label} = scaleQuantities(range)[end];
   const value = `${figure} ${unitSign(unit)}`;
-  return isFixed ? (
+  return onEdit ? (
     <View style={styles.key}>
       <Key label={strings.editEnd(label, value)} onPress={onEdit}>
         <ChromeText>{figure}</ChromeText>
@@ -44,10 +44,53 @@ const ScaleEnd: FC<
 };
 
 const ViewedBar: FC = () => {
-  const stopsC = useStops();
+  const stopsC = useViewed(({analysis}) => analysis?.style.stopsC);
   const palette = useChoice('palette');
   const unit = useStoreSelector(selectUnit);
   return stopsC && <ScaleBar palette={palette} stopsC={stopsC} unit={unit} />;
+};
+
+const AutoScale: FC = () => (
+  <View style={[styles.scale, styles.untouchable]}>
+    <ScaleEnd end="highC" />
+    <ViewedBar />
+    <ScaleEnd end="lowC" />
+  </View>
+);
+
+/**
+ * Follows the finger: its ends set the span, and its middle the level. The drag
+ * takes in the buttons, as a finger on an end's grip covers that button too.
+ */
+const FixedScale: FC<ScaleProps> = ({onEdit}) => {
+  const viewfinder = useViewfinder();
+  const unit = useStoreSelector(selectUnit);
+  const [drag, gesture] = useMemo(() => {
+    const created = new ScaleDrag(viewfinder, unit);
+    const pan = Gesture.Pan()
+      .withTestId('scale')
+      .runOnJS(true)
+      .minDistance(4)
+      .onBegin(({y}) => created.begin(y))
+      .onUpdate(({y}) => created.move(y));
+    return [created, pan];
+  }, [viewfinder, unit]);
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View collapsable={false} style={styles.scale}>
+        <ScaleEnd end="highC" onEdit={onEdit} />
+        <View
+          testID="scale"
+          style={styles.scale}
+          onLayout={({nativeEvent}) => (drag.bar = nativeEvent.layout)}>
+          <ViewedBar />
+          <ScaleGrips />
+        </View>
+        <ScaleEnd end="lowC" onEdit={onEdit} />
+      </View>
+    </GestureDetector>
+  );
 };
 
 /** The scale, in a column of its own beside the picture. */
@@ -61,15 +104,7 @@ export const ScaleControl: FC<ScaleProps> = ({onEdit}) => {
     <ScaleColumn>
       {isShown && (
         <>
-          <ScaleEnd end="highC" isFixed={isFixed} onEdit={onEdit} />
-          {isFixed ? (
-            <ScaleGrips>
-              <ViewedBar />
-            </ScaleGrips>
-          ) : (
-            <ViewedBar />
-          )}
-          <ScaleEnd end="lowC" isFixed={isFixed} onEdit={onEdit} />
+          {isFixed ? <FixedScale onEdit={onEdit} /> : <AutoScale />}
           <View style={styles.key}>
             <Key label={strings.fit} onPress={() => viewfinder.fit(unit)}>
               <ChromeText>{strings.fit}</ChromeText>
@@ -81,4 +116,8 @@ export const ScaleControl: FC<ScaleProps> = ({onEdit}) => {
   );
 };
 
-const styles = StyleSheet.create({key: {flexDirection: 'row'}});
+const styles = StyleSheet.create({
+  scale: {flex: 1, gap: 4},
+  untouchable: {pointerEvents: 'none'},
+  key: {flexDirection: 'row'},
+});

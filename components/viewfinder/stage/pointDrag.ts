@@ -1,78 +1,117 @@
 import minBy from 'lodash-es/minBy';
-import pick from 'lodash-es/pick';
-import type {Point, Size} from '../../../core/thermal/grid';
-import type {PointName} from '../../../core/thermal/points';
-import {POINT_NAMES} from '../../../core/thermal/points';
+import {centreOf} from '../../../core/thermal/area';
+import type {Corner} from '../../../core/thermal/boxes';
+import {CORNERS, moveCorner} from '../../../core/thermal/boxes';
+import type {Point} from '../../../core/thermal/grid';
+import type {Box, PointName, Probe} from '../../../core/thermal/points';
+import {isBox} from '../../../core/thermal/points';
+import type {Aiming} from '../../../core/workspace/aiming';
 import type {Viewfinder} from '../../../core/workspace/viewfinder';
 import {TOUCH} from '../../../helpers/theme';
 
+// In dp.
+const SHAKE = 10;
+const NARROWEST_BOX = 8;
+/** The selected point is picked up from further away than the other. */
+const SELECTED_REACH = TOUCH / 2;
+const OTHER_REACH = 14;
+
+/** What a finger has picked up: a point, or a corner of its box. */
 interface Held {
   name: PointName;
-  /** Where the point was. */
-  from: Point;
-  /** From the finger to the point, so that a point that is picked up does not jump. */
-  offset: Point;
+  from: Probe;
+  /** What follows the finger. It keeps its distance, so that it does not jump. */
+  handle: Point;
+  corner?: Corner;
 }
 
-/** Moves the point that is under a finger, or else the one that was last moved. */
+const contains = ({left, top, right, bottom}: Box, {x, y}: Point) =>
+  x >= left && x <= right && y >= top && y <= bottom;
+
+/** One finger's drag over the picture. Places are 0–1 on it. */
 export class PointDrag {
-  private held?: Held;
+  private readonly aiming: Aiming;
+  private readonly held: Held;
+  /** Until then it may be a tap by an unsteady hand. */
+  private hasTravelled = false;
+  private hasMoved = false;
 
   constructor(
     private readonly viewfinder: Viewfinder,
-    private readonly size: Size,
-  ) {}
-
-  tap(touch: Point): void {
-    this.place(this.pointFor(touch).name, touch, false);
+    private readonly start: Point,
+  ) {
+    const {selected, probe} = (this.aiming = viewfinder.aiming);
+    this.held = this.pickUp(selected, SELECTED_REACH) ??
+      this.pickUp(selected === 'spot' ? 'reference' : 'spot', OTHER_REACH) ?? {
+        name: selected,
+        from: probe,
+        handle: start,
+      };
   }
 
-  begin(touch: Point): void {
-    this.held = this.pointFor(touch);
+  move(touch: Point): void {
+    const {aiming, start} = this;
+    const {name, from, handle, corner} = this.held;
+    this.hasTravelled ||= aiming.distance(start, touch) >= SHAKE;
+    // One pixel can be nudged by less.
+    if (!this.hasTravelled && (isBox(from) || name !== aiming.selected)) {
+      return;
+    }
+    if (name !== aiming.selected) {
+      aiming.select(name);
+    }
+    this.hasMoved = true;
+    const to = {
+      x: handle.x + touch.x - start.x,
+      y: handle.y + touch.y - start.y,
+    };
+    if (corner) {
+      aiming.put(
+        moveCorner(from as Box, corner, to, aiming.share(NARROWEST_BOX)),
+      );
+    } else {
+      aiming.moveTo(to);
+    }
   }
 
-  move({x, y}: Point): void {
-    if (this.held) {
-      const {name, offset} = this.held;
-      this.place(name, {x: x + offset.x, y: y + offset.y}, true);
+  lift(): void {
+    const {aiming, start} = this;
+    if (!this.hasMoved) {
+      aiming.tap(start);
+    } else if (!isBox(aiming.probe)) {
+      aiming.letGo(this.hasTravelled ? aiming.probe : start);
     }
   }
 
   /** A drag that the system took over, as for its back swipe, moves nothing. */
-  end(isLifted: boolean): void {
-    if (this.held) {
-      const {name, from} = this.held;
-      this.viewfinder.movePoint(
-        name,
-        (isLifted && this.viewfinder.analysis!.places[name]) || from,
-      );
+  cancel(): void {
+    this.aiming.put(this.held.from, this.held.name);
+  }
+
+  private pickUp(name: PointName, reach: number): Held | undefined {
+    const {aiming, start} = this;
+    const from = this.viewfinder.choices.points[name];
+    if (!from) {
+      return undefined;
     }
-  }
-
-  private pointFor(touch: Point): Held {
-    const {activePoint} = this.viewfinder;
-    const places = pick(this.viewfinder.analysis!.places, POINT_NAMES);
-    const points = Object.entries(places).map(([name, from]) => ({
-      name: name as PointName,
+    const whole: Held = {
+      name,
       from,
-      offset: {
-        x: from.x * this.size.width - touch.x,
-        y: from.y * this.size.height - touch.y,
-      },
-    }));
-    const distanceOf = ({offset}: Held) => Math.hypot(offset.x, offset.y);
-    const nearest = minBy(points, distanceOf)!;
-    return distanceOf(nearest) < TOUCH / 2
-      ? nearest
-      : {
-          name: activePoint,
-          from: places[activePoint]!,
-          offset: {x: 0, y: 0},
-        };
-  }
-
-  private place(name: PointName, {x, y}: Point, isDragging: boolean): void {
-    const {width, height} = this.size;
-    this.viewfinder.movePoint(name, {x: x / width, y: y / height}, isDragging);
+      handle: isBox(from) ? centreOf(from) : from,
+    };
+    const corners =
+      isBox(from) && name === aiming.selected
+        ? CORNERS.map(corner => ({
+            ...whole,
+            corner,
+            handle: {x: from[corner[0]], y: from[corner[1]]},
+          }))
+        : [];
+    const distanceOf = ({handle}: Held) => aiming.distance(handle, start);
+    const nearest = minBy([whole, ...corners], distanceOf)!;
+    if (distanceOf(nearest) < reach) {
+      return nearest;
+    }
+    return isBox(from) && contains(from, start) ? whole : undefined;
   }
 }

@@ -2,15 +2,14 @@ import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {radiometryFacts} from '../../../core/model/facts';
 import {isLowEmissivity} from '../../../core/thermal/emissivity';
-import {MARKER_SHAPES} from '../../../core/thermal/markers';
 import {formatNumber, toUnit} from '../../../core/thermal/units';
 import {CHROME} from '../../../helpers/theme';
 import {useStoreSelector} from '../../../store/hooks';
 import {selectUnit} from '../../../store/settings';
 import {ChromeText} from '../../ChromeText';
-import {useChoice, useViewed, useViewfinder} from '../context';
+import {useChoice} from '../context';
 import {strings} from '../strings';
-import {IconKey, Key} from './Key';
+import {Key} from './Key';
 
 /** Keeps the two values that matter most in view. */
 export const RadiometryKey: FC<{onPress: () => void}> = ({onPress}) => {
@@ -31,20 +30,6 @@ export const RadiometryKey: FC<{onPress: () => void}> = ({onPress}) => {
         {formatNumber(toUnit(radiometry.reflectedC, unit), 0)}°
       </ChromeText>
     </Key>
-  );
-};
-
-export const ReferenceKey: FC = () => {
-  const viewfinder = useViewfinder();
-  const isOn = useViewed(({choices}) => Boolean(choices.points.reference));
-  return (
-    <IconKey
-      icon="crop-free"
-      caption={strings.reference}
-      colour={isOn ? MARKER_SHAPES.reference.colour : undefined}
-      aria-selected={isOn}
-      onPress={() => viewfinder.togglePoint('reference')}
-    />
   );
 };
 
