@@ -71,8 +71,11 @@ describeNeeding(['chromium', 'pdftotext'], 'the viewer', () => {
     expect(await button.isEnabled()).toBe(true);
   });
 
-  test('"Max above" works in °F', async () => {
-    const site = await projectWith([30, 50, 150].map(c => withMax(c)));
+  test('"Max above" works in °F, and lengths are in feet', async () => {
+    const fix = {lat: 48, lon: 11, accuracyM: 4, takenAt: Date.now()};
+    const site = await projectWith(
+      [30, 50, 150].map(c => ({...withMax(c), fix})),
+    );
     const {page, shown, print} = await openViewer(site, {unit: 'F'});
     expect(await page.getByRole('search').innerText()).toContain('°F');
     await page.getByLabel('Max above').fill('100');
@@ -81,7 +84,8 @@ describeNeeding(['chromium', 'pdftotext'], 'the viewer', () => {
     expect(cover).toContain('2 of 3 images · Filter: max above 100 °F');
     expect(second).toContain('122.0 °F');
     expect(third).toContain('>248 °F');
-    expect(cover + second + third).not.toContain('°C');
+    expect(third).toContain('(±13 ft)');
+    expect(cover + second + third).not.toMatch(/°C|\d m\b/);
   });
 
   test('filters combine, and say when nothing is left', async () => {
@@ -120,11 +124,11 @@ describeNeeding(['chromium', 'pdftotext'], 'the viewer', () => {
       true,
       false,
     ]);
-    expect((await rows()).map(([, note]) => note)).toEqual(['Simulated', '']);
+    expect((await rows()).map(([, , note]) => note)).toEqual(['Simulated', '']);
   });
 
   test('what users wrote stays text in project.json, viewer and report', async () => {
-    const name = HOSTILE.slice(0, 75);
+    const name = HOSTILE.slice(0, 72);
     const tags = [name, '$& "🔥" لوحة'];
     const line = oneLine(HOSTILE);
     const texts = Object.fromEntries(
@@ -146,7 +150,7 @@ describeNeeding(['chromium', 'pdftotext'], 'the viewer', () => {
       copies,
     );
     expect(written.filter(text => text === HOSTILE)).toHaveLength(
-      ['address', 'contact', 'notes', 'camera'].length,
+      ['address', 'contact', 'conclusion', 'notes', 'camera'].length,
     );
     expect(await page.locator('h1').textContent()).toBe(name);
     expect(await page.locator('li').allTextContents()).toEqual([

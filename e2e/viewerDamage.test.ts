@@ -63,7 +63,7 @@ describeNeeding(needs, 'a damaged export', () => {
     const {page} = await openViewer(site, ACCEPTED);
     await page.getByLabel('Tag').selectOption('fuse');
     expect(await page.locator('.cover').innerText()).toMatch(
-      /1 of 3 images \(1 cannot be shown\) · Filter: tag “fuse”\s+Damaged or missing\s+Image 03: its record cannot be read.\s+Image\s+Note/,
+      /1 of 3 images \(1 cannot be shown\) · Filter: tag “fuse”\s+Damaged or missing\s+Image 03: its record cannot be read.\s+Image\s+Captured/,
     );
   });
 

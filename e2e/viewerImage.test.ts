@@ -11,6 +11,8 @@ import {setUpViewer} from './testing/viewerRig';
 
 const ENDS = {spot: {x: 0.9, y: 0.5}, reference: {x: 0.1, y: 0.5}};
 
+const FIXED = {mode: 'fix', lowC: 10, highC: 60};
+
 const boxesOf = locator =>
   locator.evaluateAll(all => all.map(e => e.getBoundingClientRect().toJSON()));
 
@@ -70,7 +72,7 @@ describeNeeding(['../shared', 'chromium'], "an image's entry", () => {
     // The bar is as high as its picture.
     await (
       await site.host.openDatabase()
-    ).execute('UPDATE images SET gridHeight = 480');
+    ).execute('UPDATE images SET gridHeight = 480, rowCheck = NULL');
     const {page} = await openViewer(site);
     for (const [i, image] of site.images.entries()) {
       const picture = coloursOf(
@@ -112,7 +114,7 @@ describeNeeding(['../shared', 'chromium'], "an image's entry", () => {
         tinyFrame([130, 20, 150]),
       ];
       const site = await projectWith(
-        frames.map(frame => ({frame, points: ENDS})),
+        frames.map(frame => ({frame, points: ENDS, scale: FIXED})),
       );
       const {page} = await openViewer(site, {unit});
       const readings = await flatTextsOf(page.locator('.readings'));
@@ -135,26 +137,36 @@ describeNeeding(['../shared', 'chromium'], "an image's entry", () => {
     },
   );
 
-  test('an adjusted image says when, and what differed at the shutter', async () => {
+  test('an adjusted image says when and how, and what differed at the shutter', async () => {
     const site = await projectWith([{capture: 'c2-breaker-panel'}, {}]);
     const opened = await openImage(site.workspace, site.images[0].id);
     const choices = choicesOf(opened.image);
     const {adjustedAt} = await adjust(site.workspace, opened, {
       ...choices,
       radiometry: {...choices.radiometry, emissivity: 0.65},
+      points: {spot: {x: 0.2, y: 0.2}},
       quarterTurns: 1,
     });
     const {page} = await openViewer(site);
     const [adjusted, untouched] = await flatTextsOf(page.getByRole('article'));
     expect(adjusted).toMatch(/^Image 01 Adjusted .* Emissivity 0\.65 /);
     expect(adjusted).toContain(
-      `Adjusted ${formatSiteTime(adjustedAt)} Emissivity at capture 0.95 Capture`,
+      `Adjusted ${formatSiteTime(adjustedAt)} Changed Radiometry, SPOT, rotation Emissivity at capture 0.95`,
     );
-    expect(untouched).not.toMatch(/Adjusted|at capture/);
+    expect(untouched).not.toMatch(/Adjusted|Changed|at capture/);
     const turned = await boxesOf(page.getByAltText(/ 1$/));
     expect(turned.map(({width, height}) => width / height)).toEqual(
       Array(2).fill(expect.closeTo(3 / 4)),
     );
+  });
+
+  test('only a picture in AUTO says that its colours cannot be compared', async () => {
+    const site = await projectWith([{}, {scale: FIXED}]);
+    const {page} = await openViewer(site);
+    expect(await page.locator('article .legend').allTextContents()).toEqual([
+      'AUTO scale: the colours are spread over this picture alone, and cannot be compared with another’s.',
+      '',
+    ]);
   });
 
   test('a narrow window cuts nothing off', async () => {

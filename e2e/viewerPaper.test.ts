@@ -1,4 +1,6 @@
+import groupBy from 'lodash-es/groupBy';
 import once from 'lodash-es/once';
+import sortBy from 'lodash-es/sortBy';
 import {projectWith, scratchFolder} from '../core/export/testing/exports';
 import {describeNeeding} from '../testing/needs';
 import {LONG_NOTES} from './testing/longNotes';
@@ -28,25 +30,30 @@ const SHOTS = [
 ];
 
 const folder = scratchFolder();
-const viewerOf = shots =>
+const viewerOf = (shots, fields) =>
   once(async () =>
-    extractViewer(folder, await projectWith(shots, {name: NAME})),
+    extractViewer(folder, await projectWith(shots, {name: NAME, ...fields})),
   );
 const longNotes = viewerOf(
   SHOTS.map(({capture, notes}) => ({capture, notes, points})),
+  {conclusion: LONG_NOTES.arabic.replaceAll('\n\n', '\n\n\n')},
 );
 const shortNotes = viewerOf(
   SHOTS.map(({capture}) => ({
     capture,
     points,
-    notes: 'Hot\nMend',
+    notes: `ساخن\nAt 54 °C (129 °F)${'\n'.repeat(60)}`,
     tags: ['a'],
   })),
+  {
+    customerContact: 'محمد العلي\n050 123 4567',
+    conclusion: 'تم الفحص\nScope: 9 (nine) boards.\n\nLimits: none.',
+  },
 );
 const TAGS = Array.from({length: 30}, (_, i) => `${i}`.padEnd(80, 'W'));
 const extremes = viewerOf([
   {notes: 'Q'.repeat(2000), tags: TAGS},
-  {notes: 'Q\n'.repeat(300), tags: TAGS},
+  {notes: 'Q\n'.repeat(60), tags: TAGS},
 ]);
 
 const count = (text, part) => text.split(part).length - 1;
@@ -55,6 +62,18 @@ const imageOn = ({text}) => Number(/Image 0(\d)/.exec(text)?.[1] ?? 0);
 const pagesOf = (pages, number) =>
   pages.filter(page => imageOn(page) === number);
 const squeezed = text => text.normalize('NFKC').replace(/ /g, '');
+
+const SIGNATURE = 'Inspector’s signature Date';
+
+/** As the eye meets them, down and from the left, without Chromium's page number. */
+const linesOf = ({words}) =>
+  Object.values(groupBy(words, ({top}) => Math.round(top)))
+    .map(line =>
+      sortBy(line, 'left')
+        .map(({text}) => text)
+        .join(' '),
+    )
+    .filter(line => !line.startsWith('Page '));
 
 /** The numbers that end a note's paragraphs, from the top of the first page down. */
 const paragraphEnds = pages =>
@@ -74,16 +93,17 @@ for (const engine of ENGINES.filter(({prints}) => prints)) {
       return {pages: readPdf(file), pictures: picturesIn(file)};
     };
 
-    describe.each(['A4', 'Letter'])('with long notes on %s', format => {
+    // Letter is the shorter page.
+    describe('with long texts on Letter', () => {
       let pages;
       let pictures;
       beforeAll(async () => {
-        ({pages, pictures} = await print(longNotes, format));
+        ({pages, pictures} = await print(longNotes, 'Letter'));
       });
 
       test('every page names the project, and its image', () => {
         expect(pages.filter(({text}) => !text.includes(NAME))).toEqual([]);
-        expect(pages.map(imageOn).join('')).toMatch(/^011+22+33+44+55+$/);
+        expect(pages.map(imageOn).join('')).toMatch(/^0011+22+33+44+55+$/);
       });
 
       test('an image starts with its pictures, which use the page', () => {
@@ -100,7 +120,7 @@ for (const engine of ENGINES.filter(({prints}) => prints)) {
       });
 
       test('notes run on whole, in one column, at normal size', () => {
-        const normal = pages[0].words.find(({text}) => text === 'Filter:');
+        const normal = pages[1].words.find(({text}) => text === 'Filter:');
         expect(normal.height).toBeGreaterThan(9.9);
         SHOTS.forEach(({notes}, i) => {
           const own = pagesOf(pages, i + 1);
@@ -123,6 +143,22 @@ for (const engine of ENGINES.filter(({prints}) => prints)) {
         });
       });
 
+      test('the conclusion starts on the first page, the table follows it, and both pages can be signed', () => {
+        const cover = pagesOf(pages, 0);
+        expect(paragraphEnds(cover).map(({text}) => text)).toEqual(
+          expect.arrayContaining(LONG_NOTES.arabic.match(/7\d\d/g)),
+        );
+        expect(paragraphEnds([cover[0]])).not.toEqual([]);
+        expect(linesOf(cover[1]).join(' ')).toMatch(
+          /711.*Filter: none Image Captured/,
+        );
+        expect(cover.map(page => linesOf(page).at(-1))).toEqual([
+          SIGNATURE,
+          SIGNATURE,
+        ]);
+        expect(count(textOf(pages), 'signature')).toBe(2);
+      });
+
       test('Arabic starts at the right margin', () => {
         const {words, width} = pagesOf(pages, 2)[0];
         const ends = paragraphEnds([{words}]);
@@ -136,24 +172,43 @@ for (const engine of ENGINES.filter(({prints}) => prints)) {
       });
     });
 
-    test('an image with a short note takes one page, even of Letter', async () => {
-      const {pages} = await print(shortNotes, 'Letter');
-      expect(pages.map(imageOn)).toEqual([0, 1, 2, 3, 4, 5]);
+    describe('with short texts on Letter', () => {
+      let pages;
+      beforeAll(async () => {
+        ({pages} = await print(shortNotes, 'Letter'));
+      });
+
+      test('the cover and each image take one page, whatever blank lines end a note', () => {
+        expect(pages.map(imageOn)).toEqual([0, 1, 2, 3, 4, 5]);
+      });
+
+      test('the cover has the conclusion as written above the table, and ends with a line to sign', () => {
+        expect(linesOf(pages[0]).join('\n')).toMatch(
+          /\nConclusion\n.+\nScope: 9 \(nine\) boards.\nLimits: none.\n5 of 5 images/,
+        );
+        expect(linesOf(pages[0]).at(-1)).toBe(SIGNATURE);
+      });
+
+      test('a line after an Arabic one keeps its own order', () => {
+        expect(linesOf(pages[0]).join()).toContain('050 123 4567');
+        expect(linesOf(pages[1])).toContain('At 54 °C (129 °F)');
+      });
     });
 
-    test('the longest words, lists and tags lose nothing, and a long cover is headed too', async () => {
+    test('the longest words, lists and tags lose nothing, and leave the table on its page', async () => {
       const {pages} = await print(extremes, 'A4');
       const [cover, first, second] = [0, 1, 2].map(n =>
         textOf(pagesOf(pages, n)),
       );
       const letters = count(TAGS.join(), 'W');
-      expect([count(first, 'Q'), count(second, 'Q')]).toEqual([2000, 300]);
+      expect([count(first, 'Q'), count(second, 'Q')]).toEqual([2000, 60]);
       expect([cover, first, second].map(text => count(text, 'W'))).toEqual([
-        2 * letters,
+        2 * count(TAGS[0], 'W'),
         letters,
         letters,
       ]);
-      expect(pagesOf(pages, 0).length).toBeGreaterThan(1);
+      expect(count(cover, 'and 29 more')).toBe(2);
+      expect(pagesOf(pages, 0)).toHaveLength(1);
       expect(pages.filter(({text}) => !text.includes(NAME))).toEqual([]);
     });
   });

@@ -1,7 +1,22 @@
 import {projectWith} from '../core/export/testing/exports';
+import {FACTORY_RADIOMETRY} from '../core/thermal/radiometry';
+import {adjust, openImage} from '../core/workspace/adjust';
+import {choicesOf} from '../core/workspace/rendition';
 import {tinyFrame} from '../core/workspace/testing/samples';
 import {describeNeeding} from '../testing/needs';
 import {setUpViewer} from './testing/viewerRig';
+
+const ACTION =
+  'Breaker 27 in the lower row runs hotter than its neighbours under the same load, at the outgoing terminal. Retorque at the next planned shutdown.';
+
+const boxOver = (reads, left, right) => ({
+  reads,
+  left,
+  right,
+  top: 0,
+  bottom: 1,
+});
+const flat = text => text.replace(/\s+/g, ' ');
 
 describeNeeding(['../shared', 'chromium', 'pdftotext'], 'the report', () => {
   const openViewer = setUpViewer();
@@ -69,22 +84,103 @@ describeNeeding(['../shared', 'chromium', 'pdftotext'], 'the report', () => {
         notes: 'Fuse F3',
         tags: ['fuse'],
       },
-      {points},
+      {
+        points: {
+          spot: boxOver('hottest', 0.4, 1),
+          reference: boxOver('average', 0, 0.6),
+        },
+        notes: ACTION,
+      },
     ]);
     await site.workspace.images.remove(site.images[1].id);
     const {page, rows, shown, print} = await openViewer(site);
     expect(await shown()).toEqual([1, 3, 4]);
-    expect(await rows()).toEqual([
-      ['01', 'Even load', '60.0 °C', '20.5 °C', '', 'cable'],
-      ['03', 'Fuse F3', '>120 °C', '>120 °C', '>90.0 °C', 'fuse'],
-      ['04', '', '60.0 °C', '60.0 °C', '50.0 °C', ''],
+    expect((await rows()).map(row => row.toSpliced(1, 1))).toEqual([
+      ['01', 'Even load | cable', '60.0 °C', '20.5 °C | one pixel', ''],
+      [
+        '03',
+        'Fuse F3 | fuse',
+        '>120 °C',
+        '>120 °C | one pixel',
+        '>90.0 °C | REF, one pixel',
+      ],
+      [
+        '04',
+        ACTION,
+        '60.0 °C',
+        '60.0 °C | hottest in box',
+        '44.8 °C | REF, average of box',
+      ],
     ]);
 
     await page.getByLabel('Max above').fill('100');
     const [cover] = await print();
-    expect(cover.replace(/\s+/g, ' ')).toContain(
-      '1 of 3 images · Filter: max above 100 °C Image Note MAX SPOT ΔT Tags 03 Fuse F3 >120 °C >120 °C >90.0 °C fuse ΔT is SPOT minus REF, before rounding.',
+    expect(flat(cover)).toMatch(
+      /1 of 3 images · Filter: max above 100 °C Image Captured Note and tags MAX SPOT ΔT 03 .* Fuse F3 .* ΔT is SPOT minus REF, before rounding/,
     );
+    expect(cover).not.toMatch(/Even load|\*/);
+  });
+
+  test('the cover gives the day and the radiometry of the listed images, not the project’s', async () => {
+    const measuredWith = (emissivity, reflectedC) =>
+      tinyFrame(undefined, {
+        radiometry: {...FACTORY_RADIOMETRY, emissivity, reflectedC},
+      });
+    const site = await projectWith(
+      [
+        {frame: measuredWith(0.9, -5)},
+        {frame: measuredWith(0.65, 30), tags: ['again']},
+      ],
+      {inspectionDate: '2027-01-06'},
+    );
+    const {execute} = await site.host.openDatabase();
+    await execute(
+      "UPDATE images SET capturedAt = '2027-02-03T23:30:00-08:00', rowCheck = NULL WHERE number = 2",
+    );
+    const {page, print} = await openViewer(site);
+    expect(await page.locator('.cover .legend').innerText()).toBe(
+      'Measured with emissivity 0.65 to 0.9, reflected temperature −5 °C to 30 °C, distance 1 m, air temperature 20 °C, humidity 50 %.',
+    );
+    await page.getByLabel('Tag').selectOption('again');
+    const [cover] = (await print()).map(flat);
+    expect(cover).toContain('02 3 Feb 2027');
+    expect(cover).toContain('emissivity 0.65, reflected temperature 30 °C,');
+    expect(cover).not.toMatch(/Default|0\.95/);
+  });
+
+  test('the table marks just the figures that an adjustment changed', async () => {
+    const points = {spot: {x: 0.5, y: 0.5}, reference: {x: 0.1, y: 0.5}};
+    const changes = [
+      {radiometry: {...FACTORY_RADIOMETRY, emissivity: 0.65}},
+      {points: {...points, spot: {x: 0.7, y: 0.5}}},
+      {points: {...points, reference: {x: 0.2, y: 0.5}}},
+      {palette: 'lava'},
+    ];
+    const site = await projectWith(
+      changes.map(() => ({capture: 'ax8-pipe', points})),
+    );
+    for (const [i, change] of changes.entries()) {
+      const opened = await openImage(site.workspace, site.images[i].id);
+      await adjust(site.workspace, opened, {
+        ...choicesOf(opened.image),
+        ...change,
+      });
+    }
+    const {page, rows} = await openViewer(site);
+    expect(
+      (await rows()).map(row => row.slice(3).map(cell => cell[0] === '*')),
+    ).toEqual([
+      [true, true, true],
+      [false, true, true],
+      [false, false, true],
+      [false, false, false],
+    ]);
+    expect(await page.locator('.cover .legend').innerText()).toContain(
+      '* marks a figure that was adjusted after capture.',
+    );
+    expect(
+      await page.locator('dt:text-is("Changed") + dd').allTextContents(),
+    ).toEqual(['Radiometry', 'SPOT', 'REF', 'Palette']);
   });
 
   test('it has no empty row, no box for a photo and no file path', async () => {
@@ -93,7 +189,7 @@ describeNeeding(['../shared', 'chromium', 'pdftotext'], 'the report', () => {
     const pages = await print({displayHeaderFooter: true});
     expect(pages[1]).toContain('Page 2 of 2');
     expect(pages.join()).not.toMatch(
-      /Customer|Weather|Notes|GPS|NUC|Adjusted|REF|photo|outside|Damaged|– thermal|file:|images\/|\.png/,
+      /Customer|Weather|Conclusion|Notes|GPS|NUC|Adjusted|REF|photo|outside|Damaged|– thermal|file:|images\/|\.png/,
     );
   });
 });

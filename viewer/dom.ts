@@ -1,4 +1,6 @@
 import type {Fact} from '../core/model/facts';
+import {isBlank} from '../core/model/oneLine';
+import {printedLines} from './lines';
 
 type Attributes = Record<string, string | number>;
 /** A string always becomes a text node: nothing here is parsed as markup. */
@@ -37,16 +39,24 @@ export const svg = (
 export const byId = <Kind extends HTMLElement>(id: string): Kind =>
   document.getElementById(id) as Kind;
 
-/** What a user wrote, with its own line breaks, spaces and direction. */
+/** A line that a user wrote, with its own spaces and direction. */
 export const userText = (text: string): HTMLElement =>
   html('bdi', {class: 'written'}, text);
 
-export const factList = (facts: Fact[]): HTMLElement =>
+/** Each line is a block, or it would take the direction of the text's first letter. */
+export const userLines = (text: string): HTMLElement =>
+  html(
+    'div',
+    {class: 'written'},
+    ...printedLines(text).map(line => html('p', {dir: 'auto'}, line)),
+  );
+
+const factList = (facts: Fact[]): HTMLElement =>
   html(
     'dl',
     {class: 'facts'},
     ...facts.map(({label, value}) =>
-      html('div', {}, html('dt', {}, label), html('dd', {}, userText(value))),
+      html('div', {}, html('dt', {}, label), html('dd', {}, userLines(value))),
     ),
   );
 
@@ -61,5 +71,11 @@ export const titledTags = (title: string, tags: string[]): Child =>
   tags.length > 0 &&
   html('section', {class: 'tagged'}, html('h3', {}, title), tagList(tags));
 
-export const titled = (title: string, ...content: Child[]): HTMLElement =>
-  html('section', {}, html('h3', {}, title), ...content);
+const titled = (title: string, content: HTMLElement): HTMLElement =>
+  html('section', {}, html('h3', {}, title), content);
+
+export const titledFacts = (title: string, facts: Fact[]): Child =>
+  facts.length > 0 && titled(title, factList(facts));
+
+export const titledText = (title: string, text: string): Child =>
+  !isBlank(text) && titled(title, userLines(text));

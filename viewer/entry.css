@@ -61,8 +61,3 @@ article {
     line-height: 1.25;
   }
 }
-
-/* Each paragraph runs in the direction of its own script. */
-.notes {
-  unicode-bidi: plaintext;
-}

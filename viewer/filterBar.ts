@@ -1,5 +1,5 @@
 import type {Manifest} from '../core/export/manifest';
-import {distinctTags} from '../core/model/text';
+import {distinctTags} from '../core/model/tags';
 import {unitSign} from '../core/thermal/units';
 import {html} from './dom';
 import type {Filter, UnusableFilter} from './filter';

@@ -10,8 +10,8 @@ import {describeOutOfRange, figuresOf} from '../core/thermal/figures';
 import type {Unit} from '../core/thermal/units';
 import {incompleteNotice} from './damage';
 import type {Child} from './dom';
-import {factList, html, titled, titledTags} from './dom';
-import {explainFigures} from './legend';
+import {html, titledFacts, titledTags, titledText} from './dom';
+import {explainColours, explainFigures, legend} from './legend';
 import {pictures} from './pictures';
 import {isUpright} from './pictureSizes';
 import {readings} from './readings';
@@ -25,19 +25,20 @@ const factGroups = (image: ExportedImage, unit: Unit): HTMLElement =>
   html(
     'div',
     {class: 'groups'},
-    titled(
-      'Radiometry',
-      factList([
-        ...radiometryFacts(image, unit),
-        ...adjustmentFacts(image, image.capturedRadiometry, unit),
-      ]),
-    ),
-    titled('Capture', factList(captureFacts(image, unit))),
+    titledFacts('Radiometry', radiometryFacts(image, unit)),
+    titledFacts('Capture', [
+      ...captureFacts(image, unit),
+      ...adjustmentFacts(
+        image,
+        image.capturedRadiometry,
+        unit,
+        image.adjustments,
+      ),
+    ]),
   );
 
 const annotation = ({notes, tags}: ExportedImage): Child[] => [
-  notes.trim() !== '' &&
-    titled('Notes', html('p', {class: 'notes written'}, notes)),
+  titledText('Notes', notes),
   titledTags('Tags', tags),
 ];
 
@@ -46,19 +47,22 @@ const content = (image: ExportedImage, unit: Unit): Child[] => {
   const figures = figuresOf(image, unit);
   const [first = false, second = false] = pictures(image, unit);
   const values = readings(figures, unit);
-  const remarks = [describeOutOfRange(image, unit), ...explainFigures(figures)];
-  const legend = html('p', {class: 'legend'}, remarks.join(' ').trim());
+  const remarks = legend([
+    explainColours(image),
+    describeOutOfRange(image, unit),
+    ...explainFigures(figures),
+  ]);
   const facts = factGroups(image, unit);
   if (second && !isUpright(gridSizeOf(image))) {
     return [
       row(first, values),
-      legend,
+      remarks,
       row(second, facts),
       ...annotation(image),
     ];
   }
   const aside = second ? html('div', {class: 'aside'}, second, values) : values;
-  return [row(first, aside), legend, ...annotation(image), facts];
+  return [row(first, aside), remarks, ...annotation(image), facts];
 };
 
 export const imageEntry = (

@@ -1,5 +1,7 @@
+import type {ExportedImage} from '../core/export/manifest';
 import type {Figure} from '../core/thermal/figures';
 import {NO_FIGURE} from '../core/thermal/figures';
+import {html} from './dom';
 
 const EXPLANATIONS: [(figure: Figure) => boolean, string][] = [
   [({name}) => name === 'delta', 'ΔT is SPOT minus REF, before rounding.'],
@@ -15,3 +17,11 @@ export const explainFigures = (figures: Figure[]): string[] =>
   EXPLANATIONS.filter(([applies]) => figures.some(applies)).map(
     ([, sentence]) => sentence,
   );
+
+export const explainColours = (image: ExportedImage): string | false =>
+  image.scaleMode === 'auto' &&
+  image.thermalPngPath !== null &&
+  'AUTO scale: the colours are spread over this picture alone, and cannot be compared with another’s.';
+
+export const legend = (sentences: (string | false | null)[]): HTMLElement =>
+  html('p', {class: 'legend'}, sentences.filter(Boolean).join(' '));

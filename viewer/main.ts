@@ -16,6 +16,17 @@ const list = overview(manifest);
 const printButton = html('button', {type: 'button'}, 'Print report');
 printButton.addEventListener('click', () => window.print());
 
+const signatureLine = html(
+  'footer',
+  {class: 'on-paper'},
+  html(
+    'div',
+    {class: 'signature'},
+    html('span', {}, 'Inspector’s signature'),
+    html('span', {}, 'Date'),
+  ),
+);
+
 const applyFilter = (filter: Filter | UnusableFilter): void => {
   const isUnusable = 'problem' in filter;
   const listed = isUnusable
@@ -49,6 +60,7 @@ document.body.append(
           filterBar(manifest, applyFilter),
           list.element,
         ],
+        signatureLine,
       ),
     ),
     ...entries,

@@ -36,14 +36,22 @@
     padding-left: 0;
   }
 
-  tr > :last-child {
-    width: 20%;
+  .day,
+  .figure {
+    width: 0;
+    white-space: nowrap;
   }
 
   .figure {
-    width: 0;
     text-align: right;
-    white-space: nowrap;
     font-variant-numeric: tabular-nums;
+  }
+
+  small {
+    display: block;
+  }
+
+  .tags {
+    font-size: smaller;
   }
 }

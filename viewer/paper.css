@@ -45,7 +45,7 @@ article {
   break-before: page;
 }
 
-/* Firefox has no margin boxes, but it too repeats a table's head on each page. */
+/* Firefox has no margin boxes, but it too repeats a table's head and foot on each page. */
 .sheet {
   display: table;
   table-layout: fixed;
@@ -58,5 +58,23 @@ article {
 
   > div {
     display: table-cell;
+  }
+
+  > footer {
+    display: table-footer-group;
+    break-inside: avoid;
+  }
+}
+
+.signature {
+  display: grid;
+  grid-template-columns: 2fr 1fr;
+  gap: 2rem;
+  padding-top: 3.5rem;
+  color: var(--muted);
+  font-size: 0.875rem;
+
+  > * {
+    border-top: 1px solid var(--text);
   }
 }

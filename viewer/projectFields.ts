@@ -1,23 +1,10 @@
 import type {Manifest} from '../core/export/manifest';
-import {
-  formatSiteTime,
-  projectFacts,
-  radiometryFacts,
-} from '../core/model/facts';
-import {FIELD_GROUPS} from '../core/model/project';
-import {factList, html, titled, titledTags, userText} from './dom';
+import {formatSiteTime, projectFacts} from '../core/model/facts';
+import {FIELD_GROUPS, FIELD_LABELS} from '../core/model/project';
+import {html, titledFacts, titledTags, titledText, userText} from './dom';
 
-export const projectFields = ({
-  project,
-  unit,
-  exportedAt,
-}: Manifest): HTMLElement => {
-  const groups = FIELD_GROUPS.map(({title, fields}) => {
-    const facts = projectFacts(project, fields);
-    return facts.length > 0 && titled(title, factList(facts));
-  });
-  const defaults = JSON.parse(project.defaultRadiometryJson ?? 'null');
-  return html(
+export const projectFields = ({project, exportedAt}: Manifest): HTMLElement =>
+  html(
     'section',
     {class: 'project'},
     html('h1', {}, userText(project.name)),
@@ -25,15 +12,15 @@ export const projectFields = ({
     html(
       'div',
       {class: 'groups'},
-      ...groups,
-      defaults &&
-        titled('Default radiometry', factList(radiometryFacts(defaults, unit))),
+      ...FIELD_GROUPS.map(({title, fields}) =>
+        titledFacts(title, projectFacts(project, fields)),
+      ),
     ),
     titledTags('Project tags', project.tags),
+    titledText(FIELD_LABELS.conclusion, project.conclusion),
     html(
       'p',
       {class: 'muted on-screen'},
       'Fields are read-only. Editing them here is in the full edition.',
     ),
   );
-};

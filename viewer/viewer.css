@@ -113,6 +113,10 @@ button {
   font-size: 0.875rem;
 }
 
+.facts dd {
+  text-align: left;
+}
+
 .facts > div {
   display: grid;
   grid-template-columns: 10rem minmax(0, 1fr);
@@ -190,4 +194,5 @@ button {
   margin-top: 0.75rem;
   color: var(--muted);
   font-size: 0.875rem;
+  break-before: avoid;
 }

@@ -1,6 +1,7 @@
 // What the app, the viewer and the report say of a project and of an image.
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
+import uniq from 'lodash-es/uniq';
 import upperFirst from 'lodash-es/upperFirst';
 import {MODE_LABELS} from '../thermal/modes';
 import {PALETTES} from '../thermal/palettes';
@@ -9,7 +10,7 @@ import type {Radiometry} from '../thermal/radiometry';
 import {RADIOMETRY_KEYS, RADIOMETRY_QUANTITIES} from '../thermal/radiometry';
 import {READING_LABELS} from '../thermal/readings';
 import type {Unit} from '../thermal/units';
-import {formatDegrees, formatNumber, unitSign} from '../thermal/units';
+import {formatDegrees, formatRoughLength, unitSign} from '../thermal/units';
 import type {Adjustment} from './adjustments';
 import type {PathField, ThermalImage} from './image';
 import type {GroupedField, ProjectFields} from './project';
@@ -72,20 +73,34 @@ export const radiometryFacts = (radiometry: Radiometry, unit: Unit): Fact[] =>
     value: formatQuantity(RADIOMETRY_QUANTITIES[key], radiometry[key], unit),
   }));
 
+/** What holds for all of them: "emissivity 0.65 to 0.95, reflected temperature 20 °C, …". */
+export const describeRadiometries = (all: Radiometry[], unit: Unit): string =>
+  RADIOMETRY_KEYS.map(key => {
+    const quantity = RADIOMETRY_QUANTITIES[key];
+    const values = all.map(radiometry => radiometry[key]);
+    const ends = [Math.min(...values), Math.max(...values)].map(value =>
+      formatQuantity(quantity, value, unit),
+    );
+    return `${quantity.label.toLowerCase()} ${uniq(ends).join(' to ')}`;
+  }).join(', ');
+
 /** Whether it is stored or exported. */
 type DescribedImage = Omit<
   ThermalImage,
   PathField | 'quarterTurns' | 'gridNotes' | 'asCaptured'
 >;
 
-const formatPosition = ({lat, lon, gpsAccuracyM}: DescribedImage): string => {
+const formatPosition = (
+  {lat, lon, gpsAccuracyM}: DescribedImage,
+  unit: Unit,
+): string => {
   if (lat === null || lon === null) {
     return '';
   }
   const place = `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
   return gpsAccuracyM === null
     ? place
-    : `${place} (±${formatNumber(gpsAccuracyM, 0)} m)`;
+    : `${place} (±${formatRoughLength(gpsAccuracyM, unit)})`;
 };
 
 /** When, where and with what an image was taken, as far as that was recorded. */
@@ -108,7 +123,7 @@ export const captureFacts = (image: DescribedImage, unit: Unit): Fact[] => {
       label: 'Last NUC',
       value: image.nucAtCapture ? formatSiteTime(image.nucAtCapture) : '',
     },
-    {label: 'GPS', value: formatPosition(image)},
+    {label: 'GPS', value: formatPosition(image, unit)},
   ].filter(({value}) => value);
 };
 

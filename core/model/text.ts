@@ -1,7 +1,5 @@
 import trim from 'lodash-es/trim';
-import uniqBy from 'lodash-es/uniqBy';
-import {foldCase, foldForSearch} from './folding';
-import {isBlank} from './oneLine';
+import {foldForSearch} from './folding';
 
 /** Before a digit, some signs belong to the word: "−4", "3/4", "DB-0417", "9:30". */
 const GAP = /[\s;、،#]|[-,/\\|&+.:](?!\d)/;
@@ -78,14 +76,3 @@ export const wordsIn = (texts: string[], words: string[]): string[] => {
 
 export const holdsAllWords = (texts: string[], words: string[]): boolean =>
   wordsIn(texts, words).length === words.length;
-
-/** Drops blank tags and repeats. The first spelling of a tag is kept. */
-export const distinctTags = (tags: string[]): string[] =>
-  uniqBy(
-    tags.filter(tag => !isBlank(tag)).map(tag => tag.trim()),
-    foldCase,
-  );
-
-/** Tags as they are typed: separated by commas, in any script. */
-export const splitTags = (text: string): string[] =>
-  distinctTags(text.split(/[,，、،]/));

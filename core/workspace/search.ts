@@ -4,7 +4,7 @@ import isEqual from 'lodash-es/isEqual';
 import sortBy from 'lodash-es/sortBy';
 import type {Fact} from '../model/facts';
 import {formatDay, projectFacts} from '../model/facts';
-import type {Annotation, ThermalImage} from '../model/image';
+import type {ThermalImage} from '../model/image';
 import type {Project, ProjectSummary} from '../model/project';
 import {FIELD_LABELS, TEXT_FIELDS} from '../model/project';
 import {
@@ -21,9 +21,6 @@ export interface SearchResult {
   /** The images that match. Empty when only the project's own fields do. */
   images: ThermalImage[];
 }
-
-/** The query's words that each of a project's or an image's texts holds. */
-type WordsByText = string[][];
 
 /** All but the name. The date is found in three spellings, but not by its day alone. */
 const searchedFacts = (project: Project, words: string[]): Fact[] => {
@@ -51,6 +48,16 @@ export const matchingFacts = (
   });
 };
 
+/** An image must add what its project lacks, and more of the query than an "a". */
+const imageMatches = (
+  imageWords: string[],
+  projectLacks: string[],
+  words: string[],
+): boolean =>
+  imageWords.length === words.length ||
+  (projectLacks.every(word => imageWords.includes(word)) &&
+    !imageWords.every(isLoneLetter));
+
 /** 0 for a name that is the query, 1 for one that holds it, 2 for any other. */
 const nameRank = (name: string, words: string[]): number => {
   if (!holdsAllWords([name], words)) {
@@ -59,10 +66,36 @@ const nameRank = (name: string, words: string[]): number => {
   return isEqual(queryWords(name), words) ? 0 : 1;
 };
 
-/**
- * Projects found by name come first, then by other fields, then by images.
- * This is not done in SQL, whose LIKE ignores the case of ASCII only.
- */
+/** Projects found by name come first, then by other fields, then by images. */
+const searchWith = async (
+  repository: Repository,
+  words: string[],
+  wordsOf: (text: string) => string[],
+): Promise<SearchResult[]> => {
+  const projects = await repository.projects.list();
+  const lacking = new Map(
+    projects.map(project => {
+      const texts = searchedFacts(project, words).map(({value}) => value);
+      const found = [project.name, ...texts].flatMap(wordsOf);
+      return [project.id, difference(words, found)];
+    }),
+  );
+  const matches = await repository.images.find(({projectId, notes, tags}) =>
+    imageMatches(
+      wordsOf([notes, ...tags].join('\n')),
+      lacking.get(projectId) ?? words,
+      words,
+    ),
+  );
+  const imagesOf = groupBy(matches, 'projectId');
+  const holdsAll = ({id}: Project) => lacking.get(id)?.length === 0;
+  return [
+    ...sortBy(projects.filter(holdsAll), ({name}) => nameRank(name, words)),
+    ...projects.filter(project => !holdsAll(project) && project.id in imagesOf),
+  ].map(project => ({project, images: imagesOf[project.id] ?? []}));
+};
+
+/** This is not done in SQL, whose LIKE ignores the case of ASCII only. */
 export const search = async (
   repository: Repository,
   query: string,
@@ -71,50 +104,12 @@ export const search = async (
   if (words.length === 0) {
     return [];
   }
-  const projects = await repository.projects.list();
-  const inProjects = new Map(
-    projects.map((project): [string, WordsByText] => [
-      project.id,
-      [project.name, ...searchedFacts(project, words).map(({value}) => value)]
-        .map(text => wordsIn([text], words))
-        .filter(found => found.length > 0),
-    ]),
-  );
-  const inProject = (id: string) => inProjects.get(id) ?? [];
-  const inImage = ({notes, tags}: Annotation) =>
-    wordsIn([notes, ...tags], words);
-  const areAll = (found: WordsByText) =>
-    words.every(word => found.some(some => some.includes(word)));
-
-  // An image must add what its project lacks, and more of the query than an "a".
-  const images = await repository.images.find(image => {
-    const found = inImage(image);
-    return (
-      areAll([found]) ||
-      (!found.every(isLoneLetter) &&
-        areAll([found, ...inProject(image.projectId)]))
-    );
-  });
-
-  const resultsWhere = (matches: (found: WordsByText) => boolean) => {
-    const imagesOf = groupBy(
-      images.filter(image =>
-        matches([inImage(image), ...inProject(image.projectId)]),
-      ),
-      'projectId',
-    );
-    const byFields = ({id}: Project) => matches(inProject(id));
-    return [
-      ...sortBy(projects.filter(byFields), ({name}) => nameRank(name, words)),
-      ...projects.filter(
-        project => !byFields(project) && project.id in imagesOf,
-      ),
-    ].map(project => ({project, images: imagesOf[project.id] ?? []}));
-  };
-
   // "breaker 14" is not every breaker at 14 Mill Lane, if one is number 14.
-  const closest = resultsWhere(found =>
-    areAll(found.filter(some => !some.every(isLabel))),
-  );
-  return closest.length > 0 ? closest : resultsWhere(areAll);
+  const closest = await searchWith(repository, words, text => {
+    const found = wordsIn([text], words);
+    return found.every(isLabel) ? [] : found;
+  });
+  return closest.length > 0 || !words.some(isLabel)
+    ? closest
+    : searchWith(repository, words, text => wordsIn([text], words));
 };

@@ -53,12 +53,16 @@ export const setUpViewer = () => {
         const titles = page.getByRole('heading', {level: 2});
         return (await titles.allTextContents()).map(t => Number(t.slice(-2)));
       },
-      /** The cells of each row of the table. */
+      /** The cells of each row of the table, with | between their lines. */
       rows: () =>
         page
           .locator('tbody tr')
           .evaluateAll(rows =>
-            rows.map(row => [...row.cells].map(cell => cell.innerText.trim())),
+            rows.map(row =>
+              [...row.cells].map(cell =>
+                cell.innerText.trim().replace(/\n+/g, ' | '),
+              ),
+            ),
           ),
       /** The text of each page of the PDF. */
       print: async (pdfOptions = {}) => {
