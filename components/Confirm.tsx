@@ -58,7 +58,7 @@ export const Confirm: FC<ConfirmProps> = ({
 };
 
 export const ConfirmDiscard: FC<
-  Pick<ConfirmProps, 'onConfirm' | 'onCancel'>
+  Pick<ConfirmProps, 'onConfirm' | 'onCancel'> & {message?: string}
 > = props => (
   <Confirm
     title={strings.discardTitle}

@@ -47,7 +47,7 @@ const baseQuery: BaseQueryFn<Job<unknown>, unknown, RecordsError> = async (
   }
 };
 
-/** What is stored, as the screens see it. Any change refreshes every list. */
+/** What is stored, as the screens see it. A change refreshes every list. */
 export const records = createApi({
   reducerPath: 'records',
   baseQuery,
@@ -64,6 +64,11 @@ export const records = createApi({
         query: arg => workspace => call(workspace, arg),
         invalidatesTags: ['stored'],
       });
+    /** For `useWriteBehind`, which refreshes the lists once typing is over. */
+    const writeQuietly = <Arg, Result>(call: Call<Arg, Result>) =>
+      build.mutation<Result, Arg>({
+        query: arg => workspace => call(workspace, arg),
+      });
     return {
       projects: read(({projects}, status: ProjectStatus) =>
         projects.list(status),
@@ -72,6 +77,7 @@ export const records = createApi({
       images: read(({images}, projectId: string) =>
         images.ofProject(projectId),
       ),
+      image: read(({images}, id: string) => images.get(id)),
       zips: read(({zips}, projectId: string) => zips.list(projectId)),
       search: read(search),
       // No change can strand an image, so this is asked once.
@@ -90,12 +96,12 @@ export const records = createApi({
         ({projects}, {id, status}: {id: string; status: ProjectStatus}) =>
           projects.setStatus(id, status),
       ),
-      setLiveRadiometry: write(
+      setLiveRadiometry: writeQuietly(
         ({projects}, {id, radiometry}: {id: string; radiometry: Radiometry}) =>
           projects.setLiveRadiometry(id, radiometry),
       ),
       deleteProject: write(({projects}, id: string) => projects.remove(id)),
-      annotateImage: write(
+      annotateImage: writeQuietly(
         (
           {images},
           {id, annotation}: {id: string; annotation: Partial<Annotation>},

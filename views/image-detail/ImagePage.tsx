@@ -1,16 +1,14 @@
-import {useState} from 'react';
+import {useRef} from 'react';
 import type {FC} from 'react';
 import {ChromeText} from '../../components/ChromeText';
-import {ConfirmDiscard} from '../../components/Confirm';
 import {FactList} from '../../components/FactList';
 import {FormScroll} from '../../components/forms/FormScroll';
-import {TagsField} from '../../components/forms/TagsField';
-import {TextField} from '../../components/forms/TextField';
 import {Group} from '../../components/Group';
 import {Muted} from '../../components/Muted';
 import {Page} from '../../components/Page';
 import {strings as shared} from '../../components/strings';
 import {TopBar} from '../../components/TopBar';
+import {adjustmentsOf} from '../../core/model/adjustments';
 import {
   adjustmentFacts,
   captureFacts,
@@ -18,21 +16,19 @@ import {
 } from '../../core/model/facts';
 import type {ThermalImage} from '../../core/model/image';
 import {capturedRendition} from '../../core/model/image';
-import {useBackGuard, useNavigator} from '../../helpers/navigation';
+import {useNavigator} from '../../helpers/navigation';
 import {useStoreSelector} from '../../store/hooks';
 import {selectUnit} from '../../store/settings';
 import {DeleteImage} from './DeleteImage';
+import type {FindingsHandle} from './Findings';
+import {Findings} from './Findings';
 import {MeasuredPicture} from './MeasuredPicture';
 import {strings} from './strings';
-import {useAutosave} from './useAutosave';
 
 export const ImagePage: FC<{image: ThermalImage}> = ({image}) => {
-  const {back, open} = useNavigator();
+  const {open} = useNavigator();
   const unit = useStoreSelector(selectUnit);
-  const {state, save} = useAutosave(image.id);
-  const [asking, setAsking] = useState(false);
-  const leave = async () => ((await save()) ? back() : setAsking(true));
-  useBackGuard(state !== 'saved', leave);
+  const findings = useRef<FindingsHandle>(null);
 
   return (
     <Page
@@ -44,7 +40,7 @@ export const ImagePage: FC<{image: ThermalImage}> = ({image}) => {
               <ChromeText caption>{strings.adjusted}</ChromeText>
             )
           }
-          back={leave}>
+          back={() => findings.current?.leave()}>
           <DeleteImage image={image} />
         </TopBar>
       }>
@@ -62,28 +58,22 @@ export const ImagePage: FC<{image: ThermalImage}> = ({image}) => {
             <Muted>{strings.approximate}</Muted>
           </Group>
         )}
-        <Group title={strings.notesSection}>
-          <TextField
-            name="notes"
-            label={strings.notes}
-            placeholder={strings.notesHint}
-            paragraphs
-          />
-          <TagsField />
-          <Muted>{strings[state]}</Muted>
-        </Group>
+        <Findings ref={findings} image={image} />
         <FactList
           title={strings.radiometry}
-          facts={[
-            ...radiometryFacts(image, unit),
-            ...adjustmentFacts(image, capturedRendition(image), unit),
-          ]}
+          facts={radiometryFacts(image, unit)}
+        />
+        <FactList
+          title={strings.adjustment}
+          facts={adjustmentFacts(
+            image,
+            capturedRendition(image),
+            unit,
+            adjustmentsOf(image),
+          )}
         />
         <FactList title={strings.details} facts={captureFacts(image, unit)} />
       </FormScroll>
-      {asking && (
-        <ConfirmDiscard onConfirm={back} onCancel={() => setAsking(false)} />
-      )}
     </Page>
   );
 };

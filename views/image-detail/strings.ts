@@ -1,3 +1,12 @@
+import truncate from 'lodash-es/truncate';
+import type {Annotation} from '../../core/model/image';
+import {joinTags} from '../../core/model/tags';
+
+const QUOTED_LENGTH = 120;
+
+const quote = (text: string): string =>
+  text ? `“${truncate(text, {length: QUOTED_LENGTH, omission: '…'})}”` : 'none';
+
 export const strings = {
   thermal: 'Thermal',
   photo: 'Photo',
@@ -6,8 +15,14 @@ export const strings = {
   notesSection: 'Findings',
   saved: 'Changes are saved as you type.',
   saving: 'Saving…',
-  unsaved: 'Not saved.',
+  keptInstead: ({notes, tags}: Partial<Annotation>): string =>
+    [
+      'Not saved.',
+      ...(notes === undefined ? [] : [`Note kept: ${quote(notes)}`]),
+      ...(tags === undefined ? [] : [`Tags kept: ${quote(joinTags(tags))}`]),
+    ].join('\n'),
   radiometry: 'Radiometry',
+  adjustment: 'Adjustment',
   details: 'Details',
   approximate:
     '≈ marks an approximate reading: the camera did not vouch for it, or pixels that could not be measured were left out of the average.',

@@ -3,6 +3,7 @@ import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
 import {resetScreens} from '../../testing/screens/index';
 import {boot, field, goLive, shoot, startLive, tap, type} from '../testing/app';
 import {swipeSheetAway} from '../testing/gestures';
+import {watchDatabase} from '../testing/watchedDatabase';
 
 const setLive = async (label, text, close = 'Done') => {
   await tap(/^Radiometry/);
@@ -124,4 +125,19 @@ test('with °F a distance is typed and shown in feet, and stored in metres', asy
   await tap('Back');
   await tap(/^Image 1,/);
   expect(screen.getByText('10 ft')).toBeOnTheScreen();
+});
+
+test('a value typed key by key reaches the camera at once, and storage in two writes', async () => {
+  const database = await watchDatabase();
+  const {camera} = await startLive({openDatabase: database.openDatabase});
+  await tap(/^Radiometry/);
+  database.statements = [];
+  for (const text of ['1', '12', '12.3', '12.34', '12.345']) {
+    await type('Distance (m)', text);
+    expect(camera.settings.radiometry.distanceM).toBe(Number(text));
+  }
+  await tap('Done');
+  await tap('Back');
+  expect(screen.getByText(/^In force.*12\.345 m$/)).toBeOnTheScreen();
+  expect(database.count(/^COMMIT/)).toBe(2);
 });

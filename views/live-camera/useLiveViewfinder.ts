@@ -1,5 +1,6 @@
 import omit from 'lodash-es/omit';
-import {useEffect, useState} from 'react';
+import {useEffect, useState, useSyncExternalStore} from 'react';
+import {useWriteBehind} from '../../components/forms/useWriteBehind';
 import type {Project} from '../../core/model/project';
 import {radiometryInForce} from '../../core/model/project';
 import {FIRST_CHOICES} from '../../core/thermal/choices';
@@ -35,25 +36,20 @@ export const useLiveViewfinder = (project: Project): Viewfinder => {
       }),
   );
 
-  useEffect(() => {
-    let {radiometry} = viewfinder.choices;
-    let withPhoto: boolean | undefined;
-    session.configure({radiometry});
-    const followChoices = () => {
-      const {choices} = viewfinder;
-      if (withPhoto !== (choices.mode !== 'thermal')) {
-        withPhoto = choices.mode !== 'thermal';
-        session.configure({withPhoto});
-      }
-      if (radiometry !== choices.radiometry) {
-        ({radiometry} = choices);
-        session.configure({radiometry});
-        void storeRadiometry({id: project.id, radiometry});
-      }
-    };
-    followChoices();
-    return viewfinder.subscribe(followChoices);
-  }, [session, viewfinder, storeRadiometry, project.id]);
+  const radiometry = useSyncExternalStore(
+    viewfinder.subscribe,
+    () => viewfinder.choices.radiometry,
+  );
+  useWriteBehind(radiometry, latest =>
+    storeRadiometry({id: project.id, radiometry: latest}),
+  );
+  useEffect(() => session.configure({radiometry}), [session, radiometry]);
+
+  const withPhoto = useSyncExternalStore(
+    viewfinder.subscribe,
+    () => viewfinder.choices.mode !== 'thermal',
+  );
+  useEffect(() => session.configure({withPhoto}), [session, withPhoto]);
 
   useEffect(() => {
     const showFrame = () =>
