@@ -22,6 +22,7 @@ import {
   SUMMARIES,
   toSummary,
 } from './projectRows';
+import {removeProject} from './removeProject';
 import {PROJECTS} from './tables';
 
 const fieldsSchema = projectSchema();
@@ -102,10 +103,7 @@ export class ProjectStore {
   }
 
   remove(id: string): Promise<void> {
-    return this.housekeeper.discard(async query => {
-      await readProject(query, id);
-      await query('DELETE FROM projects WHERE id = ?', [id]);
-    });
+    return removeProject(this.housekeeper, id);
   }
 
   private async assertFreeSlot(query: Query): Promise<void> {
