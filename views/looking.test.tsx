@@ -3,12 +3,17 @@ import {mkdtempSync, readFileSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 import {Navigation} from 'react-native-navigation';
+import {sceneFrame} from '../core/workspace/testing/site';
 import {openSqlite} from '../hosts/node/sqlite';
 import {getStack} from '../hosts/web/standIns/stack';
 import {pressHardwareBack} from '../testing/screens';
 import {boot, layOutStage, outside, pass, startApp, tap} from './testing/app';
 
-const NOTED = {notes: 'Hot lug', tags: ['fuse']};
+const NOTED = {
+  frame: sceneFrame({width: 12, height: 16}),
+  notes: 'Hot lug',
+  tags: ['fuse'],
+};
 
 test('opening every screen and sheet, and touching nothing, leaves the database’s bytes as they were', async () => {
   const folder = mkdtempSync(path.join(tmpdir(), 'thermal-looking-'));

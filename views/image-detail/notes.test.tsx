@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {sceneFrame} from '../../core/workspace/testing/site';
 import {pressHardwareBack, resetScreens} from '../../testing/screens';
 import {
-  button,
   field,
   layOutStage,
   pass,
@@ -11,6 +11,7 @@ import {
   type,
 } from '../testing/app';
 import {watchDatabase} from '../testing/watchedDatabase';
+import {MeasuredPicture} from './MeasuredPicture';
 
 const EARLIER = {notes: 'Hot lug', tags: ['fuse', 'L2']};
 
@@ -60,7 +61,9 @@ test('the tile shows a tag as soon as the user is back', async () => {
   await openImage();
   await type('Tags', 'fuse');
   await tap('Back');
-  expect(button(/^Image 1,.*fuse$/)).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: /^Image 1,.*fuse$/}),
+  ).toBeOnTheScreen();
 });
 
 test('notes that are too long are neither cut nor lost without a question', async () => {
@@ -147,6 +150,14 @@ test('60 quick keystrokes on a slow disk make a few writes and no refresh, and B
   expect(await images()).toMatchObject([{notes}]);
 });
 
+test('neither a keystroke nor its write renders the page around the fields', async () => {
+  await openImage();
+  const pictureProps = () => screen.UNSAFE_getByType(MeasuredPicture).props;
+  const before = pictureProps();
+  await typeQuickly('Notes', ['H', 'Ho'], 400);
+  expect(pictureProps()).toBe(before);
+});
+
 test('a first change is written at once, and typing without a pause within two seconds', async () => {
   const {images} = await openImage();
   const texts = prefixesOf('Hot lug on L2');
@@ -167,7 +178,9 @@ test('a tag with a decimal comma stays one tag when another is added', async () 
 });
 
 test('a note that is being typed outlasts an adjustment, which says what it changed', async () => {
-  const {images} = await openImage();
+  const {images} = await openImage({
+    frame: sceneFrame({width: 12, height: 16}),
+  });
   await typeQuickly('Notes', ['Hot', 'Hot lug'], 0);
   await tap('Adjust');
   await layOutStage();
