@@ -8,6 +8,7 @@ import {openDatabase} from './database';
 import {files} from './files';
 import {excludeFromBackup} from './folder';
 import {keepAwake} from './keepAwake';
+import {pause} from './pause';
 import {createPositionService} from './position';
 import {share} from './share';
 import {viewerTemplate} from './viewerTemplate';
@@ -20,8 +21,7 @@ export const createPhoneHost = (): Host => {
     openDatabase,
     readDatabase: () => readDatabaseFiles(files),
     skia,
-    // The picture is drawn on another thread, and native Skia's steps are short.
-    pause: async () => {},
+    pause,
     base64,
     viewerTemplate,
     location: createLocationSource(createPositionService()),
