@@ -49,6 +49,9 @@ export const remoteHost = async page => {
         ? Uint8Array.from(whole).subarray(offset, offset + length)
         : null;
     },
+    readPart: async (...args) =>
+      Uint8Array.from(await call('readPart', ...args)),
+    sizeOf: file => call('sizeOf', file),
     move: (from, to) => call('move', from, to),
     remove: file => call('remove', file),
     list: async folder => Array.from(await call('list', folder)),
