@@ -1,15 +1,14 @@
 import type {SkShader} from '@shopify/react-native-skia';
-import {writePng} from '../pngWriter';
+import type {PngPicture} from '../pngWriter';
 import type {Colouring} from './colouring';
 import {enlarge} from './enlarge';
 import type {Grid, Size} from './grid';
 import {CODE_OVERFLOW, toCelsius, toExactCode} from './grid';
 import type {PictureStyle, SkiaKit} from './painter';
-import {disposing, drawImage, fillWith, orThrow} from './pictures';
+import {disposing, drawRgba, fillWith, RGBA} from './pictures';
 import {endsOf} from './stops';
 
 const LEVELS = 256;
-const RGBA = 4;
 
 /** The colours of the codes from `low` to `high`, as RGBA. */
 const drawColours = (
@@ -20,31 +19,24 @@ const drawColours = (
 ): Uint8Array =>
   disposing(disposeLater => {
     disposeLater(colours);
-    const size = {width: high - low + 1, height: 1};
-    const strip = drawImage(skia, size, canvas => {
+    return drawRgba(skia, {width: high - low + 1, height: 1}, canvas => {
       canvas.translate(0.5 - low, 0);
       fillWith(skia, canvas, colours);
     });
-    const bytes = disposeLater(strip).readPixels(0, 0, {
-      ...size,
-      colorType: skia.ColorType.RGBA_8888,
-      alphaType: skia.AlphaType.Opaque,
-    });
-    return orThrow(bytes, 'a table of colours') as Uint8Array;
   });
 
 /**
- * A grid's picture for a file, as a PNG of 256 levels. A shader on the CPU takes
+ * A grid's picture for a file, in 256 levels. A shader on the CPU takes
  * up to 3 µs a pixel, a GPU can lose its context and give a blank, and Skia's PNG
  * encoder is slower than either. So the colouring draws two tables instead.
  */
-export const thermalPng = (
+export const indexedPicture = (
   skia: SkiaKit,
   colouring: Colouring,
   grid: Grid,
   {palette, stopsC}: PictureStyle,
   size: Size,
-): Uint8Array => {
+): Required<PngPicture> => {
   const ends = endsOf(stopsC);
   const low = Math.floor(toExactCode(ends.lowC));
   const high = Math.ceil(toExactCode(ends.highC));
@@ -75,5 +67,5 @@ export const thermalPng = (
   for (let i = 0; i < length; i += 1) {
     samples[i] = levelOf[codes[i]];
   }
-  return writePng({...size, samples, colours});
+  return {...size, samples, colours};
 };

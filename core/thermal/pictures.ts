@@ -1,14 +1,20 @@
 import type {
+  FilterMode,
+  ImageInfo,
   SkCanvas,
   SkData,
   SkImage,
   SkRect,
   SkShader,
+  SkSurface,
 } from '@shopify/react-native-skia';
 import type {Size} from './grid';
-import type {Pause, SkiaKit} from './painter';
+import type {SkiaKit} from './painter';
 
 const JPEG_QUALITY = 88;
+
+/** The bytes in a pixel. */
+export const RGBA = 4;
 
 interface Disposable {
   dispose(): void;
@@ -41,15 +47,24 @@ export const orThrow = <T>(object: T | null, what: string): T => {
 };
 
 /** On a phone Skia takes a view's whole buffer, so views are refused everywhere. */
-export const toData = (
-  {Skia}: SkiaKit,
-  array: Uint8Array | Uint16Array,
-): SkData => {
+export const toData = ({Skia}: SkiaKit, array: ArrayBufferView): SkData => {
   if (array.byteLength !== array.buffer.byteLength) {
     throw new Error('Skia needs an array that spans its whole buffer.');
   }
   return Skia.Data.fromBytes(new Uint8Array(array.buffer));
 };
+
+export const toShader = (
+  skia: SkiaKit,
+  image: SkImage,
+  filter: FilterMode,
+): SkShader =>
+  image.makeShaderOptions(
+    skia.TileMode.Clamp,
+    skia.TileMode.Clamp,
+    filter,
+    skia.MipmapMode.None,
+  );
 
 /** Covers all of a canvas that is not clipped away. */
 export const fillWith = (
@@ -72,28 +87,56 @@ export const decodeImage = (
     skia.Skia.Image.MakeImageFromEncoded(disposeLater(toData(skia, encoded))),
   );
 
+type Draw = (canvas: SkCanvas, disposeLater: DisposeLater) => void;
+
 /** Draws on the CPU, which any thread may do, also in the background. */
-export const drawImage = (
+const drawThen = <T>(
   {Skia}: SkiaKit,
   {width, height}: Size,
-  draw: (canvas: SkCanvas, disposeLater: DisposeLater) => void,
-): SkImage =>
+  draw: Draw,
+  take: (surface: SkSurface) => T,
+): T =>
   disposing(disposeLater => {
     const surface = disposeLater(
       orThrow(Skia.Surface.Make(width, height), 'a surface'),
     );
     draw(surface.getCanvas(), disposeLater);
-    return surface.makeImageSnapshot();
+    return take(surface);
+  });
+
+export const drawImage = (skia: SkiaKit, size: Size, draw: Draw): SkImage =>
+  drawThen(skia, size, draw, surface => surface.makeImageSnapshot());
+
+export const rgbaInfo = (skia: SkiaKit, {width, height}: Size): ImageInfo => ({
+  width,
+  height,
+  colorType: skia.ColorType.RGBA_8888,
+  alphaType: skia.AlphaType.Opaque,
+});
+
+/** Reads the canvas: to read an image, native Skia asks for a GPU context. */
+export const drawRgba = (skia: SkiaKit, size: Size, draw: Draw): Uint8Array =>
+  drawThen(skia, size, draw, surface => {
+    const bytes = surface.getCanvas().readPixels(0, 0, rgbaInfo(skia, size));
+    return orThrow(bytes, 'the pixels of a picture') as Uint8Array;
+  });
+
+/** An image of raw pixels, whose rows have no padding. */
+export const toImage = (
+  skia: SkiaKit,
+  info: ImageInfo,
+  pixels: ArrayBufferView,
+): SkImage =>
+  disposing(disposeLater => {
+    const data = disposeLater(toData(skia, pixels));
+    const rowBytes = pixels.byteLength / info.height;
+    return orThrow(skia.Skia.Image.MakeImage(info, data, rowBytes), 'an image');
   });
 
 export const encodeJpeg = (skia: SkiaKit, image: SkImage): Uint8Array =>
   image.encodeToBytes(skia.ImageFormat.JPEG, JPEG_QUALITY);
 
-export const drawJpeg = (
-  skia: SkiaKit,
-  size: Size,
-  draw: (canvas: SkCanvas, disposeLater: DisposeLater) => void,
-): Uint8Array =>
+export const drawJpeg = (skia: SkiaKit, size: Size, draw: Draw): Uint8Array =>
   disposing(disposeLater =>
     encodeJpeg(skia, disposeLater(drawImage(skia, size, draw))),
   );
@@ -145,37 +188,3 @@ export const shrinkToJpeg = (
       ),
     );
   });
-
-/** About 30 ms of MSX where it is slowest, in WebAssembly. */
-const STRIP_PIXELS = 20_000;
-
-/** Fills a picture on the CPU, and lets the screen draw between its strips. */
-export const drawInStrips = async (
-  skia: SkiaKit,
-  shader: SkShader,
-  size: Size,
-  pause: Pause,
-): Promise<SkImage> => {
-  const surface = orThrow(
-    skia.Skia.Surface.Make(size.width, size.height),
-    'a surface',
-  );
-  const canvas = surface.getCanvas();
-  const height = Math.ceil(STRIP_PIXELS / size.width);
-  try {
-    for (let y = 0; y < size.height; y += height) {
-      await pause();
-      canvas.save();
-      canvas.clipRect(
-        {x: 0, y, width: size.width, height},
-        skia.ClipOp.Intersect,
-        false,
-      );
-      fillWith(skia, canvas, shader);
-      canvas.restore();
-    }
-    return surface.makeImageSnapshot();
-  } finally {
-    surface.dispose();
-  }
-};

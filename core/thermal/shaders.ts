@@ -1,10 +1,6 @@
 import type {Size} from './grid';
 import {CODE_COLD, CODE_OVERFLOW, toExactCode} from './grid';
-import {longSideOf} from './pictures';
 import type {TemperatureRange} from './range';
-
-/** How far around a point MSX looks for edges, as a fraction of the long side. */
-const EDGE_REACH = 1 / 400;
 
 /**
  * Draws the live thermal picture, on the GPU.
@@ -56,38 +52,4 @@ export const thermalUniforms = (
   grid.height - 1,
   toExactCode(lowC),
   toExactCode(highC),
-];
-
-/**
- * Adds to a thermal picture how much lighter or darker the photo is than its
- * surroundings, by its green, which carries most of the brightness. Dim photos
- * are boosted and harsh ones held back, so that heat still shows between the edges.
- */
-export const MSX_SHADER = `
-uniform shader thermal;
-uniform shader photo;
-uniform float2 toPhoto;
-uniform float reach;
-
-const half GAIN = 4.0;
-const half NOISE = 0.005;
-const half LIMIT = 0.55;
-const half DIM_LIGHT = 0.2;
-
-half4 main(float2 xy) {
-  float2 p = xy * toPhoto;
-  float2 down = float2(reach);
-  float2 up = float2(reach, -reach);
-  half around = 0.25 * (photo.eval(p + down).g + photo.eval(p - down).g +
-    photo.eval(p + up).g + photo.eval(p - up).g);
-  half detail = photo.eval(p).g - around;
-  detail -= clamp(detail, -NOISE, NOISE);
-  half edge = GAIN * detail / (around + DIM_LIGHT);
-  return half4(saturate(thermal.eval(xy).rgb + edge / (1.0 + abs(edge) / LIMIT)), 1.0);
-}`;
-
-export const msxUniforms = (size: Size, photo: Size): number[] => [
-  photo.width / size.width,
-  photo.height / size.height,
-  longSideOf(photo) * EDGE_REACH,
 ];

@@ -1,4 +1,6 @@
 import fc from 'fast-check';
+import max from 'lodash-es/max';
+import mean from 'lodash-es/mean';
 import sortBy from 'lodash-es/sortBy';
 import {loadSkia} from '../../hosts/node/skia';
 import {pointAt, toCelsius, toCode} from './grid';
@@ -193,11 +195,60 @@ describe('the painter', () => {
     }
   });
 
-  test('draws MSX in short steps, and lets the screen draw between them', async () => {
-    const pause = jest.fn(async () => {});
-    const grid = gridOf(160, 30, x => x);
-    await render(painter, grid, {...GRAY, mode: 'msx'}, photoJpeg, pause);
-    expect(pause).toHaveBeenCalledTimes(4);
+  test.each([
+    [160, 30],
+    [12, 960],
+  ])(
+    'saves the edges that it shows, on a grid of %d × %d',
+    async (width, height) => {
+      const blocks = fc
+        .sample(fc.tuple(fc.nat(255), fc.nat(90), fc.nat(50)), 40)
+        .map(([green, x, y]) => [`rgb(90, ${green}, 30)`, x, y, 13, 9]);
+      const photo = paintBlocks(skia, {width: 97, height: 53}, 'gray', blocks);
+      const grid = gridOf(width, height, (x, y) => ((x + y) % 140) - 20);
+      const style = {...GRAY, mode: 'msx'};
+      const {rgba, ...size} = await saved(grid, style, photo);
+      const gapsTo = other =>
+        [...other.rgba].map((value, i) => Math.abs(value - rgba[i]));
+
+      // The file's photo is rounded to bytes, and dim edges multiply that by up to 20.
+      const gaps = gapsTo(recorded(grid, style, size, photo));
+      expect(max(gaps)).toBeLessThan(20);
+      expect(mean(gaps)).toBeLessThan(1);
+      expect(mean(gapsTo(recorded(grid, GRAY, size)))).toBeGreaterThan(5);
+    },
+  );
+
+  test('lets the screen draw between the steps of MSX', async () => {
+    const {skia: counted, calls} = countingSkia(skia);
+    const done = [];
+    const pause = async () =>
+      done.push([calls.MakeImageFromEncoded, calls.encodeToBytes]);
+    await render(
+      createPainter(counted),
+      strip(0),
+      {...GRAY, mode: 'msx'},
+      photoJpeg,
+      pause,
+    );
+    expect(done).toEqual([
+      [undefined, undefined],
+      [1, undefined],
+      [1, undefined],
+    ]);
+  });
+
+  test('saves without reading an image, for which a phone wants its GPU', async () => {
+    const image = drawImage(skia, {width: 1, height: 1}, () => {});
+    const readImage = jest.spyOn(Object.getPrototypeOf(image), 'readPixels');
+    await render(
+      createPainter(skia),
+      strip(0),
+      {...GRAY, mode: 'msx'},
+      photoJpeg,
+    );
+    expect(readImage).not.toHaveBeenCalled();
+    readImage.mockRestore();
   });
 
   test('shows the place under a loupe enlarged, and the rest as it is', () => {

@@ -1,76 +1,43 @@
 import type {
-  FilterMode,
   SkCanvas,
   SkImage,
   SkRuntimeEffect,
-  SkShader,
 } from '@shopify/react-native-skia';
+import {writePng} from '../pngWriter';
 import {createColouring} from './colouring';
+import {MSX_SHADER, msxUniforms} from './edges';
 import type {Grid, Size} from './grid';
+import {indexedPicture} from './indexedPicture';
+import {drawEdgeTable, msxPng, photoForEdges} from './msxPng';
 import type {Loupe, Painter, PictureStyle, SkiaKit, Subject} from './painter';
+import type {Photo} from './photo';
+import {decodePhoto, fillWithPhoto} from './photo';
 import {
-  decodeImage,
   disposing,
-  drawInStrips,
   fillWith,
   longSideOf,
   orThrow,
   rectOf,
-  sizeOf,
-  toData,
+  toImage,
+  toShader,
   withLongSide,
 } from './pictures';
-import {
-  MSX_SHADER,
-  msxUniforms,
-  THERMAL_SHADER,
-  thermalUniforms,
-} from './shaders';
+import {THERMAL_SHADER, thermalUniforms} from './shaders';
 import {endsOf} from './stops';
-import {thermalPng} from './thermalPng';
 
 const STILL_LONG_SIDE = 640;
 
-interface Photo {
-  size: Size;
-  shader: SkShader;
-}
-
-const toShader = (skia: SkiaKit, image: SkImage, filter: FilterMode) =>
-  image.makeShaderOptions(
-    skia.TileMode.Clamp,
-    skia.TileMode.Clamp,
-    filter,
-    skia.MipmapMode.None,
-  );
-
 const gridImage = (skia: SkiaKit, {width, height, codes}: Grid): SkImage =>
-  disposing(disposeLater => {
-    const info = {
+  toImage(
+    skia,
+    {
       width: width * 2,
       height,
       colorType: skia.ColorType.Gray_8,
       alphaType: skia.AlphaType.Opaque,
-    };
-    const image = skia.Skia.Image.MakeImage(
-      info,
-      disposeLater(toData(skia, codes)),
-      info.width,
-    );
-    return orThrow(image, 'a picture of the grid');
-  });
-
-/** Null for a photo that cannot be decoded: the temperatures still show. */
-const decodePhoto = (skia: SkiaKit, jpeg: Uint8Array): Photo | null =>
-  disposing(disposeLater => {
-    const image = decodeImage(skia, jpeg);
-    return (
-      image && {
-        size: sizeOf(disposeLater(image)),
-        shader: toShader(skia, image, skia.FilterMode.Linear),
-      }
-    );
-  });
+    },
+    codes,
+  );
 
 const aimLoupe = (
   canvas: SkCanvas,
@@ -90,6 +57,7 @@ export const createPainter = (skia: SkiaKit): Painter => {
   const {Skia} = skia;
   let effects: Record<string, SkRuntimeEffect> = {};
   const colouring = createColouring(skia);
+  let edgeTable: Uint8Array | undefined;
   let latest: {jpeg: Uint8Array; photo: Photo | null} | undefined;
 
   const effectOf = (source: string) =>
@@ -104,12 +72,6 @@ export const createPainter = (skia: SkiaKit): Painter => {
     return jpeg && latest!.photo;
   };
 
-  const withEdges = (thermal: SkShader, photo: Photo, size: Size) =>
-    effectOf(MSX_SHADER).makeShaderWithChildren(msxUniforms(size, photo.size), [
-      thermal,
-      photo.shader,
-    ]);
-
   const draw = (
     canvas: SkCanvas,
     subject: Subject,
@@ -121,11 +83,7 @@ export const createPainter = (skia: SkiaKit): Painter => {
       canvas.save();
       canvas.clipRect(rectOf(size), skia.ClipOp.Intersect, false);
       if (photo && style.mode === 'visual') {
-        canvas.scale(
-          size.width / photo.size.width,
-          size.height / photo.size.height,
-        );
-        fillWith(skia, canvas, photo.shader);
+        fillWithPhoto(skia, canvas, photo, size);
       } else {
         const {grid} = subject;
         const codes = toShader(
@@ -139,11 +97,13 @@ export const createPainter = (skia: SkiaKit): Painter => {
             [disposeLater(codes), disposeLater(colouring(style))],
           ),
         );
-        fillWith(
-          skia,
-          canvas,
-          photo ? disposeLater(withEdges(thermal, photo, size)) : thermal,
-        );
+        const msx =
+          photo &&
+          effectOf(MSX_SHADER).makeShaderWithChildren(
+            msxUniforms(size, photo.size),
+            [thermal, photo.shader],
+          );
+        fillWith(skia, canvas, msx ? disposeLater(msx) : thermal);
       }
       canvas.restore();
     });
@@ -160,33 +120,22 @@ export const createPainter = (skia: SkiaKit): Painter => {
         }
         return recorder.finishRecordingAsPicture();
       }),
-    renderPng: async (subject, style, pause) => {
-      const {grid} = subject;
+    renderPng: async ({grid, photoJpeg}, style, pause) => {
       const size = withLongSide(
         grid,
         Math.max(longSideOf(grid), STILL_LONG_SIDE),
       );
-      const photo = style.mode === 'msx' && photoOf(subject);
-      const png = thermalPng(skia, colouring, grid, style, size);
-      if (!photo) {
-        return png;
+      const thermal = indexedPicture(skia, colouring, grid, style, size);
+      if (style.mode !== 'msx' || !photoJpeg) {
+        return writePng(thermal);
       }
-      const msx = disposing(disposeLater => {
-        const thermal = disposeLater(
-          orThrow(decodeImage(skia, png), 'the thermal picture'),
-        );
-        return withEdges(
-          disposeLater(toShader(skia, thermal, skia.FilterMode.Nearest)),
-          photo,
-          size,
-        );
-      });
-      const picture = await drawInStrips(skia, msx, size, pause).finally(() =>
-        msx.dispose(),
-      );
-      return disposing(disposeLater =>
-        disposeLater(picture).encodeToBytes(skia.ImageFormat.PNG),
-      );
+      await pause();
+      const photo = photoForEdges(skia, photoJpeg, size);
+      edgeTable ??= drawEdgeTable(skia);
+      await pause();
+      return photo
+        ? msxPng(skia, thermal, photo, edgeTable, pause)
+        : writePng(thermal);
     },
     dispose: () => {
       latest?.photo?.shader.dispose();
