@@ -42,7 +42,9 @@ export const Segments = <Value extends string>({
           onPress={() => onChange(option.value)}
           style={[styles.segment, chosen && {backgroundColor: colour}]}>
           <ChromeText
+            adjustsFontSizeToFit
             style={[
+              styles.text,
               chosen && styles.chosenText,
               option.disabled && styles.disabled,
             ]}>
@@ -65,10 +67,11 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minWidth: TOUCH,
     minHeight: TOUCH,
-    paddingHorizontal: 1,
+    paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  text: {fontSize: 13},
   chosenText: {color: CHROME.ground},
   disabled: {color: CHROME.disabled},
 });

@@ -1,5 +1,6 @@
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {OVERHANG} from '../../core/thermal/markers';
 import type {PaletteName} from '../../core/thermal/palettes';
 import type {ScaleStops} from '../../core/thermal/stops';
 import {TICK_FRACTIONS, valueAlong} from '../../core/thermal/stops';
@@ -47,8 +48,7 @@ const TICK_HEIGHT = 16;
 const styles = StyleSheet.create({
   column: {
     width: SCALE_COLUMN_WIDTH,
-    // Room for a marker that overhangs the picture, and for a tap on it.
-    paddingLeft: 10,
+    paddingLeft: OVERHANG,
     paddingRight: 4,
     gap: 4,
     pointerEvents: 'box-none',

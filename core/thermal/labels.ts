@@ -4,7 +4,8 @@ import type {Area} from './area';
 import {centreOf} from './area';
 import type {Point, Size} from './grid';
 import type {MarkerName, Marks, Places} from './markers';
-import {boxOf, FOUND_SCALE, MARKER_NAMES, MARKER_SHAPES} from './markers';
+import {boxOf, FOUND_SCALE, MARKER_SHAPES, OVERHANG} from './markers';
+import {POINT_NAMES} from './points';
 
 export type LabelSizes = Partial<Record<MarkerName, Size>>;
 
@@ -35,6 +36,8 @@ const DIRECTIONS = [1, 1.5].flatMap(far =>
 /** A label is plainly its marker's once it is this much further from any other. */
 const PLAIN_LEAD = 8;
 const BOX_EDGE = 6;
+/** Earlier ones choose their places first. */
+const BY_IMPORTANCE = [...POINT_NAMES, 'max', 'min'] as const;
 
 const around = ({x, y}: Point, reach = 0): Area => ({
   left: x - reach,
@@ -63,7 +66,7 @@ const outlinesOf = (
   {places, points}: Marks,
   {width, height}: Size,
 ): Outline[] =>
-  MARKER_NAMES.filter(name => places[name]).map(name => {
+  BY_IMPORTANCE.filter(name => places[name]).map(name => {
     const box = boxOf(points, name);
     const at = {x: places[name]!.x * width, y: places[name]!.y * height};
     const {reach} = MARKER_SHAPES[name];
@@ -120,8 +123,8 @@ const cornersAround = (
   return DIRECTIONS.map(direction => ({
     x: clamp(
       x - label.width / 2 + direction.x * across,
-      0,
-      picture.width - label.width,
+      -OVERHANG,
+      picture.width - label.width + OVERHANG,
     ),
     y: clamp(
       y - label.height / 2 + direction.y * down,
@@ -140,8 +143,7 @@ export const placeLabels = (
   const outlines = outlinesOf(marks, picture);
   const placed: Area[] = [];
   const corners: Places = {};
-  // The points choose first.
-  for (const own of [...outlines].reverse().filter(({name}) => sizes[name])) {
+  for (const own of outlines.filter(({name}) => sizes[name])) {
     const size = sizes[own.name]!;
     let leastDoubt = Infinity;
     for (const corner of cornersAround(own, size, picture)) {

@@ -58,6 +58,9 @@ export const marksOf = (fields: PlaceFields): Marks => ({
 /** No marker reaches further from its pixel. */
 export const MARKER_RADIUS = 19;
 
+/** The room beside a picture, for a marker or a label at its edge. */
+export const OVERHANG = 10;
+
 /** A point's marker is this much smaller inside its box. */
 export const FOUND_SCALE = 0.55;
 

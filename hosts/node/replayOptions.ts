@@ -115,7 +115,7 @@ const fractionsOf = (parts: string[], count: number): number[] => {
   const fractions = parts.map(parseNumber);
   if (parts.length !== count || !fractions.every(at => at >= 0 && at <= 1)) {
     throw new Error(
-      'A point is X:Y, and a box READS:LEFT:TOP:RIGHT:BOTTOM, each place from 0 to 1',
+      'A point is X:Y, and a box READS:LEFT:TOP:RIGHT:BOTTOM, each from 0 to 1',
     );
   }
   return fractions;

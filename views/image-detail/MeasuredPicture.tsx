@@ -18,7 +18,7 @@ import type {ThermalImage} from '../../core/model/image';
 import {isSimulated} from '../../core/model/image';
 import {describeOutOfRange} from '../../core/thermal/figures';
 import {fitWithin} from '../../core/thermal/grid';
-import {marksOf} from '../../core/thermal/markers';
+import {marksOf, OVERHANG} from '../../core/thermal/markers';
 import {describePoints} from '../../core/thermal/probeWords';
 import type {Unit} from '../../core/thermal/units';
 import {formatDegrees} from '../../core/thermal/units';
@@ -28,8 +28,6 @@ import {strings} from './strings';
 
 /** The most of the window's height that the picture takes, so that the notes show too. */
 const HEIGHT_FRACTION = 0.55;
-/** Room for a marker at the picture's edge. */
-const OVERHANG = 10;
 
 interface MeasuredPictureProps {
   image: ThermalImage;

@@ -37,7 +37,7 @@ test('Reference adds REF and ΔT, which are stored and shown with the image, and
   expectReadouts('REF 45.0 °C', 'ΔT 15.0 °C');
   await shoot(1);
   await tap('Reference');
-  expect(screen.queryByLabelText(/^(REF|ΔT)/)).toBeNull();
+  expect(screen.queryByLabelText(/^(REF|ΔT) /)).toBeNull();
   await shoot(2);
   expect(await images()).toMatchObject([
     {referenceX: 0.25, referenceY: 0.5, referenceC: 45},
@@ -239,5 +239,5 @@ test('the points last until the project is left', async () => {
   await tap('Back');
   await tap('Back');
   await goLive();
-  expect(screen.queryByLabelText(/^REF/)).toBeNull();
+  expect(screen.queryByLabelText(/^REF /)).toBeNull();
 });

@@ -1,3 +1,5 @@
+import at from 'lodash-es/at';
+import inRange from 'lodash-es/inRange';
 import type {FC} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
 import {StoredPicture} from '../../components/StoredPicture';
@@ -8,7 +10,7 @@ import {formatSiteClock} from '../../core/model/facts';
 import type {ThermalImage} from '../../core/model/image';
 import {isSimulated, shownPath} from '../../core/model/image';
 import {describeFigure, figuresOf} from '../../core/thermal/figures';
-import {CENTRE} from '../../core/thermal/grid';
+import {placesOf} from '../../core/thermal/markers';
 import {joinParts} from '../../helpers/format';
 import {useNavigator} from '../../helpers/navigation';
 import {CHROME} from '../../helpers/theme';
@@ -23,11 +25,17 @@ interface ImageTileProps {
 
 const TALLEST = 3 / 4;
 
-/** A spot that is still in the middle has not been aimed. */
-const findingY = ({spotY, maxY}: ThermalImage): number =>
-  spotY === CENTRE.y ? maxY! : spotY!;
+/** The labels take a left corner: the lower one, unless it holds more of the finding. */
+const hasLabelsBelow = (image: ThermalImage): boolean => {
+  const onLeft = at(placesOf(image), 'spot', 'max').filter(
+    place => place!.x < 0.6,
+  );
+  const countIn = (from: number, to: number) =>
+    onLeft.filter(place => inRange(place!.y, from, to)).length;
+  return countIn(0.6, 1) <= countIn(0, 0.4);
+};
 
-/** The whole picture below its time, with its labels in the half that the finding is not in. */
+/** The whole picture, with its time above it. */
 export const ImageTile: FC<ImageTileProps> = ({image, left}) => {
   const {open} = useNavigator();
   const unit = useStoreSelector(selectUnit);
@@ -62,7 +70,7 @@ export const ImageTile: FC<ImageTileProps> = ({image, left}) => {
         style={[
           styles.picture,
           {aspectRatio: Math.max(image.gridWidth / image.gridHeight, TALLEST)},
-          findingY(image) < 0.5 && styles.labelsBelow,
+          hasLabelsBelow(image) && styles.labelsBelow,
         ]}>
         <StoredPicture path={shownPath(image)} />
         <View style={styles.labels}>
@@ -87,7 +95,7 @@ const styles = StyleSheet.create({
   right: {paddingLeft: 1},
   pressed: {opacity: 0.7},
   time: {backgroundColor: CHROME.ground},
-  picture: {width: '100%'},
+  picture: {width: '100%', flexGrow: 1},
   labelsBelow: {justifyContent: 'flex-end'},
   labels: {alignItems: 'flex-start', padding: 4, gap: 2},
   small: {fontSize: 12, maxWidth: '100%', paddingVertical: 2},

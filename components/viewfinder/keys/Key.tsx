@@ -66,7 +66,6 @@ const styles = StyleSheet.create({
   disabled: {opacity: 0.45},
   face: {
     minHeight: TOUCH,
-    paddingHorizontal: 2,
     paddingVertical: 4,
     alignItems: 'center',
     justifyContent: 'center',

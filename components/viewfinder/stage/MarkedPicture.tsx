@@ -53,7 +53,7 @@ export const MarkedPicture: FC<{size: Size}> = ({size}) => {
       <Drawing size={size} loupe={loupe} />
       <Markers
         marks={{places: loupe ? outside(loupe, size, places) : places, points}}
-        readings={readings}
+        readings={loupe ? null : readings}
         unit={unit}
         size={size}
         selected={selected}

@@ -32,7 +32,8 @@ export const PointGestures: FC<{size: Size; children: ReactNode}> = ({
       x: (x - PEAK_REACH) / aiming.picture.width,
       y: (y - PEAK_REACH) / aiming.picture.height,
     });
-    let drag: PointDrag | undefined;
+    // Not a variable: Babel makes each callback a worklet, with a copy of those.
+    const finger: {drag?: PointDrag} = {};
     return Gesture.Race(
       Gesture.Pan()
         .withTestId('drag')
@@ -40,11 +41,13 @@ export const PointGestures: FC<{size: Size; children: ReactNode}> = ({
         .maxPointers(1)
         .minDistance(TAP_SLOP)
         .onBegin(touch => {
-          drag = new PointDrag(viewfinder, placeOf(touch));
+          finger.drag = new PointDrag(viewfinder, placeOf(touch));
         })
         .onStart(() => setIsDragging(true))
-        .onUpdate(touch => drag?.move(placeOf(touch)))
-        .onEnd((_, isLifted) => (isLifted ? drag?.lift() : drag?.cancel()))
+        .onUpdate(touch => finger.drag?.move(placeOf(touch)))
+        .onEnd((_, isLifted) =>
+          isLifted ? finger.drag?.lift() : finger.drag?.cancel(),
+        )
         .onFinalize(() => setIsDragging(false)),
       Gesture.Tap()
         .withTestId('tap')

@@ -3,6 +3,7 @@ import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Size} from '../../../core/thermal/grid';
 import {fitWithin} from '../../../core/thermal/grid';
+import {OVERHANG} from '../../../core/thermal/markers';
 import {useServices, useStoreSelector} from '../../../store/hooks';
 import {selectUnit} from '../../../store/settings';
 import {Action} from '../../Action';
@@ -89,6 +90,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    marginLeft: 10,
+    marginLeft: OVERHANG,
   },
 });
