@@ -6,7 +6,7 @@ import sumBy from 'lodash-es/sumBy';
 import {openSqlite} from '../../hosts/node/sqlite';
 import {scratchFolders} from '../../hosts/node/testing/scratch';
 import {crc32} from '../crc32';
-import {FAULTS, withFaults} from '../storage/testing/faults';
+import {FAULTS, isOwnCase, withFaults} from '../storage/testing/faults';
 import {MemoryFiles} from '../storage/testing/memoryFiles';
 import {outcomeOf, projectFields} from './testing/samples';
 import {
@@ -20,7 +20,7 @@ import {
 import {openWorkspace} from './workspace';
 
 const newFolder = scratchFolders();
-const [, LATE_ERROR, FULL_DISK, STOP] = FAULTS;
+const [ERROR, LATE_ERROR, FULL_DISK, STOP] = FAULTS;
 
 const frame = sceneFrame({spotC: 50, width: 128});
 
@@ -164,14 +164,17 @@ const expectSoundAfterRestart = async ({sound}) => {
 /** Runs `check` on a fresh site for each step that an action takes. */
 const forEachStep = async (act, fault, check) => {
   const trial = await prepare();
+  const before = await readState(trial.workspace);
   trial.faults.arm();
   await act(trial);
   const steps = trial.faults.steps();
   expect(steps).toContain('COMMIT');
   const outcomes = [];
   for (const [at, name] of steps.entries()) {
+    if (!isOwnCase(fault, name)) {
+      continue;
+    }
     const site = await prepare();
-    const before = await readState(site.workspace);
     site.faults.arm({fault, at});
     const outcome = await outcomeOf(act(site));
     await site.faults.recover();
@@ -185,21 +188,23 @@ const forEachStep = async (act, fault, check) => {
 };
 
 describe.each(Object.entries(ACTIONS))('%s', (_, [act, after]) => {
-  test.each(FAULTS)('is all or nothing under %s, at every step', fault =>
-    forEachStep(act, fault, async ({site, before, outcome, name}) => {
-      const state = await expectSoundAfterRestart(site);
-      const landed = fault === LATE_ERROR && name === 'COMMIT';
-      if (outcome === 'done') {
-        expect(state.counts).toEqual(after);
-      } else if (landed) {
-        expect([BEFORE, after]).toContainEqual(state.counts);
-      } else {
-        expect(state).toEqual(before);
-      }
-    }),
+  test.each([LATE_ERROR, STOP])(
+    'is all or nothing under %s, at every step',
+    fault =>
+      forEachStep(act, fault, async ({site, before, outcome, name}) => {
+        const state = await expectSoundAfterRestart(site);
+        const landed = fault === LATE_ERROR && name === 'COMMIT';
+        if (outcome === 'done') {
+          expect(state.counts).toEqual(after);
+        } else if (landed) {
+          expect([BEFORE, after]).toContainEqual(state.counts);
+        } else {
+          expect(state).toEqual(before);
+        }
+      }),
   );
 
-  test.each(FAULTS.filter(fault => ![LATE_ERROR, STOP].includes(fault)))(
+  test.each([ERROR, FULL_DISK])(
     'names %s, leaves no file, and then succeeds without a restart',
     fault =>
       forEachStep(act, fault, async ({site, before, outcome, name}) => {

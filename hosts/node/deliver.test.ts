@@ -64,7 +64,8 @@ test('removes the draft of a killed command, but not of a running one', async ()
   expect(delivered()).toEqual({[running]: '', [ended]: '', 'a.zip': ''});
 });
 
-test('the same bytes are delivered once', async () => {
+test('the same bytes are delivered once, and no file is read whole to know it', async () => {
+  jest.spyOn(fs.promises, 'readFile').mockRejectedValue(failure('ENOMEM'));
   await deliverText('first');
   const second = await deliverText('other');
   expect(await deliverText('other')).toBe(second);

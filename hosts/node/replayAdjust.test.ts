@@ -9,6 +9,7 @@ import {
   KEPT,
   manifestAt,
   replay,
+  runSql,
   writeStrips,
 } from './testing/command';
 import {scratchFolders} from './testing/scratch';
@@ -45,7 +46,7 @@ describeNeeding(['../shared'], 'real files', () => {
       '0.95',
     );
     expect(adjusted).toMatchObject({
-      code: 0,
+      errors: [],
       saved: [expect.stringMatching(/^Saved image 2 again: .*ΔT \d/)],
     });
 
@@ -57,6 +58,7 @@ describeNeeding(['../shared'], 'real files', () => {
         'projectId',
         'capturedAt',
         'adjustedAt',
+        'adjustments',
         'capturedRadiometry',
       );
     expect(images.map(figures)).toEqual(
@@ -110,14 +112,41 @@ describeNeeding(['../shared'], 'real files', () => {
   });
 });
 
-test('--adjust names an image that is not there', async () => {
-  expect(
-    await replay(folder, ...KEPT, ...writeStrips(folder, 2)),
-  ).toMatchObject({code: 0});
-  expect(await replay(folder, ...KEPT, '--adjust', '3')).toMatchObject({
-    code: 1,
-    errors: ['“Replay” has no image 3. It has: 1, 2.'],
-  });
+test('--adjust tells an image that is not there from one that cannot be read', async () => {
+  await replay(folder, ...KEPT, ...writeStrips(folder, 2));
+  runSql(
+    path.join(folder, 'data'),
+    'UPDATE images SET minC = 5 WHERE number = 1',
+  );
+  expect((await replay(folder, ...KEPT, '--adjust', '3')).errors).toEqual([
+    '“Replay” has no image 3. It has: 1, 2.',
+  ]);
+  expect((await replay(folder, ...KEPT, '--adjust', '1')).errors).toEqual([
+    expect.stringMatching(/^Image 1: .*record is damaged/),
+  ]);
+});
+
+test.each([
+  ['a field of the project', "UPDATE projects SET tagsJson = '['"],
+  ['a figure', 'UPDATE images SET minC = 5'],
+])('--data keeps the ZIP from before %s was damaged', async (_, sql) => {
+  const [first, second] = writeStrips(folder, 2);
+  await replay(folder, ...KEPT, first);
+  const stored = () => filesUnder(path.join(folder, 'data/exports'));
+  const [before] = stored();
+  runSql(path.join(folder, 'data'), sql);
+  await replay(folder, ...KEPT, second);
+  expect(stored()).toHaveLength(2);
+  expect(stored()).toContain(before);
+});
+
+test('a stored ZIP that is damaged is made anew, and not delivered', async () => {
+  await replay(folder, ...KEPT, ...writeStrips(folder, 1));
+  const exports = path.join(folder, 'data/exports');
+  const stored = path.join(exports, filesUnder(exports)[0]);
+  writeFileSync(stored, readFileSync(stored).fill(0, 100, 200));
+  const {zip} = await replay(folder, ...KEPT);
+  expect(manifestAt(zip).images).toHaveLength(1);
 });
 
 test('--data piles up no ZIPs', async () => {
@@ -125,7 +154,7 @@ test('--data piles up no ZIPs', async () => {
   await replay(folder, ...KEPT, first);
   const changed = await replay(folder, ...KEPT, second);
   const unchanged = await replay(folder, ...KEPT);
-  expect(unchanged).toMatchObject({code: 0, zip: changed.zip});
+  expect(unchanged).toMatchObject({errors: [], zip: changed.zip});
   expect(readdirSync(path.join(folder, 'out'))).toHaveLength(2);
   expect(filesUnder(path.join(folder, 'data/exports'))).toHaveLength(1);
 });
@@ -143,13 +172,11 @@ test.each([
     await replay(folder, ...KEPT, ...writeStrips(folder, 2));
     const dataDir = path.join(folder, 'data');
     spoil(path.join(dataDir, DATABASE_FILE));
-    const {code, errors, zip} = await replay(folder, ...KEPT);
-    expect({code, errors}).toEqual({
-      code: 1,
-      errors: [expect.stringMatching(found)],
-    });
+    const {errors, zip} = await replay(folder, ...KEPT);
+    expect(errors).toEqual([expect.stringMatching(found)]);
+    expect(errors[0]).toContain('1 stored ZIP');
     const entries = unzipSync(readFileSync(zip));
-    expect(Object.keys(entries)).toHaveLength(7);
+    expect(Object.keys(entries)).toHaveLength(8);
     for (const [name, bytes] of Object.entries(entries)) {
       expect(readFileSync(path.join(dataDir, name)).equals(bytes)).toBe(true);
     }

@@ -97,8 +97,8 @@ test('kill -9 at random moments loses no saved image, and leaves no orphan', asy
     count += added;
   }
   expect(signals).toContain('SIGKILL');
-  const {code, zip} = await replay(folder, ...KEPT);
-  expect(code).toBe(0);
+  const {errors, zip} = await replay(folder, ...KEPT);
+  expect(errors).toEqual([]);
   expect(manifestAt(zip).images).toHaveLength(count);
   expect(
     readdirSync(path.dirname(zip)).filter(name => !name.endsWith('.zip')),

@@ -1,7 +1,6 @@
 import {execFileSync} from 'node:child_process';
 import {cpSync, readFileSync} from 'node:fs';
 import path from 'node:path';
-import Sqlite from 'better-sqlite3';
 import {checkZip} from '../../core/export/checkZip';
 import {DATABASE_FILE} from '../../core/storage/folders';
 import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
@@ -14,7 +13,7 @@ import {pathsOf} from '../../core/workspace/testing/site';
 import {openWorkspace} from '../../core/workspace/workspace';
 import {describeNeeding, SHARED} from '../../testing/needs';
 import {createNodeHost} from './host';
-import {filesUnder, manifestAt} from './testing/command';
+import {filesUnder, manifestAt, runSql} from './testing/command';
 import {scratchFolders} from './testing/scratch';
 
 const newFolder = scratchFolders();
@@ -25,8 +24,6 @@ const copyOf = source => {
   execFileSync('chmod', ['-R', 'u+w', dataDir]);
   return dataDir;
 };
-const runSql = (dataDir, sql) =>
-  new Sqlite(path.join(dataDir, DATABASE_FILE)).exec(sql).close();
 const open = async dataDir =>
   openWorkspace(await createNodeHost({dataDir}), 'demo');
 

@@ -10,6 +10,13 @@ const [ERROR, LATE_ERROR, FULL_DISK, STOP] = FAULTS;
 
 const NEEDS_ROOM = /^(create|write|finish|move|INSERT|UPDATE|DELETE|COMMIT)/;
 
+const ONLY_READS = /^(read|sizeOf|list|SELECT|PRAGMA)/;
+
+/** Whether a fault at a step does what no other fault or step does. */
+export const isOwnCase = (fault, step) =>
+  fault === ERROR ||
+  (fault === FULL_DISK ? NEEDS_ROOM.test(step) : !ONLY_READS.test(step));
+
 /** Wraps `MemoryFiles` and a driver, so that any one of their steps can fail. */
 export const withFaults = (files, driver) => {
   let plan;

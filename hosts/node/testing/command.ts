@@ -1,7 +1,8 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
-import {readFileSync, readdirSync, writeFileSync} from 'node:fs';
+import {mkdtempSync, readFileSync, readdirSync, writeFileSync} from 'node:fs';
 import path from 'node:path';
+import Sqlite from 'better-sqlite3';
 import {
   TINY_JPEG,
   DEFAULT_SCENE,
@@ -9,8 +10,12 @@ import {
 } from '../../../core/camera/testing/scene';
 import {manifestOf} from '../../../core/workspace/testing/site';
 import {writeRadiometricJpeg} from '../../../core/radiometric/radiometricJpeg';
+import {DATABASE_FILE} from '../../../core/storage/folders';
 import {FACTORY_RADIOMETRY} from '../../../core/thermal/radiometry';
 import {ROOT} from '../../../testing/needs';
+import {createNodeHost} from '../host';
+import {parseReplayOptions} from '../replayOptions';
+import {runReplay} from '../runReplay';
 
 /** One process, unlike `npm run replay`, so that a signal reaches all of it. */
 export const REPLAY = [
@@ -44,8 +49,24 @@ export const start = (folder, [program, ...args], env = {}) => {
   return {child, output, saved, ended};
 };
 
-export const replay = (folder, ...args) =>
-  start(folder, [...REPLAY, ...args]).ended;
+/** What the command does and prints, without the seconds that a process takes to start. */
+export const replay = async (folder, ...args) => {
+  const [saved, errors, shared] = [[], [], []];
+  const options = parseReplayOptions(args, folder);
+  const host = await createNodeHost({
+    dataDir: options.dataDir ?? mkdtempSync(path.join(folder, 'data-')),
+    outDir: options.outDir,
+    onShared: file => shared.push(file),
+  });
+  await runReplay(host, options, {
+    saved: line => saved.push(line),
+    problem: line => errors.push(line),
+  }).catch(({message}) => errors.push(message));
+  return {saved, errors, zip: shared.at(-1)};
+};
+
+export const runSql = (dataDir, sql) =>
+  new Sqlite(path.join(dataDir, DATABASE_FILE)).exec(sql).close();
 
 export const manifestAt = zip => manifestOf(readFileSync(zip));
 
