@@ -1,6 +1,7 @@
 import difference from 'lodash-es/difference';
 import groupBy from 'lodash-es/groupBy';
 import isEqual from 'lodash-es/isEqual';
+import memoize from 'lodash-es/memoize';
 import sortBy from 'lodash-es/sortBy';
 import type {Fact} from '../model/facts';
 import {formatDay, projectFacts} from '../model/facts';
@@ -22,17 +23,19 @@ export interface SearchResult {
   images: ThermalImage[];
 }
 
-/** All but the name. The date is found in three spellings, but not by its day alone. */
-const searchedFacts = (project: Project, words: string[]): Fact[] => {
-  const date = project.inspectionDate;
-  return [
-    {label: 'Tags', value: project.tags.join(', ')},
-    ...projectFacts(project, [...TEXT_FIELDS, 'inspectionType']),
-    ...(date ? [formatDay(date), formatDay(date, 'd MMMM yyyy'), date] : [])
-      .filter(value => !wordsIn([value], words).every(isLabel))
-      .map(value => ({label: FIELD_LABELS.inspectionDate, value})),
-  ];
-};
+/** "9 Mar 2026", "9 March 2026" and "2026-03-09". A damaged date is blank. */
+const spellingsOf = memoize((date: string): string[] =>
+  date ? [formatDay(date), formatDay(date, 'd MMMM yyyy'), date] : [],
+);
+
+/** All but the name. The date is not found by its day alone. */
+const searchedFacts = (project: Project, words: string[]): Fact[] => [
+  {label: 'Tags', value: project.tags.join(', ')},
+  ...projectFacts(project, [...TEXT_FIELDS, 'inspectionType']),
+  ...spellingsOf(project.inspectionDate)
+    .filter(value => !wordsIn([value], words).every(isLabel))
+    .map(value => ({label: FIELD_LABELS.inspectionDate, value})),
+];
 
 /** For each word that the texts on show lack, the project's first field that has it. */
 export const matchingFacts = (
