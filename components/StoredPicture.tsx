@@ -4,14 +4,19 @@ import {Image, StyleSheet, View} from 'react-native';
 import {Icon} from 'react-native-paper';
 import {CHROME} from '../helpers/theme';
 import {useServices} from '../store/hooks';
+import {ChromeText} from './ChromeText';
+
+const LOST = 'Picture lost';
 
 interface StoredPictureProps {
   /** Null shows a placeholder. */
   path: string | null;
+  /** What to do if it is lost, where there is room to say so. */
+  advice?: string;
 }
 
 /** Fills its parent with a picture from the app's folder. */
-export const StoredPicture: FC<StoredPictureProps> = ({path}) => {
+export const StoredPicture: FC<StoredPictureProps> = ({path, advice}) => {
   const {files} = useServices().host;
   // A null `uri` is a file that cannot be shown.
   const [found, setFound] = useState<{path: string; uri: string | null}>();
@@ -32,22 +37,21 @@ export const StoredPicture: FC<StoredPictureProps> = ({path}) => {
   const shown = found?.path === path ? found : undefined;
   return (
     <View style={styles.ground}>
-      {shown?.uri ? (
+      {shown?.uri && (
         <Image
           source={{uri: shown.uri}}
           onError={() => setFound({...shown, uri: null})}
           fadeDuration={0}
+          resizeMode="contain"
           style={StyleSheet.absoluteFill}
         />
-      ) : (
-        (shown || !path) && (
-          <Icon
-            source={path ? 'image-broken-variant' : 'image-outline'}
-            size={28}
-            color={CHROME.muted}
-          />
-        )
       )}
+      {shown?.uri === null && (
+        <ChromeText caption numberOfLines={3} style={styles.lost}>
+          {advice ? `${LOST}. ${advice}` : LOST}
+        </ChromeText>
+      )}
+      {!path && <Icon source="image-outline" size={28} color={CHROME.muted} />}
     </View>
   );
 };
@@ -60,4 +64,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: CHROME.raised,
   },
+  // Above the middle, where a marker usually lies.
+  lost: {textAlign: 'center', marginBottom: '35%'},
 });

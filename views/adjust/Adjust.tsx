@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import type {FC} from 'react';
 import {Action} from '../../components/Action';
+import {Confirm} from '../../components/Confirm';
 import {Message} from '../../components/Message';
 import {Page} from '../../components/Page';
 import {Spinner} from '../../components/Spinner';
@@ -11,6 +12,7 @@ import {openImage} from '../../core/workspace/adjust';
 import type {Screens} from '../../helpers/navigation';
 import {useNavigator} from '../../helpers/navigation';
 import {useStoreDispatch} from '../../store/hooks';
+import {announce} from '../../store/notice';
 import {inWorkspace, records} from '../../store/records';
 import {AdjustPage} from './AdjustPage';
 import {strings} from './strings';
@@ -24,20 +26,31 @@ const Refusal: FC<Screens['Adjust'] & {reason: string}> = ({
 }) => {
   const {back} = useNavigator();
   const [restore] = records.useRestoreCapturedMutation();
+  const [isAsking, setIsAsking] = useState(false);
   const image = records
     .useImagesQuery(projectId)
     .data?.images.find(({id}) => id === imageId);
+  const goBackToCaptured = async () => {
+    setIsAsking(false);
+    if (!(await restore(imageId)).error) {
+      await back();
+    }
+  };
   return (
     <Message
       icon="alert-circle-outline"
       title={strings.refused}
       detail={reason}>
       {image?.adjustedAt && (
-        <Action
-          label={strings.restore}
-          onPress={() =>
-            restore(imageId).then(({error}) => (error ? undefined : back()))
-          }
+        <Action label={strings.restore} onPress={() => setIsAsking(true)} />
+      )}
+      {isAsking && (
+        <Confirm
+          title={strings.dropTitle}
+          message={strings.dropMessage}
+          confirmLabel={strings.drop}
+          onConfirm={goBackToCaptured}
+          onCancel={() => setIsAsking(false)}
         />
       )}
     </Message>
@@ -51,7 +64,12 @@ export const Adjust: FC<Screens['Adjust']> = props => {
 
   useEffect(() => {
     dispatch(inWorkspace(workspace => openImage(workspace, imageId))).then(
-      opened => setOpening({opened}),
+      opened => {
+        setOpening({opened});
+        if (opened.image.visualJpgPath && !opened.exposure.photoJpeg) {
+          dispatch(announce(strings.photoLost));
+        }
+      },
       error => setOpening({refusal: messageOf(error)}),
     );
   }, [dispatch, imageId]);

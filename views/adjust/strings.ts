@@ -5,6 +5,11 @@ export const strings = {
   capturedValues: 'Use the values at capture',
   refused: 'No adjustment is possible',
   restore: 'Go back to how it was captured',
+  dropTitle: 'Drop this adjustment?',
+  dropMessage:
+    'The image cannot be measured again, so its adjusted readings and picture would be gone for good.',
+  drop: 'Drop',
+  photoLost: 'The photo is lost, so a change is saved in Thermal.',
   saving: 'Saving…',
   saved: 'Adjustment saved',
   restored: 'The image is as it was captured',

@@ -1,0 +1,62 @@
+import {screen} from '@testing-library/react-native';
+import {Image} from 'react-native';
+import {sceneFrame} from '../../core/workspace/testing/site';
+import {layOutStage, outside, startApp, tap} from '../testing/app';
+
+/** One image, whose file in `field` can be lost. */
+const startLosing = async (field, choices = {}) => {
+  const frame = sceneFrame({width: 12, height: 16});
+  const app = await startApp({projects: [{images: [{frame, ...choices}]}]});
+  const [captured] = await app.images();
+  const lose = () => app.host.files.contents.delete(captured[field]);
+  return {...app, captured, lose};
+};
+
+const openImage = async () => {
+  await tap(/^Panel A,/);
+  await tap(/^Image 1,/);
+};
+
+test('an adjustment that cannot be made again is dropped only after a question', async () => {
+  const {images, captured, lose} = await startLosing('radiometricPath');
+  await openImage();
+  await tap('Adjust');
+  await layOutStage();
+  await tap('Turn');
+  await tap('Save');
+  const adjusted = await images();
+  lose();
+  await tap('Adjust');
+  expect(screen.getByText(/radiometric file is missing/)).toBeOnTheScreen();
+
+  await tap('Go back to how it was captured');
+  await tap('Cancel');
+  expect(await images()).toEqual(adjusted);
+  await tap('Go back to how it was captured');
+  await tap('Drop');
+  expect(await images()).toEqual([captured]);
+});
+
+test('a lost picture says so, and Save with no change draws it again', async () => {
+  const {host, images, lose} = await startLosing('thermalPngPath');
+  lose();
+  await openImage();
+  for (const picture of screen.UNSAFE_getAllByType(Image)) {
+    await outside(() => picture.props.onError?.());
+  }
+  expect(screen.getByText(/^Picture lost/)).toBeOnTheScreen();
+  await tap('Adjust');
+  await tap('Save');
+  expect(screen.queryByText(/^Picture lost/)).toBeNull();
+  expect(host.files.contents.has((await images())[0].thermalPngPath)).toBe(
+    true,
+  );
+});
+
+test('Adjust says that a lost photo costs MSX', async () => {
+  const {lose} = await startLosing('visualJpgPath', {mode: 'msx'});
+  lose();
+  await openImage();
+  await tap('Adjust');
+  expect(screen.getByText(/^The photo is lost/)).toBeOnTheScreen();
+});
