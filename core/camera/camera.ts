@@ -1,6 +1,7 @@
 import {messageOf} from '../errors';
 import type {Measurement} from '../thermal/measure';
 import {measure} from '../thermal/measure';
+import type {Doubts} from '../thermal/readings';
 import type {Subject} from '../thermal/painter';
 import type {Radiometry} from '../thermal/radiometry';
 
@@ -76,11 +77,9 @@ export interface CameraStatus {
 }
 
 /** What a camera delivers. All else is derived from it, once, for every camera. */
-export interface RawFrame extends Subject {
+export interface RawFrame extends Subject, Doubts {
   /** The values under which this very grid was computed. */
   radiometry: Radiometry;
-  /** The camera does not vouch for its calibration, or for some pixel. */
-  roughCalibration: boolean;
   /** Whether the camera can give a photo, though this frame may carry none. */
   photoAvailable: boolean;
 }
@@ -95,8 +94,11 @@ export const measured = (raw: RawFrame): Frame => ({
 /** A frame to keep. */
 export interface GrabbedFrame
   extends Frame, Pick<CameraStatus, 'model' | 'serial' | 'lastNucAt'> {
-  /** Clockwise quarter turns from the picture in the radiometric JPEG to the grid. */
-  fileTurns: number;
+  /** Only where an SDK made the radiometric JPEG, which need not hold this very grid. */
+  sdkFile?: {
+    /** Clockwise quarter turns that should lay its picture as the grid lies. */
+    turns: number;
+  };
   /**
    * This frame's radiometric JPEG. A camera whose SDK makes none calls
    * `preview` for the JPEG that ordinary picture viewers will show.

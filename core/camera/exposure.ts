@@ -1,13 +1,19 @@
-import {convertCounts} from '../radiometric/equations';
+import type {Equations} from '../radiometric/equations';
+import {convertCounts, equationsFor} from '../radiometric/equations';
 import type {Thermogram} from '../radiometric/radiometricJpeg';
 import {writeRadiometricJpeg} from '../radiometric/radiometricJpeg';
 import {measure} from '../thermal/measure';
 import type {Radiometry} from '../thermal/radiometry';
+import type {Doubts} from '../thermal/readings';
 import type {CameraStatus, Frame, GrabbedFrame} from './camera';
+
+/** How counts read under some radiometry. */
+export interface Conversion extends Pick<Equations, 'celsiusOf'>, Doubts {}
 
 /** What a sensor saw, before any radiometry is applied. */
 export interface Exposure extends Omit<Thermogram, 'radiometry'> {
-  roughCalibration?: boolean;
+  /** Without it, the counts follow the calibration's equations, and are exact. */
+  conversionFor?(radiometry: Radiometry): Conversion;
 }
 
 /** Some cameras leave a name empty, or write a lone asterisk. */
@@ -23,16 +29,21 @@ export const identityOf = ({
 
 /** What a camera's SDK would make of an exposure. */
 export const frameOf = (
-  {counts, calibration, photoJpeg, roughCalibration = false}: Exposure,
+  {counts, calibration, photoJpeg, conversionFor}: Exposure,
   radiometry: Radiometry,
 ): Frame => {
-  const {tally, ...grid} = convertCounts(counts, calibration, radiometry);
+  const conversion: Conversion = conversionFor?.(radiometry) ?? {
+    ...equationsFor(calibration, radiometry),
+    roughCalibration: false,
+  };
+  const {tally, ...grid} = convertCounts(counts, conversion);
   return {
     grid,
     photoJpeg,
     photoAvailable: photoJpeg !== null,
     radiometry,
-    roughCalibration,
+    roughCalibration: conversion.roughCalibration,
+    exactRange: conversion.exactRange,
     ...measure(grid, tally),
   };
 };
@@ -47,7 +58,6 @@ export const grabExposure = (
     ...frameOf(exposure, radiometry),
     ...identityOf(exposure),
     lastNucAt: null,
-    fileTurns: 0,
     radiometricJpeg: preview =>
       writeRadiometricJpeg({...exposure, radiometry}, preview(), takenAt),
   };

@@ -5,8 +5,11 @@ import type {PathField, ThermalImage} from '../model/image';
 import {PATH_FIELDS} from '../model/image';
 import {readChecked} from '../storage/checkedFiles';
 import type {FileCheck, Files} from '../storage/files';
+import {readKeptGrid} from '../storage/keptGrid';
 import type {ProjectRows} from '../storage/zipStore';
 import type {Unit} from '../thermal/units';
+import type {FileLie} from './fileLie';
+import {findLie} from './fileLie';
 import type {Damage, ExportedImage, Manifest} from './manifest';
 import {exportedImage, exportedProject, fileNumber} from './manifest';
 
@@ -58,6 +61,7 @@ export const gatherContents = async (
           `its record cannot be read${image.notes ? ` (its note was “${image.notes}”)` : ''}`,
         ];
     const names: Partial<Record<PathField, string>> = {};
+    let lie: FileLie | undefined;
     for (const field of PATH_FIELDS.filter(each => image[each])) {
       const {ending, label} = FILE_KINDS[field];
       const storedPath = image[field]!;
@@ -69,10 +73,16 @@ export const gatherContents = async (
         const name = (names[field] = `images/${fileNumber(image)}-${ending}`);
         const modifiedAt = sound?.capturedAt ?? project.createdAt;
         imageFiles.push({...check!, field, storedPath, name, modifiedAt});
+        if (sound && field === 'radiometricPath') {
+          // The kept grid is no part of the ZIP, so its loss is no damage there.
+          const kept = await readKeptGrid(files, sound, checks);
+          lie =
+            typeof kept === 'string' ? undefined : findLie(sound, bytes, kept);
+        }
       }
     }
     if (sound) {
-      exported.push(exportedImage(sound, field => names[field] ?? null));
+      exported.push(exportedImage(sound, field => names[field] ?? null, lie));
     }
     if (problems.length > 0) {
       damaged.push({number: image.number, problem: problems.join(' and ')});

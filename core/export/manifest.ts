@@ -11,6 +11,7 @@ import {fieldsFor} from '../thermal/fieldsFor';
 import type {Radiometry} from '../thermal/radiometry';
 import {radiometryOf} from '../thermal/radiometry';
 import type {Unit} from '../thermal/units';
+import type {FileLie} from './fileLie';
 
 /** These have no blank value, so they are null where damage has cost them. */
 type NeverBlank =
@@ -29,7 +30,8 @@ const INTERNAL_FIELDS = ['gridNotes', 'asCaptured'] as const;
 export interface ExportedImage
   extends
     Omit<ThermalImage, PathField | (typeof INTERNAL_FIELDS)[number]>,
-    Record<PathField, string | null> {
+    Record<PathField, string | null>,
+    FileLie {
   deltaC: number | null;
   capturedRadiometry: Radiometry;
   adjustments: Adjustment[];
@@ -81,11 +83,16 @@ export const exportedProject = (project: ProjectSummary): ExportedProject => {
 export const exportedImage = (
   image: ThermalImage,
   pathOf: (field: PathField) => string | null,
+  {mirrored, quarterTurns}: FileLie = {
+    mirrored: image.gridNotes.stream ? null : false,
+    quarterTurns: image.gridNotes.fileTurns,
+  },
 ): ExportedImage => {
   const delta = deltaOf(image);
   return {
     ...omit(image, INTERNAL_FIELDS),
-    quarterTurns: (image.gridNotes.fileTurns + image.quarterTurns) % 4,
+    mirrored,
+    quarterTurns: (quarterTurns + image.quarterTurns) % 4,
     adjustments: adjustmentsOf(image),
     deltaC: delta && !delta.bound ? delta.celsius : null,
     capturedRadiometry: radiometryOf(capturedRendition(image)),

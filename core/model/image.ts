@@ -4,7 +4,7 @@ import type {Measurement} from '../thermal/measure';
 import type {ImageMode} from '../thermal/modes';
 import type {PaletteName} from '../thermal/palettes';
 import type {Radiometry} from '../thermal/radiometry';
-import type {Readings} from '../thermal/readings';
+import type {Doubts, Readings} from '../thermal/readings';
 import type {ScaleMode} from '../thermal/scale';
 import type {ScaleStops} from '../thermal/stops';
 
@@ -38,6 +38,8 @@ export interface GridNotes extends Pick<
 > {
   /** Clockwise quarter turns from the picture in the file to the captured grid. */
   fileTurns: number;
+  /** Only where the camera's SDK made the file, and the grid was kept beside it. */
+  stream?: Required<Doubts>;
 }
 
 export interface ThermalImage extends Rendition, Annotation {

@@ -9,7 +9,7 @@ import {CODE_COLD, toCelsius} from '../thermal/grid';
 import {formatReading, READING_NAMES} from '../thermal/readings';
 import {demoReadingsOf} from '../workspace/testing/samples';
 import {decodePixels} from '../thermal/testing/skia';
-import {convertCounts} from './equations';
+import {convertCounts, equationsFor} from './equations';
 import {readRadiometricJpeg, readThermalData} from './radiometricJpeg';
 import {replayFile} from './testing/buildFile';
 
@@ -113,7 +113,10 @@ describeNeeding(['../shared'], 'real captures', () => {
       const {counts, calibration, radiometry} = readThermalData(
         readFileSync(path.join(SHARED, `edge/edge-pro-${name}.jpg`)),
       );
-      const {width, codes} = convertCounts(counts, calibration, radiometry);
+      const {width, codes} = convertCounts(
+        counts,
+        equationsFor(calibration, radiometry),
+      );
       const celsius = toCelsius(codes[y * width + x]);
       expect(Math.abs(celsius - shownC)).toBeLessThanOrEqual(0.06);
     },

@@ -14,11 +14,8 @@ export interface Census {
 
 const POSSIBLE_COUNTS = 0x10000;
 
-/** Made once and not for each live frame. All zeros between calls. */
-const sharedFrequencies = new Uint32Array(POSSIBLE_COUNTS);
-
 const takeCensus = (values: Uint16Array): Census => {
-  const frequencyOf = sharedFrequencies;
+  const frequencyOf = new Uint32Array(POSSIBLE_COUNTS);
   const room = Math.min(values.length, POSSIBLE_COUNTS);
   const distinct = new Uint16Array(room);
   const firstPixels = new Uint32Array(room);
@@ -31,12 +28,9 @@ const takeCensus = (values: Uint16Array): Census => {
       found += 1;
     }
   }
-  const frequencies = new Uint32Array(found);
-  for (let i = 0; i < found; i += 1) {
-    const count = distinct[i];
-    frequencies[i] = frequencyOf[count];
-    frequencyOf[count] = 0;
-  }
+  const frequencies = firstPixels
+    .slice(0, found)
+    .map(pixel => frequencyOf[values[pixel]]);
   return {distinct: distinct.subarray(0, found), firstPixels, frequencies};
 };
 

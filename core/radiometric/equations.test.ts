@@ -11,8 +11,7 @@ import {anyRadiometry} from './testing/anyRadiometry';
 const codesOf = (calibration, radiometry, ...counts) => [
   ...convertCounts(
     {width: counts.length, height: 1, values: Uint16Array.from(counts)},
-    calibration,
-    radiometry,
+    equationsFor(calibration, radiometry),
   ).codes,
 ];
 
@@ -106,7 +105,7 @@ describe('converting again and again', () => {
           for (const radiometry of radiometries) {
             pictures.forEach(counts =>
               check(
-                convertCounts(counts, CALIBRATION, radiometry),
+                convertCounts(counts, equationsFor(CALIBRATION, radiometry)),
                 counts,
                 radiometry,
               ),

@@ -56,7 +56,7 @@ export const toConditions = (radiometry: Radiometry): Conditions => ({
 });
 
 /** The counts that a black body would give. */
-const blackBodySignal = (
+export const blackBodySignal = (
   {r1, r2, b, f, o}: Calibration,
   kelvin: number,
 ): number => r1 / (r2 * (Math.exp(b / kelvin) - f)) - o;
@@ -133,19 +133,15 @@ export const equationsFor = (
   };
 };
 
-/** Shared by all conversions: each fills the entries that it reads. */
-const codeByCount = new Uint16Array(COUNT_SATURATED + 1);
-
 /**
  * Solves only the counts that occur, once each, so that a pixel costs one
  * lookup. The tally spares a second pass over the grid.
  */
 export const convertCounts = (
   {width, height, values}: Counts,
-  calibration: Calibration,
-  radiometry: Radiometry,
+  {celsiusOf}: Pick<Equations, 'celsiusOf'>,
 ): Grid & {tally: Tally} => {
-  const {celsiusOf} = equationsFor(calibration, radiometry);
+  const codeByCount = new Uint16Array(COUNT_SATURATED + 1);
   const census = censusOf(values);
   const {distinct} = census;
   for (let i = 0, end = distinct.length; i < end; i += 1) {

@@ -78,6 +78,19 @@ const thermalDataIn = ({findRecord, orientation}: Container): ThermalData => {
 export const readThermalData = (file: Uint8Array): ThermalData =>
   thermalDataIn(openContainer(file));
 
+/** Of a file whose counts cannot be read, the calibration may still be. */
+export const readWhatIsSound = (file: Uint8Array): Partial<ThermalData> => {
+  let info: CameraInfo | undefined;
+  try {
+    const container = openContainer(file);
+    const record = container.findRecord(RECORD_TYPES.cameraInfo);
+    info = record && readCameraInfo(record);
+    return thermalDataIn(container);
+  } catch {
+    return info ?? {};
+  }
+};
+
 /** Throws a `Refusal` for a file that cannot be used. A bad photo only leaves it without one. */
 export const readRadiometricJpeg = (
   skia: SkiaKit,

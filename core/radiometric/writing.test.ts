@@ -12,7 +12,7 @@ import {SimulatedCamera} from '../camera/simulated/simulatedCamera';
 import {TINY_JPEG} from '../camera/testing/scene';
 import {measure} from '../thermal/measure';
 import {decodePixels} from '../thermal/testing/skia';
-import {convertCounts} from './equations';
+import {convertCounts, equationsFor} from './equations';
 import {readRadiometricJpeg} from './radiometricJpeg';
 import {anyRadiometry} from './testing/anyRadiometry';
 import {
@@ -56,8 +56,7 @@ describe('a saved file', () => {
         const stored = readRadiometricJpeg(skia, fileOf(frame));
         const grid = convertCounts(
           stored.counts,
-          stored.calibration,
-          stored.radiometry,
+          equationsFor(stored.calibration, stored.radiometry),
         );
         expect(bytesOf(grid.codes).equals(bytesOf(frame.grid.codes))).toBe(
           true,

@@ -5,11 +5,14 @@ import type {Measurement} from './measure';
 import {measure} from './measure';
 import type {BoxRead, PointName, Points, Probe} from './points';
 import {isBox} from './points';
+import type {TemperatureRange} from './range';
 
 /** A true temperature, before an edition's range is applied, and where it lies. */
 export interface Finding {
   celsius: number;
   place: Point;
+  /** Of the pixels that it rests on. */
+  span: TemperatureRange;
   /** An average that leaves out cold or overflowed pixels. */
   isPartial: boolean;
 }
@@ -17,24 +20,24 @@ export interface Finding {
 export type Findings = Record<'min' | 'max' | 'avg' | 'spot', Finding> &
   Partial<Record<PointName, Finding>>;
 
+const ofPixel = (celsius: number, place: Point): Finding => ({
+  celsius,
+  place,
+  span: {lowC: celsius, highC: celsius},
+  isPartial: false,
+});
+
 const findingOf = (measured: Measurement, reads: BoxRead): Finding => {
   switch (reads) {
     case 'hottest':
-      return {
-        celsius: measured.maxC,
-        place: measured.hottest,
-        isPartial: false,
-      };
+      return ofPixel(measured.maxC, measured.hottest);
     case 'coldest':
-      return {
-        celsius: measured.minC,
-        place: measured.coldest,
-        isPartial: false,
-      };
+      return ofPixel(measured.minC, measured.coldest);
     case 'average':
       return {
         celsius: measured.avgC,
         place: CENTRE,
+        span: {lowC: measured.minC, highC: measured.maxC},
         isPartial: measured.partialAverage,
       };
   }
@@ -43,7 +46,7 @@ const findingOf = (measured: Measurement, reads: BoxRead): Finding => {
 /** A box is measured as a frame of its own, so the same rules hold for both. */
 const probeGrid = (grid: Grid, probe: Probe): Finding => {
   if (!isBox(probe)) {
-    return {celsius: celsiusAt(grid, probe), place: probe, isPartial: false};
+    return ofPixel(celsiusAt(grid, probe), probe);
   }
   const block = blockIn(grid, probe);
   const found = findingOf(measure(cutOut(grid, block)), probe.reads);

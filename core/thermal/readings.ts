@@ -29,6 +29,14 @@ export interface Readings extends Record<`${ReadingName}C`, number | null> {
   rangeHighC: number;
 }
 
+/** What a camera does not vouch for. Readings that rest on it are approximate. */
+export interface Doubts {
+  /** Of the whole frame. */
+  roughCalibration: boolean;
+  /** Pixels beyond either end are outside what the camera is calibrated for. */
+  exactRange?: Partial<TemperatureRange>;
+}
+
 const stateOf = (
   celsius: number,
   {lowC, highC}: TemperatureRange,
@@ -42,7 +50,10 @@ const stateOf = (
 /** Applies an edition's range. The limits themselves are in range. */
 export const toReadings = (
   findings: Findings,
-  {roughCalibration}: {roughCalibration: boolean},
+  {
+    roughCalibration,
+    exactRange: {lowC = -Infinity, highC = Infinity} = {},
+  }: Doubts,
   range: TemperatureRange,
 ): Readings => {
   const readings = {
@@ -59,7 +70,11 @@ export const toReadings = (
     if (found) {
       readings.rangeStates[name] = state;
       readings.outOfRange ||= state !== 'in';
-      readings.approximate[name] = roughCalibration || found.isPartial;
+      const isUncalibrated = found.span.lowC < lowC || found.span.highC > highC;
+      readings.approximate[name] =
+        roughCalibration ||
+        found.isPartial ||
+        (isUncalibrated && state === 'in');
     }
   }
   return readings;

@@ -1,14 +1,17 @@
 import fc from 'fast-check';
+import isEqual from 'lodash-es/isEqual';
 import omit from 'lodash-es/omit';
 import pick from 'lodash-es/pick';
 import times from 'lodash-es/times';
 import {measured} from '../camera/camera';
 import {grabExposure} from '../camera/exposure';
 import {DEFAULT_SCENE, exposeScene} from '../camera/testing/scene';
+import {adjustmentsOf} from '../model/adjustments';
 import {adjustmentFacts, formatSiteTime} from '../model/facts';
 import {capturedRendition} from '../model/image';
 import {anyRadiometry} from '../radiometric/testing/anyRadiometry';
 import * as equations from '../radiometric/equations';
+import {keptGridPath} from '../storage/keptGrid';
 import {RENDITION_FIELDS} from '../storage/tables';
 import {FIRST_CHOICES} from '../thermal/choices';
 import {CENTRE, CODE_COLD, CODE_OVERFLOW, toCode} from '../thermal/grid';
@@ -71,8 +74,16 @@ test('an adjusted image equals a fresh capture under the same choices, and keeps
     bytesAt(fresh.thermalPngPath),
   );
   expect(bytesAt(adjusted.radiometricPath)).toEqual(evidence);
-  expect(adjustmentFacts(adjusted, capturedRendition(adjusted), 'C')).toEqual([
+  expect(
+    adjustmentFacts(
+      adjusted,
+      capturedRendition(adjusted),
+      'C',
+      adjustmentsOf(adjusted),
+    ),
+  ).toEqual([
     {label: 'Adjusted', value: formatSiteTime(adjusted.adjustedAt)},
+    {label: 'Changed', value: expect.stringMatching(/^Radiometry, /)},
     {label: 'Emissivity at capture', value: '0.65'},
   ]);
 });
@@ -254,6 +265,58 @@ test('a lost picture is drawn again, and going back never trades a good picture 
   ).toEqual(png);
 });
 
+test('saving with no change writes nothing, unless it can mend something', async () => {
+  const {id, visualJpgPath} = await site.capture({frame: sceneFrame(SCENE)});
+  const saveUnchanged = async () => {
+    const before = await site.images();
+    const create = jest.spyOn(site.host.files, 'create').mockClear();
+    await site.adjust(id, {});
+    return (
+      create.mock.calls.length > 0 || !isEqual(await site.images(), before)
+    );
+  };
+  expect(await saveUnchanged()).toBe(false);
+  const turned = await site.adjust(id, {quarterTurns: 1});
+  expect(await saveUnchanged()).toBe(false);
+
+  await site.host.files.remove(turned.visualJpgPath);
+  expect([await saveUnchanged(), await saveUnchanged()]).toEqual([true, false]);
+  expect((await site.exportZip()).damaged).toEqual([]);
+
+  await site.host.files.remove(visualJpgPath);
+  expect(await saveUnchanged()).toBe(false);
+  await site.host.files.remove((await site.images())[0].visualJpgPath);
+  expect(await saveUnchanged()).toBe(false);
+});
+
+test('a turned photo outlives the captured one, whatever is adjusted next', async () => {
+  const photoJpeg = paintBlocks(
+    site.host.skia,
+    {width: 80, height: 40},
+    'black',
+    [['white', 60, 0, 20, 20]],
+  );
+  const frame = {...sceneFrame(SCENE), photoJpeg};
+  const captured = await site.capture({frame, mode: 'msx'});
+  const turned = await site.adjust(captured.id, {quarterTurns: 1});
+  const photo = bytesAt(turned.visualJpgPath);
+  await site.host.files.remove(captured.visualJpgPath);
+
+  await expect(restoreCaptured(site.workspace, captured.id)).rejects.toThrow(
+    'The captured photo is lost',
+  );
+  const gray = await site.adjust(captured.id, {palette: 'gray'});
+  expect([gray.mode, bytesAt(gray.visualJpgPath)]).toEqual(['msx', photo]);
+
+  const upright = await site.adjust(captured.id, choicesOf(captured));
+  const {at, width} = decodePixels(
+    site.host.skia,
+    bytesAt(upright.visualJpgPath),
+  );
+  expect([upright.mode, width, at(70, 10)[0] > 220]).toEqual(['msx', 80, true]);
+  expect((await site.exportZip()).damaged).toEqual([]);
+});
+
 test('an image from the full edition keeps its range when the demo adjusts it', async () => {
   const pro = await openSite({}, 'pro');
   const {id} = await pro.capture({frame: sceneFrame({spotC: 150})});
@@ -261,13 +324,14 @@ test('an image from the full edition keeps its range when the demo adjusts it', 
   expect(await demo.adjust(id, {palette: 'gray'})).toMatchObject({maxC: 150});
 });
 
-describe('a file from a camera’s SDK', () => {
+describe('a file from a camera’s SDK, whose kept grid is lost', () => {
   /** The camera showed `scene`, changed by `changeGrid`, and saved `inFile`. */
-  const captureFromSdk = (
+  const captureFromSdk = async (
     scene,
     {
       inFile = sceneFrame(scene, WRONG),
       changeGrid = grid => grid,
+      points = FIRST_CHOICES.points,
       ...rest
     } = {},
   ) => {
@@ -276,9 +340,12 @@ describe('a file from a camera’s SDK', () => {
       ...live,
       ...measured({...live, grid: changeGrid(live.grid)}),
       radiometricJpeg: inFile.radiometricJpeg,
+      sdkFile: {turns: 0},
       ...rest,
     };
-    return site.capture({frame});
+    const image = await site.capture({frame, points});
+    await site.host.files.remove(keptGridPath(image.id));
+    return image;
   };
   const recoded = recode => grid => ({...grid, codes: grid.codes.map(recode)});
   const halfTurned = grid => ({...grid, codes: grid.codes.slice().reverse()});
@@ -297,7 +364,7 @@ describe('a file from a camera’s SDK', () => {
       {changeGrid: recoded(code => code + 14)},
       'does not give the MIN that the camera showed',
     ],
-    ['lies upside down', {changeGrid: halfTurned}, 'does not give the MIN'],
+    ['lies upside down', {changeGrid: halfTurned}, 'does not give the'],
     [
       'has another shape',
       {inFile: sceneFrame({height: 64})},
@@ -313,10 +380,29 @@ describe('a file from a camera’s SDK', () => {
     expect(await site.images()).toEqual([image]);
   });
 
+  test.each(['hottest', 'coldest', 'average'])(
+    'must give the %s of a box too',
+    async reads => {
+      const points = {spot: {reads, left: 0.2, top: 0, right: 0.3, bottom: 1}};
+      await correct(await captureFromSdk(SCENE, {points}));
+      const inBox = [
+        {x: 0.25, y: 0, celsius: 30},
+        {x: 0.25, y: 1, celsius: 19},
+      ];
+      const inFile = sceneFrame(
+        {...SCENE, points: [...SCENE.points, ...inBox]},
+        WRONG,
+      );
+      await expect(
+        correct(await captureFromSdk(SCENE, {points, inFile})),
+      ).rejects.toThrow('does not give the SPOT');
+    },
+  );
+
   test('is turned as the grid was', async () => {
     const image = await captureFromSdk(SCENE, {
       changeGrid: halfTurned,
-      fileTurns: 2,
+      sdkFile: {turns: 2},
     });
     expect(await correct(image)).toMatchObject({
       maxC: 90,

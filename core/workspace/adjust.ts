@@ -7,10 +7,13 @@ import {readThermalData} from '../radiometric/radiometricJpeg';
 import type {Fault} from '../storage/checkedFiles';
 import {readChecked, writeChecked} from '../storage/checkedFiles';
 import {imageFolder} from '../storage/folders';
+import {readKeptGrid} from '../storage/keptGrid';
 import type {Choices} from '../thermal/choices';
 import type {TemperatureRange} from '../thermal/range';
+import {turnJpeg} from '../thermal/turnJpeg';
 import type {Analyse} from './analyse';
 import {createAnalyser} from './analyse';
+import {keptExposure} from './keptExposure';
 import {assertValidScale, givesRendition, toRendition} from './rendition';
 import {cannotAdjust, trustedExposure} from './trustedExposure';
 import type {Workspace} from './workspace';
@@ -26,17 +29,41 @@ export interface OpenedImage {
 }
 
 /** Null for a file that is lost for good. One that may yet be read is waited for. */
-const unlessLost = (
-  bytes: Uint8Array | Fault,
+const unlessLost = <Content extends object>(
+  content: Content | Fault,
   name: string,
-): Uint8Array | null => {
-  if (bytes === 'cannot be read') {
-    throw cannotAdjust(`its ${name} ${bytes}`);
+): Content | null => {
+  if (content === 'cannot be read') {
+    throw cannotAdjust(`its ${name} ${content}`);
   }
-  return typeof bytes === 'string' ? null : bytes;
+  return typeof content === 'string' ? null : content;
 };
 
-const readCounts = (file: Uint8Array) => {
+/** Reads an image's files, each checked against what was saved. */
+const filesOf = async ({host, images}: Workspace, image: ThermalImage) => {
+  const checks = await images.checksOf(image.id);
+  const read = (path: string) =>
+    readChecked(host.files, path, checks.get(path));
+  return {
+    radiometric: () => read(image.radiometricPath),
+    keptGrid: async () =>
+      unlessLost(
+        await readKeptGrid(host.files, image, checks),
+        'grid of temperatures',
+      ),
+    picture: async ({thermalPngPath}: Rendition) =>
+      unlessLost(await read(thermalPngPath), 'thermal picture'),
+    photo: async ({visualJpgPath}: Rendition) =>
+      visualJpgPath === null
+        ? null
+        : unlessLost(await read(visualJpgPath), 'photo'),
+  };
+};
+
+const readCounts = (file: Uint8Array | Fault) => {
+  if (typeof file === 'string') {
+    throw cannotAdjust(`its radiometric file ${file}`);
+  }
   try {
     return readThermalData(file);
   } catch (error) {
@@ -47,44 +74,34 @@ const readCounts = (file: Uint8Array) => {
 
 /** Rejects with the reason if the image cannot be measured again. */
 export const openImage = async (
-  {host, limits, images}: Workspace,
+  workspace: Workspace,
   id: string,
 ): Promise<OpenedImage> => {
+  const {host, limits, images} = workspace;
   const image = await images.get(id);
-  const checks = await images.checksOf(id);
-  const read = (path: string) =>
-    readChecked(host.files, path, checks.get(path));
-  const file = await read(image.radiometricPath);
-  if (typeof file === 'string') {
-    throw cannotAdjust(`its radiometric file ${file}`);
-  }
-  const {visualJpgPath} = capturedRendition(image);
-  const photo =
-    visualJpgPath === null
-      ? null
-      : unlessLost(await read(visualJpgPath), 'photo');
+  const files = await filesOf(workspace, image);
+  const turnedBack = (photo: Uint8Array | null) =>
+    photo && turnJpeg(host.skia, photo, (4 - image.quarterTurns) % 4);
+  const photoJpeg =
+    (await files.photo(capturedRendition(image))) ??
+    turnedBack(await files.photo(image));
   const range = {
     lowC: Math.min(limits.range.lowC, image.rangeLowC),
     highC: Math.max(limits.range.highC, image.rangeHighC),
   };
   const analyse = createAnalyser(host.skia, range);
-  const inFile = {...readCounts(file), photoJpeg: photo};
-  return {
-    image,
-    range,
-    exposure: trustedExposure(image, inFile, analyse),
-    analyse,
-  };
-};
-
-const hasPicture = async (
-  {host, images}: Workspace,
-  id: string,
-  {thermalPngPath}: Rendition,
-) => {
-  const check = (await images.checksOf(id)).get(thermalPngPath);
-  const bytes = await readChecked(host.files, thermalPngPath, check);
-  return unlessLost(bytes, 'thermal picture') !== null;
+  const file = await files.radiometric();
+  const kept = await files.keptGrid();
+  const exposure = kept
+    ? keptExposure(
+        image,
+        kept,
+        unlessLost(file, 'radiometric file'),
+        photoJpeg,
+        analyse,
+      )
+    : trustedExposure(image, {...readCounts(file), photoJpeg}, analyse);
+  return {image, range, exposure, analyse};
 };
 
 const dropAdjustment = ({images, housekeeper}: Workspace, id: string) =>
@@ -92,24 +109,33 @@ const dropAdjustment = ({images, housekeeper}: Workspace, id: string) =>
     images.setRendition(id, null).finally(() => housekeeper.sweep()),
   );
 
-/** Needs no file but the captured picture, which is kept for this. */
+const keptBecauseLost = (name: string) =>
+  new AppError(
+    'not_adjustable',
+    `The captured ${name} is lost, so the adjusted one is kept.`,
+  );
+
+/** Needs no file but the captured pictures, which are kept for this. */
 export const restoreCaptured = async (
   workspace: Workspace,
   id: string,
 ): Promise<ThermalImage> => {
-  const captured = capturedRendition(await workspace.images.get(id));
-  if (!(await hasPicture(workspace, id, captured))) {
-    throw new AppError(
-      'not_adjustable',
-      'The captured picture is lost, so the adjusted one is kept.',
-    );
+  const image = await workspace.images.get(id);
+  const captured = capturedRendition(image);
+  const files = await filesOf(workspace, image);
+  if (!(await files.picture(captured))) {
+    throw keptBecauseLost('picture');
+  }
+  if (!(await files.photo(captured)) && (await files.photo(image))) {
+    throw keptBecauseLost('photo');
   }
   return dropAdjustment(workspace, id);
 };
 
 /**
- * Stores an image as measured under new choices. The new pictures go into a
- * folder of their own, and one commit then swaps them in.
+ * Stores an image as measured under new choices, or draws again what it has
+ * lost. The new pictures go into a folder of their own, and one commit then
+ * swaps them in.
  */
 export const adjust = async (
   workspace: Workspace,
@@ -119,9 +145,11 @@ export const adjust = async (
   const {host, images, housekeeper, painter} = workspace;
   const current = await images.get(image.id);
   const captured = capturedRendition(image);
+  const files = await filesOf(workspace, current);
   const isDrawnAs = async (rendition: Rendition) =>
     givesRendition(choices, rendition) &&
-    hasPicture(workspace, image.id, rendition);
+    (await files.picture(rendition)) &&
+    (!exposure.photoJpeg || (await files.photo(rendition)));
   if (await isDrawnAs(current)) {
     return current;
   }
@@ -132,9 +160,13 @@ export const adjust = async (
   const analysis = analyse(exposure, choices);
   const folder = `${imageFolder(image.id)}/${newId()}`;
   const rendition = toRendition(analysis, choices, folder);
-  const turnedPhoto =
-    choices.quarterTurns === 0 ? null : analysis.subject.photoJpeg;
-  if (!turnedPhoto) {
+  // A photo that already lies this way is not encoded once more.
+  const photoOf = async (stored: Rendition) =>
+    stored.quarterTurns === choices.quarterTurns ? files.photo(stored) : null;
+  const ownPhoto = (await photoOf(captured))
+    ? null
+    : ((await photoOf(current)) ?? analysis.subject.photoJpeg);
+  if (!ownPhoto) {
     rendition.visualJpgPath = captured.visualJpgPath;
   }
 
@@ -145,9 +177,7 @@ export const adjust = async (
       rendition.thermalPngPath,
       await painter.renderPng(analysis.subject, analysis.style, host.pause),
     ),
-    ...(turnedPhoto
-      ? [await write(rendition.visualJpgPath!, turnedPhoto)]
-      : []),
+    ...(ownPhoto ? [await write(rendition.visualJpgPath!, ownPhoto)] : []),
   ];
 
   return housekeeper.exclusively(() =>

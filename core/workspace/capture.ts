@@ -1,11 +1,13 @@
+import compact from 'lodash-es/compact';
 import pick from 'lodash-es/pick';
 import type {GrabbedFrame} from '../camera/camera';
-import type {NewImage} from '../model/image';
+import type {GridNotes, NewImage} from '../model/image';
 import type {Fix} from '../model/location';
 import {newId, timestamp} from '../model/stamps';
 import {writeChecked} from '../storage/checkedFiles';
 import {imageFolder} from '../storage/folders';
 import type {AddedImage} from '../storage/imageStore';
+import {keptGridPath} from '../storage/keptGrid';
 import type {Choices} from '../thermal/choices';
 import {shrinkToJpeg} from '../thermal/pictures';
 import type {Analysis} from './analyse';
@@ -34,6 +36,15 @@ const positionOf = (fix: Fix | null) =>
       }
     : {lat: null, lon: null, gpsAccuracyM: null};
 
+const gridNotesOf = (frame: GrabbedFrame): GridNotes => {
+  const {sdkFile, roughCalibration, exactRange = {}} = frame;
+  return {
+    ...pick(frame, 'coldFraction', 'overflowedFraction'),
+    fileTurns: sdkFile?.turns ?? 0,
+    ...(sdkFile && {stream: {roughCalibration, exactRange}}),
+  };
+};
+
 /** The record of an image taken now. All its figures come from the one frame. */
 export const newImage = (
   {projectId, frame, choices, fix}: CaptureRequest,
@@ -51,7 +62,7 @@ export const newImage = (
   notes: '',
   tags: [],
   radiometricPath: `${imageFolder(id)}/radiometric.jpg`,
-  gridNotes: pick(frame, 'fileTurns', 'coldFraction', 'overflowedFraction'),
+  gridNotes: gridNotesOf(frame),
   adjustedAt: null,
   asCaptured: null,
 });
@@ -69,19 +80,28 @@ export const capture = async (
   const image = newImage(request, analysis, newId());
   const folder = imageFolder(image.id);
 
-  const writeFiles = async () => {
+  const write = (path: string, bytes: Uint8Array) =>
+    writeChecked(host.files, path, bytes);
+  const writeDrawn = async () => {
     const png = await painter.renderPng(frame, analysis.style, host.pause);
     // Each file is made just before its write, in which the screen gets its turn.
-    const write = (path: string, bytes: Uint8Array) =>
-      writeChecked(host.files, path, bytes);
     const preview = () => shrinkToJpeg(host.skia, png, Infinity);
     return [
       await write(image.thermalPngPath, png),
       await write(image.radiometricPath, frame.radiometricJpeg(preview)),
-      ...(frame.photoJpeg
-        ? [await write(image.visualJpgPath!, frame.photoJpeg)]
-        : []),
     ];
+  };
+  const writeFiles = async () => {
+    // What needs no drawing goes to the disk meanwhile.
+    const writes = compact([
+      frame.photoJpeg && write(image.visualJpgPath!, frame.photoJpeg),
+      frame.sdkFile &&
+        write(keptGridPath(image.id), new Uint8Array(frame.grid.codes.buffer)),
+      writeDrawn(),
+    ]);
+    // None may be under way when the folder of a failed capture is swept.
+    await Promise.allSettled(writes);
+    return (await Promise.all(writes)).flat();
   };
 
   return housekeeper.exclusively(async () => {

@@ -6,12 +6,14 @@ import {capturedRendition} from '../model/image';
 import type {Counts} from '../radiometric/equations';
 import {COUNT_SATURATED} from '../radiometric/equations';
 import {turnCounts} from '../radiometric/turnCounts';
+import {findingsOf} from '../thermal/findings';
 import {celsiusAt} from '../thermal/grid';
-import {placesOf} from '../thermal/markers';
+import {placesOf, pointsOf} from '../thermal/markers';
 import type {PointName} from '../thermal/points';
 import type {ReadingName} from '../thermal/readings';
 import {nearestFigure, READING_LABELS} from '../thermal/readings';
 import type {Analyse} from './analyse';
+import {capturedConversion} from './capturedConversion';
 import {choicesOf} from './rendition';
 
 /** How far a file's readings may lie from those that the camera gave. */
@@ -71,7 +73,8 @@ const agrees = (
 };
 
 /** Each reading is checked at its place too, which shows a file that lies turned. */
-const assertSameReadings = (captured: Rendition, frame: Frame): void => {
+const assertSameReadings = (image: ThermalImage, frame: Frame): void => {
+  const captured = capturedRendition(image);
   const {gridWidth, gridHeight, approximate} = captured;
   if (
     Math.abs(frame.grid.width / frame.grid.height - gridWidth / gridHeight) >
@@ -81,20 +84,16 @@ const assertSameReadings = (captured: Rendition, frame: Frame): void => {
       'its radiometric file has another shape than its picture',
     );
   }
-  const atPlaces = Object.entries(placesOf(captured))
-    .filter(
-      ([name]) => captured[`${name as PointName}Box`]?.reads !== 'average',
-    )
-    .map(
-      ([name, place]) =>
-        [name, celsiusAt(frame.grid, place)] as [ReadingName, number],
-    );
-  const fromFile: [ReadingName, number][] = [
-    ['min', frame.minC],
-    ['max', frame.maxC],
-    ['avg', frame.avgC],
-    ...atPlaces,
-  ];
+  const found = Object.entries(findingsOf(frame, pointsOf(captured)));
+  const marked = Object.entries(placesOf(captured)).filter(
+    ([name]) => captured[`${name as PointName}Box`]?.reads !== 'average',
+  );
+  const fromFile = [
+    ...found
+      .filter(([, finding]) => finding)
+      .map(([name, {celsius}]) => [name, celsius]),
+    ...marked.map(([name, place]) => [name, celsiusAt(frame.grid, place)]),
+  ] as [ReadingName, number][];
   const wrong = fromFile.find(
     ([name, celsius]) => !agrees(captured, name, celsius),
   );
@@ -104,7 +103,12 @@ const assertSameReadings = (captured: Rendition, frame: Frame): void => {
     );
   }
   // Database 1 kept no more of unmeasured pixels than this mark.
-  if (approximate.avg && !approximate.max && !frame.partialAverage) {
+  if (
+    !image.gridNotes.stream &&
+    approximate.avg &&
+    !approximate.max &&
+    !frame.partialAverage
+  ) {
     throw cannotAdjust(
       'its radiometric file does not show which pixels the camera could not measure',
     );
@@ -112,8 +116,8 @@ const assertSameReadings = (captured: Rendition, frame: Frame): void => {
 };
 
 /**
- * The exposure in an image's radiometric file, as it was captured. The file may
- * come from a camera's SDK, so it must first give the readings that were stored.
+ * The exposure of an image that has no kept grid. Its file may still come from
+ * a camera's SDK, so it must first give the readings that were stored.
  * `analyse` keeps the grid of that check for the first picture.
  */
 export const trustedExposure = (
@@ -127,11 +131,12 @@ export const trustedExposure = (
   const upright: Exposure = {
     ...inFile,
     counts: turnCounts(inFile.counts, image.gridNotes.fileTurns),
-    roughCalibration: captured.approximate.max,
+    conversionFor: radiometry =>
+      capturedConversion(image, inFile.calibration, radiometry),
   };
   const frame = frameFrom(upright);
   const counts = clipAsCaptured(upright.counts, image.gridNotes, frame);
   const exposure = counts === upright.counts ? upright : {...upright, counts};
-  assertSameReadings(captured, frameFrom(exposure));
+  assertSameReadings(image, frameFrom(exposure));
   return exposure;
 };

@@ -1,16 +1,20 @@
 import clamp from 'lodash-es/clamp';
 import mapValues from 'lodash-es/mapValues';
+import pickBy from 'lodash-es/pickBy';
 import round from 'lodash-es/round';
 import type {Base64} from '../../base64';
 import {assertComplete, readSegments} from '../../radiometric/jpeg';
+import {CODE_COLD, CODE_OVERFLOW, toCelsius} from '../../thermal/grid';
 import type {Subject} from '../../thermal/painter';
 import type {Radiometry} from '../../thermal/radiometry';
 import {RADIOMETRY_QUANTITIES} from '../../thermal/radiometry';
+import type {Doubts} from '../../thermal/readings';
 import type {FrameRequest, NativeFrame} from './nativeCamera';
 
 export interface DecodedFrame
   extends
     Subject,
+    Pick<Doubts, 'exactRange'>,
     Pick<NativeFrame, 'quality' | 'radiometry' | 'photoAvailable'> {
   /** The camera has a photo, which was asked for but did not come whole. */
   photoBroken: boolean;
@@ -54,7 +58,13 @@ export const decodeFrame = (
   frame: NativeFrame,
   request: FrameRequest,
 ): DecodedFrame => {
-  const {width, height, quality} = frame;
+  const {
+    width,
+    height,
+    quality,
+    exactFrom = CODE_COLD,
+    exactTo = CODE_OVERFLOW,
+  } = frame;
   const grid = base64.decode(frame.grid);
   if (grid.length === 0 || grid.length !== width * height * 2) {
     throw new Error('The temperatures are incomplete.');
@@ -68,6 +78,10 @@ export const decodeFrame = (
   return {
     grid: {width, height, codes: new Uint16Array(grid.buffer)},
     quality,
+    exactRange: pickBy(
+      {lowC: toCelsius(exactFrom), highC: toCelsius(exactTo)},
+      Number.isFinite,
+    ),
     photoJpeg,
     photoAvailable: frame.photoAvailable && !photoBroken,
     photoBroken,

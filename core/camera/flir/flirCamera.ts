@@ -145,7 +145,7 @@ export class FlirCamera extends BaseCamera {
         model,
         serial,
         lastNucAt,
-        fileTurns: QUARTER_TURNS[this.link],
+        sdkFile: {turns: QUARTER_TURNS[this.link]},
         radiometricJpeg: () => radiometricJpeg,
       };
     } catch (error) {

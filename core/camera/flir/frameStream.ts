@@ -159,6 +159,7 @@ export class FrameStream {
       photoAvailable: decoded.photoAvailable,
       radiometry,
       roughCalibration: this.trust !== 'exact' || quality !== 'EXACT',
+      exactRange: decoded.exactRange,
     };
     if (radiometricJpeg) {
       this.grabs.offer(grabs, {frame, radiometricJpeg}, this.photoBroken);

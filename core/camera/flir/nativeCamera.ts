@@ -22,10 +22,13 @@ export interface NativeFrame extends Size {
   /** A `Grid`'s codes, low byte first. */
   grid: string;
   /**
-   * What the SDK says of the grid's pixels: `EXACT`, `ROUGH` (some are
-   * unreliable), `SETTLING` (not yet worked out) or `EMPTY` (all are invalid).
+   * What the SDK says of the grid's pixels: `EXACT`, `ROUGH` (unreliable
+   * throughout), `SETTLING` (not yet worked out) or `EMPTY` (all are invalid).
    */
   quality: string;
+  /** Pixels whose codes lie beyond these are outside what the camera is calibrated for. */
+  exactFrom?: number;
+  exactTo?: number;
   /** Whether the SDK rendered this frame as a photo. */
   photoAvailable: boolean;
   /** A JPEG, if it was asked for and could be made. */

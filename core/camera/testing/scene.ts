@@ -1,3 +1,4 @@
+import {equationsFor} from '../../radiometric/equations';
 import {CENTRE, indexAt} from '../../thermal/grid';
 import type {Exposure} from '../exposure';
 import {CALIBRATION, sense} from '../simulated/sensor';
@@ -51,6 +52,9 @@ export const exposeScene = (scene: Scene): Exposure => {
     calibration: CALIBRATION,
     counts: {width, height, values},
     photoJpeg: scene.photo ? TINY_JPEG : null,
-    roughCalibration: scene.roughCalibration,
+    conversionFor: radiometry => ({
+      ...equationsFor(CALIBRATION, radiometry),
+      roughCalibration: scene.roughCalibration,
+    }),
   };
 };

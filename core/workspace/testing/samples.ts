@@ -33,7 +33,6 @@ export const tinyFrame = (celsius = [10, 20.5, 60], change = {}) => {
     model: 'Test camera',
     serial: '0042',
     lastNucAt: null,
-    fileTurns: 0,
     radiometricJpeg: () => TINY_JPEG,
     ...change,
   } satisfies GrabbedFrame;

@@ -1,0 +1,228 @@
+import pick from 'lodash-es/pick';
+import {describeNeeding, realFile} from '../../testing/needs';
+import {measured} from '../camera/camera';
+import {frameOf} from '../camera/exposure';
+import {TINY_JPEG} from '../camera/testing/scene';
+import {keptGridPath} from '../storage/keptGrid';
+import {CODE_COLD, CODE_OVERFLOW, toCelsius, toCode} from '../thermal/grid';
+import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
+import {formatReading, READING_NAMES} from '../thermal/readings';
+import {openImage} from './adjust';
+import {imitateSdk} from './testing/sdkStreams';
+import {manifestOf, openSite, sceneFrame} from './testing/site';
+
+const at = emissivity => ({...FACTORY_RADIOMETRY, emissivity});
+const POINTS = {
+  spot: {reads: 'hottest', left: 0.1, top: 0.4, right: 0.3, bottom: 0.6},
+  reference: {reads: 'average', left: 0.6, top: 0.7, right: 0.9, bottom: 0.9},
+};
+
+let site;
+const open = async edition => {
+  site = await openSite({}, edition);
+  // Drawing is not what is tested here, and takes most of the time.
+  site.workspace.painter.renderPng = async () => TINY_JPEG;
+};
+beforeEach(() => open('demo'));
+
+const remeasured = async ({id}, radiometry) =>
+  frameOf((await openImage(site.workspace, id)).exposure, radiometry);
+
+/** Over the pixels that the demo shows in either grid. */
+const largestGapC = ({grid}, {grid: other}) =>
+  grid.codes.reduce((largest, code, i) => {
+    const both = [code, other.codes[i]].map(toCelsius);
+    return both.some(celsius => celsius >= -20 && celsius <= 120)
+      ? Math.max(largest, Math.abs(both[0] - both[1]))
+      : largest;
+  }, 0);
+
+const exportedImages = async () => {
+  const {record} = await site.exportZip();
+  return manifestOf(await site.host.files.read(record.filePath)).images;
+};
+
+describeNeeding(['../shared'], 'a stream that differs from its file', () => {
+  describe.each(['edge-pro-beech', 'edge-pro-maple', 'one-hot-mug'])(
+    '%s',
+    name => {
+      test.each([
+        ['nothing', 0.95, 0.6],
+        ['size', 0.95, 0.6],
+        ['shift', 0.95, 0.6],
+        ['noise', 0.95, 0.6],
+        ['mirror', 0.95, 0.6],
+        ['encoding', 0.95, 0.6],
+        ['clamp', 0.3, 0.6],
+        ['clamp', 0.3, 0.95],
+        ['underflow', 0.3, 0.6],
+      ])(
+        'in %s is adjusted from %d to %d as a fresh capture would be',
+        async (flaw, from, to) => {
+          const {grab} = imitateSdk(realFile(name), flaw);
+          const image = await site.capture({
+            frame: grab(at(from)),
+            points: POINTS,
+          });
+          const frame = grab(at(to));
+          const fresh = await site.capture({frame, points: POINTS});
+
+          const adjusted = await site.adjust(image.id, {radiometry: at(to)});
+
+          for (const reading of READING_NAMES) {
+            expect(
+              Math.abs(adjusted[`${reading}C`] - fresh[`${reading}C`]),
+            ).toBeLessThan(0.05);
+          }
+          expect(adjusted).toMatchObject(
+            pick(fresh, 'rangeStates', 'approximate', 'gridWidth'),
+          );
+          expect(
+            largestGapC(await remeasured(image, at(to)), frame),
+          ).toBeLessThan(0.05);
+        },
+      );
+    },
+  );
+
+  test('gives no figure to a clamped pixel that its file cannot give back', async () => {
+    const frame = imitateSdk(realFile('edge-pro-beech'), 'size', 'clamp').grab(
+      at(0.3),
+    );
+    const {grid} = await remeasured(await site.capture({frame}), at(0.95));
+    expect(frame.minC).toBe(-40);
+    expect(
+      grid.codes.every(
+        (code, i) =>
+          (code === CODE_COLD) === (frame.grid.codes[i] === toCode(-40)),
+      ),
+    ).toBe(true);
+  });
+
+  test('is adjusted closely, and marked ≈, where even the calibration cannot be read', async () => {
+    const {grab} = imitateSdk(realFile('edge-pro-maple'), 'size', 'container');
+    const image = await site.capture({frame: grab(at(0.95))});
+    const frame = await remeasured(image, at(0.6));
+    expect(frame.roughCalibration).toBe(true);
+    expect(largestGapC(frame, grab(at(0.6)))).toBeLessThan(0.2);
+  });
+
+  test.each([
+    [[], false, 1],
+    [['size', 'noise'], false, 1],
+    [['size', 'shift', 'mirror'], true, 1],
+    [['size', 'turn'], false, 2],
+    [['size', 'mirror', 'turn'], true, 2],
+    [['size', 'mirror', 'encoding'], null, 1],
+  ])(
+    'by %j, and is then turned, has mirrored %s and %i turns in project.json',
+    async (flaws, mirrored, quarterTurns) => {
+      const frame = imitateSdk(realFile('edge-pro-beech'), ...flaws).grab(
+        at(0.6),
+      );
+      await site.adjust((await site.capture({frame})).id, {quarterTurns: 1});
+      expect(await exportedImages()).toMatchObject([{mirrored, quarterTurns}]);
+    },
+  );
+});
+
+describe('an image with a kept grid', () => {
+  const SCENE = {
+    spotC: 60,
+    points: [
+      {x: 0.8, y: 0.2, celsius: 122},
+      {x: 0.1, y: 0.9, celsius: -30},
+    ],
+  };
+  /** The file holds `SCENE`, and the stream that with each code changed. */
+  const captureFromSdk = (recode = code => code, doubts = {}) => {
+    const live = sceneFrame(SCENE);
+    const grid = {...live.grid, codes: live.grid.codes.map(recode)};
+    return site.capture({
+      frame: {...measured({...live, grid}), ...doubts, sdkFile: {turns: 0}},
+    });
+  };
+  const warmer = code => code + 21;
+  const shown = image =>
+    ['min', 'max', 'avg', 'spot'].map(name => formatReading(image, name, 'C'));
+
+  test.each([
+    ['is intact', () => {}],
+    ['is damaged', bytes => (bytes[900] ^= 1)],
+  ])(
+    'keeps its figures under other colours, if its file %s',
+    async (_, harm) => {
+      const image = await captureFromSdk(warmer);
+      harm(site.host.files.contents.get(image.radiometricPath));
+      expect(await site.adjust(image.id, {palette: 'gray'})).toMatchObject(
+        pick(image, 'avgC', 'spotC', 'approximate', 'maxX'),
+      );
+    },
+  );
+
+  test('never uses a damaged grid, and its ZIP is still whole', async () => {
+    const image = await captureFromSdk(warmer);
+    site.host.files.contents.get(keptGridPath(image.id))[9] ^= 1;
+    await expect(site.adjust(image.id, {})).rejects.toThrow('does not give');
+    expect(await exportedImages()).toMatchObject([{mirrored: null}]);
+  });
+
+  test.each([
+    ['agrees', code => code],
+    ['disagrees', warmer],
+  ])(
+    'gives no figure to an overflowed pixel, if the rest of its file %s',
+    async (_, recode) => {
+      await open('pro');
+      const image = await captureFromSdk(code =>
+        code > toCode(100) ? CODE_OVERFLOW : recode(code),
+      );
+      expect(await site.adjust(image.id, {radiometry: at(1)})).toMatchObject({
+        maxC: null,
+      });
+    },
+  );
+
+  test('gives no figure to a pixel that was under the sensor’s limit', async () => {
+    const live = sceneFrame({points: [{x: 0, y: 0, celsius: -46}]});
+    live.grid.codes[0] = CODE_COLD;
+    const image = await site.capture({
+      frame: {...measured(live), sdkFile: {turns: 0}},
+    });
+    expect((await remeasured(image, {...at(0.3), reflectedC: -60})).minC).toBe(
+      -Infinity,
+    );
+  });
+
+  describe.each([
+    ['agrees', code => code],
+    ['disagrees', warmer],
+  ])('whose file %s', (_, recode) => {
+    const exactRange = {lowC: -25, highC: 121};
+    const marks = image =>
+      shown(image).map(text => text.replace(/[−\d.]/g, ''));
+
+    test.each([
+      ['demo', ['<', '>', '≈', ''], ['<', '≈', '≈', '']],
+      ['pro', ['≈', '≈', '≈', ''], ['≈', '≈', '≈', '']],
+    ])(
+      'doubts only what lay beyond the camera’s calibration, in %s',
+      async (edition, before, after) => {
+        await open(edition);
+        const image = await captureFromSdk(recode, {exactRange});
+        expect(marks(image)).toEqual(before);
+        const adjusted = await site.adjust(image.id, {
+          radiometry: at(1),
+        });
+        expect(marks(adjusted)).toEqual(after);
+      },
+    );
+
+    test('stays ≈ if the camera was rough', async () => {
+      const {id} = await captureFromSdk(recode, {roughCalibration: true});
+      expect(
+        (await site.adjust(id, {radiometry: at(1)})).approximate.spot,
+      ).toBe(true);
+    });
+  });
+});
