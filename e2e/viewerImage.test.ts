@@ -27,7 +27,7 @@ const flatTextsOf = async locator =>
 describeNeeding(['../shared', 'chromium'], "an image's entry", () => {
   const openViewer = setUpViewer();
 
-  test('both pictures have hollow markers on their pixels, with values that hide none', async () => {
+  test('both pictures have hollow markers on their pixels, and the thermal one values that hide none', async () => {
     const points = {spot: {x: 0.6, y: 0.55}, reference: {x: 0.7, y: 0.55}};
     const site = await projectWith([{capture: 'c2-breaker-panel', points}]);
     const [image] = site.images;
@@ -47,17 +47,58 @@ describeNeeding(['../shared', 'chromium'], "an image's entry", () => {
         expect((y - picture.y) / picture.height).toBeCloseTo(image[`${name}Y`]);
         expect(fill).toBe('none');
       }
-      expect(await frame.locator('.label').allTextContents()).toEqual([
-        `MIN ${image.minC.toFixed(1)} °C`,
-        `MAX ${image.maxC.toFixed(1)} °C`,
-        `SPOT ${image.spotC.toFixed(1)} °C`,
-        `REF ${image.referenceC.toFixed(1)} °C`,
-      ]);
-      const markers = await boxesOf(frame.locator('.marker'));
-      for (const label of await boxesOf(frame.locator('.label'))) {
-        expect(markers.filter(marker => overlap(label, marker))).toEqual([]);
-      }
     }
+    const [thermal, photo] = frames;
+    expect(await thermal.locator('.label').allTextContents()).toEqual([
+      `MIN ${image.minC.toFixed(1)} °C`,
+      `MAX ${image.maxC.toFixed(1)} °C`,
+      `SPOT ${image.spotC.toFixed(1)} °C`,
+      `REF ${image.referenceC.toFixed(1)} °C`,
+    ]);
+    const markers = await boxesOf(thermal.locator('.marker'));
+    for (const label of await boxesOf(thermal.locator('.label'))) {
+      expect(markers.filter(marker => overlap(label, marker))).toEqual([]);
+    }
+    expect(await photo.locator('.label').count()).toBe(0);
+  });
+
+  test('both pictures show the boxes, and the readings say how each was read', async () => {
+    const points = {
+      spot: {reads: 'hottest', left: 0.6, top: 0.5, right: 0.75, bottom: 0.7},
+      reference: {
+        reads: 'average',
+        left: 0.1,
+        top: 0.2,
+        right: 0.3,
+        bottom: 0.4,
+      },
+    };
+    const site = await projectWith([{capture: 'c2-breaker-panel', points}]);
+    const {page} = await openViewer(site);
+    for (const [name, {left, top, right, bottom}] of Object.entries(points)) {
+      const drawn = await page
+        .locator(`.frame .${name}-box`)
+        .evaluateAll(boxes =>
+          boxes.map(box => {
+            const {x, y, width, height} = box.getBBox();
+            const picture = box.ownerSVGElement.viewBox.baseVal;
+            return [
+              x / picture.width,
+              y / picture.height,
+              (x + width) / picture.width,
+              (y + height) / picture.height,
+            ];
+          }),
+        );
+      const edges = [left, top, right, bottom].map(edge =>
+        expect.closeTo(edge),
+      );
+      expect(drawn).toEqual([edges, edges]);
+    }
+    const [{spotC, referenceC}] = site.images;
+    expect((await flatTextsOf(page.locator('.readings')))[0]).toContain(
+      `SPOT, hottest in box ${spotC.toFixed(1)} °C REF, average of box ${referenceC.toFixed(1)} °C`,
+    );
   });
 
   test("each figure of a scale stands at the picture's colour for that temperature", async () => {
@@ -123,7 +164,7 @@ describeNeeding(['../shared', 'chromium'], "an image's entry", () => {
         '–',
       ]);
       expect(readings[0]).toContain(
-        unit === 'C' ? 'REF 10.0 °C' : 'REF 50.0 °F',
+        unit === 'C' ? 'REF, one pixel 10.0 °C' : 'REF, one pixel 50.0 °F',
       );
 
       const outside = `Part of the picture is outside the demo’s range, ${range} °${unit}.`;

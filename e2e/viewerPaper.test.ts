@@ -114,8 +114,8 @@ for (const engine of ENGINES.filter(({prints}) => prints)) {
           printed.forEach(({widthMm}, n) =>
             expect(widthMm).toBeGreaterThan(widthsMm[n]),
           );
-          // Once on each picture, and once among the readings.
-          expect(count(pages[first].text, 'MAX')).toBe(widthsMm.length + 1);
+          // Once on the thermal picture, and once among the readings.
+          expect(count(pages[first].text, 'MAX')).toBe(2);
         });
       });
 

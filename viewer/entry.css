@@ -40,6 +40,7 @@ article {
   display: grid;
   flex: 1 1 7.5rem;
   grid-template-columns: repeat(auto-fit, minmax(7.5rem, 1fr));
+  align-items: end;
   gap: 0.75rem 0.5rem;
   font-variant-numeric: tabular-nums;
 
@@ -47,10 +48,13 @@ article {
     display: flex;
     align-items: center;
     gap: 0.25rem;
-    height: 1.5rem;
+    min-height: 1.5rem;
+    font-size: 0.875rem;
+    line-height: 1.2;
   }
 
   svg {
+    flex: none;
     width: 1.5rem;
     height: 1.5rem;
   }

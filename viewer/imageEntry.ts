@@ -14,7 +14,7 @@ import {html, titledFacts, titledTags, titledText} from './dom';
 import {explainColours, explainFigures, legend} from './legend';
 import {pictures} from './pictures';
 import {isUpright} from './pictureSizes';
-import {readings} from './readings';
+import {readingList} from './readingList';
 import {sheet} from './sheet';
 import {simulatedBadge} from './simulatedBadge';
 
@@ -44,13 +44,12 @@ const annotation = ({notes, tags}: ExportedImage): Child[] => [
 
 /** The pictures' shape decides what fits beside them. The notes come right under them. */
 const content = (image: ExportedImage, unit: Unit): Child[] => {
-  const figures = figuresOf(image, unit);
   const [first = false, second = false] = pictures(image, unit);
-  const values = readings(figures, unit);
+  const values = readingList(image, unit);
   const remarks = legend([
     explainColours(image),
     describeOutOfRange(image, unit),
-    ...explainFigures(figures),
+    ...explainFigures(figuresOf(image, unit)),
   ]);
   const facts = factGroups(image, unit);
   if (second && !isUpright(gridSizeOf(image))) {
