@@ -71,6 +71,7 @@ test.each([1, 2])(
     const stored = (await images.ofProject(projectId)).images;
     expect(stored.map(({number}) => number)).toEqual(range(1, COUNT + 1));
 
+    await disk.leaveFree(0);
     for (const {id} of stored.slice(0, 10)) {
       await images.remove(id);
     }

@@ -3,26 +3,27 @@
 // can be done in small steps, so it need not grow with what is stored.
 import {isStorageFull} from '../errors';
 import type {Files} from './files';
-import {withScratchFile} from './scratch';
-import {writeFile} from './writeFile';
 
-const FOLDER = 'reserve';
-const NAME = 'room';
-const PATH = `${FOLDER}/${NAME}`;
+const PATH = 'reserve/room';
 const BYTES = 512 * 1024;
+const STEP_BYTES = 64 * 1024;
 
-/** Resolves to whether the room is held. */
+/** Holds back as much of the room as there is, and resolves to whether that is all. */
 export const keepReserve = async (files: Files): Promise<boolean> => {
   try {
-    if (!(await files.list(FOLDER)).includes(NAME)) {
-      await withScratchFile(files, async path => {
-        await writeFile(files, path, new Uint8Array(BYTES));
-        await files.move(path, PATH);
-      });
+    if ((await files.sizeOf(PATH)) !== BYTES) {
+      const writer = await files.create(PATH);
+      try {
+        for (let at = 0; at < BYTES; at += STEP_BYTES) {
+          await writer.write(new Uint8Array(STEP_BYTES), at);
+        }
+      } finally {
+        await writer.finish();
+      }
     }
     return true;
   } catch {
-    // There is no room to hold back now. Each start and deletion tries again.
+    // Each start and deletion tries again.
     return false;
   }
 };

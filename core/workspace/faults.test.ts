@@ -235,7 +235,7 @@ test.each(FAULTS)('start-up survives %s at every step of its clean-up', fault =>
       await openWorkspace(host, 'demo');
       if (
         storedPaths(sound.files).length > 6 ||
-        !sound.files.contents.has('reserve/room')
+        !sound.files.contents.get('reserve/room')?.length
       ) {
         throw new Error('left for later');
       }

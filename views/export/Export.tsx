@@ -1,5 +1,5 @@
 import type {FC} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {Loaded} from '../../components/Loaded';
 import {Page} from '../../components/Page';
 import {TopBar} from '../../components/TopBar';
@@ -18,9 +18,10 @@ const ProjectExport: FC<{project: ProjectSummary}> = ({project}) => {
     'record' in state &&
     !isFetching &&
     zips.every(({id}) => id !== state.record.id);
+  const minHeight = useWindowDimensions().height * 0.48;
   return (
-    <>
-      <View style={styles.half}>
+    <ScrollView>
+      <View style={{minHeight}}>
         <ExportStatus
           projectId={project.id}
           state={isDeleted ? {outcome: 'deleted'} : state}
@@ -28,10 +29,8 @@ const ProjectExport: FC<{project: ProjectSummary}> = ({project}) => {
         />
       </View>
       {/* In a place of their own, and only once the new one is among them, so that no row moves. */}
-      <ScrollView style={styles.half}>
-        {state.outcome !== 'working' && <StoredZips zips={zips} />}
-      </ScrollView>
-    </>
+      {state.outcome !== 'working' && <StoredZips zips={zips} />}
+    </ScrollView>
   );
 };
 
@@ -42,5 +41,3 @@ export const Export: FC<Screens['Export']> = ({projectId}) => (
     </Loaded>
   </Page>
 );
-
-const styles = StyleSheet.create({half: {flex: 1}});
