@@ -55,6 +55,7 @@ article {
 
   svg {
     flex: none;
+    order: -1;
     width: 1.5rem;
     height: 1.5rem;
   }

@@ -142,7 +142,7 @@ export const adjustmentFacts = (
   image: Radiometry & Pick<ThermalImage, 'adjustedAt'>,
   captured: Radiometry,
   unit: Unit,
-  adjustments: Adjustment[] = [],
+  adjustments: Adjustment[],
 ): Fact[] =>
   [
     {
