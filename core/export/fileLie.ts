@@ -1,12 +1,14 @@
 import clamp from 'lodash-es/clamp';
 import meanBy from 'lodash-es/meanBy';
+import memoize from 'lodash-es/memoize';
 import sortBy from 'lodash-es/sortBy';
 import type {ThermalImage} from '../model/image';
 import {capturedRendition} from '../model/image';
 import type {Counts} from '../radiometric/equations';
 import {equationsFor} from '../radiometric/equations';
 import {uprightCounts} from '../radiometric/orientation';
-import {readWhatIsSound} from '../radiometric/radiometricJpeg';
+import {readThermalData} from '../radiometric/radiometricJpeg';
+import {unlessRefused} from '../radiometric/refusal';
 import {turnCounts} from '../radiometric/turnCounts';
 import type {Grid} from '../thermal/grid';
 import {indexAt, pointAt, toCelsius} from '../thermal/grid';
@@ -31,16 +33,16 @@ const sample = (picture: Counts): Counts => ({
 });
 
 /** The way round in which an SDK's file is most like the grid that was kept, if one clearly is. */
-export const findLie = (
+const compareLies = (
   image: ThermalImage,
   file: Uint8Array,
   kept: Grid,
 ): FileLie | undefined => {
-  const {counts, calibration} = readWhatIsSound(file);
-  if (!counts || !calibration) {
+  const data = unlessRefused(() => readThermalData(file));
+  if (!data) {
     return undefined;
   }
-  const {celsiusOf} = equationsFor(calibration, capturedRendition(image));
+  const {celsiusOf} = equationsFor(data.calibration, capturedRendition(image));
   const keptC = Array.from(
     sample({...kept, values: kept.codes}).values,
     toCelsius,
@@ -53,7 +55,7 @@ export const findLie = (
         clamp(celsiusOf(values[i]), lowC, highC) - clamp(keptC[i], lowC, highC),
       ),
     );
-  const plain = sample(counts);
+  const plain = sample(data.counts);
   const [best, next] = sortBy(
     [plain, uprightCounts(plain, MIRROR)].flatMap(side =>
       [0, 1, 2, 3].map(quarterTurns => ({
@@ -65,3 +67,6 @@ export const findLie = (
   );
   return best.gap < next.gap / 2 ? best.lie : undefined;
 };
+
+/** Once for each image, whose files never change: decoding one is slow. */
+export const findLie: typeof compareLies = memoize(compareLies, ({id}) => id);

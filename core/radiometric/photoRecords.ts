@@ -5,7 +5,7 @@ import type {FffRecord, FindRecord} from './fff';
 import {RECORD_HEAD_BYTES, RECORD_TYPES, writeRecordHead} from './fff';
 import {JPEG_START, jpegSize} from './jpeg';
 import {readPng} from './png';
-import {Refusal} from './refusal';
+import {unlessRefused} from './refusal';
 
 const MAX_PIXELS = 50_000_000;
 const ORDER_MARK = 3;
@@ -67,16 +67,8 @@ const readPhotoRecords = (findRecord: FindRecord): StoredPhoto | null => {
 };
 
 /** Null for a photo that is missing, damaged or too large: the temperatures still count. */
-export const readPhoto = (findRecord: FindRecord): StoredPhoto | null => {
-  try {
-    return readPhotoRecords(findRecord);
-  } catch (error) {
-    if (error instanceof Refusal) {
-      return null;
-    }
-    throw error;
-  }
-};
+export const readPhoto = (findRecord: FindRecord): StoredPhoto | null =>
+  unlessRefused(() => readPhotoRecords(findRecord));
 
 /** The records of a photo that covers exactly what the thermal picture covers. */
 export const writePhoto = (jpeg: Uint8Array, thermal: Size): FffRecord[] => {

@@ -3,7 +3,7 @@ import {alignPhoto} from './alignPhoto';
 import {startsWith} from '../bytes';
 import type {CameraInfo} from './cameraInfo';
 import {readCameraInfo, writeCameraInfo} from './cameraInfo';
-import type {Counts} from './equations';
+import type {Calibration, Counts} from './equations';
 import type {FindRecord} from './fff';
 import {readFff, RECORD_TYPES, writeFff} from './fff';
 import {
@@ -60,17 +60,24 @@ const openContainer = (file: Uint8Array): Container => {
   };
 };
 
-const thermalDataIn = ({findRecord, orientation}: Container): ThermalData => {
-  const rawData = findRecord(RECORD_TYPES.rawData);
-  const cameraInfo = findRecord(RECORD_TYPES.cameraInfo);
-  if (!rawData || !cameraInfo) {
-    throw noTemperatureData(
-      `it holds no ${rawData ? 'calibration' : 'thermal picture'}`,
-    );
+const NEEDED_RECORDS = {rawData: 'thermal picture', cameraInfo: 'calibration'};
+
+const recordIn = (
+  {findRecord}: Container,
+  name: keyof typeof NEEDED_RECORDS,
+) => {
+  const record = findRecord(RECORD_TYPES[name]);
+  if (!record) {
+    throw noTemperatureData(`it holds no ${NEEDED_RECORDS[name]}`);
   }
+  return record;
+};
+
+const thermalDataIn = (container: Container): ThermalData => {
+  const rawData = recordIn(container, 'rawData');
   return {
-    ...readCameraInfo(cameraInfo),
-    counts: uprightCounts(readRawData(rawData), orientation),
+    ...readCameraInfo(recordIn(container, 'cameraInfo')),
+    counts: uprightCounts(readRawData(rawData), container.orientation),
   };
 };
 
@@ -78,18 +85,9 @@ const thermalDataIn = ({findRecord, orientation}: Container): ThermalData => {
 export const readThermalData = (file: Uint8Array): ThermalData =>
   thermalDataIn(openContainer(file));
 
-/** Of a file whose counts cannot be read, the calibration may still be. */
-export const readWhatIsSound = (file: Uint8Array): Partial<ThermalData> => {
-  let info: CameraInfo | undefined;
-  try {
-    const container = openContainer(file);
-    const record = container.findRecord(RECORD_TYPES.cameraInfo);
-    info = record && readCameraInfo(record);
-    return thermalDataIn(container);
-  } catch {
-    return info ?? {};
-  }
-};
+/** Needs no readable counts. Throws a `Refusal` for a file that has no usable one. */
+export const readCalibration = (file: Uint8Array): Calibration =>
+  readCameraInfo(recordIn(openContainer(file), 'cameraInfo')).calibration;
 
 /** Throws a `Refusal` for a file that cannot be used. A bad photo only leaves it without one. */
 export const readRadiometricJpeg = (

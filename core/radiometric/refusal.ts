@@ -8,3 +8,15 @@ export const cutShort = (): Refusal => new Refusal('The file is cut short.');
 
 export const damaged = (what: string): Refusal =>
   new Refusal(`The file is damaged: ${what}.`);
+
+/** Null if what is read is refused. */
+export const unlessRefused = <Value>(read: () => Value): Value | null => {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof Refusal) {
+      return null;
+    }
+    throw error;
+  }
+};

@@ -1,10 +1,11 @@
 import isEqual from 'lodash-es/isEqual';
 import mapValues from 'lodash-es/mapValues';
-import type {Conversion} from '../camera/exposure';
+import type {Conversion, Exposure} from '../camera/exposure';
 import type {ThermalImage} from '../model/image';
 import {capturedRendition} from '../model/image';
 import type {Calibration} from '../radiometric/equations';
 import {equationsFor} from '../radiometric/equations';
+import {turnCounts} from '../radiometric/turnCounts';
 import type {Radiometry} from '../thermal/radiometry';
 import {radiometryOf} from '../thermal/radiometry';
 
@@ -32,3 +33,14 @@ export const capturedConversion = (
     exactRange: mapValues(exactRange, shift),
   };
 };
+
+/** What a stored image's file holds, turned as its grid was. */
+export const exposureOfFile = (
+  image: ThermalImage,
+  inFile: Exposure,
+): Exposure => ({
+  ...inFile,
+  counts: turnCounts(inFile.counts, image.gridNotes.fileTurns),
+  conversionFor: radiometry =>
+    capturedConversion(image, inFile.calibration, radiometry),
+});

@@ -5,15 +5,18 @@ import type {GridNotes, Rendition, ThermalImage} from '../model/image';
 import {capturedRendition} from '../model/image';
 import type {Counts} from '../radiometric/equations';
 import {COUNT_SATURATED} from '../radiometric/equations';
-import {turnCounts} from '../radiometric/turnCounts';
 import {findingsOf} from '../thermal/findings';
 import {celsiusAt} from '../thermal/grid';
 import {placesOf, pointsOf} from '../thermal/markers';
 import type {PointName} from '../thermal/points';
 import type {ReadingName} from '../thermal/readings';
-import {nearestFigure, READING_LABELS} from '../thermal/readings';
+import {
+  nearestFigure,
+  READING_LABELS,
+  READING_NAMES,
+} from '../thermal/readings';
 import type {Analyse} from './analyse';
-import {capturedConversion} from './capturedConversion';
+import {exposureOfFile} from './capturedConversion';
 import {choicesOf} from './rendition';
 
 /** How far a file's readings may lie from those that the camera gave. */
@@ -84,22 +87,21 @@ const assertSameReadings = (image: ThermalImage, frame: Frame): void => {
       'its radiometric file has another shape than its picture',
     );
   }
-  const found = Object.entries(findingsOf(frame, pointsOf(captured)));
-  const marked = Object.entries(placesOf(captured)).filter(
-    ([name]) => captured[`${name as PointName}Box`]?.reads !== 'average',
-  );
-  const fromFile = [
-    ...found
-      .filter(([, finding]) => finding)
-      .map(([name, {celsius}]) => [name, celsius]),
-    ...marked.map(([name, place]) => [name, celsiusAt(frame.grid, place)]),
-  ] as [ReadingName, number][];
-  const wrong = fromFile.find(
-    ([name, celsius]) => !agrees(captured, name, celsius),
-  );
+  const findings = findingsOf(frame, pointsOf(captured));
+  const wrong = READING_NAMES.find(name => {
+    const found = findings[name];
+    const isAverage =
+      name === 'avg' ||
+      captured[`${name as PointName}Box`]?.reads === 'average';
+    const place = !isAverage && placesOf(captured)[name];
+    return (
+      (found && !agrees(captured, name, found.celsius)) ||
+      (place && !agrees(captured, name, celsiusAt(frame.grid, place)))
+    );
+  });
   if (wrong) {
     throw cannotAdjust(
-      `its radiometric file does not give the ${READING_LABELS[wrong[0]]} that the camera showed`,
+      `its radiometric file does not give the ${READING_LABELS[wrong]} that the camera showed`,
     );
   }
   // Database 1 kept no more of unmeasured pixels than this mark.
@@ -125,15 +127,9 @@ export const trustedExposure = (
   inFile: Exposure,
   analyse: Analyse,
 ): Exposure => {
-  const captured = capturedRendition(image);
-  const choices = choicesOf(captured);
+  const choices = choicesOf(capturedRendition(image));
   const frameFrom = (exposure: Exposure) => analyse(exposure, choices).frame;
-  const upright: Exposure = {
-    ...inFile,
-    counts: turnCounts(inFile.counts, image.gridNotes.fileTurns),
-    conversionFor: radiometry =>
-      capturedConversion(image, inFile.calibration, radiometry),
-  };
+  const upright = exposureOfFile(image, inFile);
   const frame = frameFrom(upright);
   const counts = clipAsCaptured(upright.counts, image.gridNotes, frame);
   const exposure = counts === upright.counts ? upright : {...upright, counts};
