@@ -4,7 +4,7 @@ import type {Files} from '../storage/files';
 import type {ImageFile, ZipContents} from './contents';
 import {MANIFEST_NAME} from './manifest';
 import type {PictureTools} from './viewerPage';
-import {inlinePicture, inlinePictureBytes, pageAround} from './viewerPage';
+import {inlinePicture, pageAround} from './viewerPage';
 import {assertFitsZip} from './zipRecords';
 import {writeZip} from './zipWriter';
 
@@ -38,13 +38,8 @@ export const writeProjectZip = async (
   const pictures = imageFiles.filter(({name}) => shown.has(name));
   const json = strToU8(`${JSON.stringify(manifest, null, 2)}\n`);
   const [pageStart, pageEnd] = pageAround(tools.viewerTemplate, manifest);
-  const pageBytes =
-    pageStart.length + sumBy(pictures, inlinePictureBytes) + pageEnd.length;
-  assertFitsZip([
-    {name: MANIFEST_NAME, sizeBytes: json.length},
-    ...imageFiles,
-    {name: VIEWER_NAME, sizeBytes: pageBytes},
-  ]);
+  // The writer has the last word. This spares most of the wait for it.
+  assertFitsZip(imageFiles);
 
   const totalBytes = sumBy([...imageFiles, ...pictures], 'sizeBytes');
   let doneBytes = 0;

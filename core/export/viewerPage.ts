@@ -30,9 +30,6 @@ export const pageAround = (
   return [strToU8(before + data), strToU8(after)];
 };
 
-const needsShrinking = ({field, sizeBytes}: ImageFile): boolean =>
-  field === 'visualJpgPath' && sizeBytes > SMALL_PHOTO_BYTES;
-
 const printSized = (skia: SkiaKit, photo: Uint8Array): Uint8Array => {
   try {
     return shrinkToJpeg(skia, photo, PHOTO_LONG_SIDE);
@@ -42,23 +39,17 @@ const printSized = (skia: SkiaKit, photo: Uint8Array): Uint8Array => {
   }
 };
 
-const imageElement = ({name, field}: ImageFile, base64: string): string => {
-  const type = field === 'thermalPngPath' ? 'png' : 'jpeg';
-  return `\n<img id="${name}" src="data:image/${type};base64,${base64}">`;
-};
-
 /** A thermal picture goes in as it is, since its colours are its temperatures. */
 export const inlinePicture = (
   {skia, base64}: PictureTools,
-  file: ImageFile,
+  {name, field}: ImageFile,
   bytes: Uint8Array,
 ): Uint8Array => {
-  const picture = needsShrinking(file) ? printSized(skia, bytes) : bytes;
-  return strToU8(imageElement(file, base64.encode(picture)));
-};
-
-/** Exact, but for a shrunk photo, which is taken to be a small one. */
-export const inlinePictureBytes = (file: ImageFile): number => {
-  const sizeBytes = needsShrinking(file) ? SMALL_PHOTO_BYTES : file.sizeBytes;
-  return imageElement(file, '').length + 4 * Math.ceil(sizeBytes / 3);
+  const isPhoto = field === 'visualJpgPath';
+  const picture =
+    isPhoto && bytes.length > SMALL_PHOTO_BYTES
+      ? printSized(skia, bytes)
+      : bytes;
+  const source = `data:image/${isPhoto ? 'jpeg' : 'png'};base64,${base64.encode(picture)}`;
+  return strToU8(`\n<img id="${name}" src="${source}">`);
 };

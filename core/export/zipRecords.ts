@@ -29,7 +29,7 @@ type Sized = Pick<ZipEntry, 'name' | 'sizeBytes'>;
 const tooLarge = (limit: string): AppError =>
   new AppError(
     'export_too_large',
-    `This project is too large to export: a ZIP holds at most ${limit}.`,
+    `This is too much to export: a ZIP holds at most ${limit}.`,
   );
 
 /** Refuses entries that a plain ZIP cannot hold. */
@@ -123,7 +123,7 @@ export const directoryOffsetIn = (endRecord: Uint8Array): number =>
 export const entriesIn = (bytes: Uint8Array): ZipEntry[] => {
   const view = viewOf(bytes);
   const entries: ZipEntry[] = [];
-  for (let at = 0; at + DIRECTORY_HEADER_BYTES < bytes.length; ) {
+  for (let at = 0; at + DIRECTORY_HEADER_BYTES < bytes.length;) {
     const nameAt = at + DIRECTORY_HEADER_BYTES;
     const end = nameAt + view.getUint16(at + 28, true);
     entries.push({

@@ -21,8 +21,6 @@ export interface Files {
   readPart(path: string, position: number, length: number): Promise<Uint8Array>;
   /** In bytes, or null if there is no such file. */
   sizeOf(path: string): Promise<number | null>;
-  /** Renames durably, making the target's folders. The target must not exist. */
-  move(from: string, to: string): Promise<void>;
   /** Removes a file, or a folder with all in it. A missing one is no error. */
   remove(path: string): Promise<void>;
   /** The names directly in a folder, in any order. A missing one has none. */

@@ -5,7 +5,6 @@ import type {Files} from './files';
 import {listImageFolders, RESCUE_FOLDER} from './folders';
 import {drawingOnReserve, keepReserve} from './reserve';
 import {guardOldImages} from './rowUpgrades';
-import {clearScratchFiles} from './scratch';
 
 /** A damaged row must not make a sweep take more than one image or ZIP. */
 const OWNED_FOLDER = /^(images|exports)(\/[-\w]+){1,2}$/;
@@ -38,7 +37,6 @@ export class Housekeeper {
 
   /** Clears what an interrupted run left behind, and ends an upgrade. */
   async start(): Promise<void> {
-    await clearScratchFiles(this.files);
     await this.removeRescue();
     await this.sweep();
     // Checks take room too, and must leave enough of it to delete.
@@ -67,7 +65,9 @@ export class Housekeeper {
   }
 
   /** Takes its turn to remove rows, and then the folders that they owned. */
-  discard<Result>(removeRows: (query: Query) => Promise<Result>): Promise<Result> {
+  discard<Result>(
+    removeRows: (query: Query) => Promise<Result>,
+  ): Promise<Result> {
     return this.exclusively(async () => {
       try {
         return await drawingOnReserve(this.files, () =>

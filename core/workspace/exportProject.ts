@@ -8,7 +8,6 @@ import {zipName} from '../export/zipName';
 import type {ExportRecord} from '../model/exportRecord';
 import {newId, timestamp} from '../model/stamps';
 import {zipFolder} from '../storage/folders';
-import {withScratchFile} from '../storage/scratch';
 import type {Workspace} from './workspace';
 
 export interface ExportOptions extends Omit<ContentsOptions, 'exportedAt'> {
@@ -25,10 +24,7 @@ export type ExportResult =
 /** The part of an export's time that goes into checking its files. */
 const CHECKING = 0.25;
 
-/**
- * Writes a project's ZIP under a temporary name, moves it into a folder of its
- * own, so that no two exports collide, and then records it.
- */
+/** Writes a project's ZIP into a folder of its own, so that no two collide, and records it. */
 export const exportProject = (
   {host, zips, housekeeper}: Workspace,
   projectId: string,
@@ -57,23 +53,22 @@ export const exportProject = (
       return {outcome: 'unchanged', record: latest, damaged};
     }
 
-    return withScratchFile(files, async draftPath => {
-      const id = newId();
+    const id = newId();
+    const folder = zipFolder(id);
+    const filePath = `${folder}/${zipName(rows.project, now)}`;
+    return housekeeper.fill(folder, async () => {
       const record: ExportRecord = {
         id,
         projectId,
-        filePath: `${zipFolder(id)}/${zipName(rows.project, now)}`,
+        filePath,
         createdAt: exportedAt,
-        sizeBytes: await writeProjectZip(host, contents, draftPath, done =>
+        sizeBytes: await writeProjectZip(host, contents, filePath, done =>
           onProgress(CHECKING + done * (1 - CHECKING)),
         ),
         imageCount: images.length,
         fingerprint,
       };
-      await housekeeper.fill(zipFolder(id), async () => {
-        await files.move(draftPath, record.filePath);
-        await zips.add(record, zipFolder(id));
-      });
+      await zips.add(record, folder);
       onProgress(1);
       return {outcome: 'created', record, damaged};
     });

@@ -1,10 +1,17 @@
 import {strFromU8, strToU8, unzipSync} from 'fflate';
+import {storageFull} from '../errors';
 import {SLICE_BYTES} from '../export/zipWriter';
 import {newId} from '../model/stamps';
 import {DATABASE_FILE} from '../storage/folders';
 import {findAllFiles, findProjectFiles, rescueFiles} from './rescue';
 import {projectFields} from './testing/samples';
-import {manifestOf, openSite, pathsOf, siteOf} from './testing/site';
+import {
+  manifestOf,
+  openSite,
+  pathsOf,
+  siteOf,
+  storedPaths,
+} from './testing/site';
 
 let site, files, image, zip, other;
 beforeEach(async () => {
@@ -79,4 +86,15 @@ test('a rescue goes on past a file that cannot be read, and names it', async () 
   const {entries, unreadable} = await rescue(findAllFiles(site.host));
   expect(unreadable).toEqual([image.thermalPngPath]);
   expect(Object.keys(entries)).toHaveLength(8);
+});
+
+test('a rescue that runs out of room leaves nothing', async () => {
+  const before = storedPaths(files);
+  const create = files.create.bind(files);
+  files.create = async path => ({
+    ...(await create(path)),
+    write: () => Promise.reject(storageFull()),
+  });
+  await expect(rescue(findAllFiles(site.host))).rejects.toThrow('Not enough');
+  expect(storedPaths(files)).toEqual(before);
 });

@@ -6,6 +6,7 @@ import {zipName} from '../export/zipName';
 import type {ZipWriter} from '../export/zipWriter';
 import {SLICE_BYTES, writeZip} from '../export/zipWriter';
 import type {Host} from '../host';
+import {newId} from '../model/stamps';
 import type {Files} from '../storage/files';
 import {
   DATABASE_FILE,
@@ -16,7 +17,6 @@ import {
   RESCUE_FOLDER,
   zipFolder,
 } from '../storage/folders';
-import {withScratchFile} from '../storage/scratch';
 import type {Workspace} from './workspace';
 
 export interface RescueContents {
@@ -82,7 +82,9 @@ export const rescueFiles = async (
   {zipName: name, imageFolders, storedZips, readRecords}: RescueContents,
 ): Promise<RescueZip> => {
   const now = new Date();
-  const filePath = `${RESCUE_FOLDER}/${name}`;
+  // An earlier rescue may still be writing, with nobody waiting for it.
+  const ownFolder = `${RESCUE_FOLDER}/${newId()}`;
+  const filePath = `${ownFolder}/${name}`;
   const unreadable: string[] = [];
   const orSkip = <Value>(what: string, reading: Promise<Value>) =>
     reading.catch(() => {
@@ -122,9 +124,11 @@ export const rescueFiles = async (
   };
 
   await files.remove(RESCUE_FOLDER);
-  return withScratchFile(files, async draftPath => {
-    const sizeBytes = await writeZip(files, draftPath, addAll);
-    await files.move(draftPath, filePath);
+  try {
+    const sizeBytes = await writeZip(files, filePath, addAll);
     return {filePath, sizeBytes, unreadable};
-  });
+  } catch (error) {
+    await files.remove(ownFolder);
+    throw error;
+  }
 };

@@ -81,7 +81,7 @@ describe('with an image and a ZIP stored', () => {
       host.files.contents.set(HALF_WRITTEN, new Uint8Array(1));
       expect(await outcomeOf(openWorkspace(host, 'demo'))).toBe(code);
       expect(readFileSync(file).equals(spoilt)).toBe(true);
-      expect(storedPaths(host.files)).toEqual([...paths, HALF_WRITTEN]);
+      expect(storedPaths(host.files)).toEqual([...paths, HALF_WRITTEN].sort());
     },
   );
 });

@@ -29,8 +29,6 @@ test('flushes a file, and every folder that gained or lost a name', async () => 
 
   await writeFile(files, 'tmp/a/b', Uint8Array.of(1));
   expectFlushed('', 'tmp', 'tmp/a', 'tmp/a/b');
-  await files.move('tmp/a/b', 'exports/c');
-  expectFlushed('', 'exports', 'tmp/a');
   await files.remove('tmp/a');
   expectFlushed('tmp');
 });

@@ -1,4 +1,4 @@
-import {open, readFile, readdir, rename, rm, stat} from 'node:fs/promises';
+import {open, readFile, readdir, rm, stat} from 'node:fs/promises';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
 import type {FileWriter, Files} from '../../core/storage/files';
@@ -34,7 +34,6 @@ const createWriter = async (file: string): Promise<FileWriter> => {
 
 export const createFiles = (root: string): Files => {
   const locate = (stored: string) => path.resolve(root, stored);
-  const parentOf = (stored: string) => path.dirname(locate(stored));
   return {
     create: stored => writing(() => createWriter(locate(stored))),
     read: stored =>
@@ -51,17 +50,10 @@ export const createFiles = (root: string): Files => {
         stat(locate(stored)).then(({size}) => size),
         null,
       ),
-    move: (from, to) =>
-      writing(async () => {
-        await makeFolder(parentOf(to));
-        await rename(locate(from), locate(to));
-        await syncFolder(parentOf(to));
-        await syncFolder(parentOf(from));
-      }),
     remove: stored =>
       unlessMissing(
         rm(locate(stored), {recursive: true}).then(() =>
-          syncFolder(parentOf(stored)),
+          syncFolder(path.dirname(locate(stored))),
         ),
         undefined,
       ),

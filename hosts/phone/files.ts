@@ -58,19 +58,6 @@ export const files: Files = {
       ? (await fs.stat(absolute(path))).size
       : null,
 
-  move: async (from, to) => {
-    const target = absolute(to);
-    // Android would replace the target, where iOS refuses.
-    if (await fs.exists(target)) {
-      throw new Error(`${to} exists already.`);
-    }
-    await writing(async () => {
-      await fs.mkdir(parentOf(target));
-      await fs.moveFile(absolute(from), target);
-      await flushName(target);
-    });
-  },
-
   remove: async path => {
     forgetFoldersAt(absolute(path));
     if (await fs.exists(absolute(path))) {

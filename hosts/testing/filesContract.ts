@@ -85,16 +85,10 @@ export const describeFilesContract = (
       expect(await namesIn('tmp')).toEqual([]);
     });
 
-    test('moves into new folders, under a name in any script', async () => {
-      await put('tmp/a', 1);
-      await files.move('tmp/a', 'exports/1/project-配电柜-щит.zip');
+    test('takes a name in any script', async () => {
+      await put('exports/1/project-配电柜-щит.zip', 1);
       expect(await namesIn('exports/1')).toEqual(['project-配电柜-щит.zip']);
       expect(await contentOf('exports/1/project-配电柜-щит.zip')).toEqual([1]);
-      expect(await files.read('tmp/a')).toBeNull();
-    });
-
-    test('refuses to move a missing file', async () => {
-      await expect(files.move('tmp/none', 'exports/a')).rejects.toBeDefined();
     });
 
     test('lists only what is directly in a folder', async () => {

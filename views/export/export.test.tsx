@@ -57,10 +57,10 @@ test('a full disk shows "Not enough storage", and Retry works once there is room
 
 test('going back mid-export finishes the ZIP, and opens no share sheet', async () => {
   const {host} = await openProject();
-  const move = host.files.move.bind(host.files);
+  const create = host.files.create.bind(host.files);
   let resume;
-  host.files.move = (...paths) =>
-    new Promise(resolve => (resume = resolve)).then(() => move(...paths));
+  host.files.create = path =>
+    new Promise(resolve => (resume = resolve)).then(() => create(path));
   await tap('Export');
   await pass(500);
   expect(screen.getByText('Creating the ZIP…')).toBeOnTheScreen();
@@ -149,7 +149,7 @@ test('no ZIP is listed while a new one is on its way, so none moves under the fi
   await tap('Export');
   await tap('Back');
   await workspace.images.annotate((await images())[0].id, {notes: 'new'});
-  host.files.move = () => new Promise(() => {});
+  host.files.create = () => new Promise(() => {});
   await tap('Export');
   expect(screen.queryByRole('button', {name: 'Delete ZIP'})).toBeNull();
 });

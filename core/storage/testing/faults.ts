@@ -8,7 +8,7 @@ export const FAULTS = [
 ];
 const [ERROR, LATE_ERROR, FULL_DISK, STOP] = FAULTS;
 
-const NEEDS_ROOM = /^(create|write|finish|move|INSERT|UPDATE|DELETE|COMMIT)/;
+const NEEDS_ROOM = /^(create|write|finish|INSERT|UPDATE|DELETE|COMMIT)/;
 
 const ONLY_READS = /^(read|sizeOf|list|SELECT|PRAGMA)/;
 
@@ -76,7 +76,6 @@ export const withFaults = (files, driver) => {
         read: plain('read'),
         readPart: plain('readPart'),
         sizeOf: plain('sizeOf'),
-        move: plain('move'),
         remove: plain('remove'),
         list: plain('list'),
       },

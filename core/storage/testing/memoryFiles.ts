@@ -54,17 +54,6 @@ export class MemoryFiles implements Files {
     return this.contents.get(path)?.length ?? null;
   }
 
-  async move(from, to) {
-    if (!this.contents.has(from) || this.contents.has(to)) {
-      throw new Error(`Cannot move ${from} to ${to}`);
-    }
-    this.contents.set(to, this.contents.get(from));
-    this.contents.delete(from);
-    if (this.unflushed.delete(from)) {
-      this.unflushed.add(to);
-    }
-  }
-
   async remove(target) {
     for (const path of [...this.contents.keys()]) {
       if (path === target || isUnder(target, path)) {

@@ -9,6 +9,7 @@ import {
 } from '../../camera/testing/scene';
 import {PATH_FIELDS} from '../../model/image';
 import {newId} from '../../model/stamps';
+import {RESCUE_FOLDER} from '../../storage/folders';
 import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
 import {adjust, openImage} from '../adjust';
 import {capture} from '../capture';
@@ -48,8 +49,8 @@ export const openSite = async (overrides = {}, edition = 'demo') => {
   return siteOf(workspace, id);
 };
 
-/** What a stop in the middle of an export leaves. */
-export const HALF_WRITTEN = `tmp/inspection-${newId()}.part`;
+/** What a stop in the middle of a rescue leaves. */
+export const HALF_WRITTEN = `${RESCUE_FOLDER}/${newId()}/half.zip`;
 
 /** Every file of an image, the captured pictures of an adjusted one too. */
 export const pathsOf = image =>

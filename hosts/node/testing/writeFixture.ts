@@ -34,6 +34,7 @@ const main = async () => {
       name: 'Schaltschrank Süd',
       siteName: 'Hall 2',
       tags: ['yearly'],
+      conclusion: 'Replace fuse F2.\nThe rest is sound.',
     }),
   );
   const frame = await grabOnce(new SimulatedCamera(host.skia), {
@@ -48,6 +49,9 @@ const main = async () => {
     captureRequest(id, {
       frame,
       palette: 'gray',
+      points: {
+        spot: {reads: 'hottest', left: 0.2, top: 0.2, right: 0.8, bottom: 0.6},
+      },
       scale: {mode: 'fix', lowC: -20, highC: 120},
       fix: {lat: 48.1, lon: 11.5, accuracyM: 12, takenAt: Date.now()},
     }),
@@ -60,7 +64,10 @@ const main = async () => {
   await adjust(workspace, opened, {
     ...FIRST_CHOICES,
     palette: 'gray',
-    points: {spot: {x: 0.4, y: 0.6}, reference: {x: 0.1, y: 0.9}},
+    points: {
+      spot: {reads: 'coldest', left: 0.3, top: 0.5, right: 0.5, bottom: 0.7},
+      reference: {reads: 'average', left: 0, top: 0.8, right: 0.2, bottom: 1},
+    },
     quarterTurns: 1,
   });
   await workspace.projects.setLiveRadiometry(id, FACTORY_RADIOMETRY);
@@ -75,7 +82,7 @@ const main = async () => {
   };
   await workspace.close();
   writeFileSync(`${dataDir}.json`, `${JSON.stringify(expected, null, 2)}\n`);
-  for (const spare of ['reserve', 'tmp', `${DATABASE_FILE}-journal`]) {
+  for (const spare of ['reserve', `${DATABASE_FILE}-journal`]) {
     rmSync(path.join(dataDir, spare), {recursive: true});
   }
 };

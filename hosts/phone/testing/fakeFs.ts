@@ -83,16 +83,6 @@ export const read = async (file, length, position, encoding) =>
 
 export const stat = async file => ({size: fs.statSync(file).size});
 
-export const moveFile = async (from, to) => {
-  if (fails('moveFile')) {
-    throw missing(from);
-  }
-  if (ios() && fs.existsSync(to)) {
-    throw failure('NSCocoaErrorDomain:516', 'An item of that name exists.');
-  }
-  fs.renameSync(from, to);
-};
-
 export const unlink = async file => {
   if (!fs.existsSync(file)) {
     throw missing(file);

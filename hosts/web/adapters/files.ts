@@ -45,16 +45,9 @@ export const createFiles = (): Files => {
     };
   };
 
-  const move = async (from: string, to: string): Promise<void> => {
-    const file = await openFile(from);
-    await file.move(await openParent(to, {create: true}), nameOf(to));
-    urls.release(from);
-  };
-
   return {
     remove,
     create: path => reportingFullQuota(() => create(path)),
-    move: (from, to) => reportingFullQuota(() => move(from, to)),
     read: path => unlessMissing(async () => bytesOf(await blobAt(path))),
     readPart: async (path, position, length) =>
       bytesOf((await blobAt(path)).slice(position, position + length)),

@@ -1,11 +1,5 @@
 import {storageFull} from '../../../core/errors';
 
-declare global {
-  interface FileSystemFileHandle {
-    move(folder: FileSystemDirectoryHandle, name: string): Promise<void>;
-  }
-}
-
 /** Beside SQLite's own folder, so that no path can reach the database. */
 const APP_FOLDER = 'files';
 
