@@ -60,6 +60,11 @@ article {
     height: 1.5rem;
   }
 
+  /* On white paper, only its black edge shows a white box. */
+  .spot-box > :first-child {
+    stroke-width: 7;
+  }
+
   dd {
     font-size: 1.25rem;
     font-weight: 600;
