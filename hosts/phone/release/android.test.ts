@@ -70,6 +70,16 @@ test('FLIR’s SDK adds only what the handheld needs', () => {
   ]);
 });
 
+test('with FLIR’s SDK, a phone must have OpenGL ES 3.0 and nothing else', () => {
+  const required = elements(
+    `${MODULE}/src/withSdk/AndroidManifest.xml`,
+    'uses-feature',
+  ).filter(feature => feature.getAttribute('android:required') !== 'false');
+  expect(
+    required.map(feature => feature.getAttribute('android:glEsVersion')),
+  ).toEqual(['0x00030000']);
+});
+
 test('nothing is backed up, or moved to a new phone', () => {
   const [application] = elements(
     `${APP}/main/AndroidManifest.xml`,
