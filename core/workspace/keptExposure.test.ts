@@ -99,6 +99,14 @@ describeNeeding(['../shared'], 'a stream that differs from its file', () => {
     ).toBe(true);
   });
 
+  test('keeps the figures of a sky that merely passes through the camera’s limits', async () => {
+    const {grab} = imitateSdk(realFile('edge-pro-beech'), 'noise');
+    const frame = grab(at(0.8));
+    expect(frame.grid.codes.includes(toCode(-20))).toBe(true);
+    const again = await remeasured(await site.capture({frame}), at(0.95));
+    expect(again.minC).toBeCloseTo(grab(at(0.95)).minC, 1);
+  });
+
   test('is adjusted closely, and marked ≈, where even the calibration cannot be read', async () => {
     const {grab} = imitateSdk(realFile('edge-pro-maple'), 'size', 'container');
     const image = await site.capture({frame: grab(at(0.95))});

@@ -10,12 +10,25 @@ import {readCalibration, readThermalData} from '../radiometric/radiometricJpeg';
 import {unlessRefused} from '../radiometric/refusal';
 import type {Grid} from '../thermal/grid';
 import {toCelsius, toCode} from '../thermal/grid';
+import {tally} from '../thermal/tally';
 import type {Analyse} from './analyse';
 import {capturedConversion, exposureOfFile} from './capturedConversion';
 import {mayBeCutOff, recoverCutOff} from './recoverCutOff';
 import {choicesOf} from './rendition';
 
-const codeOf = (kelvin: number) => toCode(kelvin - ZERO_C_IN_K);
+/** An extreme that lies on one of the camera's limits was cut off there, and tells nothing more. */
+const cutOffCodes = (grid: Grid, calibration: Calibration) => {
+  const {clipBottomK, rangeBottomK, rangeTopK, clipTopK} = calibration;
+  const {coldest, hottest} = tally(grid.codes);
+  const cutOff = (pixel: number, limitsK: number[], celsius: number) =>
+    limitsK
+      .map(kelvin => [toCode(kelvin - ZERO_C_IN_K), celsius] as const)
+      .filter(([code]) => code === grid.codes[pixel]);
+  return new Map([
+    ...cutOff(coldest, [clipBottomK, rangeBottomK], -Infinity),
+    ...cutOff(hottest, [clipTopK, rangeTopK], Infinity),
+  ]);
+};
 
 /**
  * The grid's codes stand in for counts. Cameras differ little in what a change
@@ -23,20 +36,16 @@ const codeOf = (kelvin: number) => toCode(kelvin - ZERO_C_IN_K);
  */
 const exposureOfGrid = (
   image: ThermalImage,
-  {codes, ...size}: Grid,
+  grid: Grid,
   known: Calibration | null,
   photoJpeg: Uint8Array | null,
 ): Exposure => {
   const calibration = known ?? TYPICAL_CALIBRATION;
-  // A number on a clip limit was cut off there, and tells nothing more.
-  const cutOff = new Map([
-    [codeOf(calibration.clipBottomK), -Infinity],
-    [codeOf(calibration.clipTopK), Infinity],
-  ]);
+  const cutOff = cutOffCodes(grid, calibration);
   return {
     model: image.cameraModel,
     serial: image.cameraSerial,
-    counts: {...size, values: codes},
+    counts: {...grid, values: grid.codes},
     calibration,
     photoJpeg,
     conversionFor: radiometry => {
@@ -68,17 +77,11 @@ export const keptExposure = (
   const measure = (exposure: Exposure) => analyse(exposure, choices).frame;
   const calibration = file && unlessRefused(() => readCalibration(file));
   const ofGrid = exposureOfGrid(image, kept, calibration, photoJpeg);
-  const data =
-    file &&
-    mayBeCutOff(measure(ofGrid)) &&
-    unlessRefused(() => readThermalData(file));
-  return (
-    (data &&
-      recoverCutOff(
-        kept,
-        exposureOfFile(image, {...data, photoJpeg}),
-        measure,
-      )) ||
-    ofGrid
+  if (!file || !mayBeCutOff(measure(ofGrid))) {
+    return ofGrid;
+  }
+  const inFile = unlessRefused(() =>
+    exposureOfFile(image, {...readThermalData(file), photoJpeg}),
   );
+  return (inFile && recoverCutOff(kept, inFile, measure)) ?? ofGrid;
 };
