@@ -3,7 +3,7 @@ import {
   useBottomSheetInternal,
 } from '@gorhom/bottom-sheet';
 import {useFormikContext} from 'formik';
-import {useEffect, useEffectEvent, useRef} from 'react';
+import {memo, useCallback, useEffect, useEffectEvent, useRef} from 'react';
 import type {ComponentProps, FC} from 'react';
 import {StyleSheet} from 'react-native';
 import type {TextInput as NativeInput} from 'react-native';
@@ -28,6 +28,9 @@ const renderInSheet: TextInputProps['render'] = props => (
   />
 );
 
+/** A keystroke renders every field of its form. The others stop here, if their handlers are stable. */
+const Input = memo(TextInput);
+
 /** An underlined input. When a save is refused, the first wrong one takes the focus. */
 export const TextBox: FC<TextBoxProps> = ({name, label, required, ...rest}) => {
   const {getFieldMeta, setFieldTouched, errors, submitCount, isSubmitting} =
@@ -35,6 +38,10 @@ export const TextBox: FC<TextBoxProps> = ({name, label, required, ...rest}) => {
   const {muted} = useRoles();
   const inSheet = useBottomSheetInternal(true) !== null;
   const input = useRef<NativeInput>(null);
+  const touch = useCallback(
+    () => setFieldTouched(name),
+    [setFieldTouched, name],
+  );
   const meta = getFieldMeta(name);
   // A list's errors come as a list.
   const error =
@@ -58,13 +65,13 @@ export const TextBox: FC<TextBoxProps> = ({name, label, required, ...rest}) => {
 
   return (
     <FieldFrame label={label} required={required} error={error}>
-      <TextInput
+      <Input
         ref={input}
         dense
         aria-label={label}
         error={Boolean(error)}
         placeholderTextColor={muted}
-        onBlur={() => setFieldTouched(name)}
+        onBlur={touch}
         style={styles.box}
         contentStyle={styles.content}
         {...(inSheet && {render: renderInSheet})}

@@ -1,4 +1,5 @@
 import {useField} from 'formik';
+import {useCallback} from 'react';
 import type {FC} from 'react';
 import {BREAKS} from '../../core/model/oneLine';
 import type {TextBoxProps} from './TextBox';
@@ -11,16 +12,20 @@ interface TextFieldProps extends TextBoxProps {
 
 /** Text that wraps, so that all of a long entry can be read. */
 export const TextField: FC<TextFieldProps> = ({paragraphs, ...rest}) => {
-  const [{value}, , {setValue}] = useField<string>(rest.name);
+  const [{value}, {touched}, {setValue}] = useField<string>(rest.name);
+  // Until a field has been left it shows no error, so typing in it checks nothing.
+  const change = useCallback(
+    (text: string) =>
+      setValue(paragraphs ? text : text.replace(BREAKS, ' '), touched),
+    [setValue, paragraphs, touched],
+  );
   return (
     <TextBox
       multiline
       blurOnSubmit={!paragraphs}
       returnKeyType={paragraphs ? 'default' : 'done'}
       value={value}
-      onChangeText={text =>
-        setValue(paragraphs ? text : text.replace(BREAKS, ' '))
-      }
+      onChangeText={change}
       {...rest}
     />
   );
