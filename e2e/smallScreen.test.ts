@@ -1,22 +1,10 @@
 // What only a real layout can show, on a small phone.
 import {describeNeeding} from '../testing/needs';
-import {inspectorAt} from './testing/inspector';
+import {inspectorAt, isInFullView} from './testing/inspector';
 import {setUpRig} from './testing/rig';
 
 const viewport = {width: 360, height: 640};
 const EMAIL = 'facilities.management.department@verylongcompanyname.example';
-
-/** Runs in the page: whether an element is all on screen, and cut off by nothing. */
-const isInFullView = element =>
-  new Promise(resolve =>
-    new IntersectionObserver(([{intersectionRatio}]) =>
-      resolve(
-        intersectionRatio > 0.99 &&
-          element.scrollWidth <= element.clientWidth &&
-          element.scrollHeight <= element.clientHeight,
-      ),
-    ).observe(element),
-  );
 
 /** Runs in the page: the colour and the ground of each text and icon under `root`. */
 const coloursUnder = root => {

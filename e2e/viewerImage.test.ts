@@ -101,6 +101,48 @@ describeNeeding(['../shared', 'chromium'], "an image's entry", () => {
     );
   });
 
+  test('boxes lie where they were stored, and SPOT on the peak takes its label', async () => {
+    const points = {
+      spot: {reads: 'hottest', left: 0.3, top: 0.4, right: 0.8, bottom: 0.7},
+      reference: {
+        reads: 'average',
+        left: 0.3,
+        top: 0.1,
+        right: 0.5,
+        bottom: 0.3,
+      },
+    };
+    const site = await projectWith([{capture: 'c2-breaker-panel', points}]);
+    const {page} = await openViewer(site);
+    for (const frame of await page.locator('.frame').all()) {
+      const {width, height} = await frame
+        .locator('svg')
+        .evaluate(({viewBox}) => ({
+          width: viewBox.baseVal.width,
+          height: viewBox.baseVal.height,
+        }));
+      for (const [name, {left, bottom}] of Object.entries(points)) {
+        const sides = await frame
+          .locator(`.${name}-box`)
+          .evaluate(box => [
+            box.getBBox().x,
+            box.getBBox().y + box.getBBox().height,
+          ]);
+        expect(sides).toEqual([
+          expect.closeTo(left * width, 1),
+          expect.closeTo(bottom * height, 1),
+        ]);
+      }
+      expect(await frame.locator('.marker.reference').count()).toBe(0);
+    }
+    const labels = await page.locator('.label').allTextContents();
+    expect(labels.map(text => text.split(' ')[0])).toEqual([
+      'MIN',
+      'SPOT',
+      'REF',
+    ]);
+  });
+
   test("each figure of a scale stands at the picture's colour for that temperature", async () => {
     // Most of it is cool, so AUTO's scale is far from linear.
     const celsius = Array.from(

@@ -1,4 +1,6 @@
+import isEqual from 'lodash-es/isEqual';
 import mapValues from 'lodash-es/mapValues';
+import omit from 'lodash-es/omit';
 import type {ExportedImage} from '../core/export/manifest';
 import {describeFigure, figuresOf} from '../core/thermal/figures';
 import type {Point, Size} from '../core/thermal/grid';
@@ -41,14 +43,18 @@ export const labels = (
   unit: Unit,
   size: Size,
 ): SVGElement[] => {
+  const marks = marksOf(image);
+  // SPOT on a peak already says what that peak's label would.
+  const repeated = (['min', 'max'] as const).filter(
+    name =>
+      isEqual(marks.places[name], marks.places.spot) &&
+      image[`${name}C`] === image.spotC,
+  );
   const texts = Object.fromEntries(
     figuresOf(image, unit).map(each => [each.name, describeFigure(each, unit)]),
   );
-  const corners = placeLabels(
-    marksOf(image),
-    mapValues(texts, labelSize),
-    size,
-  );
+  const sizes = mapValues(texts, labelSize);
+  const corners = placeLabels(marks, omit(sizes, repeated), size);
   return MARKER_NAMES.filter(name => corners[name]).map(name =>
     label(texts[name], corners[name]!),
   );

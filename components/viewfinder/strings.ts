@@ -16,6 +16,7 @@ export const strings = {
   picture: 'Picture. Tap or drag to move the selected point.',
   loupe: 'Enlarged view',
   pictureLost: 'The picture cannot be drawn',
+  redraw: 'Adjust, then Save, draws it again.',
   retry: 'Retry',
   cancel: 'Cancel',
   done: 'Done',

@@ -14,6 +14,7 @@ import {
 } from '../../components/thermal/ScaleBar';
 import {SimulatedBanner} from '../../components/thermal/SimulatedBanner';
 import {IconKey} from '../../components/viewfinder/keys/Key';
+import {strings as viewfinderStrings} from '../../components/viewfinder/strings';
 import type {ThermalImage} from '../../core/model/image';
 import {isSimulated} from '../../core/model/image';
 import {describeOutOfRange} from '../../core/thermal/figures';
@@ -63,6 +64,7 @@ export const MeasuredPicture: FC<MeasuredPictureProps> = ({
         <View style={size}>
           <StoredPicture
             path={view === 'photo' ? image.visualJpgPath : image.thermalPngPath}
+            advice={view === 'thermal' ? viewfinderStrings.redraw : undefined}
           />
           <Markers
             marks={marksOf(image)}

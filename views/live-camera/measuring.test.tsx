@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {Cover} from '../../components/Cover';
 import {storageFull} from '../../core/errors';
 import {createLocationSource} from '../../core/model/location';
 import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
@@ -198,4 +199,16 @@ test("Android's location prompt does not cost the camera its connection", async 
   await outside(() => answer(false));
   await setAppState('active');
   expect(camera.connects).toHaveLength(1);
+});
+
+test('the second half of a double tap does not reach the shutter, however fast the save', async () => {
+  await startLive();
+  await pass(1000);
+  const covers = () => screen.UNSAFE_queryAllByType(Cover).length;
+  expect(covers()).toBe(0);
+  await shoot(1);
+  expect(button('Shutter')).toBeEnabled();
+  expect(covers()).toBeGreaterThan(0);
+  await pass(400);
+  expect(covers()).toBe(0);
 });

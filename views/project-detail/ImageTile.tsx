@@ -1,7 +1,6 @@
-import at from 'lodash-es/at';
-import inRange from 'lodash-es/inRange';
 import type {FC} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
+import type {ViewStyle} from 'react-native';
 import {StoredPicture} from '../../components/StoredPicture';
 import {strings} from '../../components/strings';
 import {PictureLabel} from '../../components/thermal/PictureLabel';
@@ -26,13 +25,15 @@ interface ImageTileProps {
 const TALLEST = 3 / 4;
 
 /** The labels take a left corner: the lower one, unless it holds more of the finding. */
-const hasLabelsBelow = (image: ThermalImage): boolean => {
-  const onLeft = at(placesOf(image), 'spot', 'max').filter(
-    place => place!.x < 0.6,
-  );
+const layoutOf = (image: ThermalImage): ViewStyle => {
+  const {spot, max} = placesOf(image);
   const countIn = (from: number, to: number) =>
-    onLeft.filter(place => inRange(place!.y, from, to)).length;
-  return countIn(0.6, 1) <= countIn(0, 0.4);
+    [spot!, max!].filter(({x, y}) => x < 0.6 && y >= from && y <= to).length;
+  return {
+    aspectRatio: Math.max(image.gridWidth / image.gridHeight, TALLEST),
+    justifyContent:
+      countIn(0.6, 1) > countIn(0, 0.4) ? 'flex-start' : 'flex-end',
+  };
 };
 
 /** The whole picture, with its time above it. */
@@ -66,12 +67,7 @@ export const ImageTile: FC<ImageTileProps> = ({image, left}) => {
       <PictureLabel style={[styles.small, styles.time]}>
         {joinParts(`${image.number}`, time)}
       </PictureLabel>
-      <View
-        style={[
-          styles.picture,
-          {aspectRatio: Math.max(image.gridWidth / image.gridHeight, TALLEST)},
-          hasLabelsBelow(image) && styles.labelsBelow,
-        ]}>
+      <View testID="tile-picture" style={[styles.picture, layoutOf(image)]}>
         <StoredPicture path={shownPath(image)} />
         <View style={styles.labels}>
           {isSimulated(image) && <SimulatedBanner />}
@@ -96,7 +92,6 @@ const styles = StyleSheet.create({
   pressed: {opacity: 0.7},
   time: {backgroundColor: CHROME.ground},
   picture: {width: '100%', flexGrow: 1},
-  labelsBelow: {justifyContent: 'flex-end'},
   labels: {alignItems: 'flex-start', padding: 4, gap: 2},
   small: {fontSize: 12, maxWidth: '100%', paddingVertical: 2},
 });
