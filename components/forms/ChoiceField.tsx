@@ -2,7 +2,7 @@ import {useField} from 'formik';
 import {memo} from 'react';
 import type {FC} from 'react';
 import type {Option} from '../Segments';
-import {Choices} from './Choices';
+import {Chips} from './Chips';
 import {FieldFrame} from './FieldFrame';
 
 interface ChoiceFieldProps {
@@ -12,13 +12,13 @@ interface ChoiceFieldProps {
 }
 
 /** Chips are slow to render, and a keystroke renders every field of its form. */
-const SteadyChoices = memo(Choices<string | boolean>);
+const SteadyChips = memo(Chips<string | boolean>);
 
 export const ChoiceField: FC<ChoiceFieldProps> = ({name, label, options}) => {
   const [{value}, , {setValue}] = useField<string | boolean>(name);
   return (
     <FieldFrame label={label}>
-      <SteadyChoices options={options} value={value} onChange={setValue} />
+      <SteadyChips options={options} value={value} onChange={setValue} />
     </FieldFrame>
   );
 };

@@ -16,7 +16,7 @@ import type {Unit} from '../../core/thermal/units';
 import {useRoles} from '../../helpers/theme';
 import {Action} from '../Action';
 import {strings} from '../strings';
-import {Choices} from './Choices';
+import {Chips} from './Chips';
 import {NumberField} from './NumberField';
 
 const PRESETS = EMISSIVITY_PRESETS.map(([material, value]) => ({
@@ -42,7 +42,7 @@ const EmissivityHelp: FC<{name: string; unit: Unit}> = ({name, unit}) => {
         onPress={() => setChoosing(!choosing)}
       />
       {choosing && (
-        <Choices
+        <Chips
           options={PRESETS}
           onChange={preset => {
             setChoosing(false);

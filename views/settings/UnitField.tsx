@@ -1,7 +1,7 @@
 import {useFormikContext} from 'formik';
 import mapValues from 'lodash-es/mapValues';
 import type {FC} from 'react';
-import {Choices} from '../../components/forms/Choices';
+import {Chips} from '../../components/forms/Chips';
 import {FieldFrame} from '../../components/forms/FieldFrame';
 import {Muted} from '../../components/Muted';
 import type {Preferences} from '../../core/model/preferences';
@@ -35,7 +35,7 @@ export const UnitField: FC = () => {
 
   return (
     <FieldFrame label={strings.unit}>
-      <Choices options={OPTIONS} value={values.unit} onChange={change} />
+      <Chips options={OPTIONS} value={values.unit} onChange={change} />
       <Muted>{strings.unitHint}</Muted>
     </FieldFrame>
   );

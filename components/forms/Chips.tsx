@@ -4,21 +4,21 @@ import {Chip} from 'react-native-paper';
 import {RADIUS, useRoles} from '../../helpers/theme';
 import type {Option} from '../Segments';
 
-interface ChoicesProps<Value> {
+interface ChipsProps<Value> {
   options: Option<Value>[];
   value?: Value;
   onChange: (value: Value) => void;
 }
 
 /** One chip for each option, with a tick on the chosen one. */
-export const Choices = <Value,>({
+export const Chips = <Value,>({
   options,
   value,
   onChange,
-}: ChoicesProps<Value>): ReactNode => {
+}: ChipsProps<Value>): ReactNode => {
   const {chosen, raised, text} = useRoles();
   return (
-    <View style={styles.choices}>
+    <View style={styles.chips}>
       {options.map(option => (
         <Chip
           key={option.label}
@@ -39,7 +39,7 @@ export const Choices = <Value,>({
 };
 
 const styles = StyleSheet.create({
-  choices: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingTop: 4},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, paddingTop: 4},
   chip: {borderRadius: RADIUS, maxWidth: '100%'},
   text: {marginVertical: 14, minWidth: 20},
 });
