@@ -47,7 +47,10 @@ export const StoredPicture: FC<StoredPictureProps> = ({path, advice}) => {
         />
       )}
       {shown?.uri === null && (
-        <ChromeText caption numberOfLines={3} style={styles.lost}>
+        <ChromeText
+          caption
+          numberOfLines={3}
+          style={[styles.lost, advice !== undefined && styles.advice]}>
           {advice ? `${LOST}. ${advice}` : LOST}
         </ChromeText>
       )}
@@ -66,4 +69,5 @@ const styles = StyleSheet.create({
   },
   // Above the middle, where a marker usually lies.
   lost: {textAlign: 'center', marginBottom: '35%'},
+  advice: {paddingHorizontal: 16, marginBottom: '70%'},
 });
