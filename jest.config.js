@@ -1,14 +1,14 @@
-/** Packages that ship untranspiled or as ES modules only. */
-const TRANSPILED = [
-  '(jest-)?react-native[^/]*',
-  '@react-native[^/]*',
-  '@shopify',
-  '@gorhom',
+/** Packages that ship as TypeScript or as ES modules, and need no Babel plugin here. */
+const BY_ESBUILD = [
   '@reduxjs',
   'immer',
   'lodash-es',
+  'react-native-(paper|reanimated|svg)',
   'react-redux',
 ];
+
+/** Packages with Flow types or worklets. */
+const BY_BABEL = ['(jest-)?react-native[^/]*', '@react-native[^/]*', '@gorhom'];
 
 const STAND_INS = '<rootDir>/hosts/web/standIns';
 
@@ -16,11 +16,16 @@ const STAND_INS = '<rootDir>/hosts/web/standIns';
 const COMMAND_TESTS = 'hosts/node/replay(?!Options)\\w*\\.test\\.ts$';
 
 const common = {
+  transform: {
+    [`node_modules/(${BY_ESBUILD.join('|')})/.*\\.[jt]sx?$`]: '<rootDir>/testing/esbuildTransform.js',
+    '\\.[jt]sx?$': 'babel-jest',
+  },
   transformIgnorePatterns: [
-    `node_modules/(?!(${TRANSPILED.join('|')})/)`,
+    `node_modules/(?!(${[...BY_ESBUILD, ...BY_BABEL].join('|')})/)`,
     // Jest loads these itself, and Babel cannot transform its own plugin while loading it.
     'react-native-worklets/plugin/',
     'serialRunner',
+    'esbuildTransform',
   ],
   setupFiles: ['<rootDir>/testing/seed.ts'],
   // A global is slow to reach in Jest's sandbox, and pixel loops reach for this one.
@@ -55,7 +60,6 @@ module.exports = {
       testMatch: ['<rootDir>/**/*.test.tsx'],
       setupFiles: [
         ...common.setupFiles,
-        '<rootDir>/testing/screens/canvasKit.js',
         '<rootDir>/testing/screens/mocks.js',
       ],
       moduleNameMapper: {
@@ -64,6 +68,7 @@ module.exports = {
         '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src/index.ts',
       },
       transform: {
+        ...common.transform,
         '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
       },
     },

@@ -1,6 +1,12 @@
 require('react-native-gesture-handler/jestSetup');
-require('@shopify/react-native-skia/jestSetup');
 
+// React takes a stack trace for each element, and Jest's are 100 calls deep.
+Error.stackTraceLimit = 8;
+
+// Screens take only the view from here. They draw with their host's Skia.
+jest.mock('@shopify/react-native-skia', () => ({
+  SkiaPictureView: require('react-native').View,
+}));
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );

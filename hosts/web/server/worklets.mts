@@ -10,7 +10,11 @@ export const worklets: Plugin = {
   enforce: 'pre',
   transform: {
     filter: {
-      id: /\.[jt]sx?$/,
+      id: {
+        include: /\.[jt]sx?$/,
+        // Most of a build's time. In a browser, only those who call them need it.
+        exclude: /node_modules.(react-native-reanimated|@shopify)/,
+      },
       code: /['"]worklet['"]|react-native-(reanimated|gesture-handler)/,
     },
     handler: async (source, filename) => {
