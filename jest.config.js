@@ -17,7 +17,8 @@ const COMMAND_TESTS = 'hosts/node/replay(?!Options)\\w*\\.test\\.ts$';
 
 const common = {
   transform: {
-    [`node_modules/(${BY_ESBUILD.join('|')})/.*\\.[jt]sx?$`]: '<rootDir>/testing/esbuildTransform.js',
+    [`node_modules/(${BY_ESBUILD.join('|')})/.*\\.[jt]sx?$`]:
+      '<rootDir>/testing/esbuildTransform.js',
     '\\.[jt]sx?$': 'babel-jest',
   },
   transformIgnorePatterns: [
@@ -58,10 +59,7 @@ module.exports = {
       preset: '@react-native/jest-preset',
       resolver: 'react-native-worklets/jest/resolver.js',
       testMatch: ['<rootDir>/**/*.test.tsx'],
-      setupFiles: [
-        ...common.setupFiles,
-        '<rootDir>/testing/screens/mocks.js',
-      ],
+      setupFiles: [...common.setupFiles, '<rootDir>/testing/screens/mocks.js'],
       moduleNameMapper: {
         '^react-native-navigation$': `${STAND_INS}/navigation.ts`,
         '^@react-native-menu/menu$': `${STAND_INS}/menu.tsx`,

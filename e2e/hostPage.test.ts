@@ -44,7 +44,7 @@ describeNeeding(['chromium'], "the web host's page", () => {
       expect(await countVisit(page)).toEqual([visit, visit, visit]);
       await page.close();
       page = second;
-      await heading(page, 'Level 1: appear');
+      await heading(page, 'Level 1:');
     }
   });
 
@@ -80,7 +80,7 @@ describeNeeding(['chromium'], "the web host's page", () => {
       };
     }`);
     await page.reload();
-    await heading(page, 'Level 1: appear');
+    await heading(page, 'Level 1:');
     for (let spell = 0; spell < 3; spell++) {
       const before = await page.evaluate('window.listings');
       await page.clock.fastForward('05:00');
@@ -93,16 +93,16 @@ describeNeeding(['chromium'], "the web host's page", () => {
     const {page} = await rig.open();
     await press(page, 'Push');
     await press(page, 'Push');
-    await heading(page, 'Level 3: appear');
+    await heading(page, 'Level 3:');
     expect(await page.getByRole('heading').count()).toBe(1);
     expect(await page.getByText('Level 1').isHidden()).toBe(true);
     await page.keyboard.press('Tab');
     expect(await page.locator('[aria-hidden=true] :focus').count()).toBe(0);
 
     await page.goBack();
-    await heading(page, 'Level 2: appear disappear appear');
+    await heading(page, 'Level 2: disappear appear');
     await press(page, 'Pop');
-    await heading(page, 'Level 1: appear disappear appear');
+    await heading(page, 'Level 1: disappear appear');
     await page.waitForFunction('!history.state');
     await page.goBack();
     expect(page.url()).toBe('about:blank');
@@ -117,10 +117,10 @@ describeNeeding(['chromium'], "the web host's page", () => {
     await page.goBack();
     await page.getByText('Sure?').waitFor({state: 'detached'});
     await page.waitForFunction('history.state.depth === 1');
-    await heading(page, 'Level 2: appear');
+    await heading(page, 'Level 2:');
 
     await page.goBack();
-    await heading(page, 'Level 2: appear RNN.hardwareBackButton');
+    await heading(page, 'Level 2: RNN.hardwareBackButton');
   });
 
   test('on a desktop, the menu opens inside the phone-wide column', async () => {
@@ -134,6 +134,6 @@ describeNeeding(['chromium'], "the web host's page", () => {
     expect(x).toBeGreaterThan(700);
     expect(x + width).toBeLessThanOrEqual(column.x + column.width);
     await item.click();
-    await heading(page, 'Level 1: appear archived');
+    await heading(page, 'Level 1: archived');
   });
 });

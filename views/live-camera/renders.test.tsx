@@ -49,6 +49,7 @@ test('a frame renders the picture, its markers and the figures, and nothing else
     'MarkedPicture',
     'Markers',
     'PictureLabel',
+    'PointLabels',
     'Readouts',
     'ScaleBar',
     'ScaleEnd',

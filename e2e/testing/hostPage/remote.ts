@@ -52,7 +52,6 @@ export const remoteHost = async page => {
     readPart: async (...args) =>
       Uint8Array.from(await call('readPart', ...args)),
     sizeOf: file => call('sizeOf', file),
-    move: (from, to) => call('move', from, to),
     remove: file => call('remove', file),
     list: async folder => Array.from(await call('list', folder)),
     uriFor: file => call('uriFor', file),
