@@ -1,3 +1,4 @@
+import {closeSync, openSync, readSync} from 'node:fs';
 import {open, readFile, readdir, rm, stat} from 'node:fs/promises';
 import path from 'node:path';
 import {pathToFileURL} from 'node:url';
@@ -38,12 +39,15 @@ export const createFiles = (root: string): Files => {
     create: stored => writing(() => createWriter(locate(stored))),
     read: stored =>
       unlessMissing(readFile(locate(stored)).then(wholeBytes), null),
+    // Three waits on Node's threads would take longer than the read itself.
     readPart: async (stored, position, length) => {
-      const handle = await open(locate(stored));
-      const {buffer, bytesRead} = await handle
-        .read(new Uint8Array(length), 0, length, position)
-        .finally(() => handle.close());
-      return buffer.subarray(0, bytesRead);
+      const file = openSync(locate(stored), 'r');
+      try {
+        const bytes = new Uint8Array(length);
+        return bytes.subarray(0, readSync(file, bytes, 0, length, position));
+      } finally {
+        closeSync(file);
+      }
     },
     sizeOf: stored =>
       unlessMissing(
