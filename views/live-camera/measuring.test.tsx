@@ -65,7 +65,10 @@ test('Cancel puts the radiometry back', async () => {
 });
 
 test('the spot reads the pixel that it is dragged to, and is stored there', async () => {
-  const points = [{x: 0.1, y: 0.9, celsius: 80}];
+  const points = [
+    {x: 0.1, y: 0.9, celsius: 80},
+    {x: 0.9, y: 0.1, celsius: 90},
+  ];
   const {images} = await startLive({script: {scene: {points}}});
   await touchPicture([150, 200], [100, 300], [30, 360]);
   await pass(150);
