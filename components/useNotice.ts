@@ -6,6 +6,8 @@ import {noticeDismissed, selectNotice} from '../store/notice';
 
 const NEWS_MS = 2500;
 const READING_MS = 1000;
+/** News that was up for less than this was never drawn. */
+const GLIMPSE_MS = 30;
 
 /**
  * The notice that this screen should show. News goes by itself. A problem stays
@@ -26,7 +28,7 @@ export const useNotice = (): {notice: Notice | null; dismiss(): void} => {
     return () => {
       clearTimeout(timer);
       // A problem that there was no time to read goes on to the next screen.
-      if (!notice.problem || Date.now() - shownAt > READING_MS) {
+      if (Date.now() - shownAt > (notice.problem ? READING_MS : GLIMPSE_MS)) {
         dismiss();
       }
     };
