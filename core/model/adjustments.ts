@@ -28,9 +28,11 @@ const CHOSEN = {
 
 export type Adjustment = keyof typeof CHOSEN;
 
+export const differencesOf = (one: Rendition, other: Rendition): Adjustment[] =>
+  (Object.keys(CHOSEN) as Adjustment[]).filter(
+    name => !isEqual(CHOSEN[name](one), CHOSEN[name](other)),
+  );
+
 /** What differs from the image as it was captured. */
 export const adjustmentsOf = (image: ThermalImage): Adjustment[] =>
-  (Object.keys(CHOSEN) as Adjustment[]).filter(
-    name =>
-      !isEqual(CHOSEN[name](image), CHOSEN[name](capturedRendition(image))),
-  );
+  differencesOf(image, capturedRendition(image));

@@ -58,8 +58,9 @@ export interface ThermalImage extends Rendition, Annotation {
   /** The evidence, which is never rewritten. */
   radiometricPath: string;
   gridNotes: GridNotes;
-  /** Both are null while the image is as it was captured. */
+  /** Null while the image is measured and drawn as it was captured. */
   adjustedAt: string | null;
+  /** Null while it has its captured pictures too. */
   asCaptured: Rendition | null;
 }
 

@@ -1,5 +1,6 @@
 import pick from 'lodash-es/pick';
 import {AppError} from '../errors';
+import {differencesOf} from '../model/adjustments';
 import {annotationSchema} from '../model/annotationSchema';
 import {checked} from '../model/checked';
 import type {Limits} from '../model/edition';
@@ -127,9 +128,14 @@ export class ImageStore {
         return image;
       }
       const captured = pick(capturedRendition(image), RENDITION_FIELDS);
+      const rendition = adjustment?.rendition ?? captured;
+      // A lost picture that is drawn again is no adjustment.
+      const isLike = (other: Rendition) =>
+        differencesOf(rendition, other).length === 0;
+      const changedAt = isLike(image) ? image.adjustedAt : timestamp();
       const change = {
-        ...(adjustment?.rendition ?? captured),
-        adjustedAt: adjustment && timestamp(),
+        ...rendition,
+        adjustedAt: isLike(captured) ? null : changedAt,
         asCaptured: adjustment && captured,
       };
       await query(

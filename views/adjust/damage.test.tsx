@@ -51,6 +51,7 @@ test('a lost picture says so, and Save with no change draws it again', async () 
   expect(host.files.contents.has((await images())[0].thermalPngPath)).toBe(
     true,
   );
+  expect(screen.queryByText('Adjusted')).toBeNull();
 });
 
 test('Adjust says that a lost photo costs MSX', async () => {

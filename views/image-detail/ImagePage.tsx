@@ -20,15 +20,15 @@ import {useNavigator} from '../../helpers/navigation';
 import {useStoreSelector} from '../../store/hooks';
 import {selectUnit} from '../../store/settings';
 import {DeleteImage} from './DeleteImage';
-import type {FindingsHandle} from './Findings';
-import {Findings} from './Findings';
+import type {NotesHandle} from './NotesAndTags';
+import {NotesAndTags} from './NotesAndTags';
 import {MeasuredPicture} from './MeasuredPicture';
 import {strings} from './strings';
 
 export const ImagePage: FC<{image: ThermalImage}> = ({image}) => {
   const {open} = useNavigator();
   const unit = useStoreSelector(selectUnit);
-  const findings = useRef<FindingsHandle>(null);
+  const notes = useRef<NotesHandle>(null);
 
   return (
     <Page
@@ -40,7 +40,7 @@ export const ImagePage: FC<{image: ThermalImage}> = ({image}) => {
               <ChromeText caption>{strings.adjusted}</ChromeText>
             )
           }
-          back={() => findings.current?.leave()}>
+          back={() => notes.current?.leave()}>
           <DeleteImage image={image} />
         </TopBar>
       }>
@@ -58,7 +58,7 @@ export const ImagePage: FC<{image: ThermalImage}> = ({image}) => {
             <Muted>{strings.approximate}</Muted>
           </Group>
         )}
-        <Findings ref={findings} image={image} />
+        <NotesAndTags ref={notes} image={image} />
         <FactList
           title={strings.radiometry}
           facts={radiometryFacts(image, unit)}

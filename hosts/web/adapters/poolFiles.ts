@@ -1,6 +1,6 @@
 import {strFromU8} from 'fflate';
 import {unlessMissing} from './opfs';
-import {isBlank, SLOT_HEADER_BYTES} from './poolSlot';
+import {isUnwritten, SLOT_HEADER_BYTES} from './poolSlot';
 
 /** As op-sqlite and sqlite-wasm name them. */
 const POOL_FOLDER = '.opsqlite-opfs-sahpool';
@@ -46,7 +46,7 @@ export const readPoolFiles = async (
     const file = await (handle as FileSystemFileHandle).getFile();
     const slot = new Uint8Array(await file.arrayBuffer());
     const content = slot.slice(SLOT_HEADER_BYTES);
-    if (!isBlank(content)) {
+    if (!isUnwritten(content)) {
       files[nameOfFileIn(slot, database) ?? `${database}-${handle.name}`] =
         content;
     }

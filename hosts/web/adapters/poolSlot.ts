@@ -17,7 +17,7 @@ interface Slot {
   flush(): void;
 }
 
-export const isBlank = (content: Uint8Array): boolean =>
+export const isUnwritten = (content: Uint8Array): boolean =>
   content.every(byte => byte === 0);
 
 /** To be called before a slot whose header names no file is erased. */
@@ -26,7 +26,7 @@ export const refuseUnlessBlank = (slot: Slot): void => {
     Math.max(slot.getSize() - SLOT_HEADER_BYTES, 0),
   );
   slot.read(content, {at: SLOT_HEADER_BYTES});
-  if (!isBlank(content)) {
+  if (!isUnwritten(content)) {
     throw new Error("the browser's record of its file is damaged");
   }
 };

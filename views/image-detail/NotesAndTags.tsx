@@ -20,18 +20,18 @@ import {useBackGuard, useNavigator} from '../../helpers/navigation';
 import {records} from '../../store/records';
 import {strings} from './strings';
 
-export interface FindingsHandle {
+export interface NotesHandle {
   /** Closes the screen, but asks first if some of what is typed is not stored. */
   leave(): Promise<void>;
 }
 
-interface FindingsProps {
+interface NotesAndTagsProps {
   image: ThermalImage;
-  ref: Ref<FindingsHandle>;
+  ref: Ref<NotesHandle>;
 }
 
 /** The note and the tags, saved as they are typed. A keystroke renders nothing outside this. */
-export const Findings: FC<FindingsProps> = ({
+export const NotesAndTags: FC<NotesAndTagsProps> = ({
   image: {id, notes, tags},
   ref,
 }) => {
