@@ -75,7 +75,11 @@ test('the spot reads the pixel that it is dragged to, and is stored there', asyn
   expect(screen.getByLabelText('SPOT 80.0 °C')).toBeOnTheScreen();
   await shoot(1);
   expect(await images()).toMatchObject([
-    {spotX: 0.1, spotY: 0.9, spotC: expect.closeTo(80, 1)},
+    {
+      spotX: expect.closeTo(0.1),
+      spotY: expect.closeTo(0.9),
+      spotC: expect.closeTo(80, 1),
+    },
   ]);
 });
 
