@@ -19,7 +19,7 @@ export const Markers: FC<MarkersProps> = ({readings, ...props}) => {
   return (
     <View style={[styles.markers, size]}>
       {POINT_NAMES.map(name => {
-        const box = boxOf(marks.points, name);
+        const box = marks.places[name] && boxOf(marks.points, name);
         return (
           box && (
             <BoxOutline

@@ -38,6 +38,11 @@ const MANY = Array.from({length: 31}, (_, index) => `t${index}`).join(', ');
 test.each([
   ['cleared key by key', [...backspacing('fuse, L2'), LONG], 'fuse, L2'],
   ['typed past the limit', typing('fuse, L2', `, ${LONG}`), 'fuse, L2'],
+  [
+    'typed past it word by word',
+    typing('fuse, L2', `, ${'hot lug '.repeat(11)}`),
+    'fuse, L2',
+  ],
   ['lengthened past the limit', typing('fuse, L2', LONG), 'fuse, L2'],
   ['added to first', typing('fuse, L2', `, hot, ${LONG}`), 'fuse, L2, hot'],
   ['replaced by too many', ['', MANY, `${MANY}, more`], 'fuse, L2'],

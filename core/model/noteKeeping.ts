@@ -28,8 +28,10 @@ const isAccepted = (field: Partial<Annotation>): boolean =>
 
 export const keepTyped = (before: Keeping, typed: Annotation): Keeping => {
   const fallback = {...before.fallback};
-  // A tag that this keystroke touched is not finished.
-  const finishedTags = intersection(before.kept.tags, typed.tags);
+  // A tag that this keystroke touched is not finished, nor one that gained a space.
+  const finishedTags = isEqual(typed, before.typed)
+    ? []
+    : intersection(before.kept.tags, typed.tags);
   if (difference(finishedTags, fallback.tags).length > 0) {
     fallback.tags = finishedTags;
   }

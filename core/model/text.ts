@@ -29,6 +29,7 @@ export const isLoneLetter = (word: string): boolean =>
 const SHORT_NUMBER = /^[-+]?\d{1,3}$/;
 /** Four digits may be any part of a serial or a phone number. */
 const STARTS_WITH_SHORT_NUMBER = /^\d{1,3}(?!\d)/;
+const ENDS_WITH_SHORT_NUMBER = /(^|\D)\d{1,3}$/;
 /** Leading zeros do not count: "04" is 4. */
 const ENDS_INSIDE_NUMBER = /([1-9]|\d\.)0*$/;
 
@@ -38,7 +39,7 @@ export const isLabel = (word: string): boolean =>
 
 /**
  * A word may be part of a longer one, but 27 is not in "2027". Among other
- * words, nor is it in "27.5", and the A of "Panel A" is not that of "Panel".
+ * words, nor is it in "27.5", F1 is not in "F12", and the A of "Panel A" is not that of "Panel".
  */
 const standsAt = (
   folded: string,
@@ -51,10 +52,12 @@ const standsAt = (
   if (isLoneLetter(word) && isAmongOthers) {
     return !isLetter(folded[place - 1]) && !isLetter(after[0]);
   }
-  const goesOn = isAmongOthers ? /^\.?\d/ : /^\d/;
+  const [mustEnd, goesOn] = isAmongOthers
+    ? [ENDS_WITH_SHORT_NUMBER, /^\.?\d/]
+    : [SHORT_NUMBER, /^\d/];
   return !(
     (STARTS_WITH_SHORT_NUMBER.test(word) && ENDS_INSIDE_NUMBER.test(before)) ||
-    (SHORT_NUMBER.test(word) && goesOn.test(after))
+    (mustEnd.test(word) && goesOn.test(after))
   );
 };
 

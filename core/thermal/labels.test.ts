@@ -73,6 +73,19 @@ test('two points on neighbouring wires both have a label', () => {
   }
 });
 
+test('so has REF beside SPOT’s box, at the picture’s edge', () => {
+  const spot = {
+    reads: 'hottest',
+    left: 147 / 225,
+    right: 191 / 225,
+    top: 128 / 300,
+    bottom: 172 / 300,
+  };
+  const places = {spot: at(165, 150), reference: at(214, 150)};
+  const marks = {places, points: {spot, reference: places.reference}};
+  expect(Object.keys(placeLabels(marks, SIZES, PICTURE))).toHaveLength(2);
+});
+
 test('a live label ignores an extreme that hops about, and gives way to one that stays', () => {
   const cornersFor = createSteadyLabels(SIZES, PICTURE);
   const still = {max: at(5, 5), spot: at(110, 150), reference: at(110, 250)};

@@ -11,6 +11,7 @@ export type LabelSizes = Partial<Record<MarkerName, Size>>;
 
 interface Outline {
   name: MarkerName;
+  pixel: Area;
   /** Its box, or else its pixel. */
   area: Area;
   /** What its shape takes up around its pixel. */
@@ -72,6 +73,7 @@ const outlinesOf = (
     const {reach} = MARKER_SHAPES[name];
     return {
       name,
+      pixel: around(at),
       shape: around(at, box ? reach * FOUND_SCALE : reach),
       area: box
         ? {
@@ -92,17 +94,20 @@ const doubtOf = (label: Area, own: Outline, outlines: Outline[]): number => {
   const middle = around(centreOf(label));
   const toEdge = gap(label, own.area);
   const toMiddle = gap(middle, own.area);
+  const leadOver = (other: Area) =>
+    Math.min(gap(label, other) - toEdge, gap(middle, other) - toMiddle);
   let doubt = 0;
   for (const other of outlines) {
     if (overlap(label, other.shape)) {
       return Infinity;
     }
     if (other !== own) {
-      const lead = Math.min(
-        gap(label, other.area) - toEdge,
-        gap(middle, other.area) - toMiddle,
-      );
-      if (lead < 0 && gap(own.area, other.area) > PLAIN_LEAD) {
+      const lead = leadOver(other.area);
+      if (
+        lead < 0 &&
+        leadOver(other.pixel) < 0 &&
+        gap(own.area, other.pixel) > PLAIN_LEAD
+      ) {
         return Infinity;
       }
       doubt += Math.max(PLAIN_LEAD - lead, 0);

@@ -5,12 +5,19 @@ import {boxAround, moveBox} from '../thermal/boxes';
 import type {Choices} from '../thermal/choices';
 import type {Point, Size} from '../thermal/grid';
 import {CENTRE} from '../thermal/grid';
-import type {BoxRead, PointName, Probe, ProbeKind} from '../thermal/points';
+import type {
+  Box,
+  BoxRead,
+  PointName,
+  Probe,
+  ProbeKind,
+} from '../thermal/points';
 import {isBox} from '../thermal/points';
 import type {Analysis} from './analyse';
 
 /** In dp: 7 mm. */
 export const FINGER = 44;
+export const NARROWEST_BOX = 8;
 /** In dp: 2.5 mm, and a little beyond SPOT's ring. */
 export const PEAK_REACH = 16;
 
@@ -31,7 +38,7 @@ export class Aiming {
   picture: Size = {width: 300, height: 400};
 
   private lastSelected: PointName = 'spot';
-  /** The user has asked for one pixel, so SPOT may be dragged right up to a peak. */
+  /** The user has just asked for one pixel, so SPOT may be dragged about beside a peak. */
   private wantsPixel = false;
 
   constructor(private readonly viewfinder: Viewfinder) {}
@@ -72,11 +79,11 @@ export class Aiming {
     const {probe, selected} = this;
     const place = this.placeOf(selected);
     if (kind === 'pixel') {
-      this.wantsPixel ||= selected === 'spot';
+      this.wantsPixel = selected === 'spot';
       this.put(place);
     } else {
       this.put(
-        isBox(probe) ? {...probe, reads: kind} : this.fingerBox(place, kind),
+        isBox(probe) ? {...probe, reads: kind} : this.newBox(place, kind),
       );
     }
   }
@@ -97,17 +104,22 @@ export class Aiming {
   }
 
   tap(place: Point): void {
-    this.wantsPixel &&= this.selected !== 'spot';
-    if (!this.takePeakNear(place)) {
+    const peak = this.peakNear(place);
+    this.wantsPixel = false;
+    if (peak) {
+      this.put(peak);
+    } else {
       this.moveTo(place);
     }
   }
 
   /** After a drag of one pixel that was aimed at `place`. */
   letGo(place: Point): void {
-    if (!this.wantsPixel) {
-      this.takePeakNear(place);
+    const peak = this.peakNear(place);
+    if (peak && !this.wantsPixel) {
+      this.put(peak);
     }
+    this.wantsPixel &&= peak !== null;
   }
 
   /** In dp. */
@@ -121,19 +133,27 @@ export class Aiming {
     return {width: dp / this.picture.width, height: dp / this.picture.height};
   }
 
-  private takePeakNear(place: Point): boolean {
+  /** The box with which SPOT would read MIN or MAX, if one of them is there. */
+  private peakNear(place: Point): Box | null {
     const distanceTo = ({name}: {name: 'min' | 'max'}) =>
       this.distance(this.placeOf(name), place);
     const peak = minBy(PEAKS, distanceTo)!;
-    const isTaken = this.selected === 'spot' && distanceTo(peak) <= PEAK_REACH;
-    if (isTaken) {
-      this.put(this.fingerBox(this.placeOf(peak.name), peak.reads));
-    }
-    return isTaken;
+    return this.selected === 'spot' && distanceTo(peak) <= PEAK_REACH
+      ? this.newBox(this.placeOf(peak.name), peak.reads)
+      : null;
   }
 
-  private fingerBox(centre: Point, reads: BoxRead): Probe {
-    return boxAround(centre, this.share(FINGER), reads);
+  /** Finger-sized, but REF's ends halfway to SPOT, or it would read the fault too. */
+  private newBox(centre: Point, reads: BoxRead): Box {
+    const room =
+      this.selected === 'spot'
+        ? FINGER
+        : this.distance(centre, this.placeOf('spot'));
+    return boxAround(
+      centre,
+      this.share(clamp(room, NARROWEST_BOX, FINGER)),
+      reads,
+    );
   }
 
   private placeOf(name: 'min' | 'max' | PointName): Point {

@@ -156,6 +156,55 @@ test.each([
   expect(button(kind)).toBeSelected();
 });
 
+test('a touch that slides from beside the other point’s marker moves the selected one', async () => {
+  await start();
+  await tap('Hottest');
+  await tap('Reference');
+  await touchPicture([132, 205], [138, 220]);
+  expectReadouts('SPOT 60.0 °C', 'REF 31.0 °C');
+  expect(button('REF')).toBeSelected();
+});
+
+test('REF’s new box leaves SPOT’s pixel out', async () => {
+  await start();
+  await tap('Hottest');
+  await tap('Reference');
+  await touchPicture([141, 212]);
+  await tap('Hottest');
+  expectReadouts('SPOT 60.0 °C', 'REF 31.0 °C');
+});
+
+test.each([
+  [
+    'a tap that slips',
+    [
+      [46, 355],
+      [51, 352],
+    ],
+  ],
+  [
+    'a second drag',
+    [
+      [150, 200],
+      [200, 300],
+    ],
+    [
+      [200, 300],
+      [46, 355],
+    ],
+  ],
+])(
+  'after Pixel was chosen elsewhere, %s still reads the peak',
+  async (_, ...touches) => {
+    await start();
+    await tap('Pixel');
+    for (const places of touches) {
+      await touchPicture(...places);
+    }
+    expect(button('Hottest')).toBeSelected();
+  },
+);
+
 test('REF is never drawn to a peak', async () => {
   await start();
   await tap('Reference');

@@ -3,7 +3,8 @@ import {useContext} from 'react';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Point, Size} from '../../../core/thermal/grid';
-import type {Places} from '../../../core/thermal/markers';
+import type {MarkerName, Marks} from '../../../core/thermal/markers';
+import {boxOf} from '../../../core/thermal/markers';
 import type {Loupe} from '../../../core/thermal/painter';
 import {isBox} from '../../../core/thermal/points';
 import {CHROME} from '../../../helpers/theme';
@@ -31,13 +32,26 @@ const loupeFor = (at: Point, {width}: Size): Loupe => ({
   zoom: LOUPE_ZOOM,
 });
 
-const outside = ({window}: Loupe, size: Size, places: Places): Places =>
-  pickBy(
-    places,
-    ({x, y}) =>
-      y * size.height > LOUPE_SIDE ||
-      Math.abs(x * size.width - window.x - LOUPE_SIDE / 2) > LOUPE_SIDE / 2,
-  );
+/** Leaves out the markers and boxes that would lie over the loupe. */
+const outside = (
+  {window}: Loupe,
+  size: Size,
+  {places, points}: Marks,
+): Marks => ({
+  points,
+  places: pickBy(places, ({x, y}, name) => {
+    const {left, top, right} = boxOf(points, name as MarkerName) ?? {
+      left: x,
+      top: y,
+      right: x,
+    };
+    return (
+      top * size.height > window.height ||
+      left * size.width > window.x + window.width ||
+      right * size.width < window.x
+    );
+  }),
+});
 
 /** The picture with its markers, and while one pixel is dragged, what lies under it. */
 export const MarkedPicture: FC<{size: Size}> = ({size}) => {
@@ -52,7 +66,9 @@ export const MarkedPicture: FC<{size: Size}> = ({size}) => {
     <>
       <Drawing size={size} loupe={loupe} />
       <Markers
-        marks={{places: loupe ? outside(loupe, size, places) : places, points}}
+        marks={
+          loupe ? outside(loupe, size, {places, points}) : {places, points}
+        }
         readings={loupe ? null : readings}
         unit={unit}
         size={size}

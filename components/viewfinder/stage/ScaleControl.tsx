@@ -6,6 +6,7 @@ import {scaleQuantities} from '../../../core/thermal/fixedScale';
 import type {TemperatureRange} from '../../../core/thermal/range';
 import {endsOf} from '../../../core/thermal/stops';
 import {formatDegrees, unitSign} from '../../../core/thermal/units';
+import {SHAKE} from '../../../helpers/theme';
 import {useStoreSelector} from '../../../store/hooks';
 import {selectUnit} from '../../../store/settings';
 import {ChromeText} from '../../ChromeText';
@@ -70,7 +71,7 @@ const FixedScale: FC<ScaleProps> = ({onEdit}) => {
     const pan = Gesture.Pan()
       .withTestId('scale')
       .runOnJS(true)
-      .minDistance(4)
+      .minDistance(SHAKE)
       .onBegin(({y}) => created.begin(y))
       .onUpdate(({y}) => created.move(y));
     return [created, pan];

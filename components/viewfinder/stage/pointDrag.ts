@@ -6,13 +6,12 @@ import type {Point} from '../../../core/thermal/grid';
 import type {Box, PointName, Probe} from '../../../core/thermal/points';
 import {isBox} from '../../../core/thermal/points';
 import type {Aiming} from '../../../core/workspace/aiming';
+import {NARROWEST_BOX} from '../../../core/workspace/aiming';
 import type {Viewfinder} from '../../../core/workspace/viewfinder';
-import {TOUCH} from '../../../helpers/theme';
+import {SHAKE, TOUCH} from '../../../helpers/theme';
 
 // In dp.
-const SHAKE = 10;
-const NARROWEST_BOX = 8;
-/** The selected point is picked up from further away than the other. */
+/** The other point is picked up only by its middle, as its neighbour may be the target. */
 const SELECTED_REACH = TOUCH / 2;
 const OTHER_REACH = 14;
 
@@ -53,8 +52,9 @@ export class PointDrag {
     const {aiming, start} = this;
     const {name, from, handle, corner} = this.held;
     this.hasTravelled ||= aiming.distance(start, touch) >= SHAKE;
-    // One pixel can be nudged by less.
-    if (!this.hasTravelled && (isBox(from) || name !== aiming.selected)) {
+    // The selected pixel, once picked up, can be moved by less.
+    const isNudged = handle === from && name === aiming.selected;
+    if (!this.hasTravelled && !isNudged) {
       return;
     }
     if (name !== aiming.selected) {
@@ -112,6 +112,8 @@ export class PointDrag {
     if (distanceOf(nearest) < reach) {
       return nearest;
     }
-    return isBox(from) && contains(from, start) ? whole : undefined;
+    return corners.length > 0 && contains(from as Box, start)
+      ? whole
+      : undefined;
   }
 }
