@@ -10,11 +10,11 @@ import {
 } from './zipRecords';
 
 /**
- * The most that is summed between two writes or reads: a few milliseconds on
+ * The most that is summed between two writes or reads: some 20 ms on
  * Hermes. Each waits on the host, which gives the screen its turn. A timer would
  * do that too, but timers stall while an app or a tab is in the background.
  */
-export const SLICE_BYTES = 256 * 1024;
+export const SLICE_BYTES = 1024 * 1024;
 
 export type AppendToEntry = (bytes: Uint8Array) => Promise<void>;
 
@@ -42,7 +42,13 @@ export class ZipWriter {
     if (!/^[ -~]+$/.test(name)) {
       throw new Error(`A name in the ZIP must be ASCII: "${name}"`);
     }
-    const entry = {name, modified: dosTime(modified), sizeBytes: 0, crc32: 0, offset: this.length};
+    const entry = {
+      name,
+      modified: dosTime(modified),
+      sizeBytes: 0,
+      crc32: 0,
+      offset: this.length,
+    };
     await this.append(new Uint8Array(localHeaderLength(name)));
     await produce(async bytes => {
       for (let at = 0; at < bytes.length; at += SLICE_BYTES) {

@@ -97,6 +97,6 @@ test('a live label ignores an extreme that hops about, and gives way to one that
     ...still,
     min: at(first.spot.x + 30, first.spot.y + 15),
   });
-  const later = Array.from({length: 10}, () => cornersFor(inTheWay));
+  const later = Array.from({length: 15}, () => cornersFor(inTheWay));
   expect(later.at(-1).spot).not.toEqual(first.spot);
 });

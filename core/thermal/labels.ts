@@ -168,8 +168,9 @@ export const placeLabels = (
   return corners;
 };
 
-/** About a second. In an even scene MIN and MAX land anywhere, for a frame each. */
-const FRAMES_TO_WAIT = 8;
+/** In an even scene MIN and MAX land anywhere, for a frame each. This is over a second. */
+const FRAMES_A_CHECK = 3;
+const CHECKS_TO_WAIT = 4;
 
 /**
  * For a live picture whose points, labels and size stay as they are. Labels hold
@@ -179,22 +180,26 @@ export const createSteadyLabels = (
   sizes: LabelSizes,
   picture: Size,
 ): ((marks: Marks) => Places) => {
-  let corners: Places = {};
-  let patience = 0;
-  return marks => {
-    const outlines = outlinesOf(marks, picture);
-    const isPlain = outlines.every(own => {
-      const [size, corner] = [sizes[own.name], corners[own.name]];
+  let corners: Places | undefined;
+  let frames = 0;
+  let failedChecks = 0;
+  const arePlain = (placed: Places, outlines: Outline[]) =>
+    outlines.every(own => {
+      const [size, corner] = [sizes[own.name], placed[own.name]];
       return (
         !size ||
         (corner && doubtOf(areaAt(corner, size), own, outlines) < Infinity)
       );
     });
-    if (!isPlain && patience-- === 0) {
-      corners = placeLabels(marks, sizes, picture);
+  return marks => {
+    if (corners && ++frames % FRAMES_A_CHECK === 0) {
+      failedChecks = arePlain(corners, outlinesOf(marks, picture))
+        ? 0
+        : failedChecks + 1;
     }
-    if (isPlain || patience < 0) {
-      patience = FRAMES_TO_WAIT;
+    if (!corners || failedChecks > CHECKS_TO_WAIT) {
+      corners = placeLabels(marks, sizes, picture);
+      failedChecks = 0;
     }
     return corners;
   };

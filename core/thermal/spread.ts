@@ -38,8 +38,8 @@ const weigh = (bins: Uint32Array): number[] => {
 /** Pushes crowded stops apart, as far up as down. The ends stay. */
 const spaceOut = (stops: number[]): number[] => {
   const last = SCALE_PARTS;
-  const up = [...stops];
-  const down = [...stops];
+  const up = stops.slice();
+  const down = stops.slice();
   for (let i = 1; i < last; i += 1) {
     const room = (last - i) * NARROWEST_PART_C;
     const above = Math.max(up[i], up[i - 1] + NARROWEST_PART_C);
@@ -60,5 +60,7 @@ export const spreadStops = (grid: Grid, ends: TemperatureRange): ScaleStops => {
     return [lowC, highC];
   }
   const weights = weigh(histogram(grid, ends, BINS));
-  return spaceOut([lowC, ...quantiles(weights, ends, INNER_FRACTIONS), highC]);
+  return spaceOut(
+    [lowC].concat(quantiles(weights, ends, INNER_FRACTIONS), highC),
+  );
 };

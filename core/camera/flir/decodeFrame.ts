@@ -1,6 +1,5 @@
 import clamp from 'lodash-es/clamp';
 import mapValues from 'lodash-es/mapValues';
-import pickBy from 'lodash-es/pickBy';
 import round from 'lodash-es/round';
 import type {Base64} from '../../base64';
 import {assertComplete, readSegments} from '../../radiometric/jpeg';
@@ -78,10 +77,10 @@ export const decodeFrame = (
   return {
     grid: {width, height, codes: new Uint16Array(grid.buffer)},
     quality,
-    exactRange: pickBy(
-      {lowC: toCelsius(exactFrom), highC: toCelsius(exactTo)},
-      Number.isFinite,
-    ),
+    exactRange: {
+      ...(exactFrom > CODE_COLD && {lowC: toCelsius(exactFrom)}),
+      ...(exactTo < CODE_OVERFLOW && {highC: toCelsius(exactTo)}),
+    },
     photoJpeg,
     photoAvailable: frame.photoAvailable && !photoBroken,
     photoBroken,
