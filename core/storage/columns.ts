@@ -67,7 +67,10 @@ export const recordOf = <Fields>(columns: Columns<Fields>): Column<Fields> =>
       ),
   );
 
-export const json = <Value>(column: Column<Value>, laterFields?: Partial<Value>): Column<Value> => ({
+export const json = <Value>(
+  column: Column<Value>,
+  laterFields?: Partial<Value>,
+): Column<Value> => ({
   ...column,
   json: true,
   laterFields,

@@ -29,8 +29,13 @@ export const toImages = (rows: SqlRow[]): ProjectImages => {
   return result;
 };
 
-export const selectImages = (query: Query, projectId: string): Promise<SqlRow[]> =>
-  query('SELECT * FROM images WHERE projectId = ? ORDER BY sequence', [projectId]);
+export const selectImages = (
+  query: Query,
+  projectId: string,
+): Promise<SqlRow[]> =>
+  query('SELECT * FROM images WHERE projectId = ? ORDER BY sequence', [
+    projectId,
+  ]);
 
 export const readImages = async (
   query: Query,

@@ -33,9 +33,9 @@ const connect = async (storage: Storage): Promise<Database> => {
   try {
     const database = (opened = new Database(await storage.openDatabase()));
     await drawingOnReserve(storage.files, async () => {
- await prepareSchema(database);
- await numberOldImages(database);
-});
+      await prepareSchema(database);
+      await numberOldImages(database);
+    });
     return database;
   } catch (error) {
     await opened?.close().catch(() => {});

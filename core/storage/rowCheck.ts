@@ -23,7 +23,10 @@ export const passesRowCheck = (row: SqlRow): boolean =>
   row.rowCheck === checkOf(row, parseInt(String(row.rowCheck), 10));
 
 /** Vouches for an image's row as it now stands. */
-export const writeRowCheck = async (query: Query, id: string): Promise<void> => {
+export const writeRowCheck = async (
+  query: Query,
+  id: string,
+): Promise<void> => {
   const [row] = await query('SELECT * FROM images WHERE id = ?', [id]);
   await query('UPDATE images SET rowCheck = ? WHERE id = ?', [
     checkOf(row),

@@ -10,7 +10,10 @@ export interface ReadRow<Fields> {
   unreadable: (keyof Fields)[];
 }
 
-const decode = ({json, laterFields}: Column<unknown>, stored: SqlValue): unknown => {
+const decode = (
+  {json, laterFields}: Column<unknown>,
+  stored: SqlValue,
+): unknown => {
   if (!json || typeof stored !== 'string') {
     return stored;
   }
