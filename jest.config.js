@@ -25,7 +25,7 @@ const common = {
     `node_modules/(?!(${[...BY_ESBUILD, ...BY_BABEL].join('|')})/)`,
     // Jest loads these itself, and Babel cannot transform its own plugin while loading it.
     'react-native-worklets/plugin/',
-    'serialRunner',
+    'browserRunner',
     'esbuildTransform',
   ],
   setupFiles: ['<rootDir>/testing/seed.ts'],
@@ -73,7 +73,7 @@ module.exports = {
     {
       ...common,
       displayName: 'e2e',
-      runner: '<rootDir>/e2e/testing/serialRunner.js',
+      runner: '<rootDir>/e2e/testing/browserRunner.js',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/e2e/**/*.test.ts'],
     },
