@@ -11,8 +11,8 @@ import type {Viewfinder} from '../../../core/workspace/viewfinder';
 import {SHAKE, TOUCH} from '../../../helpers/theme';
 
 // In dp.
-/** The other point is picked up only by its middle, as its neighbour may be the target. */
 const SELECTED_REACH = TOUCH / 2;
+/** The other point is picked up only by its middle, as its neighbour may be the target. */
 const OTHER_REACH = 14;
 
 /** What a finger has picked up: a point, or a corner of its box. */
@@ -99,21 +99,19 @@ export class PointDrag {
       from,
       handle: isBox(from) ? centreOf(from) : from,
     };
-    const corners =
-      isBox(from) && name === aiming.selected
-        ? CORNERS.map(corner => ({
-            ...whole,
-            corner,
-            handle: {x: from[corner[0]], y: from[corner[1]]},
-          }))
-        : [];
+    const selectedBox = isBox(from) && name === aiming.selected ? from : null;
+    const corners = selectedBox
+      ? CORNERS.map(corner => ({
+          ...whole,
+          corner,
+          handle: {x: selectedBox[corner[0]], y: selectedBox[corner[1]]},
+        }))
+      : [];
     const distanceOf = ({handle}: Held) => aiming.distance(handle, start);
     const nearest = minBy([whole, ...corners], distanceOf)!;
     if (distanceOf(nearest) < reach) {
       return nearest;
     }
-    return corners.length > 0 && contains(from as Box, start)
-      ? whole
-      : undefined;
+    return selectedBox && contains(selectedBox, start) ? whole : undefined;
   }
 }
