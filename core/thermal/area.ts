@@ -1,7 +1,7 @@
 import type {Grid, Point, Size} from './grid';
 import {cellAt} from './grid';
 
-/** A rectangle on a grid. Each side is 0–1 from the grid's left or top. */
+/** A rectangle, from the left and top: 0–1 on a grid, or in a picture's own units. */
 export interface Area {
   left: number;
   top: number;
@@ -56,3 +56,26 @@ export const cutOut = (grid: Grid, {x, y, width, height}: Block): Grid => {
   }
   return {width, height, codes};
 };
+
+export const around = ({x, y}: Point, reach = 0): Area => ({
+  left: x - reach,
+  top: y - reach,
+  right: x + reach,
+  bottom: y + reach,
+});
+
+export const areaAt = ({x, y}: Point, {width, height}: Size): Area => ({
+  left: x,
+  top: y,
+  right: x + width,
+  bottom: y + height,
+});
+
+export const gap = (a: Area, b: Area): number =>
+  Math.hypot(
+    Math.max(a.left - b.right, b.left - a.right, 0),
+    Math.max(a.top - b.bottom, b.top - a.bottom, 0),
+  );
+
+export const overlap = (a: Area, b: Area): boolean =>
+  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;

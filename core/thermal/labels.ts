@@ -1,22 +1,14 @@
 // Where the labels of markers go. All sizes are in the units of the picture.
 import clamp from 'lodash-es/clamp';
 import type {Area} from './area';
-import {centreOf} from './area';
+import {areaAt, around, centreOf, gap, overlap} from './area';
 import type {Point, Size} from './grid';
 import type {MarkerName, Marks, Places} from './markers';
-import {boxOf, FOUND_SCALE, MARKER_SHAPES, OVERHANG} from './markers';
-import {POINT_NAMES} from './points';
+import {OVERHANG} from './markers';
+import type {Outline} from './outlines';
+import {outlinesOf} from './outlines';
 
 export type LabelSizes = Partial<Record<MarkerName, Size>>;
-
-interface Outline {
-  name: MarkerName;
-  pixel: Area;
-  /** Its box, or else its pixel. */
-  area: Area;
-  /** What its shape takes up around its pixel. */
-  shape: Area;
-}
 
 /** Where a label may lie from its marker, in the order of preference. */
 const DIRECTIONS = [1, 1.5].flatMap(far =>
@@ -37,54 +29,6 @@ const DIRECTIONS = [1, 1.5].flatMap(far =>
 /** A label is plainly its marker's once it is this much further from any other. */
 const PLAIN_LEAD = 8;
 const BOX_EDGE = 6;
-/** Earlier ones choose their places first. */
-const BY_IMPORTANCE = [...POINT_NAMES, 'max', 'min'] as const;
-
-const around = ({x, y}: Point, reach = 0): Area => ({
-  left: x - reach,
-  top: y - reach,
-  right: x + reach,
-  bottom: y + reach,
-});
-
-const areaAt = ({x, y}: Point, {width, height}: Size): Area => ({
-  left: x,
-  top: y,
-  right: x + width,
-  bottom: y + height,
-});
-
-const gap = (a: Area, b: Area): number =>
-  Math.hypot(
-    Math.max(a.left - b.right, b.left - a.right, 0),
-    Math.max(a.top - b.bottom, b.top - a.bottom, 0),
-  );
-
-const overlap = (a: Area, b: Area): boolean =>
-  a.left < b.right && b.left < a.right && a.top < b.bottom && b.top < a.bottom;
-
-const outlinesOf = (
-  {places, points}: Marks,
-  {width, height}: Size,
-): Outline[] =>
-  BY_IMPORTANCE.filter(name => places[name]).map(name => {
-    const box = boxOf(points, name);
-    const at = {x: places[name]!.x * width, y: places[name]!.y * height};
-    const {reach} = MARKER_SHAPES[name];
-    return {
-      name,
-      pixel: around(at),
-      shape: around(at, box ? reach * FOUND_SCALE : reach),
-      area: box
-        ? {
-            left: box.left * width,
-            top: box.top * height,
-            right: box.right * width,
-            bottom: box.bottom * height,
-          }
-        : around(at),
-    };
-  });
 
 /**
  * How far a label is from being plainly its own marker's, by its edge and by its
@@ -139,7 +83,10 @@ const cornersAround = (
   }));
 };
 
-/** The top left corner of each label. One that could only mislead gets none. */
+/**
+ * The top left corner of each label. The most important marker chooses first,
+ * and a label that could only mislead gets none.
+ */
 export const placeLabels = (
   marks: Marks,
   sizes: LabelSizes,

@@ -1,10 +1,11 @@
-import pickBy from 'lodash-es/pickBy';
+import omit from 'lodash-es/omit';
 import {useContext} from 'react';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {areaAt, gap} from '../../../core/thermal/area';
 import type {Point, Size} from '../../../core/thermal/grid';
-import type {MarkerName, Marks} from '../../../core/thermal/markers';
-import {boxOf} from '../../../core/thermal/markers';
+import type {Marks} from '../../../core/thermal/markers';
+import {outlinesOf} from '../../../core/thermal/outlines';
 import type {Loupe} from '../../../core/thermal/painter';
 import {isBox} from '../../../core/thermal/points';
 import {CHROME} from '../../../helpers/theme';
@@ -33,25 +34,13 @@ const loupeFor = (at: Point, {width}: Size): Loupe => ({
 });
 
 /** Leaves out the markers and boxes that would lie over the loupe. */
-const outside = (
-  {window}: Loupe,
-  size: Size,
-  {places, points}: Marks,
-): Marks => ({
-  points,
-  places: pickBy(places, ({x, y}, name) => {
-    const {left, top, right} = boxOf(points, name as MarkerName) ?? {
-      left: x,
-      top: y,
-      right: x,
-    };
-    return (
-      top * size.height > window.height ||
-      left * size.width > window.x + window.width ||
-      right * size.width < window.x
-    );
-  }),
-});
+const outside = ({window}: Loupe, size: Size, marks: Marks): Marks => {
+  const loupeArea = areaAt(window, window);
+  const covering = outlinesOf(marks, size)
+    .filter(({area}) => gap(area, loupeArea) === 0)
+    .map(({name}) => name);
+  return {...marks, places: omit(marks.places, covering)};
+};
 
 /** The picture with its markers, and while one pixel is dragged, what lies under it. */
 export const MarkedPicture: FC<{size: Size}> = ({size}) => {
