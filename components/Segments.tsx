@@ -8,6 +8,10 @@ import {ChromeText} from './ChromeText';
 export interface Option<Value> {
   value: Value;
   label: string;
+  /** Shown after the label, and not spoken. */
+  sign?: string;
+  /** What is spoken for the sign. */
+  hint?: string;
   disabled?: boolean;
 }
 
@@ -36,6 +40,7 @@ export const Segments = <Value extends string>({
           key={option.value}
           role="button"
           aria-label={option.label}
+          accessibilityHint={option.hint}
           aria-selected={chosen}
           disabled={option.disabled}
           rippleColor={CHROME.pressed}
@@ -49,6 +54,7 @@ export const Segments = <Value extends string>({
               option.disabled && styles.disabled,
             ]}>
             {option.label}
+            {option.sign}
           </ChromeText>
         </TouchableRipple>
       );

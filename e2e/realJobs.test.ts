@@ -1,15 +1,11 @@
 // Whole jobs on real captures, each from an empty app to the printed report.
-import {readFileSync, rmSync} from 'node:fs';
-import {pathToFileURL} from 'node:url';
+import {readFileSync} from 'node:fs';
 import {gunzipSync} from 'node:zlib';
 import mean from 'lodash-es/mean';
-import {outputOf, scratchFolder} from '../core/export/testing/exports';
-import {describeNeeding, ROOT, SHARED} from '../testing/needs';
-import {inspectorAt, isInFullView, replayFolder} from './testing/inspector';
-import {setUpRig} from './testing/rig';
-import {startWeb} from './testing/server';
-
-const NEEDS = ['../shared', 'chromium', 'pdftotext', 'unzip'];
+import {outputOf} from '../core/export/testing/exports';
+import {describeNeeding, SHARED} from '../testing/needs';
+import {isInFullView} from './testing/inspector';
+import {NEEDS, setUpJob} from './testing/job';
 
 /** The reference radiometry, as an inspector would type it in °C. */
 const RADIOMETRY = {
@@ -24,32 +20,6 @@ const expectedOf = name =>
   JSON.parse(readFileSync(`${SHARED}/reference/expected.json`, 'utf8')).files[
     `${name}.jpg`
   ].override;
-
-const setUpJob = captures => {
-  let folder;
-  const scratch = scratchFolder();
-  const rig = setUpRig(() =>
-    startWeb(['--replay', (folder = replayFolder(captures))]),
-  );
-  afterAll(() => rmSync(folder, {recursive: true}));
-
-  return async options => {
-    const visit = await rig.open(options);
-    const printReport = async ({name, entries}, filter = async () => {}) => {
-      const viewer = await visit.context.newPage();
-      const address = pathToFileURL(
-        scratch.put('index.html', entries['viewer/index.html']),
-      ).href;
-      await viewer.goto(address);
-      visit.requests.splice(visit.requests.indexOf(address), 1);
-      await filter(viewer);
-      const pdf = `${ROOT}/e2e/screenshots/${name.replace('.zip', '.pdf')}`;
-      await viewer.pdf({path: pdf});
-      return outputOf('pdftotext', pdf, '-').replace(/\s+/g, ' ');
-    };
-    return {...visit, user: inspectorAt(visit.page), printReport};
-  };
-};
 
 describeNeeding(NEEDS, 'an electrical inspection in °C', () => {
   const captures = [
@@ -80,9 +50,8 @@ describeNeeding(NEEDS, 'an electrical inspection in °C', () => {
     await user.shoot(1);
     await user.read(`MAX ${expectedOf(captures[1]).maxC.toFixed(1)} °C`);
     await user.touch(await user.beside('max', 0, 7));
-    await user.tap('Reference');
+    await user.tap('REF');
     await user.touch(await user.beside('max', 4, -50));
-    await user.tap('Hottest');
     await screenshot('electrical-boxes');
     await user.shoot(2);
     await user.shoot(3);
@@ -240,11 +209,9 @@ describeNeeding(
         await user.read('MAX 63.7 °F');
         await user.touch(await user.onPicture(0.43, 0.62));
         await user.tap('Hottest');
-        await user.resizeBox('spot', [0.38, 0.57], [0.48, 0.66]);
-        await user.tap('Reference');
-        await user.touch(await user.onPicture(0.53, 0.44));
+        await user.tap('REF');
         await user.tap('Average');
-        await user.resizeBox('reference', [0.46, 0.38], [0.6, 0.51]);
+        await user.touch(await user.onPicture(0.53, 0.44));
         await shoot('live');
         await user.shoot(1);
         await user.tap('Last image, 1/5');
@@ -294,7 +261,7 @@ describeNeeding(NEEDS, 'a finding corrected afterwards', () => {
     await user.createProject({'Project name': 'Panel A', Emissivity: '0.65'});
     await user.tap('Capture');
     await user.read('MAX 111.3 °C');
-    await user.tap('Reference');
+    await user.tap('REF');
     await page.mouse.click(...(await user.onPicture(0.21, 0.71)));
     await user.shoot(1);
 

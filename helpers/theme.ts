@@ -23,7 +23,7 @@ export const CHROME = {
 /** The smallest side of anything that can be tapped, in gloves. */
 export const TOUCH = 48;
 /** An unsteady finger that slips less than this has still tapped. */
-export const SHAKE = 10;
+export const SHAKE = 7;
 export const GUTTER = 16;
 export const RADIUS = 4;
 /** The most that text may grow where it shares the screen with a picture. */

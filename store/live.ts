@@ -5,7 +5,7 @@ import type {Choices} from '../core/thermal/choices';
 /** The state of the live screen. It lasts until the user leaves the project. */
 export interface LiveState {
   /** What was chosen when the screen last closed. */
-  keptChoices: Omit<Choices, 'radiometry'> | null;
+  lastChoices: Omit<Choices, 'radiometry'> | null;
   gps: boolean;
   simulated: boolean;
   /** A system prompt of the app's own is showing. */
@@ -16,7 +16,7 @@ export interface LiveState {
 }
 
 const initialState: LiveState = {
-  keptChoices: null,
+  lastChoices: null,
   gps: false,
   simulated: false,
   prompting: false,

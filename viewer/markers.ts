@@ -1,34 +1,24 @@
 import type {Area} from '../core/thermal/area';
 import type {Point, Size} from '../core/thermal/grid';
-import type {MarkerName} from '../core/thermal/markers';
+import type {MarkerName, MarkerShape} from '../core/thermal/markers';
 import {MARKER_RADIUS, MARKER_SHAPES} from '../core/thermal/markers';
 import {svg} from './dom';
 
 /** Edged in black, to show on any colour. */
-const edged = (
-  d: string,
-  line: Record<string, string>,
-  scale = 1,
-): SVGElement[] => [
-  svg('path', {d, stroke: '#000', 'stroke-width': 2 + 2 / scale}),
+const edged = (d: string, line: Record<string, string>): SVGElement[] => [
+  svg('path', {d, stroke: '#000', 'stroke-width': 4}),
   svg('path', {d, ...line}),
 ];
 
 export const marker = (
   name: MarkerName,
-  {x, y}: Point,
-  scale = 1,
-): SVGElement => {
-  const {path, colour} = MARKER_SHAPES[name];
-  return svg(
+  {x, y, path, colour}: Point & MarkerShape,
+): SVGElement =>
+  svg(
     'g',
-    {
-      class: `marker ${name}`,
-      transform: `translate(${x} ${y}) scale(${scale})`,
-    },
-    ...edged(path, {stroke: colour}, scale),
+    {class: `marker ${name}`, transform: `translate(${x} ${y})`},
+    ...edged(path, {stroke: colour}),
   );
-};
 
 export const boxOutline = (
   name: MarkerName,
@@ -56,5 +46,9 @@ export const markerKey = (name: MarkerName, isBox: boolean): SVGElement =>
     {viewBox: `0 0 ${KEY_SIDE} ${KEY_SIDE}`, 'aria-hidden': 'true'},
     isBox
       ? boxOutline(name, KEY_BOX, {width: KEY_SIDE, height: KEY_SIDE})
-      : marker(name, {x: MARKER_RADIUS, y: MARKER_RADIUS}),
+      : marker(name, {
+          x: MARKER_RADIUS,
+          y: MARKER_RADIUS,
+          ...MARKER_SHAPES[name],
+        }),
   );

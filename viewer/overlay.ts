@@ -75,8 +75,8 @@ export const overlay = (
       return box !== null && boxOutline(name, box, size);
     }),
     ...figures,
-    ...markedPixels(marks).map(({name, x, y, scale}) =>
-      marker(name, {x: x * size.width, y: y * size.height}, scale),
+    ...markedPixels(marks).map(({name, x, y, ...shape}) =>
+      marker(name, {x: x * size.width, y: y * size.height, ...shape}),
     ),
   );
   layer.style.font = LABEL_FONT;

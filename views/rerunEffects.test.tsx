@@ -31,7 +31,7 @@ test('the live screen keeps its camera, its choices and its picture, and leaks n
   const {skia, live} = countingSkia(await loadSkia());
   const {camera} = await startLive({skia});
   const disconnect = jest.spyOn(camera, 'disconnect');
-  await tap('Reference');
+  await tap('REF');
 
   await rerunEffects();
   await pass(500);

@@ -1,51 +1,60 @@
 import {memo} from 'react';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
+import type {ViewStyle} from 'react-native';
+import type {Area} from '../../core/thermal/area';
+import {sizeOf} from '../../core/thermal/area';
 import {CORNERS} from '../../core/thermal/boxes';
+import type {Size} from '../../core/thermal/grid';
 import {MARKER_SHAPES} from '../../core/thermal/markers';
+import {areaOn, gripOf, handleOf} from '../../core/thermal/outlines';
 import type {Box, PointName} from '../../core/thermal/points';
 import {CHROME} from '../../helpers/theme';
 
 interface BoxOutlineProps {
   name: PointName;
   box: Box;
-  /** Shows the corners by which a finger resizes it. */
+  /** Of the picture. */
+  size: Size;
+  /** Shows the handles by which a finger resizes it. */
   isSelected: boolean;
 }
 
-const HANDLE = 10;
+const placedAt = (area: Area): ViewStyle => ({
+  position: 'absolute',
+  left: area.left,
+  top: area.top,
+  ...sizeOf(area),
+});
 
-const percent = (fraction: number) => `${fraction * 100}%` as const;
-
-const Outline: FC<BoxOutlineProps> = ({name, box, isSelected}) => {
+const Outline: FC<BoxOutlineProps> = ({name, box, size, isSelected}) => {
   const {colour, isDashed} = MARKER_SHAPES[name];
-  const place = {
-    left: percent(box.left),
-    top: percent(box.top),
-    width: percent(box.right - box.left),
-    height: percent(box.bottom - box.top),
-  };
+  const area = areaOn(box, size);
   return (
-    <View testID={`box-${name}`} style={[styles.box, place]}>
-      <View style={styles.edge} />
-      <View
-        style={[styles.line, {borderColor: colour}, isDashed && styles.dashed]}
-      />
+    <>
+      <View testID={`box-${name}`} style={placedAt(area)}>
+        <View style={styles.edge} />
+        <View
+          style={[
+            styles.line,
+            {borderColor: colour},
+            isDashed && styles.dashed,
+          ]}
+        />
+      </View>
       {isSelected &&
-        CORNERS.map(([side, end]) => (
+        CORNERS.map(corner => (
           <View
-            key={side + end}
+            key={corner.join()}
+            testID={`handle-${corner.join('-')}`}
             style={[
+              placedAt(handleOf(gripOf(area), corner)),
               styles.handle,
-              {
-                [side]: -HANDLE / 2,
-                [end]: -HANDLE / 2,
-                backgroundColor: colour,
-              },
+              {backgroundColor: colour},
             ]}
           />
         ))}
-    </View>
+    </>
   );
 };
 
@@ -53,7 +62,6 @@ const Outline: FC<BoxOutlineProps> = ({name, box, isSelected}) => {
 export const BoxOutline = memo(Outline);
 
 const styles = StyleSheet.create({
-  box: {position: 'absolute'},
   edge: {
     position: 'absolute',
     inset: -3,
@@ -62,11 +70,5 @@ const styles = StyleSheet.create({
   },
   line: {position: 'absolute', inset: -2, borderWidth: 2},
   dashed: {borderStyle: 'dashed'},
-  handle: {
-    position: 'absolute',
-    width: HANDLE,
-    height: HANDLE,
-    borderWidth: 1,
-    borderColor: CHROME.ground,
-  },
+  handle: {borderWidth: 1, borderColor: CHROME.ground},
 });

@@ -26,13 +26,14 @@ export const Markers: FC<MarkersProps> = ({readings, ...props}) => {
               key={name}
               name={name}
               box={box}
+              size={size}
               isSelected={name === selected}
             />
           )
         );
       })}
       {readings && <PointLabels readings={readings} {...props} />}
-      {markedPixels(marks).map(({name, x, y, scale}) => (
+      {markedPixels(marks).map(({name, x, y, path, colour}) => (
         <View
           key={name}
           testID={`marker-${name}`}
@@ -43,7 +44,7 @@ export const Markers: FC<MarkersProps> = ({readings, ...props}) => {
               top: y * size.height - MARKER_RADIUS,
             },
           ]}>
-          <Marker kind={name} scale={scale} />
+          <Marker path={path} colour={colour} />
         </View>
       ))}
     </View>

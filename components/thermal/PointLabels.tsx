@@ -1,12 +1,12 @@
-import {useMemo} from 'react';
+import {useState} from 'react';
 import type {FC} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, Text} from 'react-native';
 import type {Size} from '../../core/thermal/grid';
 import {createSteadyLabels} from '../../core/thermal/labels';
 import type {Marks} from '../../core/thermal/markers';
 import {MARKER_SHAPES} from '../../core/thermal/markers';
 import type {PointName} from '../../core/thermal/points';
-import {POINT_NAMES} from '../../core/thermal/points';
+import {kindOfProbe, POINT_NAMES} from '../../core/thermal/points';
 import type {Readings} from '../../core/thermal/readings';
 import {
   formatReadingWithUnit,
@@ -18,8 +18,8 @@ import {PictureLabel} from './PictureLabel';
 
 const LINE = 15;
 /** Wide enough for any figure, so that a changing one moves nothing. */
-const BARE: Size = {width: 64, height: LINE + 4};
-const NAMED: Size = {...BARE, height: BARE.height + LINE};
+const LABEL: Size = {width: 76, height: 2 * LINE + 4};
+const SIZES = {spot: LABEL, reference: LABEL};
 
 export interface PointLabelsProps {
   marks: Marks;
@@ -30,7 +30,7 @@ export interface PointLabelsProps {
   selected?: PointName;
 }
 
-/** The points' temperatures, with their names once there are two. */
+/** Each point's name, how it reads, and its temperature. */
 export const PointLabels: FC<PointLabelsProps> = ({
   marks,
   readings,
@@ -38,17 +38,8 @@ export const PointLabels: FC<PointLabelsProps> = ({
   size,
   selected,
 }) => {
-  const {points} = marks;
-  const isNamed = Boolean(points.reference);
-  const cornersFor = useMemo(
-    () =>
-      createSteadyLabels(
-        points.reference ? {spot: NAMED, reference: NAMED} : {spot: BARE},
-        size,
-      ),
-    [points, size],
-  );
-  const corners = cornersFor(marks);
+  const [placeLabels] = useState(createSteadyLabels);
+  const corners = placeLabels(marks, SIZES, size);
   return POINT_NAMES.filter(name => corners[name]).map(name => {
     const {colour} = MARKER_SHAPES[name];
     return (
@@ -60,13 +51,15 @@ export const PointLabels: FC<PointLabelsProps> = ({
         style={[
           styles.label,
           {left: corners[name]!.x, top: corners[name]!.y, color: colour},
-          isNamed &&
-            name === selected && {
-              backgroundColor: colour,
-              color: CHROME.ground,
-            },
+          name === selected && {
+            backgroundColor: colour,
+            color: CHROME.ground,
+          },
         ]}>
-        {isNamed && `${READING_LABELS[name]}\n`}
+        <Text
+          style={
+            styles.name
+          }>{`${READING_LABELS[name]} ${kindOfProbe(marks.points[name]!)}\n`}</Text>
         {formatReadingWithUnit(readings, name, unit)}
       </PictureLabel>
     );
@@ -76,10 +69,11 @@ export const PointLabels: FC<PointLabelsProps> = ({
 const styles = StyleSheet.create({
   label: {
     position: 'absolute',
-    width: BARE.width,
+    width: LABEL.width,
     paddingHorizontal: 0,
     paddingVertical: 2,
     lineHeight: LINE,
     textAlign: 'center',
   },
+  name: {fontSize: 11},
 });

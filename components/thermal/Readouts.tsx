@@ -70,7 +70,9 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     backgroundColor: CHROME.ground,
   },
-  column: {flex: 1, alignItems: 'center'},
-  figure: {fontSize: 22, lineHeight: 28},
+  // As high with REF's smaller figures as without, so that the picture holds still.
+  column: {flex: 1, minHeight: 44, alignItems: 'center'},
+  // No lineHeight: with adjustsFontSizeToFit, iOS can then shrink text that fits.
+  figure: {fontSize: 22},
   narrow: {fontSize: 17},
 });

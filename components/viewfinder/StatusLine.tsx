@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {describeOutOfRange} from '../../core/thermal/figures';
+import {bothReadSamePart} from '../../core/workspace/aiming/parts';
 import {CHROME, RADIUS} from '../../helpers/theme';
 import {useStoreSelector} from '../../store/hooks';
 import {selectUnit} from '../../store/settings';
@@ -10,13 +11,19 @@ import {strings} from '../strings';
 import {RangeNote} from '../thermal/RangeNote';
 import {useNotice} from '../useNotice';
 import {useViewed} from './context';
+import {strings as ownStrings} from './strings';
 
-const OutOfRange: FC = () => {
+const Warning: FC = () => {
   const unit = useStoreSelector(selectUnit);
   const text = useViewed(
     ({readings}) => readings && describeOutOfRange(readings, unit),
   );
-  return <RangeNote text={text} />;
+  const isSamePart = useViewed(
+    ({analysis}) =>
+      analysis &&
+      bothReadSamePart(analysis.subject.grid, analysis.points, analysis.places),
+  );
+  return <RangeNote text={isSamePart ? ownStrings.samePart : text} />;
 };
 
 /** The toast of a screen on which nothing may cover the picture or its keys. */
@@ -39,7 +46,7 @@ export const StatusLine: FC = () => {
           )}
         </View>
       ) : (
-        <OutOfRange />
+        <Warning />
       )}
     </View>
   );

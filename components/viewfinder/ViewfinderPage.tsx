@@ -3,11 +3,11 @@ import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Page} from '../Page';
 import {SimulatedBanner} from '../thermal/SimulatedBanner';
-import {useViewed} from './context';
+import {usePictureSize, useViewed} from './context';
 import {KEY_GAP, KeyGroup} from './keys/Key';
-import {PointKeys, ReferenceKey} from './keys/pointKeys';
+import {PointKeys} from './keys/PointKeys';
 import {RadiometryKey} from './keys/RadiometryKey';
-import {ModeKeys, PaletteKey, ScaleKeys} from './keys/styleKeys';
+import {FitKey, ModeKeys, PaletteKey, ScaleKeys} from './keys/styleKeys';
 import {PaletteSheet} from './sheets/PaletteSheet';
 import type {RadiometryBase} from './sheets/RadiometrySheet';
 import {RadiometrySheet} from './sheets/RadiometrySheet';
@@ -26,7 +26,7 @@ interface ViewfinderPageProps {
   overlay?: ReactNode;
   /** Shown above the keys. */
   notice?: ReactNode;
-  /** The screen's own keys, after those for the radiometry and the reference. */
+  /** The screen's own keys, after Radiometry and Fit. */
   children: ReactNode;
 }
 
@@ -42,6 +42,7 @@ export const ViewfinderPage: FC<ViewfinderPageProps> = ({
 }) => {
   const hasPicture = useViewed(({source}) => source !== null);
   const [sheet, setSheet] = useState<'palette' | 'radiometry' | 'scale'>();
+  const [size, setRoom] = usePictureSize();
   const close = () => setSheet(undefined);
 
   return (
@@ -60,7 +61,7 @@ export const ViewfinderPage: FC<ViewfinderPageProps> = ({
           <View style={styles.keys}>
             {notice}
             <View style={styles.row}>
-              <PointKeys />
+              <PointKeys size={size} />
             </View>
             <View style={styles.row}>
               <PaletteKey onPress={() => setSheet('palette')} />
@@ -70,7 +71,7 @@ export const ViewfinderPage: FC<ViewfinderPageProps> = ({
             <View style={styles.row}>
               <KeyGroup>
                 <RadiometryKey onPress={() => setSheet('radiometry')} />
-                <ReferenceKey />
+                <FitKey />
               </KeyGroup>
               {children}
             </View>
@@ -78,7 +79,12 @@ export const ViewfinderPage: FC<ViewfinderPageProps> = ({
         }>
         {isSimulated && <SimulatedBanner />}
         {hasPicture ? (
-          <Stage onEditScale={() => setSheet('scale')}>{overlay}</Stage>
+          <Stage
+            size={size}
+            onRoom={setRoom}
+            onEditScale={() => setSheet('scale')}>
+            {overlay}
+          </Stage>
         ) : (
           placeholder
         )}

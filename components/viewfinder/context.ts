@@ -1,5 +1,13 @@
-import {createContext, useContext, useSyncExternalStore} from 'react';
+import {
+  createContext,
+  useContext,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+} from 'react';
 import type {Choices} from '../../core/thermal/choices';
+import type {Size} from '../../core/thermal/grid';
+import {fitWithin} from '../../core/thermal/grid';
 import type {ImageMode} from '../../core/thermal/modes';
 import type {Viewfinder} from '../../core/workspace/viewfinder';
 
@@ -20,6 +28,15 @@ export const useViewed = <Part>(
 export const useChoice = <Name extends keyof Choices>(
   name: Name,
 ): Choices[Name] => useViewed(({choices}) => choices[name]);
+
+/** The size of the picture on the screen, and a setter for the room that it fills. */
+export const usePictureSize = (): [Size, (room: Size) => void] => {
+  const [room, setRoom] = useState<Size>({width: 0, height: 0});
+  const ratio = useViewed(({analysis}) =>
+    analysis ? analysis.subject.grid.width / analysis.subject.grid.height : 1,
+  );
+  return [useMemo(() => fitWithin(ratio, room), [ratio, room]), setRoom];
+};
 
 export const useHasPhoto = (): boolean =>
   useViewed(({analysis}) => analysis?.frame.photoAvailable ?? true);

@@ -20,6 +20,11 @@ export const centreOf = ({left, top, right, bottom}: Area): Point => ({
   y: (top + bottom) / 2,
 });
 
+export const sizeOf = ({left, top, right, bottom}: Area): Size => ({
+  width: right - left,
+  height: bottom - top,
+});
+
 const cellsBetween = (from: number, to: number, cells: number) => {
   const first = Math.max(Math.ceil(from * cells - 0.5 - ROUNDING), 0);
   const count = Math.floor(to * cells - 0.5 + ROUNDING) - first + 1;

@@ -1,7 +1,10 @@
 // How a box is made, moved and resized. It always stays whole on its grid.
 import clamp from 'lodash-es/clamp';
+import {centreOf, sizeOf} from './area';
 import type {Point, Size} from './grid';
-import type {Box, BoxRead} from './points';
+import {ontoGrid} from './grid';
+import type {Box, BoxRead, Probe} from './points';
+import {isBox} from './points';
 
 export const CORNERS = [
   ['left', 'top'],
@@ -22,12 +25,13 @@ export const boxAround = ({x, y}: Point, size: Size, reads: BoxRead): Box => {
   return {reads, left, top, right, bottom};
 };
 
-export const moveBox = (box: Box, centre: Point): Box =>
-  boxAround(
-    centre,
-    {width: box.right - box.left, height: box.bottom - box.top},
-    box.reads,
-  );
+export const middleOf = (probe: Probe): Point =>
+  isBox(probe) ? centreOf(probe) : probe;
+
+export const moveProbe = (probe: Probe, middle: Point): Probe =>
+  isBox(probe)
+    ? boxAround(middle, sizeOf(probe), probe.reads)
+    : ontoGrid(middle);
 
 /** The opposite corner stays where it is. */
 export const moveCorner = (

@@ -1,17 +1,14 @@
+import {CENTRE} from './grid';
 import type {ImageMode} from './modes';
 import type {PaletteName} from './palettes';
-import type {Points, Probe} from './points';
-import {FIRST_POINTS} from './points';
+import type {Aim} from './points';
 import type {Radiometry} from './radiometry';
 import {FACTORY_RADIOMETRY} from './radiometry';
 import type {ScaleSetting} from './scale';
 
 /** All that the user decides about how a frame is measured and shown. */
-export interface Choices {
+export interface Choices extends Aim {
   radiometry: Radiometry;
-  points: Points;
-  /** Where the reference was when it was last switched off. */
-  lastReference: Probe | null;
   scale: ScaleSetting;
   palette: PaletteName;
   mode: ImageMode;
@@ -21,7 +18,8 @@ export interface Choices {
 
 export const FIRST_CHOICES: Choices = {
   radiometry: FACTORY_RADIOMETRY,
-  points: FIRST_POINTS,
+  points: {spot: CENTRE},
+  selected: 'spot',
   lastReference: null,
   scale: {mode: 'auto'},
   palette: 'iron',

@@ -1,6 +1,7 @@
-import {blockIn, cutOut} from './area';
+import type {Area} from './area';
+import {blockIn, centreOf, cutOut} from './area';
 import type {Grid, Point} from './grid';
-import {celsiusAt, CENTRE, indexAt, pointAt} from './grid';
+import {cellAt, celsiusAt, CENTRE, pointAt} from './grid';
 import type {Measurement} from './measure';
 import {measure} from './measure';
 import type {BoxRead, PointName, Points, Probe} from './points';
@@ -27,7 +28,11 @@ const ofPixel = (celsius: number, place: Point): Finding => ({
   isPartial: false,
 });
 
-const findingOf = (measured: Measurement, reads: BoxRead): Finding => {
+const findingOf = (
+  measured: Measurement,
+  reads: BoxRead,
+  middle = CENTRE,
+): Finding => {
   switch (reads) {
     case 'hottest':
       return ofPixel(measured.maxC, measured.hottest);
@@ -36,26 +41,35 @@ const findingOf = (measured: Measurement, reads: BoxRead): Finding => {
     case 'average':
       return {
         celsius: measured.avgC,
-        place: CENTRE,
+        place: middle,
         span: {lowC: measured.minC, highC: measured.maxC},
         isPartial: measured.partialAverage,
       };
   }
 };
 
-/** A box is measured as a frame of its own, so the same rules hold for both. */
-const probeGrid = (grid: Grid, probe: Probe): Finding => {
-  if (!isBox(probe)) {
-    return ofPixel(celsiusAt(grid, probe), probe);
-  }
-  const block = blockIn(grid, probe);
-  const found = findingOf(measure(cutOut(grid, block)), probe.reads);
-  const index = indexAt(block, found.place);
-  const row = block.y + Math.floor(index / block.width);
-  const column = block.x + (index % block.width);
-  found.place = pointAt(grid, row * grid.width + column);
-  return found;
+/** An area is measured as a frame of its own, so the same rules hold for both. */
+export const measureArea = (grid: Grid, area: Area): Measurement => {
+  const block = blockIn(grid, area);
+  const toWholeGrid = (place: Point): Point => {
+    const row = block.y + cellAt(place.y, block.height);
+    const column = block.x + cellAt(place.x, block.width);
+    return pointAt(grid, row * grid.width + column);
+  };
+  const measured = measure(cutOut(grid, block));
+  measured.hottest = toWholeGrid(measured.hottest);
+  measured.coldest = toWholeGrid(measured.coldest);
+  return measured;
 };
+
+const probeGrid = (grid: Grid, probe: Probe): Finding =>
+  isBox(probe)
+    ? findingOf(measureArea(grid, probe), probe.reads, centreOf(probe))
+    : ofPixel(celsiusAt(grid, probe), probe);
+
+/** The pixel that a point finds, or the middle of its average. */
+export const placeOn = (grid: Grid, probe: Probe): Point =>
+  probeGrid(grid, probe).place;
 
 export const findingsOf = (
   frame: Measurement & {grid: Grid},

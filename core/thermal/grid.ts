@@ -33,6 +33,12 @@ export const LOWEST_CODE_C = -273;
 
 export const CENTRE: Point = {x: 0.5, y: 0.5};
 
+/** The nearest place that is on the grid. */
+export const ontoGrid = ({x, y}: Point): Point => ({
+  x: Math.min(Math.max(x, 0), 1),
+  y: Math.min(Math.max(y, 0), 1),
+});
+
 export const toExactCode = (celsius: number): number =>
   (celsius - LOWEST_CODE_C) * CODES_PER_DEGREE;
 

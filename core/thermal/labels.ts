@@ -1,12 +1,13 @@
 // Where the labels of markers go. All sizes are in the units of the picture.
 import clamp from 'lodash-es/clamp';
+import memoizeOne from 'memoize-one';
 import type {Area} from './area';
 import {areaAt, around, centreOf, gap, overlap} from './area';
 import type {Point, Size} from './grid';
 import type {MarkerName, Marks, Places} from './markers';
 import {OVERHANG} from './markers';
 import type {Outline} from './outlines';
-import {outlinesOf} from './outlines';
+import {gripOf, handleOf, outlinesOf} from './outlines';
 
 export type LabelSizes = Partial<Record<MarkerName, Size>>;
 
@@ -28,11 +29,12 @@ const DIRECTIONS = [1, 1.5].flatMap(far =>
 
 /** A label is plainly its marker's once it is this much further from any other. */
 const PLAIN_LEAD = 8;
-const BOX_EDGE = 6;
+/** The doubt of a label that lies nearer to another marker, which stands apart. */
+const MISLEADING = 1000;
 
 /**
  * How far a label is from being plainly its own marker's, by its edge and by its
- * middle. Infinity if it hides a marker, or lies nearer to another that stands apart.
+ * middle. Infinity if it hides a marker.
  */
 const doubtOf = (label: Area, own: Outline, outlines: Outline[]): number => {
   const middle = around(centreOf(label));
@@ -52,7 +54,7 @@ const doubtOf = (label: Area, own: Outline, outlines: Outline[]): number => {
         leadOver(other.pixel) < 0 &&
         gap(own.area, other.pixel) > PLAIN_LEAD
       ) {
-        return Infinity;
+        doubt += MISLEADING;
       }
       doubt += Math.max(PLAIN_LEAD - lead, 0);
     }
@@ -66,9 +68,13 @@ const cornersAround = (
   picture: Size,
 ): Point[] => {
   const {x, y} = centreOf(area);
-  const reach = (shape.right - shape.left) / 2;
-  const across = Math.max(area.right - x + BOX_EDGE, reach) + label.width / 2;
-  const down = Math.max(area.bottom - y + BOX_EDGE, reach) + label.height / 2;
+  // A box's label keeps clear of its handles.
+  const {right, bottom} =
+    area.right > area.left
+      ? handleOf(gripOf(area), ['right', 'bottom'])
+      : shape;
+  const across = right - x + label.width / 2;
+  const down = bottom - y + label.height / 2;
   return DIRECTIONS.map(direction => ({
     x: clamp(
       x - label.width / 2 + direction.x * across,
@@ -84,8 +90,8 @@ const cornersAround = (
 };
 
 /**
- * The top left corner of each label. The most important marker chooses first,
- * and a label that could only mislead gets none.
+ * The top left corner of each label. The most important marker chooses first.
+ * MIN and MAX go without a label that would lie nearer to another marker.
  */
 export const placeLabels = (
   marks: Marks,
@@ -97,7 +103,7 @@ export const placeLabels = (
   const corners: Places = {};
   for (const own of outlines.filter(({name}) => sizes[name])) {
     const size = sizes[own.name]!;
-    let leastDoubt = Infinity;
+    let leastDoubt = own.name in marks.points ? Infinity : MISLEADING;
     for (const corner of cornersAround(own, size, picture)) {
       const label = areaAt(corner, size);
       const doubt = placed.some(other => overlap(label, other))
@@ -115,39 +121,12 @@ export const placeLabels = (
   return corners;
 };
 
-/** In an even scene MIN and MAX land anywhere, for a frame each. This is over a second. */
-const FRAMES_A_CHECK = 3;
-const CHECKS_TO_WAIT = 4;
-
 /**
- * For a live picture whose points, labels and size stay as they are. Labels hold
- * still until an extreme has stayed in the way of one.
+ * `placeLabels` for a live picture. Labels move only when the points or the size
+ * do, because in an even scene MIN and MAX land elsewhere in every frame.
  */
-export const createSteadyLabels = (
-  sizes: LabelSizes,
-  picture: Size,
-): ((marks: Marks) => Places) => {
-  let corners: Places | undefined;
-  let frames = 0;
-  let failedChecks = 0;
-  const arePlain = (placed: Places, outlines: Outline[]) =>
-    outlines.every(own => {
-      const [size, corner] = [sizes[own.name], placed[own.name]];
-      return (
-        !size ||
-        (corner && doubtOf(areaAt(corner, size), own, outlines) < Infinity)
-      );
-    });
-  return marks => {
-    if (corners && ++frames % FRAMES_A_CHECK === 0) {
-      failedChecks = arePlain(corners, outlinesOf(marks, picture))
-        ? 0
-        : failedChecks + 1;
-    }
-    if (!corners || failedChecks > CHECKS_TO_WAIT) {
-      corners = placeLabels(marks, sizes, picture);
-      failedChecks = 0;
-    }
-    return corners;
-  };
-};
+export const createSteadyLabels = (): typeof placeLabels =>
+  memoizeOne(
+    placeLabels,
+    (next, last) => next[0].points === last[0].points && next[2] === last[2],
+  );

@@ -61,10 +61,7 @@ export const MARKER_RADIUS = 19;
 /** The room beside a picture, for a marker or a label at its edge. */
 export const OVERHANG = 10;
 
-/** A point's marker is this much smaller inside its box. */
-export const FOUND_SCALE = 0.55;
-
-interface MarkerShape {
+export interface MarkerShape {
   /** An SVG path around 0,0. */
   path: string;
   /** How far it is drawn from its pixel. */
@@ -94,17 +91,21 @@ export const MARKER_SHAPES: Record<MarkerName, MarkerShape> = {
   },
 };
 
-/** In the order of drawing, with the extremes on top. An average has no pixel to mark. */
+/** Small enough to leave the smallest box clear, and to lie inside △ or ▽. */
+const FOUND_IN_BOX = {path: 'M-1 0a1 1 0 1 0 2 0a1 1 0 1 0 -2 0', reach: 6};
+
+export const shapeOf = (points: Points, name: MarkerName): MarkerShape =>
+  boxOf(points, name)
+    ? {...MARKER_SHAPES[name], ...FOUND_IN_BOX}
+    : MARKER_SHAPES[name];
+
+/** In the order of drawing, with the smallest on top. An average has no pixel to mark. */
 export const markedPixels = ({
   places,
   points,
-}: Marks): (Point & {name: MarkerName; scale: number})[] =>
+}: Marks): (Point & MarkerShape & {name: MarkerName})[] =>
   MARKER_NAMES.filter(
     name => places[name] && boxOf(points, name)?.reads !== 'average',
   )
-    .map(name => ({
-      name,
-      ...places[name]!,
-      scale: boxOf(points, name) ? FOUND_SCALE : 1,
-    }))
-    .reverse();
+    .map(name => ({name, ...places[name]!, ...shapeOf(points, name)}))
+    .sort((a, b) => b.reach - a.reach);

@@ -1,6 +1,5 @@
 import type {Area} from './area';
 import type {Point} from './grid';
-import {CENTRE} from './grid';
 
 /**
  * The points that the user may put on a picture. Readings, markers, columns and
@@ -27,7 +26,31 @@ export type ProbeKind = (typeof PROBE_KINDS)[number];
 export const kindOfProbe = (probe: Probe): ProbeKind =>
   isBox(probe) ? probe.reads : 'pixel';
 
+export type Extreme = 'hottest' | 'coldest';
+
+export const isExtreme = (kind: ProbeKind): kind is Extreme =>
+  kind === 'hottest' || kind === 'coldest';
+
 /** The spot is always there, and any other point once the user adds it. */
 export type Points = {spot: Probe} & Partial<Record<PointName, Probe>>;
 
-export const FIRST_POINTS: Points = {spot: CENTRE};
+/** All that taps, drags and the points' keys change. */
+export interface Aim {
+  points: Points;
+  /** The point that a tap or a key acts on. It is always one of `points`. */
+  selected: PointName;
+  /** Where the reference was when it was last switched off. */
+  lastReference: Probe | null;
+}
+
+export const selectedProbe = ({points, selected}: Aim): Probe =>
+  points[selected]!;
+
+export const withProbe = (
+  aim: Aim,
+  probe: Probe,
+  name = aim.selected,
+): Aim => ({
+  ...aim,
+  points: {...aim.points, [name]: probe},
+});

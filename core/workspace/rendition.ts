@@ -43,6 +43,7 @@ export const toRendition = (
 export const choicesOf = (rendition: Rendition): Choices => ({
   radiometry: radiometryOf(rendition),
   points: pointsOf(rendition),
+  selected: 'spot',
   lastReference: null,
   scale:
     rendition.scaleMode === 'fix'
@@ -58,7 +59,7 @@ export const givesRendition = (
 ): boolean => {
   const grid = gridSizeOf(rendition);
   const effectOf = ({scale, points, ...rest}: Choices) => ({
-    ...omit(rest, 'lastReference'),
+    ...omit(rest, 'selected', 'lastReference'),
     scale: omit(scale, 'lastFixed'),
     pixels: mapValues(points, probe => turnProbe(grid, probe!, 0)),
   });

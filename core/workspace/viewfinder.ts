@@ -2,13 +2,14 @@ import EventEmitter from 'eventemitter3';
 import mapValues from 'lodash-es/mapValues';
 import type {Choices} from '../thermal/choices';
 import {bulkOf, fixAt} from '../thermal/fixedScale';
+import type {Size} from '../thermal/grid';
 import type {TemperatureRange} from '../thermal/range';
 import type {Readings} from '../thermal/readings';
 import type {ScaleMode} from '../thermal/scale';
 import {autoEnds} from '../thermal/scale';
 import {turnProbe} from '../thermal/turns';
 import type {Unit} from '../thermal/units';
-import {Aiming} from './aiming';
+import type {Scene} from './aiming/scene';
 import type {Analyse, Analysis, Source} from './analyse';
 
 /**
@@ -22,7 +23,6 @@ export class Viewfinder {
   /** Nothing could be drawn, or the screen has lost its graphics context. */
   isPictureLost = false;
   source: Source | null = null;
-  readonly aiming: Aiming = new Aiming(this);
 
   private readonly events = new EventEmitter<'change'>();
 
@@ -41,6 +41,22 @@ export class Viewfinder {
     return this.isCurrent && !this.isPictureLost && this.analysis
       ? this.analysis.readings
       : null;
+  }
+
+  /** What there is to aim at, on a picture of that size. */
+  sceneAt(size: Size): Scene | null {
+    if (!this.analysis || size.width === 0) {
+      return null;
+    }
+    const {subject, places} = this.analysis;
+    return {
+      grid: subject.grid,
+      size,
+      peaks: [
+        {...places.max!, reads: 'hottest'},
+        {...places.min!, reads: 'coldest'},
+      ],
+    };
   }
 
   show(source: Source | null, isCurrent = true): void {

@@ -30,7 +30,7 @@ test('readings follow at once, Save stores them, and the image can go back', asy
   const {images, captured} = await openAdjust();
   await correctEmissivity();
   expect(screen.getByLabelText('SPOT 60.0 °C')).toBeOnTheScreen();
-  await tap('Reference');
+  await tap('REF');
   await tap('Turn');
   await tap('Save');
   expect(await screen.findByText('Emissivity at capture')).toBeOnTheScreen();

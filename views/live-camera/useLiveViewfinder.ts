@@ -4,6 +4,7 @@ import {useWriteBehind} from '../../components/forms/useWriteBehind';
 import type {Project} from '../../core/model/project';
 import {radiometryInForce} from '../../core/model/project';
 import {FIRST_CHOICES} from '../../core/thermal/choices';
+import {withoutReference} from '../../core/workspace/aiming/keys';
 import {createAnalyser} from '../../core/workspace/analyse';
 import {Viewfinder} from '../../core/workspace/viewfinder';
 import {
@@ -17,21 +18,22 @@ import {selectLimits, selectPreferences} from '../../store/settings';
 
 /**
  * A viewfinder on the camera's frames. The radiometry is the project's own, and
- * is stored with it; the other choices are kept until the project is left.
+ * is stored with it; the other choices last until the project is left.
  */
 export const useLiveViewfinder = (project: Project): Viewfinder => {
   const {host, session} = useServices();
   const dispatch = useStoreDispatch();
   const {range} = useStoreSelector(selectLimits);
   const {defaultPalette} = useStoreSelector(selectPreferences);
-  const kept = useStoreSelector(state => selectLive(state).keptChoices);
+  const lastChoices = useStoreSelector(state => selectLive(state).lastChoices);
+  const savedId = useStoreSelector(state => selectLive(state).savedId);
   const [storeRadiometry] = records.useSetLiveRadiometryMutation();
   const [viewfinder] = useState(
     () =>
       new Viewfinder(createAnalyser(host.skia, range), range, {
         ...FIRST_CHOICES,
         palette: defaultPalette,
-        ...kept,
+        ...lastChoices,
         radiometry: radiometryInForce(project),
       }),
   );
@@ -58,10 +60,20 @@ export const useLiveViewfinder = (project: Project): Viewfinder => {
     return session.subscribe(showFrame);
   }, [session, viewfinder]);
 
+  // An effect, since the screen may have been left and opened again during the save.
+  useEffect(() => {
+    if (savedId) {
+      viewfinder.choose(withoutReference(viewfinder.choices));
+    }
+  }, [savedId, viewfinder]);
+
   useEffect(
     () => () => {
       dispatch(
-        liveChanged({keptChoices: omit(viewfinder.choices, 'radiometry')}),
+        liveChanged({
+          lastChoices: omit(viewfinder.choices, 'radiometry'),
+          savedId: null,
+        }),
       );
     },
     [dispatch, viewfinder],

@@ -3,14 +3,14 @@ import {
   fireGestureHandler,
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
-import {PEAK_REACH} from '../../core/workspace/aiming';
+import {OVERHANG} from '../../core/thermal/markers';
 import {outside, pass} from './app';
 
 /** A finger through these places of a picture of 300 × 400. One place is a tap. */
 export const touchPicture = (...places) => {
   const events = places.map(([x, y]) => ({
-    x: x + PEAK_REACH,
-    y: y + PEAK_REACH,
+    x: x + OVERHANG,
+    y: y + OVERHANG,
   }));
   const gesture = getByGestureTestId(events.length > 1 ? 'drag' : 'tap');
   return outside(() =>

@@ -16,7 +16,7 @@ import {
   useViewfinder,
 } from '../context';
 import {strings} from '../strings';
-import {Key} from './Key';
+import {IconKey, Key} from './Key';
 
 export const PaletteKey: FC<{onPress: () => void}> = ({onPress}) => {
   const palette = useChoice('palette');
@@ -65,6 +65,19 @@ export const ScaleKeys: FC<{onEdit: () => void}> = ({onEdit}) => {
           ? onEdit()
           : viewfinder.setScaleMode(mode, unit)
       }
+    />
+  );
+};
+
+export const FitKey: FC = () => {
+  const viewfinder = useViewfinder();
+  const unit = useStoreSelector(selectUnit);
+  return (
+    <IconKey
+      icon="arrow-collapse-vertical"
+      caption={strings.fit}
+      disabled={useShownMode() === 'visual'}
+      onPress={() => viewfinder.fit(unit)}
     />
   );
 };

@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {areaAt, gap} from '../../../core/thermal/area';
 import type {Point, Size} from '../../../core/thermal/grid';
 import type {Marks} from '../../../core/thermal/markers';
+import {MARKER_SHAPES} from '../../../core/thermal/markers';
 import {outlinesOf} from '../../../core/thermal/outlines';
 import type {Loupe} from '../../../core/thermal/painter';
 import {isBox} from '../../../core/thermal/points';
@@ -13,7 +14,7 @@ import {useStoreSelector} from '../../../store/hooks';
 import {selectUnit} from '../../../store/settings';
 import {Marker} from '../../thermal/Marker';
 import {Markers} from '../../thermal/Markers';
-import {useChoice, useViewed, useViewfinder} from '../context';
+import {useChoice, useViewed} from '../context';
 import {strings} from '../strings';
 import {Drawing} from './Drawing';
 import {IsDragging} from './PointGestures';
@@ -44,8 +45,9 @@ const outside = ({window}: Loupe, size: Size, marks: Marks): Marks => {
 
 /** The picture with its markers, and while one pixel is dragged, what lies under it. */
 export const MarkedPicture: FC<{size: Size}> = ({size}) => {
-  const {selected, probe} = useViewfinder().aiming;
   const points = useChoice('points');
+  const selected = useChoice('selected');
+  const probe = points[selected]!;
   const places = useViewed(({analysis}) => analysis?.places) ?? {};
   const readings = useViewed(viewfinder => viewfinder.readings);
   const unit = useStoreSelector(selectUnit);
@@ -68,7 +70,7 @@ export const MarkedPicture: FC<{size: Size}> = ({size}) => {
           role="img"
           aria-label={strings.loupe}
           style={[styles.loupe, {left: loupe.window.x}]}>
-          <Marker kind={selected} />
+          <Marker {...MARKER_SHAPES[selected]} />
         </View>
       )}
     </>

@@ -1,62 +1,87 @@
-import {createContext, useEffect, useMemo, useState} from 'react';
+import {createContext, useMemo, useRef, useState} from 'react';
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import type {Point, Size} from '../../../core/thermal/grid';
-import {PEAK_REACH} from '../../../core/workspace/aiming';
+import {OVERHANG} from '../../../core/thermal/markers';
+import type {Aim} from '../../../core/thermal/points';
+import type {Stroke} from '../../../core/workspace/aiming/drag';
+import {drag, drop} from '../../../core/workspace/aiming/drag';
+import type {Scene} from '../../../core/workspace/aiming/scene';
+import {tap} from '../../../core/workspace/aiming/tap';
+import {SHAKE} from '../../../helpers/theme';
+import {useStoreDispatch} from '../../../store/hooks';
+import {announce} from '../../../store/notice';
 import {useViewfinder} from '../context';
 import {strings} from '../strings';
-import {PointDrag} from './pointDrag';
 
-/** A finger that moves less than this has tapped, however slowly. */
-const TAP_SLOP = 4;
 const LONGEST_TAP_MS = 10_000;
 
 /** Whether a finger is dragging. It is the gesture's own state, so it ends with it. */
 export const IsDragging = createContext(false);
 
-/** Takes touches on the picture, and just beside it, where a peak at its edge is tapped. */
+/** Takes touches on the picture, and just beside it, where a marker overhangs its edge. */
 export const PointGestures: FC<{size: Size; children: ReactNode}> = ({
   size,
   children,
 }) => {
   const [isDragging, setIsDragging] = useState(false);
   const viewfinder = useViewfinder();
-  useEffect(() => {
-    viewfinder.aiming.picture = size;
-  }, [viewfinder, size]);
+  const dispatch = useStoreDispatch();
+  const start = useRef<Omit<Stroke, 'to'>>(null);
 
   const gesture = useMemo(() => {
-    const {aiming} = viewfinder;
     const placeOf = ({x, y}: Point): Point => ({
-      x: (x - PEAK_REACH) / aiming.picture.width,
-      y: (y - PEAK_REACH) / aiming.picture.height,
+      x: (x - OVERHANG) / size.width,
+      y: (y - OVERHANG) / size.height,
     });
-    // Not a variable: Babel makes each callback a worklet, with a copy of those.
-    const finger: {drag?: PointDrag} = {};
+    const strokeTo = (touch: Point): Stroke => ({
+      ...start.current!,
+      to: placeOf(touch),
+    });
+    const follow = (rule: (scene: Scene) => Aim | null) => {
+      const scene = viewfinder.sceneAt(size);
+      const aim = scene && rule(scene);
+      if (aim) {
+        viewfinder.choose(aim);
+      } else if (scene) {
+        dispatch(announce(strings.partTaken));
+      }
+    };
     return Gesture.Race(
       Gesture.Pan()
         .withTestId('drag')
         .runOnJS(true)
         .maxPointers(1)
-        .minDistance(TAP_SLOP)
+        .minDistance(SHAKE)
         .onBegin(touch => {
-          finger.drag = new PointDrag(viewfinder, placeOf(touch));
+          const {points, selected, lastReference} = viewfinder.choices;
+          start.current = {
+            aim: {points, selected, lastReference},
+            from: placeOf(touch),
+          };
         })
         .onStart(() => setIsDragging(true))
-        .onUpdate(touch => finger.drag?.move(placeOf(touch)))
-        .onEnd((_, isLifted) =>
-          isLifted ? finger.drag?.lift() : finger.drag?.cancel(),
+        .onUpdate(touch => follow(scene => drag(scene, strokeTo(touch))))
+        // A drag that the system takes over, as for its back swipe, moves nothing.
+        .onEnd((touch, isLifted) =>
+          follow(scene =>
+            isLifted ? drop(scene, strokeTo(touch)) : start.current!.aim,
+          ),
         )
         .onFinalize(() => setIsDragging(false)),
       Gesture.Tap()
         .withTestId('tap')
         .runOnJS(true)
-        .maxDistance(TAP_SLOP)
+        .maxDistance(SHAKE)
         .maxDuration(LONGEST_TAP_MS)
-        .onEnd((touch, isLifted) => isLifted && aiming.tap(placeOf(touch))),
+        .onEnd(
+          (touch, isLifted) =>
+            isLifted &&
+            follow(scene => tap(viewfinder.choices, scene, placeOf(touch))),
+        ),
     );
-  }, [viewfinder]);
+  }, [viewfinder, size, dispatch]);
 
   return (
     <GestureDetector gesture={gesture}>
@@ -70,5 +95,5 @@ export const PointGestures: FC<{size: Size; children: ReactNode}> = ({
 };
 
 const styles = StyleSheet.create({
-  reach: {margin: -PEAK_REACH, padding: PEAK_REACH},
+  reach: {margin: -OVERHANG, padding: OVERHANG},
 });

@@ -2,17 +2,17 @@ import {useMemo} from 'react';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
+import {TouchableRipple} from 'react-native-paper';
 import {scaleQuantities} from '../../../core/thermal/fixedScale';
 import type {TemperatureRange} from '../../../core/thermal/range';
 import {endsOf} from '../../../core/thermal/stops';
 import {formatDegrees, unitSign} from '../../../core/thermal/units';
-import {SHAKE} from '../../../helpers/theme';
+import {CHROME, RADIUS, SHAKE, TOUCH} from '../../../helpers/theme';
 import {useStoreSelector} from '../../../store/hooks';
 import {selectUnit} from '../../../store/settings';
 import {ChromeText} from '../../ChromeText';
 import {ScaleBar, ScaleColumn} from '../../thermal/ScaleBar';
 import {useChoice, useShownMode, useViewed, useViewfinder} from '../context';
-import {Key} from '../keys/Key';
 import {strings} from '../strings';
 import {ScaleDrag} from './scaleDrag';
 import {ScaleGrips} from './ScaleGrips';
@@ -34,11 +34,14 @@ const ScaleEnd: FC<Partial<ScaleProps> & {end: keyof TemperatureRange}> = ({
   const {label} = scaleQuantities(range)[end];
   const value = `${figure} ${unitSign(unit)}`;
   return onEdit ? (
-    <View style={styles.key}>
-      <Key label={strings.editEnd(label, value)} onPress={onEdit}>
-        <ChromeText>{figure}</ChromeText>
-      </Key>
-    </View>
+    <TouchableRipple
+      role="button"
+      aria-label={strings.editEnd(label, value)}
+      rippleColor={CHROME.pressed}
+      onPress={onEdit}
+      style={styles[end]}>
+      <ChromeText style={styles.editable}>{figure}</ChromeText>
+    </TouchableRipple>
   ) : (
     <ChromeText aria-label={`${label} ${value}`}>{figure}</ChromeText>
   );
@@ -52,7 +55,7 @@ const ViewedBar: FC = () => {
 };
 
 const AutoScale: FC = () => (
-  <View style={[styles.scale, styles.untouchable]}>
+  <View style={styles.scale}>
     <ScaleEnd end="highC" />
     <ViewedBar />
     <ScaleEnd end="lowC" />
@@ -83,7 +86,7 @@ const FixedScale: FC<ScaleProps> = ({onEdit}) => {
         <ScaleEnd end="highC" onEdit={onEdit} />
         <View
           testID="scale"
-          style={styles.scale}
+          style={styles.bar}
           onLayout={({nativeEvent}) => (drag.bar = nativeEvent.layout)}>
           <ViewedBar />
           <ScaleGrips />
@@ -96,29 +99,26 @@ const FixedScale: FC<ScaleProps> = ({onEdit}) => {
 
 /** The scale, in a column of its own beside the picture. */
 export const ScaleControl: FC<ScaleProps> = ({onEdit}) => {
-  const viewfinder = useViewfinder();
-  const unit = useStoreSelector(selectUnit);
   const isFixed = useViewed(({choices}) => choices.scale.mode === 'fix');
   // A photo's colours are no temperatures.
   const isShown = useShownMode() !== 'visual';
   return (
     <ScaleColumn>
-      {isShown && (
-        <>
-          {isFixed ? <FixedScale onEdit={onEdit} /> : <AutoScale />}
-          <View style={styles.key}>
-            <Key label={strings.fit} onPress={() => viewfinder.fit(unit)}>
-              <ChromeText>{strings.fit}</ChromeText>
-            </Key>
-          </View>
-        </>
-      )}
+      {isShown && (isFixed ? <FixedScale onEdit={onEdit} /> : <AutoScale />)}
     </ScaleColumn>
   );
 };
 
 const styles = StyleSheet.create({
   scale: {flex: 1, gap: 4},
-  untouchable: {pointerEvents: 'none'},
-  key: {flexDirection: 'row'},
+  bar: {flex: 1, pointerEvents: 'none'},
+  // Half of each end's button lies on the bar, which needs the height on a small phone.
+  highC: {height: TOUCH, marginBottom: -TOUCH / 2},
+  lowC: {height: TOUCH, marginTop: -TOUCH / 2, justifyContent: 'flex-end'},
+  editable: {
+    paddingVertical: 2,
+    textAlign: 'center',
+    borderRadius: RADIUS,
+    backgroundColor: CHROME.raised,
+  },
 });

@@ -1,8 +1,7 @@
-import {useEffect, useMemo, useState} from 'react';
+import {useEffect} from 'react';
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Size} from '../../../core/thermal/grid';
-import {fitWithin} from '../../../core/thermal/grid';
 import {OVERHANG} from '../../../core/thermal/markers';
 import {useServices, useStoreSelector} from '../../../store/hooks';
 import {selectUnit} from '../../../store/settings';
@@ -38,22 +37,25 @@ const Lost: FC = () => {
 };
 
 interface StageProps {
+  /** Of the picture. */
+  size: Size;
+  /** Reports the room that there is for the picture. */
+  onRoom: (room: Size) => void;
   onEditScale: () => void;
   /** Shown over the picture. */
   children: ReactNode;
 }
 
 /** The readings, and the picture as large as it can be beside its scale. */
-export const Stage: FC<StageProps> = ({onEditScale, children}) => {
+export const Stage: FC<StageProps> = ({
+  size,
+  onRoom,
+  onEditScale,
+  children,
+}) => {
   const viewfinder = useViewfinder();
   const {watchGraphics} = useServices().host;
-  const [room, setRoom] = useState<Size>({width: 0, height: 0});
   const isLost = useViewed(({isPictureLost}) => isPictureLost);
-  const ratio = useViewed(({analysis}) =>
-    analysis ? analysis.subject.grid.width / analysis.subject.grid.height : 1,
-  );
-  const {width, height} = fitWithin(ratio, room);
-  const size = useMemo(() => ({width, height}), [width, height]);
 
   useEffect(
     () => watchGraphics?.(() => viewfinder.setPictureLost(true)),
@@ -67,8 +69,8 @@ export const Stage: FC<StageProps> = ({onEditScale, children}) => {
         <View
           testID="stage"
           style={styles.room}
-          onLayout={({nativeEvent}) => setRoom(nativeEvent.layout)}>
-          {width > 0 && !isLost && (
+          onLayout={({nativeEvent}) => onRoom(nativeEvent.layout)}>
+          {size.width > 0 && !isLost && (
             <ErrorBoundary onError={() => viewfinder.setPictureLost(true)}>
               <PointGestures size={size}>
                 <MarkedPicture size={size} />
