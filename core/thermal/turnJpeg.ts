@@ -1,20 +1,21 @@
 import type {SkiaKit} from './painter';
-import {decodeImage, disposing, drawJpeg, orThrow, sizeOf} from './pictures';
+import {decodeImage, disposing, drawJpeg, sizeOf} from './pictures';
 import {turnSize} from './turns';
 
-/** Always from the original, so that no run of turns costs more than one encoding. */
+/** Null for a photo that must be turned and cannot be decoded. */
 export const turnJpeg = (
   skia: SkiaKit,
   jpeg: Uint8Array,
   quarterTurns: number,
-): Uint8Array =>
+): Uint8Array | null =>
   quarterTurns === 0
     ? jpeg
     : disposing(disposeLater => {
-        const photo = disposeLater(
-          orThrow(decodeImage(skia, jpeg), 'a picture of the photo'),
-        );
-        const size = turnSize(sizeOf(photo), quarterTurns);
+        const photo = decodeImage(skia, jpeg);
+        if (!photo) {
+          return null;
+        }
+        const size = turnSize(sizeOf(disposeLater(photo)), quarterTurns);
         return drawJpeg(skia, size, canvas => {
           canvas.translate(size.width / 2, size.height / 2);
           canvas.rotate(90 * quarterTurns, 0, 0);
