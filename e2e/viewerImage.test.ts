@@ -4,7 +4,7 @@ import {MARKER_NAMES} from '../core/thermal/markers';
 import {PALETTE_NAMES} from '../core/thermal/palettes';
 import {decodePixels} from '../core/thermal/testing/skia';
 import {adjust, openImage} from '../core/workspace/adjust';
-import {choicesOf} from '../core/workspace/rendition';
+import {choicesOf} from '../core/model/adjustments';
 import {tinyFrame} from '../core/workspace/testing/samples';
 import {describeNeeding} from '../testing/needs';
 import {setUpViewer} from './testing/viewerRig';

@@ -1,7 +1,7 @@
 import {projectWith} from '../core/export/testing/exports';
 import {FACTORY_RADIOMETRY} from '../core/thermal/radiometry';
 import {adjust, openImage} from '../core/workspace/adjust';
-import {choicesOf} from '../core/workspace/rendition';
+import {choicesOf} from '../core/model/adjustments';
 import {tinyFrame} from '../core/workspace/testing/samples';
 import {describeNeeding} from '../testing/needs';
 import {setUpViewer} from './testing/viewerRig';

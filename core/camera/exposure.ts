@@ -1,19 +1,13 @@
-import type {Equations} from '../radiometric/equations';
 import {convertCounts, equationsFor} from '../radiometric/equations';
 import type {Thermogram} from '../radiometric/radiometricJpeg';
 import {writeRadiometricJpeg} from '../radiometric/radiometricJpeg';
 import {measure} from '../thermal/measure';
 import type {Radiometry} from '../thermal/radiometry';
-import type {Doubts} from '../thermal/readings';
 import type {CameraStatus, Frame, GrabbedFrame} from './camera';
-
-/** How counts read under some radiometry. */
-export interface Conversion extends Pick<Equations, 'celsiusOf'>, Doubts {}
 
 /** What a sensor saw, before any radiometry is applied. */
 export interface Exposure extends Omit<Thermogram, 'radiometry'> {
-  /** Without it, the counts follow the calibration's equations, and are exact. */
-  conversionFor?(radiometry: Radiometry): Conversion;
+  roughCalibration?: boolean;
 }
 
 /** Some cameras leave a name empty, or write a lone asterisk. */
@@ -29,26 +23,22 @@ export const identityOf = ({
 
 /** What a camera's SDK would make of an exposure. */
 export const frameOf = (
-  {counts, calibration, photoJpeg, conversionFor}: Exposure,
+  {counts, calibration, photoJpeg, roughCalibration = false}: Exposure,
   radiometry: Radiometry,
 ): Frame => {
-  const conversion: Conversion = conversionFor?.(radiometry) ?? {
-    ...equationsFor(calibration, radiometry),
-    roughCalibration: false,
-  };
-  const {tally, ...grid} = convertCounts(counts, conversion);
+  const equations = equationsFor(calibration, radiometry);
+  const {tally, ...grid} = convertCounts(counts, equations);
   return {
     grid,
     photoJpeg,
     photoAvailable: photoJpeg !== null,
     radiometry,
-    roughCalibration: conversion.roughCalibration,
-    exactRange: conversion.exactRange,
+    roughCalibration,
     ...measure(grid, tally),
   };
 };
 
-/** An exposure as a frame to keep, with a radiometric file of our own writing. */
+/** An exposure as a frame to capture, with a radiometric file that the app writes. */
 export const grabExposure = (
   exposure: Exposure,
   radiometry: Radiometry,

@@ -8,8 +8,8 @@ import type {FileCheck, Files} from '../storage/files';
 import {readKeptGrid} from '../storage/keptGrid';
 import type {ProjectRows} from '../storage/zipStore';
 import type {Unit} from '../thermal/units';
-import type {FileLie} from './fileLie';
-import {findLie} from './fileLie';
+import type {FileOrientation} from './fileOrientation';
+import {orientFile} from './fileOrientation';
 import type {Damage, ExportedImage, Manifest} from './manifest';
 import {exportedImage, exportedProject, fileNumber} from './manifest';
 
@@ -61,7 +61,7 @@ export const gatherContents = async (
           `its record cannot be read${image.notes ? ` (its note was “${image.notes}”)` : ''}`,
         ];
     const names: Partial<Record<PathField, string>> = {};
-    let lie: FileLie | undefined;
+    let orientation: FileOrientation | undefined;
     for (const field of PATH_FIELDS.filter(each => image[each])) {
       const {ending, label} = FILE_KINDS[field];
       const storedPath = image[field]!;
@@ -76,13 +76,17 @@ export const gatherContents = async (
         if (sound && field === 'radiometricPath') {
           // The kept grid is no part of the ZIP, so its loss is no damage there.
           const kept = await readKeptGrid(files, sound, checks);
-          lie =
-            typeof kept === 'string' ? undefined : findLie(sound, bytes, kept);
+          orientation =
+            typeof kept === 'string'
+              ? undefined
+              : orientFile(sound, bytes, kept);
         }
       }
     }
     if (sound) {
-      exported.push(exportedImage(sound, field => names[field] ?? null, lie));
+      exported.push(
+        exportedImage(sound, field => names[field] ?? null, orientation),
+      );
     }
     if (problems.length > 0) {
       damaged.push({number: image.number, problem: problems.join(' and ')});
@@ -102,7 +106,7 @@ export const gatherContents = async (
   };
 };
 
-/** Leaves out the time of day, and with it the time of a change that was undone. */
+/** Equal for two ZIPs of one day that hold the same, even after a change that was undone. */
 export const fingerprintOf = (
   {manifest, imageFiles}: ZipContents,
   viewerTemplate: string,

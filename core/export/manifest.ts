@@ -11,9 +11,9 @@ import {fieldsFor} from '../thermal/fieldsFor';
 import type {Radiometry} from '../thermal/radiometry';
 import {radiometryOf} from '../thermal/radiometry';
 import type {Unit} from '../thermal/units';
-import type {FileLie} from './fileLie';
+import type {FileOrientation} from './fileOrientation';
 
-/** These have no blank value, so they are null where damage has cost them. */
+/** Fields with no blank value, which are exported as null if they are damaged. */
 type NeverBlank =
   'inspectionType' | 'inspectionDate' | 'createdAt' | 'updatedAt';
 
@@ -31,7 +31,7 @@ export interface ExportedImage
   extends
     Omit<ThermalImage, PathField | (typeof INTERNAL_FIELDS)[number]>,
     Record<PathField, string | null>,
-    FileLie {
+    FileOrientation {
   deltaC: number | null;
   capturedRadiometry: Radiometry;
   adjustments: Adjustment[];
@@ -83,7 +83,7 @@ export const exportedProject = (project: ProjectSummary): ExportedProject => {
 export const exportedImage = (
   image: ThermalImage,
   pathOf: (field: PathField) => string | null,
-  {mirrored, quarterTurns}: FileLie = {
+  {mirrored, quarterTurns}: FileOrientation = {
     mirrored: image.gridNotes.stream ? null : false,
     quarterTurns: image.gridNotes.fileTurns,
   },

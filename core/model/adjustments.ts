@@ -1,38 +1,58 @@
 import isEqual from 'lodash-es/isEqual';
+import pick from 'lodash-es/pick';
+import type {Choices} from '../thermal/choices';
+import {FIRST_CHOICES} from '../thermal/choices';
+import type {Size} from '../thermal/grid';
 import {pointsOf} from '../thermal/markers';
-import type {PointName} from '../thermal/points';
+import type {Probe} from '../thermal/points';
 import {radiometryOf} from '../thermal/radiometry';
-import {turnProbe} from '../thermal/turns';
+import {turnProbe, turnSize} from '../thermal/turns';
 import type {Rendition, ThermalImage} from './image';
 import {capturedRendition, gridSizeOf} from './image';
 
-/** On the picture as it was captured, so that a turn moves no point. */
-const pixelsRead = (name: PointName) => (rendition: Rendition) => {
-  const probe = pointsOf(rendition)[name];
-  return (
-    probe && turnProbe(gridSizeOf(rendition), probe, -rendition.quarterTurns)
+/** The choices that gave a rendition. */
+export const choicesOf = (rendition: Rendition): Choices => ({
+  ...FIRST_CHOICES,
+  ...pick(rendition, 'palette', 'mode', 'quarterTurns'),
+  radiometry: radiometryOf(rendition),
+  points: pointsOf(rendition),
+  scale:
+    rendition.scaleMode === 'fix'
+      ? {mode: 'fix', lowC: rendition.scaleLowC, highC: rendition.scaleHighC}
+      : {mode: 'auto'},
+});
+
+/** A point counts as the pixels that it reads on the captured grid, so a turn moves none. */
+const effectOf = (choices: Choices, captured: Size) => {
+  const {radiometry, points, quarterTurns, scale, palette, mode} = choices;
+  const pixelsOf = (probe?: Probe) =>
+    probe && turnProbe(turnSize(captured, quarterTurns), probe, -quarterTurns);
+  return {
+    radiometry,
+    spot: pixelsOf(points.spot),
+    reference: pixelsOf(points.reference),
+    turn: quarterTurns,
+    scale: scale.mode === 'fix' && [scale.lowC, scale.highC],
+    palette,
+    mode,
+  };
+};
+
+export type Adjustment = keyof ReturnType<typeof effectOf>;
+
+/** What these choices would change in a rendition. */
+export const differencesOf = (
+  choices: Choices,
+  rendition: Rendition,
+): Adjustment[] => {
+  const captured = turnSize(gridSizeOf(rendition), rendition.quarterTurns);
+  const wanted = effectOf(choices, captured);
+  const stored = effectOf(choicesOf(rendition), captured);
+  return (Object.keys(stored) as Adjustment[]).filter(
+    name => !isEqual(wanted[name], stored[name]),
   );
 };
 
-/** All of a rendition that the user chooses. */
-const CHOSEN = {
-  radiometry: radiometryOf,
-  spot: pixelsRead('spot'),
-  reference: pixelsRead('reference'),
-  turn: ({quarterTurns}) => quarterTurns,
-  scale: ({scaleMode, scaleLowC, scaleHighC}) =>
-    scaleMode === 'fix' && [scaleLowC, scaleHighC],
-  palette: ({palette}) => palette,
-  mode: ({mode}) => mode,
-} satisfies Record<string, (rendition: Rendition) => unknown>;
-
-export type Adjustment = keyof typeof CHOSEN;
-
-export const differencesOf = (one: Rendition, other: Rendition): Adjustment[] =>
-  (Object.keys(CHOSEN) as Adjustment[]).filter(
-    name => !isEqual(CHOSEN[name](one), CHOSEN[name](other)),
-  );
-
 /** What differs from the image as it was captured. */
 export const adjustmentsOf = (image: ThermalImage): Adjustment[] =>
-  differencesOf(image, capturedRendition(image));
+  differencesOf(choicesOf(image), capturedRendition(image));

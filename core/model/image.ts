@@ -39,7 +39,7 @@ export interface GridNotes extends Pick<
   /** Clockwise quarter turns from the picture in the file to the captured grid. */
   fileTurns: number;
   /** Only where the camera's SDK made the file, and the grid was kept beside it. */
-  stream?: Required<Doubts>;
+  stream?: Required<Omit<Doubts, 'measuredRange'>>;
 }
 
 export interface ThermalImage extends Rendition, Annotation {

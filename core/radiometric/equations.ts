@@ -106,7 +106,7 @@ export const lightPathFor = (
   };
 };
 
-export interface Equations {
+export interface Equations extends Pick<LightPath, 'gain'> {
   /** −Infinity or Infinity where a count is too low or too high to explain. */
   celsiusOf(count: number): number;
   /** Not rounded, nor limited to what a sensor can count. */
@@ -120,6 +120,7 @@ export const equationsFor = (
   const {r1, r2, b, f, o} = calibration;
   const {gain, straySignal} = lightPathFor(calibration, radiometry);
   return {
+    gain,
     celsiusOf: count => {
       const radiance = (count - straySignal) / gain + o;
       if (!(radiance > 0)) {

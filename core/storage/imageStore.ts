@@ -1,6 +1,6 @@
 import pick from 'lodash-es/pick';
 import {AppError} from '../errors';
-import {differencesOf} from '../model/adjustments';
+import {choicesOf, differencesOf} from '../model/adjustments';
 import {annotationSchema} from '../model/annotationSchema';
 import {checked} from '../model/checked';
 import type {Limits} from '../model/edition';
@@ -131,7 +131,7 @@ export class ImageStore {
       const rendition = adjustment?.rendition ?? captured;
       // A lost picture that is drawn again is no adjustment.
       const isLike = (other: Rendition) =>
-        differencesOf(rendition, other).length === 0;
+        differencesOf(choicesOf(rendition), other).length === 0;
       const changedAt = isLike(image) ? image.adjustedAt : timestamp();
       const change = {
         ...rendition,

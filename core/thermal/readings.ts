@@ -35,6 +35,8 @@ export interface Doubts {
   roughCalibration: boolean;
   /** Pixels beyond either end are outside what the camera is calibrated for. */
   exactRange?: Partial<TemperatureRange>;
+  /** Pixels beyond either end are estimates, so even a bound on them is approximate. */
+  measuredRange?: TemperatureRange;
 }
 
 const stateOf = (
@@ -53,6 +55,7 @@ export const toReadings = (
   {
     roughCalibration,
     exactRange: {lowC = -Infinity, highC = Infinity} = {},
+    measuredRange = {lowC: -Infinity, highC: Infinity},
   }: Doubts,
   range: TemperatureRange,
 ): Readings => {
@@ -74,6 +77,8 @@ export const toReadings = (
       readings.approximate[name] =
         roughCalibration ||
         found.isPartial ||
+        found.span.lowC < measuredRange.lowC ||
+        found.span.highC > measuredRange.highC ||
         (isUncalibrated && state === 'in');
     }
   }

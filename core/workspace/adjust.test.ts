@@ -6,21 +6,19 @@ import times from 'lodash-es/times';
 import {measured} from '../camera/camera';
 import {grabExposure} from '../camera/exposure';
 import {DEFAULT_SCENE, exposeScene} from '../camera/testing/scene';
-import {adjustmentsOf} from '../model/adjustments';
+import {adjustmentsOf, choicesOf} from '../model/adjustments';
 import {adjustmentFacts, formatSiteTime} from '../model/facts';
 import {capturedRendition} from '../model/image';
 import {anyRadiometry} from '../radiometric/testing/anyRadiometry';
 import * as equations from '../radiometric/equations';
-import {keptGridPath} from '../storage/keptGrid';
 import {RENDITION_FIELDS} from '../storage/tables';
 import {FIRST_CHOICES} from '../thermal/choices';
-import {CENTRE, CODE_COLD, CODE_OVERFLOW, toCode} from '../thermal/grid';
+import {CENTRE, CODE_OVERFLOW, toCode} from '../thermal/grid';
 import {IMAGE_MODES} from '../thermal/modes';
 import {PALETTE_NAMES} from '../thermal/palettes';
 import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
 import {decodePixels, paintBlocks} from '../thermal/testing/skia';
 import {adjust, openImage, restoreCaptured} from './adjust';
-import {choicesOf} from './rendition';
 import {tinyFrame} from './testing/samples';
 import {
   openSite,
@@ -324,112 +322,56 @@ test('an image from the full edition keeps its range when the demo adjusts it', 
   expect(await demo.adjust(id, {palette: 'gray'})).toMatchObject({maxC: 150});
 });
 
-describe('a file from a camera’s SDK, whose kept grid is lost', () => {
-  /** The camera showed `scene`, changed by `changeGrid`, and saved `inFile`. */
-  const captureFromSdk = async (
-    scene,
-    {
-      inFile = sceneFrame(scene, WRONG),
-      changeGrid = grid => grid,
-      points = FIRST_CHOICES.points,
-      ...rest
-    } = {},
-  ) => {
-    const live = sceneFrame(scene, WRONG);
-    const frame = {
-      ...live,
-      ...measured({...live, grid: changeGrid(live.grid)}),
-      radiometricJpeg: inFile.radiometricJpeg,
-      sdkFile: {turns: 0},
-      ...rest,
-    };
-    const image = await site.capture({frame, points});
-    await site.host.files.remove(keptGridPath(image.id));
-    return image;
-  };
-  const recoded = recode => grid => ({...grid, codes: grid.codes.map(recode)});
-  const halfTurned = grid => ({...grid, codes: grid.codes.slice().reverse()});
-  const correct = ({id}) => site.adjust(id, {radiometry: FACTORY_RADIOMETRY});
+test('an image whose photo cannot be decoded turns, exports, and goes back', async () => {
+  const frame = {...sceneFrame(SCENE), photoJpeg: Uint8Array.of(1, 2, 3)};
+  const captured = await site.capture({frame, mode: 'msx'});
+  const turned = await site.adjust(captured.id, {quarterTurns: 1});
+  const {width, height} = decodePixels(
+    site.host.skia,
+    bytesAt(turned.thermalPngPath),
+  );
+  expect([width, height, turned.maxC]).toEqual([20, 640, 90]);
+  expect((await site.exportZip()).outcome).toBe('created');
+  expect(await site.adjust(captured.id, choicesOf(captured))).toEqual(captured);
+});
 
-  test('is trusted within 0.2 °C', async () => {
-    const image = await captureFromSdk(SCENE, {
-      changeGrid: recoded(code => code + 12),
+describe('a FLIR camera’s image from before grids were kept', () => {
+  /** The camera showed `SCENE`, changed by `recode`, and saved `inFile`. */
+  const captureFromSdk = ({
+    inFile = sceneFrame(SCENE, WRONG),
+    recode = codes => codes,
+    ...rest
+  }) => {
+    const live = sceneFrame(SCENE, WRONG);
+    const grid = {...live.grid, codes: recode(live.grid.codes)};
+    const {radiometricJpeg} = inFile;
+    return site.capture({
+      frame: measured({...live, grid, radiometricJpeg, ...rest}),
     });
-    expect(await correct(image)).toMatchObject({maxC: 90});
-  });
+  };
+  const correct = ({id}) => site.adjust(id, {radiometry: FACTORY_RADIOMETRY});
+  const overflowing = code => (code > toCode(100) ? CODE_OVERFLOW : code);
 
   test.each([
-    [
-      'reads 0.22 °C lower',
-      {changeGrid: recoded(code => code + 14)},
-      'does not give the MIN that the camera showed',
-    ],
-    ['lies upside down', {changeGrid: halfTurned}, 'does not give the'],
-    [
-      'has another shape',
-      {inFile: sceneFrame({height: 64})},
-      'has another shape than its picture',
-    ],
-    ['is a plain JPEG', {inFile: tinyFrame()}, 'cannot be used (No'],
-  ])('is refused if it %s', async (_, sdk, reason) => {
-    const image = await captureFromSdk(SCENE, sdk);
-    await expect(correct(image)).rejects.toMatchObject({
-      code: 'not_adjustable',
-      message: expect.stringContaining(reason),
-    });
+    ['reads 0.1 °C lower', {recode: codes => codes.map(code => code + 7)}],
+    ['is upside down', {recode: codes => codes.slice().reverse()}],
+    ['hides an overflow', {recode: codes => codes.map(overflowing)}],
+    ['has another shape', {inFile: sceneFrame({height: 64})}],
+    ['is a plain JPEG', {inFile: tinyFrame()}],
+  ])('is refused, and exports whole, if its file %s', async (_, sdk) => {
+    const image = await captureFromSdk(sdk);
+    await expect(correct(image)).rejects.toThrow('does not give its readings');
     expect(await site.images()).toEqual([image]);
-  });
-
-  test.each(['hottest', 'coldest', 'average'])(
-    'must give the %s of a box too',
-    async reads => {
-      const points = {spot: {reads, left: 0.2, top: 0, right: 0.3, bottom: 1}};
-      await correct(await captureFromSdk(SCENE, {points}));
-      const inBox = [
-        {x: 0.25, y: 0, celsius: 30},
-        {x: 0.25, y: 1, celsius: 19},
-      ];
-      const inFile = sceneFrame(
-        {...SCENE, points: [...SCENE.points, ...inBox]},
-        WRONG,
-      );
-      await expect(
-        correct(await captureFromSdk(SCENE, {points, inFile})),
-      ).rejects.toThrow('does not give the SPOT');
-    },
-  );
-
-  test('is turned as the grid was', async () => {
-    const image = await captureFromSdk(SCENE, {
-      changeGrid: halfTurned,
-      sdkFile: {turns: 2},
-    });
-    expect(await correct(image)).toMatchObject({
-      maxC: 90,
-      maxX: image.maxX,
-      maxY: image.maxY,
+    expect(await site.exportZip()).toMatchObject({
+      outcome: 'created',
+      damaged: [],
     });
   });
 
-  test('keeps its ≈ mark', async () => {
-    const {approximate} = await correct(
-      await captureFromSdk(SCENE, {roughCalibration: true}),
-    );
-    expect(Object.values(approximate)).toEqual([true, true, true, true]);
-  });
-
-  test('never turns a pixel beyond the sensor’s range into a figure', async () => {
-    const beyond = code => (code > toCode(100) ? CODE_OVERFLOW : code);
-    const image = await captureFromSdk(SCENE, {
-      changeGrid: recoded(code =>
-        code < toCode(10) ? CODE_COLD : beyond(code),
-      ),
-    });
-    expect(await correct(image)).toMatchObject({
-      rangeStates: {min: 'below', max: 'above', spot: 'in'},
-      approximate: {avg: true, spot: false},
-      spotC: 60,
-    });
+  test('is adjusted, with its ≈ mark, if its file gives its readings', async () => {
+    const image = await correct(await captureFromSdk({roughCalibration: true}));
+    expect(image.maxC).toBe(90);
+    expect(Object.values(image.approximate)).toEqual([true, true, true, true]);
   });
 });
 

@@ -1,9 +1,11 @@
 import type {Exposure} from '../camera/exposure';
-import {AppError, messageOf} from '../errors';
+import {AppError} from '../errors';
+import {choicesOf, differencesOf} from '../model/adjustments';
 import type {Rendition, ThermalImage} from '../model/image';
 import {capturedRendition} from '../model/image';
 import {newId} from '../model/stamps';
 import {readThermalData} from '../radiometric/radiometricJpeg';
+import {unlessRefused} from '../radiometric/refusal';
 import type {Fault} from '../storage/checkedFiles';
 import {readChecked, writeChecked} from '../storage/checkedFiles';
 import {imageFolder} from '../storage/folders';
@@ -13,26 +15,30 @@ import type {TemperatureRange} from '../thermal/range';
 import {turnJpeg} from '../thermal/turnJpeg';
 import type {Analyse} from './analyse';
 import {createAnalyser} from './analyse';
+import {fileExposure} from './fileExposure';
+import type {KeptExposure} from './keptExposure';
 import {keptExposure} from './keptExposure';
-import {assertValidScale, givesRendition, toRendition} from './rendition';
-import {cannotAdjust, trustedExposure} from './trustedExposure';
+import {assertValidScale, toRendition} from './rendition';
 import type {Workspace} from './workspace';
 
 /** A stored image, ready to be measured again. */
 export interface OpenedImage {
   image: ThermalImage;
-  exposure: Exposure;
-  /** The edition's, unless the image was stored with a wider one. */
+  exposure: Exposure | KeptExposure;
+  /** The edition's range, unless the image was stored with a wider one. */
   range: TemperatureRange;
-  /** Keeps its last grid, so that saving converts nothing again. */
+  /** Remembers its last grid, so that saving converts nothing again. */
   analyse: Analyse;
 }
 
-/** Null for a file that is lost for good. One that may yet be read is waited for. */
-const unlessLost = <Content extends object>(
-  content: Content | Fault,
-  name: string,
-): Content | null => {
+const cannotAdjust = (why: string) =>
+  new AppError(
+    'not_adjustable',
+    `This image cannot be measured again: ${why}.`,
+  );
+
+/** Null for a missing or damaged file. A failed read throws, as the next may succeed. */
+const unlessLost = (content: Uint8Array | Fault, name: string) => {
   if (content === 'cannot be read') {
     throw cannotAdjust(`its ${name} ${content}`);
   }
@@ -46,11 +52,7 @@ const filesOf = async ({host, images}: Workspace, image: ThermalImage) => {
     readChecked(host.files, path, checks.get(path));
   return {
     radiometric: () => read(image.radiometricPath),
-    keptGrid: async () =>
-      unlessLost(
-        await readKeptGrid(host.files, image, checks),
-        'grid of temperatures',
-      ),
+    keptGrid: () => readKeptGrid(host.files, image, checks),
     picture: async ({thermalPngPath}: Rendition) =>
       unlessLost(await read(thermalPngPath), 'thermal picture'),
     photo: async ({visualJpgPath}: Rendition) =>
@@ -60,16 +62,30 @@ const filesOf = async ({host, images}: Workspace, image: ThermalImage) => {
   };
 };
 
-const readCounts = (file: Uint8Array | Fault) => {
+const exposureOf = async (
+  image: ThermalImage,
+  files: Awaited<ReturnType<typeof filesOf>>,
+  photoJpeg: Uint8Array | null,
+  analyse: Analyse,
+) => {
+  const file = await files.radiometric();
+  if (image.gridNotes.stream) {
+    const kept = await files.keptGrid();
+    if (typeof kept === 'string') {
+      throw cannotAdjust(`its grid of temperatures ${kept}`);
+    }
+    const sdkFile = unlessLost(file, 'radiometric file');
+    return keptExposure(image, kept, sdkFile, photoJpeg);
+  }
   if (typeof file === 'string') {
     throw cannotAdjust(`its radiometric file ${file}`);
   }
-  try {
-    return readThermalData(file);
-  } catch (error) {
-    const cause = messageOf(error).replace(/\.$/, '');
-    throw cannotAdjust(`its radiometric file cannot be used (${cause})`);
+  const data = unlessRefused(() => readThermalData(file));
+  const exposure = data && fileExposure(image, {...data, photoJpeg}, analyse);
+  if (!exposure) {
+    throw cannotAdjust('its radiometric file does not give its readings');
   }
+  return exposure;
 };
 
 /** Rejects with the reason if the image cannot be measured again. */
@@ -90,17 +106,9 @@ export const openImage = async (
     highC: Math.max(limits.range.highC, image.rangeHighC),
   };
   const analyse = createAnalyser(host.skia, range);
-  const file = await files.radiometric();
-  const kept = await files.keptGrid();
-  const exposure = kept
-    ? keptExposure(
-        image,
-        kept,
-        unlessLost(file, 'radiometric file'),
-        photoJpeg,
-        analyse,
-      )
-    : trustedExposure(image, {...readCounts(file), photoJpeg}, analyse);
+  const exposure = await exposureOf(image, files, photoJpeg, analyse);
+  // Throws if an earlier version stored a radiometry that must be refused.
+  analyse(exposure, choicesOf(image));
   return {image, range, exposure, analyse};
 };
 
@@ -109,13 +117,13 @@ const dropAdjustment = ({images, housekeeper}: Workspace, id: string) =>
     images.setRendition(id, null).finally(() => housekeeper.sweep()),
   );
 
-const keptBecauseLost = (name: string) =>
+const cannotRestore = (name: string) =>
   new AppError(
     'not_adjustable',
-    `The captured ${name} is lost, so the adjusted one is kept.`,
+    `The captured ${name} is lost, so the adjusted one stays.`,
   );
 
-/** Needs no file but the captured pictures, which are kept for this. */
+/** Drops an adjustment without measuring, so it needs only the captured pictures. */
 export const restoreCaptured = async (
   workspace: Workspace,
   id: string,
@@ -124,10 +132,10 @@ export const restoreCaptured = async (
   const captured = capturedRendition(image);
   const files = await filesOf(workspace, image);
   if (!(await files.picture(captured))) {
-    throw keptBecauseLost('picture');
+    throw cannotRestore('picture');
   }
   if (!(await files.photo(captured)) && (await files.photo(image))) {
-    throw keptBecauseLost('photo');
+    throw cannotRestore('photo');
   }
   return dropAdjustment(workspace, id);
 };
@@ -147,7 +155,7 @@ export const adjust = async (
   const captured = capturedRendition(image);
   const files = await filesOf(workspace, current);
   const isDrawnAs = async (rendition: Rendition) =>
-    givesRendition(choices, rendition) &&
+    differencesOf(choices, rendition).length === 0 &&
     (await files.picture(rendition)) &&
     (!exposure.photoJpeg || (await files.photo(rendition)));
   if (await isDrawnAs(current)) {
@@ -160,7 +168,7 @@ export const adjust = async (
   const analysis = analyse(exposure, choices);
   const folder = `${imageFolder(image.id)}/${newId()}`;
   const rendition = toRendition(analysis, choices, folder);
-  // A photo that already lies this way is not encoded once more.
+  // Each encoding costs quality, so a stored photo with this turn is reused.
   const photoOf = async (stored: Rendition) =>
     stored.quarterTurns === choices.quarterTurns ? files.photo(stored) : null;
   const ownPhoto = (await photoOf(captured))

@@ -21,12 +21,10 @@ import {toReadings} from '../thermal/readings';
 import {scaleFor} from '../thermal/scale';
 import {turnJpeg} from '../thermal/turnJpeg';
 import {turnPoint, turnProbe, turnSize} from '../thermal/turns';
+import type {KeptExposure} from './keptExposure';
 
-/**
- * A camera's frame comes upright, with its radiometry applied. An exposure, as
- * a file holds one, takes the radiometry that is chosen.
- */
-export type Source = Frame | Exposure;
+/** A camera's frame has its radiometry applied. An exposure takes the chosen one. */
+export type Source = Frame | Exposure | KeptExposure;
 
 /** A frame's readings, and how its picture is drawn. */
 export interface Analysis extends Marks {
@@ -87,7 +85,10 @@ export const createAnalyser = (
   range: TemperatureRange,
 ): Analyse => {
   const convert = memoizeOne(
-    frameOf,
+    (exposure: Exposure | KeptExposure, radiometry: Choices['radiometry']) =>
+      'counts' in exposure
+        ? frameOf(exposure, radiometry)
+        : exposure.frameFor(radiometry),
     (next, last) => next[0] === last[0] && isEqual(next[1], last[1]),
   );
   const turnPhoto = memoizeOne(turnJpeg);

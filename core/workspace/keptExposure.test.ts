@@ -1,13 +1,12 @@
 import pick from 'lodash-es/pick';
 import {describeNeeding, realFile} from '../../testing/needs';
 import {measured} from '../camera/camera';
-import {frameOf} from '../camera/exposure';
 import {TINY_JPEG} from '../camera/testing/scene';
 import {keptGridPath} from '../storage/keptGrid';
-import {CODE_COLD, CODE_OVERFLOW, toCelsius, toCode} from '../thermal/grid';
+import {CODE_OVERFLOW, toCelsius, toCode} from '../thermal/grid';
 import {FACTORY_RADIOMETRY} from '../thermal/radiometry';
 import {formatReading, READING_NAMES} from '../thermal/readings';
-import {openImage} from './adjust';
+import {openImage, restoreCaptured} from './adjust';
 import {imitateSdk} from './testing/sdkStreams';
 import {manifestOf, openSite, sceneFrame} from './testing/site';
 
@@ -26,7 +25,7 @@ const open = async edition => {
 beforeEach(() => open('demo'));
 
 const remeasured = async ({id}, radiometry) =>
-  frameOf((await openImage(site.workspace, id)).exposure, radiometry);
+  (await openImage(site.workspace, id)).exposure.frameFor(radiometry);
 
 /** Over the pixels that the demo shows in either grid. */
 const largestGapC = ({grid}, {grid: other}) =>
@@ -74,9 +73,13 @@ describeNeeding(['../shared'], 'a stream that differs from its file', () => {
               Math.abs(adjusted[`${reading}C`] - fresh[`${reading}C`]),
             ).toBeLessThan(0.05);
           }
-          expect(adjusted).toMatchObject(
-            pick(fresh, 'rangeStates', 'approximate', 'gridWidth'),
-          );
+          expect(adjusted).toMatchObject({
+            ...pick(fresh, 'rangeStates', 'gridWidth'),
+            approximate:
+              from === 0.95
+                ? pick(fresh.approximate, 'max', 'spot')
+                : {max: false},
+          });
           expect(
             largestGapC(await remeasured(image, at(to)), frame),
           ).toBeLessThan(0.05);
@@ -85,19 +88,63 @@ describeNeeding(['../shared'], 'a stream that differs from its file', () => {
     },
   );
 
-  test('gives no figure to a clamped pixel that its file cannot give back', async () => {
-    const frame = imitateSdk(realFile('edge-pro-beech'), 'size', 'clamp').grab(
-      at(0.3),
-    );
-    const {grid} = await remeasured(await site.capture({frame}), at(0.95));
-    expect(frame.minC).toBe(-40);
-    expect(
-      grid.codes.every(
-        (code, i) =>
-          (code === CODE_COLD) === (frame.grid.codes[i] === toCode(-40)),
-      ),
-    ).toBe(true);
-  });
+  test.each([
+    ['c2-breaker-panel', ['noise'], 'min'],
+    ['c2-breaker-panel', ['noise', 'mirror', 'turn'], 'min'],
+    ['edge-pro-maple', ['clamp', 'noise'], 'min'],
+    ['one-hot-mug', ['overflow', 'noise'], 'max'],
+    ['one-hot-mug', ['clampTop', 'mirror'], 'max'],
+  ])(
+    'of %s, by %j, takes what 0.1 cut off from the file, and marks only that',
+    async (name, flaws, cutOff) => {
+      const {grab} = imitateSdk(realFile(name), ...flaws);
+      const frame = grab(at(0.95));
+      const [spot, reference] =
+        cutOff === 'min'
+          ? [frame.coldest, frame.hottest]
+          : [frame.hottest, frame.coldest];
+      const points = {spot, reference};
+      const fresh = await site.capture({frame, points});
+      const image = await site.capture({frame: grab(at(0.1)), points});
+      expect(image.spotC).toBeNull();
+
+      const adjusted = await site.adjust(image.id, {radiometry: at(0.95)});
+
+      expect(adjusted).toMatchObject({
+        outOfRange: false,
+        referenceC: expect.closeTo(fresh.referenceC, 1),
+        approximate: {
+          min: cutOff === 'min',
+          max: cutOff === 'max',
+          avg: true,
+          spot: true,
+          reference: false,
+        },
+      });
+      expect(
+        largestGapC(await remeasured(image, at(0.95)), frame),
+      ).toBeLessThan(0.2);
+    },
+  );
+
+  test.each([
+    ['cannot be decoded', 'edge-pro-beech', ['size', 'clamp', 'encoding']],
+    ['is a plain JPEG', 'one-hot-mug', ['overflow', 'container']],
+    ['has no figure to be lined up with', 't420-cold-sky', []],
+  ])(
+    'refuses just the radiometry that needs cut-off pixels, if the file %s',
+    async (_, name, flaws) => {
+      const frame = imitateSdk(realFile(name), ...flaws).grab(at(0.1));
+      const image = await site.capture({frame});
+      await expect(
+        site.adjust(image.id, {radiometry: at(0.95)}),
+      ).rejects.toThrow('the radiometric file cannot give them');
+      expect(await site.images()).toEqual([image]);
+      expect(
+        await site.adjust(image.id, {radiometry: at(0.09), palette: 'gray'}),
+      ).toMatchObject({emissivity: 0.09, palette: 'gray'});
+    },
+  );
 
   test('keeps the figures of a sky that merely passes through the camera’s limits', async () => {
     const {grab} = imitateSdk(realFile('edge-pro-beech'), 'noise');
@@ -139,7 +186,7 @@ describe('an image with a kept grid', () => {
     spotC: 60,
     points: [
       {x: 0.8, y: 0.2, celsius: 122},
-      {x: 0.1, y: 0.9, celsius: -30},
+      {x: 0.1, y: 0.9, celsius: -30.3},
     ],
   };
   /** The file holds `SCENE`, and the stream that with each code changed. */
@@ -168,38 +215,31 @@ describe('an image with a kept grid', () => {
     },
   );
 
-  test('never uses a damaged grid, and its ZIP is still whole', async () => {
-    const image = await captureFromSdk(warmer);
-    site.host.files.contents.get(keptGridPath(image.id))[9] ^= 1;
-    await expect(site.adjust(image.id, {})).rejects.toThrow('does not give');
-    expect(await exportedImages()).toMatchObject([{mirrored: null}]);
-  });
-
   test.each([
-    ['agrees', code => code],
-    ['disagrees', warmer],
+    ['damaged', (contents, path) => (contents.get(path)[9] ^= 1)],
+    ['missing', (contents, path) => contents.delete(path)],
   ])(
-    'gives no figure to an overflowed pixel, if the rest of its file %s',
-    async (_, recode) => {
-      await open('pro');
-      const image = await captureFromSdk(code =>
-        code > toCode(100) ? CODE_OVERFLOW : recode(code),
+    'is not measured again once the grid is %s, but exports and goes back',
+    async (fault, harm) => {
+      const image = await captureFromSdk();
+      await site.adjust(image.id, {radiometry: at(0.8)});
+      harm(site.host.files.contents, keptGridPath(image.id));
+      await expect(site.adjust(image.id, {})).rejects.toThrow(
+        `its grid of temperatures is ${fault}`,
       );
-      expect(await site.adjust(image.id, {radiometry: at(1)})).toMatchObject({
-        maxC: null,
-      });
+      expect(await exportedImages()).toMatchObject([{mirrored: null}]);
+      expect(await restoreCaptured(site.workspace, image.id)).toEqual(image);
     },
   );
 
-  test('gives no figure to a pixel that was under the sensor’s limit', async () => {
-    const live = sceneFrame({points: [{x: 0, y: 0, celsius: -46}]});
-    live.grid.codes[0] = CODE_COLD;
-    const image = await site.capture({
-      frame: {...measured(live), sdkFile: {turns: 0}},
-    });
-    expect((await remeasured(image, {...at(0.3), reflectedC: -60})).minC).toBe(
-      -Infinity,
+  test('gives no figure to an overflowed pixel for which its file holds an ordinary count', async () => {
+    const {id} = await captureFromSdk(code =>
+      code > toCode(100) ? CODE_OVERFLOW : code,
     );
+    await expect(site.adjust(id, {radiometry: at(1)})).rejects.toThrow(
+      'cannot give them',
+    );
+    expect(shown(await site.adjust(id, {radiometry: at(0.8)}))[1]).toBe('>120');
   });
 
   describe.each([

@@ -1,87 +1,107 @@
 // What a camera's SDK saves need not be what it measured, so such an image is
 // measured again from the grid that was kept at the shutter.
-import type {Exposure} from '../camera/exposure';
+import isEqual from 'lodash-es/isEqual';
+import once from 'lodash-es/once';
+import type {Frame} from '../camera/camera';
+import {measured} from '../camera/camera';
 import {CALIBRATION as TYPICAL_CALIBRATION} from '../camera/simulated/sensor';
+import {AppError} from '../errors';
+import {orientFile} from '../export/fileOrientation';
 import type {ThermalImage} from '../model/image';
 import {capturedRendition} from '../model/image';
-import type {Calibration} from '../radiometric/equations';
-import {ZERO_C_IN_K} from '../radiometric/equations';
-import {readCalibration, readThermalData} from '../radiometric/radiometricJpeg';
+import {convertCounts, equationsFor} from '../radiometric/equations';
+import {readCalibration} from '../radiometric/radiometricJpeg';
 import {unlessRefused} from '../radiometric/refusal';
 import type {Grid} from '../thermal/grid';
 import {toCelsius, toCode} from '../thermal/grid';
-import {tally} from '../thermal/tally';
-import type {Analyse} from './analyse';
-import {capturedConversion, exposureOfFile} from './capturedConversion';
-import {mayBeCutOff, recoverCutOff} from './recoverCutOff';
-import {choicesOf} from './rendition';
+import {measure} from '../thermal/measure';
+import type {Radiometry} from '../thermal/radiometry';
+import {radiometryOf} from '../thermal/radiometry';
+import {fillCutOff, gridEndsOf, holdsCutOff, mayUncover} from './cutOff';
 
-/** An extreme that lies on one of the camera's limits was cut off there, and tells nothing more. */
-const cutOffCodes = (grid: Grid, calibration: Calibration) => {
-  const {clipBottomK, rangeBottomK, rangeTopK, clipTopK} = calibration;
-  const {coldest, hottest} = tally(grid.codes);
-  const cutOff = (pixel: number, limitsK: number[], celsius: number) =>
-    limitsK
-      .map(kelvin => [toCode(kelvin - ZERO_C_IN_K), celsius] as const)
-      .filter(([code]) => code === grid.codes[pixel]);
-  return new Map([
-    ...cutOff(coldest, [clipBottomK, rangeBottomK], -Infinity),
-    ...cutOff(hottest, [clipTopK, rangeTopK], Infinity),
-  ]);
-};
+export interface KeptExposure {
+  photoJpeg: Uint8Array | null;
+  /** Why the image cannot be measured under these values. Null if it can. */
+  refusalOf(radiometry: Radiometry): string | null;
+  /** Throws that refusal. */
+  frameFor(radiometry: Radiometry): Frame;
+}
 
-/**
- * The grid's codes stand in for counts. Cameras differ little in what a change
- * of radiometry does, so without the file's calibration a typical one gives ≈.
- */
-const exposureOfGrid = (
-  image: ThermalImage,
-  grid: Grid,
-  known: Calibration | null,
-  photoJpeg: Uint8Array | null,
-): Exposure => {
-  const calibration = known ?? TYPICAL_CALIBRATION;
-  const cutOff = cutOffCodes(grid, calibration);
-  return {
-    model: image.cameraModel,
-    serial: image.cameraSerial,
-    counts: {...grid, values: grid.codes},
-    calibration,
-    photoJpeg,
-    conversionFor: radiometry => {
-      const {shift, ...asCaptured} = capturedConversion(
-        image,
-        calibration,
-        radiometry,
-      );
-      return shift
-        ? {
-            ...asCaptured,
-            roughCalibration: asCaptured.roughCalibration || !known,
-            celsiusOf: code => cutOff.get(code) ?? shift(toCelsius(code)),
-          }
-        : {...asCaptured, celsiusOf: toCelsius};
-    },
-  };
-};
+const CUT_OFF_REFUSAL =
+  'These values need pixels that were out of range at capture, and the radiometric file cannot give them.';
 
-/** The file's counts are read only where the grid may lack something. */
+/** A change that magnifies the grid's 1/64 °C steps more than this shows them in the tenths. */
+const MAX_EXACT_MAGNIFICATION = 10;
+
 export const keptExposure = (
   image: ThermalImage,
   kept: Grid,
   file: Uint8Array | null,
   photoJpeg: Uint8Array | null,
-  analyse: Analyse,
-): Exposure => {
-  const choices = choicesOf(capturedRendition(image));
-  const measure = (exposure: Exposure) => analyse(exposure, choices).frame;
-  const calibration = file && unlessRefused(() => readCalibration(file));
-  const ofGrid = exposureOfGrid(image, kept, calibration, photoJpeg);
-  if (!file || !mayBeCutOff(measure(ofGrid))) {
-    return ofGrid;
-  }
-  const inFile = unlessRefused(() =>
-    exposureOfFile(image, {...readThermalData(file), photoJpeg}),
-  );
-  return (inFile && recoverCutOff(kept, inFile, measure)) ?? ofGrid;
+): KeptExposure => {
+  const doubts = image.gridNotes.stream!;
+  const captured = radiometryOf(capturedRendition(image));
+  const ownCalibration = file && unlessRefused(() => readCalibration(file));
+  // Cameras differ little in what a change of radiometry does.
+  const calibration = ownCalibration ?? TYPICAL_CALIBRATION;
+  const before = equationsFor(calibration, captured);
+  const ends = gridEndsOf(kept, calibration);
+  // Decoding is slow, and only cut-off pixels need it.
+  const fileCounts = once(() => file && orientFile(image, file, kept)?.counts);
+
+  const refusalOf = (radiometry: Radiometry) => {
+    const after = equationsFor(calibration, radiometry);
+    const canMeasure = ends
+      .filter(end => mayUncover(end, before, after))
+      .every(end => fileCounts() && holdsCutOff(fileCounts()!, end, before));
+    return canMeasure ? null : CUT_OFF_REFUSAL;
+  };
+
+  const frameFor = (radiometry: Radiometry) => {
+    const frame = {photoJpeg, photoAvailable: photoJpeg !== null, radiometry};
+    if (isEqual(radiometry, captured)) {
+      return measured({...frame, ...doubts, grid: kept});
+    }
+    if (refusalOf(radiometry)) {
+      throw new AppError('not_adjustable', CUT_OFF_REFUSAL);
+    }
+    const after = equationsFor(calibration, radiometry);
+    const shift = (celsius: number) =>
+      after.celsiusOf(before.countFor(celsius));
+    const {codes, tally} = convertCounts(
+      {...kept, values: kept.codes},
+      {celsiusOf: code => shift(toCelsius(code))},
+    );
+    const uncovered = ends.filter(end => mayUncover(end, before, after));
+    const [lowC, highC] = ends.map(end => {
+      if (!uncovered.includes(end)) {
+        return toCelsius(end.noFigure);
+      }
+      const inner = toCode(shift(toCelsius(end.inner)));
+      fillCutOff(codes, kept, convertCounts(fileCounts()!, after), end, inner);
+      return toCelsius(inner);
+    });
+    const exact = doubts.exactRange;
+    const exactLowC = exact.lowC === undefined ? -Infinity : shift(exact.lowC);
+    const exactHighC =
+      exact.highC === undefined ? Infinity : shift(exact.highC);
+    const grid = {...kept, codes};
+    return {
+      ...frame,
+      grid,
+      ...measure(grid, uncovered.length > 0 ? undefined : tally),
+      roughCalibration:
+        doubts.roughCalibration ||
+        !ownCalibration ||
+        before.gain / after.gain > MAX_EXACT_MAGNIFICATION,
+      // A fresh capture might cut off what the change has pushed past the grid's ends.
+      exactRange: {
+        lowC: Math.max(exactLowC, toCelsius(ends[0].inner)),
+        highC: Math.min(exactHighC, toCelsius(ends[1].inner)),
+      },
+      measuredRange: {lowC, highC},
+    };
+  };
+
+  return {photoJpeg, refusalOf, frameFor};
 };

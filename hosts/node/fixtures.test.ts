@@ -5,7 +5,7 @@ import {MIGRATIONS} from '../../core/storage/migrations';
 import {adjust, openImage} from '../../core/workspace/adjust';
 import {capture} from '../../core/workspace/capture';
 import {exportProject} from '../../core/workspace/exportProject';
-import {choicesOf} from '../../core/workspace/rendition';
+import {choicesOf} from '../../core/model/adjustments';
 import {captureRequest} from '../../core/workspace/testing/samples';
 import {openWorkspace} from '../../core/workspace/workspace';
 import {createNodeHost} from './host';

@@ -8,7 +8,7 @@ import {FIRST_CHOICES} from '../../core/thermal/choices';
 import {figuresOf, NO_FIGURE} from '../../core/thermal/figures';
 import {adjust, openImage} from '../../core/workspace/adjust';
 import {capture} from '../../core/workspace/capture';
-import {choicesOf} from '../../core/workspace/rendition';
+import {choicesOf} from '../../core/model/adjustments';
 import type {Workspace} from '../../core/workspace/workspace';
 import {grabFile} from './grabFile';
 import type {ReplayOptions} from './replayOptions';

@@ -4,7 +4,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import fc from 'fast-check';
 import {DATABASE_FILE} from '../../core/storage/folders';
 import {exportProject} from '../../core/workspace/exportProject';
-import {choicesOf} from '../../core/workspace/rendition';
+import {choicesOf} from '../../core/model/adjustments';
 import {pathsOf} from '../../core/workspace/testing/site';
 import {openWorkspace} from '../../core/workspace/workspace';
 import {LOCK_FILE, lockFolder} from './dataFolder';

@@ -7,7 +7,7 @@ import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
 import {adjust, openImage, restoreCaptured} from '../../core/workspace/adjust';
 import {capture} from '../../core/workspace/capture';
 import {exportProject} from '../../core/workspace/exportProject';
-import {choicesOf} from '../../core/workspace/rendition';
+import {choicesOf} from '../../core/model/adjustments';
 import {captureRequest} from '../../core/workspace/testing/samples';
 import {pathsOf} from '../../core/workspace/testing/site';
 import {openWorkspace} from '../../core/workspace/workspace';
@@ -46,9 +46,10 @@ const BOXES = {
 
 describeNeeding(['../shared'], 'what a released version stored', () =>
   describe.each([
-    ['format-1', 4],
-    ['format-2', 5],
-  ])('%s', (name, nextNumber) => {
+    ['format-1', 4, 25.45],
+    ['format-2', 5, 25.45],
+    ['format-3', 4, 17.9],
+  ])('%s', (name, nextNumber, lastMaxC) => {
     const source = path.join(SHARED, name);
     let released, dataDir, workspace, id;
     beforeEach(async () => {
@@ -81,12 +82,12 @@ describeNeeding(['../shared'], 'what a released version stored', () =>
       expect(zips).toHaveLength(1);
       expect(await checkZip(workspace.host.files, zips[0].filePath)).toBeNull();
       expect(await exported()).toMatchObject({
-        project: {...released.project, conclusion: ''},
+        project: {conclusion: '', ...released.project},
         images: released.images.map(image => ({
           scaleStopsC: [image.scaleLowC, image.scaleHighC],
-          ...image,
           spotBox: null,
           referenceBox: null,
+          ...image,
         })),
         damaged: [],
       });
@@ -121,6 +122,7 @@ describeNeeding(['../shared'], 'what a released version stored', () =>
         })),
       );
       expect(adjusted[0].maxC).toBeCloseTo(87.8, 1);
+      expect(adjusted.at(-1).maxC).toBeCloseTo(lastMaxC, 1);
 
       for (const image of images) {
         await restoreCaptured(workspace, image.id);
@@ -135,7 +137,10 @@ describeNeeding(['../shared'], 'what a released version stored', () =>
         })),
       );
       expect(restored[0].maxC).toBeCloseTo(111.3, 1);
-      expectUnchanged(restored.flatMap(pathsOf));
+      expectUnchanged([
+        ...restored.flatMap(pathsOf),
+        ...storedFiles().filter(file => /\.(u16|zip)$/.test(file)),
+      ]);
     });
   }),
 );

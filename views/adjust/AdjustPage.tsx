@@ -11,10 +11,10 @@ import {IconKey, KeyGroup} from '../../components/viewfinder/keys/Key';
 import {Veil} from '../../components/viewfinder/stage/Veil';
 import {ViewfinderPage} from '../../components/viewfinder/ViewfinderPage';
 import {asSentence} from '../../core/errors';
+import {choicesOf, differencesOf} from '../../core/model/adjustments';
 import {capturedRendition, isSimulated} from '../../core/model/image';
 import type {OpenedImage} from '../../core/workspace/adjust';
 import {adjust} from '../../core/workspace/adjust';
-import {choicesOf, givesRendition} from '../../core/workspace/rendition';
 import {Viewfinder} from '../../core/workspace/viewfinder';
 import {useNavigator} from '../../helpers/navigation';
 import {useStoreDispatch} from '../../store/hooks';
@@ -33,9 +33,11 @@ const AdjustBar: FC<AdjustBarProps> = ({opened, isSaving, setIsSaving}) => {
   const dispatch = useStoreDispatch();
   const viewfinder = useViewfinder();
   const {image} = opened;
-  const isChanged = useViewed(({choices}) => !givesRendition(choices, image));
+  const isChanged = useViewed(
+    ({choices}) => differencesOf(choices, image).length > 0,
+  );
 
-  // Also with no change, which draws a lost picture again.
+  // Runs even if nothing was changed, as saving draws a lost picture again.
   const save = async () => {
     setIsSaving(true);
     try {
@@ -92,6 +94,7 @@ export const AdjustPage: FC<{opened: OpenedImage}> = ({opened}) => {
         radiometryBase={{
           label: strings.capturedValues,
           radiometry: captured.radiometry,
+          refusalOf: 'refusalOf' in exposure ? exposure.refusalOf : undefined,
         }}>
         <KeyGroup>
           <IconKey

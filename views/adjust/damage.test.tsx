@@ -1,7 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {Image} from 'react-native';
+import {TINY_JPEG} from '../../core/camera/testing/scene';
+import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
 import {sceneFrame} from '../../core/workspace/testing/site';
-import {layOutStage, outside, startApp, tap} from '../testing/app';
+import {layOutStage, outside, startApp, tap, type} from '../testing/app';
 
 /** One image, whose file in `field` can be lost. */
 const startLosing = async (field, choices = {}) => {
@@ -52,6 +54,41 @@ test('a lost picture says so, and Save with no change draws it again', async () 
     true,
   );
   expect(screen.queryByText('Adjusted')).toBeNull();
+});
+
+test('a radiometry that the files cannot give is refused at its field, and the rest is saved', async () => {
+  const frame = {
+    ...sceneFrame({spotC: 5}, {...FACTORY_RADIOMETRY, emissivity: 0.1}),
+    sdkFile: {turns: 0},
+    radiometricJpeg: () => TINY_JPEG,
+  };
+  const {images} = await startApp({projects: [{images: [{frame}]}]});
+  await openImage();
+  await tap('Adjust');
+  await layOutStage();
+  await tap(/^Radiometry/);
+  await type('Emissivity', '0.95');
+  await tap('Done');
+  expect(screen.getByText(/file cannot give them/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^MAX ?≈?\d/)).toBeOnTheScreen();
+
+  await type('Emissivity', '0.1');
+  await tap('Done');
+  await tap('Turn');
+  await tap('Save');
+  expect(await images()).toMatchObject([{emissivity: 0.1, quarterTurns: 1}]);
+});
+
+test('Turn works on an image whose photo cannot be decoded', async () => {
+  const frame = {...sceneFrame({spotC: 60}), photoJpeg: Uint8Array.of(1, 2)};
+  const {images} = await startApp({projects: [{images: [{frame}]}]});
+  await openImage();
+  await tap('Adjust');
+  await layOutStage();
+  await tap('Turn');
+  expect(screen.getByLabelText('SPOT 60.0 °C')).toBeOnTheScreen();
+  await tap('Save');
+  expect(await images()).toMatchObject([{quarterTurns: 1}]);
 });
 
 test('Adjust says that a lost photo costs MSX', async () => {

@@ -1,9 +1,11 @@
 import {FormikProvider} from 'formik';
+import findLast from 'lodash-es/findLast';
 import isEqual from 'lodash-es/isEqual';
 import type {FC} from 'react';
 import {settleEntries} from '../../../core/thermal/quantity';
 import type {Radiometry} from '../../../core/thermal/radiometry';
 import {
+  RADIOMETRY_KEYS,
   RADIOMETRY_QUANTITIES,
   radiometrySchema,
 } from '../../../core/thermal/radiometry';
@@ -20,6 +22,8 @@ export interface RadiometryBase {
   /** The name of the key that goes back to these values. */
   label: string;
   radiometry: Radiometry;
+  /** Why other values cannot be used for this picture. Null if they can. */
+  refusalOf?: (radiometry: Radiometry) => string | null;
 }
 
 interface RadiometrySheetProps {
@@ -31,11 +35,24 @@ export const RadiometrySheet: FC<RadiometrySheetProps> = ({base, onClose}) => {
   const viewfinder = useViewfinder();
   const unit = useStoreSelector(selectUnit);
   const radiometry = useChoice('radiometry');
-  const {form, ...actions} = useSheetForm(radiometry, radiometrySchema(unit), {
+  const read = (entries: Radiometry, fallback: Radiometry) =>
+    settleEntries(RADIOMETRY_QUANTITIES, entries, unit, fallback);
+  const schema = radiometrySchema(unit).test((entries, {path, createError}) => {
+    const typed = read(entries, radiometry);
+    const message = base.refusalOf?.(typed);
+    const field = findLast(
+      RADIOMETRY_KEYS,
+      key => typed[key] !== base.radiometry[key],
+    );
+    return !message || createError({path: `${path}.${field}`, message});
+  });
+  const {form, ...actions} = useSheetForm(radiometry, schema, {
     // A refused value falls back to what the sheet opened with, or typing 298
     // would leave 29 in force.
-    settle: (entries, opening) =>
-      settleEntries(RADIOMETRY_QUANTITIES, entries, unit, opening),
+    settle: (entries, opening) => {
+      const typed = read(entries, opening);
+      return base.refusalOf?.(typed) ? opening : typed;
+    },
     apply: settled => viewfinder.choose({radiometry: settled}),
   });
 

@@ -1,4 +1,3 @@
-import {equationsFor} from '../../radiometric/equations';
 import {CENTRE, indexAt} from '../../thermal/grid';
 import type {Exposure} from '../exposure';
 import {CALIBRATION, sense} from '../simulated/sensor';
@@ -52,9 +51,6 @@ export const exposeScene = (scene: Scene): Exposure => {
     calibration: CALIBRATION,
     counts: {width, height, values},
     photoJpeg: scene.photo ? TINY_JPEG : null,
-    conversionFor: radiometry => ({
-      ...equationsFor(CALIBRATION, radiometry),
-      roughCalibration: scene.roughCalibration,
-    }),
+    roughCalibration: scene.roughCalibration,
   };
 };

@@ -2,7 +2,7 @@
 import {readFileSync} from 'node:fs';
 import {measured} from '../../camera/camera';
 import {TINY_JPEG} from '../../camera/testing/scene';
-import {equationsFor} from '../../radiometric/equations';
+import {equationsFor, ZERO_C_IN_K} from '../../radiometric/equations';
 import {
   readFff,
   RECORD_HEAD_BYTES,
@@ -57,6 +57,8 @@ const COUNT_FLAWS = {
 const CELSIUS_FLAWS = {
   clamp: celsius => Math.max(celsius, CLAMP_C),
   underflow: celsius => (celsius < CLAMP_C ? -Infinity : celsius),
+  overflow: (celsius, topC) => (celsius > topC ? Infinity : celsius),
+  clampTop: (celsius, topC) => Math.min(celsius, topC),
 };
 
 /** What is saved. */
@@ -92,7 +94,11 @@ export const imitateSdk = (path, ...flaws) => {
   const temperatures = radiometry => {
     const {celsiusOf} = equationsFor(calibration, radiometry);
     const celsius = Array.from(values, count =>
-      flawed(CELSIUS_FLAWS, celsiusOf(count)),
+      flawed(
+        CELSIUS_FLAWS,
+        celsiusOf(count),
+        calibration.clipTopK - ZERO_C_IN_K,
+      ),
     );
     return {width, height, celsius};
   };

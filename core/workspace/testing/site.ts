@@ -14,7 +14,7 @@ import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
 import {adjust, openImage} from '../adjust';
 import {capture} from '../capture';
 import {exportProject} from '../exportProject';
-import {choicesOf} from '../rendition';
+import {choicesOf} from '../../model/adjustments';
 import {openWorkspace} from '../workspace';
 import {captureRequest, projectFields, tinyFrame} from './samples';
 
