@@ -91,12 +91,12 @@ export const measured = (raw: RawFrame): Frame => ({
   ...measure(raw.grid),
 });
 
-/** A frame to keep. */
+/** The frame of a capture. */
 export interface GrabbedFrame
   extends Frame, Pick<CameraStatus, 'model' | 'serial' | 'lastNucAt'> {
   /** Only where an SDK made the radiometric JPEG, which need not hold this very grid. */
   sdkFile?: {
-    /** Clockwise quarter turns that should lay its picture as the grid lies. */
+    /** Clockwise quarter turns that are expected to line its picture up with the grid. */
     turns: number;
   };
   /**

@@ -5,10 +5,9 @@ import type {ThermalImage} from '../model/image';
 import {capturedRendition} from '../model/image';
 import type {Counts} from '../radiometric/equations';
 import {equationsFor} from '../radiometric/equations';
-import {uprightCounts} from '../radiometric/orientation';
+import {turnCounts, uprightCounts} from '../radiometric/orientation';
 import {readThermalData} from '../radiometric/radiometricJpeg';
 import {unlessRefused} from '../radiometric/refusal';
-import {turnCounts} from '../radiometric/turnCounts';
 import type {Grid, Size} from '../thermal/grid';
 import {cellAt, toCelsius} from '../thermal/grid';
 

@@ -2,7 +2,7 @@ import {CODE_COLD, CODE_OVERFLOW} from '../thermal/grid';
 import type {Tally} from '../thermal/tally';
 import {tally} from '../thermal/tally';
 
-/** Which counts a picture has. A large one has some fifty pixels for each. */
+/** Which counts a picture has. A large picture has some fifty pixels for each count. */
 export interface Census {
   /** In the order in which they first appear. */
   distinct: Uint16Array;
@@ -64,7 +64,7 @@ export const tallyByCensus = (
     hottest: firstPixels[ofDistinct.hottest],
     cold: ofDistinct.cold && pixelsWith(CODE_COLD),
     overflowed,
-    // Cold pixels added nothing.
+    // The cold code is 0, so only overflow must be taken out.
     sum: sum - overflowed * CODE_OVERFLOW,
   };
 };

@@ -56,7 +56,7 @@ export const toConditions = (radiometry: Radiometry): Conditions => ({
 });
 
 /** The counts that a black body would give. */
-export const blackBodySignal = (
+const blackBodySignal = (
   {r1, r2, b, f, o}: Calibration,
   kelvin: number,
 ): number => r1 / (r2 * (Math.exp(b / kelvin) - f)) - o;

@@ -10,7 +10,7 @@ const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 const FRAME_MARKERS = [0xc0, 0xc1, 0xc2];
 
-/** Real files have a few dozen, and each one read takes memory. */
+/** Real files have a few dozen segments. The limit bounds the memory that a file can take. */
 const MAX_SEGMENTS = 1000;
 
 const CHUNK_TAG = strToU8('FLIR\0');

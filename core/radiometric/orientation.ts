@@ -29,6 +29,8 @@ const ORIENTATIONS: Orientation[] = [
   {swap: true, flipX: false, flipY: true},
 ];
 const [UPRIGHT] = ORIENTATIONS;
+/** The EXIF orientation of each number of clockwise quarter turns. */
+const TURNS = [1, 6, 3, 8];
 
 /** Upright where EXIF is missing or broken, as in any picture viewer. */
 export const readOrientation = (segments: Segment[]): Orientation => {
@@ -82,3 +84,6 @@ export const uprightCounts = (
   }
   return {width, height, values};
 };
+
+export const turnCounts = (counts: Counts, quarterTurns: number): Counts =>
+  uprightCounts(counts, ORIENTATIONS[TURNS[quarterTurns] - 1]);

@@ -21,7 +21,7 @@ const LONGEST_MATCH = 258;
 const ZLIB_HEAD_BYTES = 2;
 /** The widest window, and by its sign no zlib head or checksum. */
 const RAW_DEFLATE = -15;
-/** Cameras write one for each 8 KB, and each one read takes memory. */
+/** Cameras write a chunk for each 8 KB. The limit bounds the memory that a file can take. */
 const MAX_CHUNKS = 10_000;
 
 const brokenPng = (): Refusal => damaged('a PNG in it is broken');

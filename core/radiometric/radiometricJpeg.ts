@@ -85,7 +85,7 @@ const thermalDataIn = (container: Container): ThermalData => {
 export const readThermalData = (file: Uint8Array): ThermalData =>
   thermalDataIn(openContainer(file));
 
-/** Needs no readable counts. Throws a `Refusal` for a file that has no usable one. */
+/** Works even if the counts are unreadable. Throws a `Refusal` without a usable calibration. */
 export const readCalibration = (file: Uint8Array): Calibration =>
   readCameraInfo(recordIn(openContainer(file), 'cameraInfo')).calibration;
 

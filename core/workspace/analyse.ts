@@ -5,7 +5,7 @@ import memoizeOne from 'memoize-one';
 import type {Frame} from '../camera/camera';
 import type {Exposure} from '../camera/exposure';
 import {frameOf} from '../camera/exposure';
-import {turnCounts} from '../radiometric/turnCounts';
+import {turnCounts} from '../radiometric/orientation';
 import {centreOf} from '../thermal/area';
 import type {Choices} from '../thermal/choices';
 import type {Finding, Findings} from '../thermal/findings';

@@ -18,7 +18,7 @@ import type {Workspace} from './workspace';
 export interface CaptureRequest {
   projectId: string;
   frame: GrabbedFrame;
-  /** The radiometry is the frame's own. */
+  /** Their radiometry is ignored: the frame has its own. */
   choices: Choices;
   fix: Fix | null;
 }
@@ -26,7 +26,7 @@ export interface CaptureRequest {
 const isDistance = (metres: number | null) =>
   metres !== null && metres >= 0 && metres < Infinity;
 
-/** As much of a fix as makes sense: a bad one never costs the image. */
+/** The valid parts of a fix, so that a bad position never fails a capture. */
 const positionOf = (fix: Fix | null) =>
   fix && Math.abs(fix.lat) <= 90 && Math.abs(fix.lon) <= 180
     ? {
@@ -76,7 +76,7 @@ export const capture = async (
   const {frame, choices} = request;
   assertValidScale(choices, limits.range);
   const analysis = createAnalyser(host.skia, limits.range)(frame, choices);
-  // Before waiting for a turn, so that the image has the time of the shutter.
+  // Made before the capture queues behind other jobs, so that the image has the time of the shutter.
   const image = newImage(request, analysis, newId());
   const folder = imageFolder(image.id);
 
@@ -84,7 +84,7 @@ export const capture = async (
     writeChecked(host.files, path, bytes);
   const writeDrawn = async () => {
     const png = await painter.renderPng(frame, analysis.style, host.pause);
-    // Each file is made just before its write, in which the screen gets its turn.
+    // The preview is made after the first write, so that the screen can draw in between.
     const preview = () => shrinkToJpeg(host.skia, png, Infinity);
     return [
       await write(image.thermalPngPath, png),
@@ -99,7 +99,7 @@ export const capture = async (
         write(keptGridPath(image.id), new Uint8Array(frame.grid.codes.buffer)),
       writeDrawn(),
     ]);
-    // None may be under way when the folder of a failed capture is swept.
+    // No write may be under way when the folder of a failed capture is swept.
     await Promise.allSettled(writes);
     return (await Promise.all(writes)).flat();
   };

@@ -88,7 +88,7 @@ export const deliver = (file: string, folder: string): Promise<string> =>
     const draft = path.join(folder, draftName(process.pid));
     let target = path.join(folder, name + ext);
     try {
-      // One left under this process's id may be a link to a delivered file.
+      // A draft left under this process's id may be a link to a delivered file.
       await rm(draft, {force: true});
       await copyFile(file, draft);
       const handle = await open(draft, 'r+');

@@ -26,7 +26,7 @@ export const unlessMissing = <Result, Fallback>(
 /** Flushes the names in a folder, which flushing its files does not do. */
 export const syncFolder = async (folder: string): Promise<void> => {
   if (process.platform === 'win32') {
-    // It cannot flush a folder, and NTFS journals names by itself.
+    // Windows cannot flush a folder, and NTFS journals names by itself.
     return;
   }
   const handle = await open(folder, 'r');

@@ -16,7 +16,7 @@ import type {ReplayOptions} from './replayOptions';
 import type {Reporter} from './reporter';
 import {explainedBy} from './reporter';
 
-/** With no files there is nothing to make a project for, unless it is the first. */
+/** Throws for an unknown name with no files, which is likelier a typo than a new project. */
 const findProject = async (
   {projects}: Workspace,
   {projectName, dataDir, files, adjust}: ReplayOptions,
@@ -69,7 +69,7 @@ const deliverProject = async (
   return result.damaged.length === 0;
 };
 
-/** Each was delivered in its turn. One of format 1 is not this command's to remove. */
+/** Earlier ZIPs were delivered when they were made. Those of 1.0.0, with no fingerprint, stay. */
 const removeEarlierZips = async ({zips}: Workspace, projectId: string) => {
   for (const {id, fingerprint} of (await zips.list(projectId)).slice(1)) {
     if (fingerprint) {

@@ -3,7 +3,7 @@ import {CameraError} from '../camera';
 import type {NativeCamera, NativeEventType} from './nativeCamera';
 import {RELEASE_LIMIT_MS} from './tuning';
 
-/** The module is one for the whole app, so the count is too. */
+/** Global, as every connection hears the events of the one native module. */
 let connectionCount = 0;
 
 /**
@@ -80,8 +80,8 @@ export class Connection {
   }
 
   /**
-   * Resolves once the wrapper has let go of the camera and of its Wi-Fi, or has
-   * had its time. It then still lets go as soon as it can.
+   * Resolves once the wrapper has released the camera and its Wi-Fi, or after
+   * `RELEASE_LIMIT_MS`. A late wrapper still releases them when it can.
    */
   async end(reason: CameraError): Promise<void> {
     this.endedWith = reason;

@@ -17,7 +17,7 @@ export interface DecodedFrame
     Pick<NativeFrame, 'quality' | 'radiometry' | 'photoAvailable'> {
   /** The camera has a photo, which was asked for but did not come whole. */
   photoBroken: boolean;
-  /** Only where it was asked for. */
+  /** Null unless the request asked for it. */
   radiometricJpeg: Uint8Array | null;
 }
 
@@ -25,7 +25,7 @@ const DECIMALS = 3;
 
 /**
  * The SDK hands 0.95 back as 0.949999988, and 0.01 as less than the lowest
- * emissivity allowed. A value that it really changed is kept, within limits.
+ * emissivity allowed. A value that it really changed is taken, within limits.
  */
 const tidyRadiometry = (readBack: Radiometry, sent: Radiometry): Radiometry =>
   mapValues(RADIOMETRY_QUANTITIES, ({label, min, max}, name) => {

@@ -22,7 +22,7 @@ export interface FlirPlatform {
   base64: Base64;
   /** Asks for what finding a handheld and joining its Wi-Fi need. */
   requestNearbyAccess(): Promise<boolean>;
-  /** Whether this is why a write failed. The SDK saves through a file. */
+  /** Whether a full disk caused an error. The SDK makes its JPEG through a file. */
   isDiskFull(error: unknown): Promise<boolean>;
   /** Whether FLIR's emulator stands in for every camera. */
   isEmulated(): boolean;
@@ -33,7 +33,7 @@ const FUSION_DISTANCE_M = {min: 0.1, max: 10};
 /** A FLIR ONE or FLIR ONE Edge, through the wrappers round FLIR's SDK. */
 export class FlirCamera extends BaseCamera {
   private connection: Connection | null = null;
-  /** There from when a camera is connected. */
+  /** Null until a camera is connected. */
   private stream: FrameStream | null = null;
   private link: CameraLink = 'usb';
   private released: Promise<void> = Promise.resolve();
@@ -101,7 +101,7 @@ export class FlirCamera extends BaseCamera {
     }
   }
 
-  /** It may be asked while calibrating: a bad NUC, or one that hangs, needs another. */
+  /** Allowed while calibrating too: a bad NUC, or one that hangs, needs another. */
   async runNuc(): Promise<void> {
     if (this.status.state !== 'calibrating') {
       this.assertStreaming();
@@ -185,7 +185,7 @@ export class FlirCamera extends BaseCamera {
     });
   }
 
-  // Not every camera takes these two settings, and it measures without them.
+  // Failures of the next two are ignored: a camera that lacks the setting still measures.
 
   private sendAutoNuc(): void {
     this.stream?.connection.native

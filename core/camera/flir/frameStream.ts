@@ -106,8 +106,8 @@ export class FrameStream {
   private async takeFrame(): Promise<void> {
     const {watched, withPhoto, ...settings} = this.owner.settings();
     const grabs = this.grabs.list();
-    const toKeep = grabs.length > 0;
-    if (!watched && !toKeep) {
+    const isCapture = grabs.length > 0;
+    if (!watched && !isCapture) {
       return;
     }
     // The SDK may report the end of a NUC only while its frames are processed.
@@ -118,10 +118,12 @@ export class FrameStream {
     }
     const request: FrameRequest = {
       ...settings,
-      // The screen stops asking for a broken photo, which may yet mend.
-      withPhoto: withPhoto || toKeep || this.photoBroken,
-      photoLongSide: toKeep ? PHOTO_LONG_SIDE.kept : PHOTO_LONG_SIDE.live,
-      withRadiometricJpeg: toKeep,
+      // The screen stops asking for a broken photo, so ask here until one comes whole.
+      withPhoto: withPhoto || isCapture || this.photoBroken,
+      photoLongSide: isCapture
+        ? PHOTO_LONG_SIDE.captured
+        : PHOTO_LONG_SIDE.live,
+      withRadiometricJpeg: isCapture,
     };
     const frame = await this.read(request).catch(error =>
       this.countFailure(messageOf(error), grabs),
@@ -146,21 +148,15 @@ export class FrameStream {
   }
 
   private deliver(decoded: DecodedFrame, grabs: Grab[]): void {
-    const {grid, photoJpeg, radiometry, quality, radiometricJpeg} = decoded;
+    const {quality, radiometricJpeg, photoBroken, ...rest} = decoded;
     if (quality === 'SETTLING') {
       this.grabs.rejectAll(settlingError());
       this.owner.enter('settling');
       return;
     }
-    this.photoBroken = decoded.photoBroken;
-    const frame: RawFrame = {
-      grid,
-      photoJpeg,
-      photoAvailable: decoded.photoAvailable,
-      radiometry,
-      roughCalibration: this.trust !== 'exact' || quality !== 'EXACT',
-      exactRange: decoded.exactRange,
-    };
+    this.photoBroken = photoBroken;
+    const roughCalibration = this.trust !== 'exact' || quality !== 'EXACT';
+    const frame: RawFrame = {...rest, roughCalibration};
     if (radiometricJpeg) {
       this.grabs.offer(grabs, {frame, radiometricJpeg}, this.photoBroken);
     }

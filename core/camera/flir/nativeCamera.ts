@@ -44,7 +44,7 @@ export type NativeEventType =
   | 'lost'
   /** The system, and not the app, has stopped the scan. */
   | 'scanEnded'
-  /** One can be read. */
+  /** A new frame can be read. */
   | 'frame'
   /** `detail` is a name of the Android SDK's `NucState`. */
   | 'nuc'

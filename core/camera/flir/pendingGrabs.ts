@@ -31,12 +31,12 @@ export class PendingGrabs {
       .finally(() => this.grabs.delete(grab));
   }
 
-  /** Those that a frame may serve, if its reading starts now. */
+  /** The grabs that wait now. A frame serves only those made before it was read. */
   list(): Grab[] {
     return [...this.grabs];
   }
 
-  /** A frame whose photo is broken will do only as the last try. */
+  /** A grab accepts a frame with a broken photo only on its last try. */
   offer(grabs: Grab[], grabbed: Grabbed, photoBroken: boolean): void {
     for (const grab of grabs) {
       if (!photoBroken || --grab.triesLeft === 0) {

@@ -3,7 +3,7 @@ import type {Connection} from './connection';
 import type {ScanSource} from './nativeCamera';
 import {RESCAN_PAUSE_MS} from './tuning';
 
-/** The cameras that are present. While one is awaited, it scans as often as it must. */
+/** The cameras that are present. A scan that the system ends is started again. */
 export class Scan {
   private readonly present = new Set<string>();
   private running = false;

@@ -9,7 +9,7 @@ export const QUARTER_TURNS: Record<CameraLink, number> = {usb: 0, handheld: 0};
 export const NUC_INTERVAL_S = {on: 180, off: 0};
 
 /** A photo is encoded and decoded for each live frame, so those are small. */
-export const PHOTO_LONG_SIDE = {live: 640, kept: 1440};
+export const PHOTO_LONG_SIDE = {live: 640, captured: 1440};
 
 /** The SDK's noise filter may hold this many frames back. */
 export const SDK_DELAY_FRAMES = 2;
@@ -22,7 +22,7 @@ export const RESCAN_PAUSE_MS = 2_000;
 export const SDK_CONNECT_LIMIT_MS = 20_000;
 /** Joining a camera's Wi-Fi includes the user's answers to system prompts. */
 export const WIFI_JOIN_LIMIT_MS = 90_000;
-/** A step that hangs in the SDK holds up all later ones, so these two give up. */
+/** A call that hangs in the SDK blocks all later ones, so releasing and opening time out. */
 export const RELEASE_LIMIT_MS = 10_000;
 export const OPEN_LIMIT_MS = SDK_CONNECT_LIMIT_MS;
 export const GRAB_LIMIT_MS = 5_000;

@@ -150,7 +150,7 @@ export class CameraSession {
       if (this.attempt === attempt) {
         this.send({type: 'connected'});
       }
-      // In the background, that has released the camera.
+      // If the app is in the background, `connected` has released the camera.
       if (this.attempt === attempt) {
         await camera.startStream();
       }

@@ -37,7 +37,7 @@ export interface SessionState {
   unplugged: boolean;
   foreground: boolean;
   watched: boolean;
-  /** Outlasts the connection, which every pause ends. */
+  /** Held here, as the camera's status forgets it at every pause. */
   lastNuc: Pick<CameraStatus, 'model' | 'serial' | 'lastNucAt'>;
 }
 
