@@ -73,13 +73,16 @@ export const toReadings = (
     if (found) {
       readings.rangeStates[name] = state;
       readings.outOfRange ||= state !== 'in';
-      const isUncalibrated = found.span.lowC < lowC || found.span.highC > highC;
+      const {span} = found;
+      const isUncalibrated = span.lowC < lowC || span.highC > highC;
+      // A bound is certain only if all of its pixels are out of range.
+      const isCertain = span.highC < range.lowC || span.lowC > range.highC;
       readings.approximate[name] =
         roughCalibration ||
         found.isPartial ||
-        found.span.lowC < measuredRange.lowC ||
-        found.span.highC > measuredRange.highC ||
-        (isUncalibrated && state === 'in');
+        span.lowC < measuredRange.lowC ||
+        span.highC > measuredRange.highC ||
+        (isUncalibrated && !isCertain);
     }
   }
   return readings;

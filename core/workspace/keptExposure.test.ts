@@ -146,6 +146,35 @@ describeNeeding(['../shared'], 'a stream that differs from its file', () => {
     },
   );
 
+  test('marks an average that uncalibrated pixels pull out of range', async () => {
+    const {grab} = imitateSdk(
+      realFile('e30bx-solar-roof'),
+      'clamp',
+      'shift',
+      'mirror',
+      'turn',
+    );
+    const spot = {
+      reads: 'average',
+      left: 0.47,
+      top: 0.13,
+      right: 0.67,
+      bottom: 0.33,
+    };
+    const {id} = await site.capture({frame: grab(at(0.95)), points: {spot}});
+    const radiometry = {
+      emissivity: 0.28,
+      reflectedC: -23,
+      distanceM: 90,
+      airC: -15,
+      humidityPct: 81,
+    };
+    const adjusted = await site.adjust(id, {radiometry});
+    expect(
+      ['spot', 'min'].map(name => formatReading(adjusted, name, 'C')),
+    ).toEqual(['≈<−20', '<−20']);
+  });
+
   test('keeps the figures of a sky that merely passes through the camera’s limits', async () => {
     const {grab} = imitateSdk(realFile('edge-pro-beech'), 'noise');
     const frame = grab(at(0.8));
