@@ -1,4 +1,4 @@
-<!-- Written by assets/drawIcon.ts. -->
+<!-- The shapes of assets/icon.svg. -->
 <vector xmlns:android="http://schemas.android.com/apk/res/android" android:width="108dp" android:height="108dp" android:viewportWidth="108" android:viewportHeight="108">
     <path android:fillColor="#5b1a9e" android:fillType="evenOdd" android:pathData="M36,54a18,18 0 1,0 36,0a18,18 0 1,0 -36,0z" />
     <path android:fillColor="#cc2a6e" android:fillType="evenOdd" android:pathData="M41,53a14,14 0 1,0 28,0a14,14 0 1,0 -28,0z" />
