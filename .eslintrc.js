@@ -7,7 +7,7 @@ const LAYERS = {
   hosts: ['core', 'modules', 'viewer'],
   viewer: ['core'],
   modules: [],
-  core: [],
+  core: ['modules'],
 };
 
 /** Inside core/, each part may import only those after it. */
@@ -86,6 +86,7 @@ module.exports = {
                   '!react-native-uuid',
                   '@*',
                   'node:*',
+                  '**/modules/**',
                 ],
                 allowTypeImports: true,
                 message: 'core/ is plain TypeScript: hosts hand in the rest.',

@@ -6,6 +6,7 @@ import type {
   CameraError,
   CameraLink,
   CameraListeners,
+  CameraOptions,
   CameraState,
   CameraStatus,
   Frame,
@@ -19,8 +20,7 @@ export const NO_CAMERA: CameraStatus = {
   model: '',
   serial: '',
   lastNucAt: null,
-  errorCode: null,
-  errorMessage: null,
+  error: null,
   prompting: false,
   handheld: null,
   handheldsToPick: [],
@@ -30,9 +30,7 @@ export const NO_CAMERA: CameraStatus = {
 export abstract class BaseCamera implements ThermalCamera {
   status = NO_CAMERA;
   protected radiometry = FACTORY_RADIOMETRY;
-  protected autoNuc = true;
-  protected withPhoto = true;
-  protected watched = true;
+  protected options = {autoNuc: true, withPhoto: true, watched: true};
   private readonly events = new EventEmitter<keyof CameraListeners>();
 
   abstract connect(link?: CameraLink, handheld?: string | null): Promise<void>;
@@ -53,16 +51,8 @@ export abstract class BaseCamera implements ThermalCamera {
     this.radiometry = radiometry;
   }
 
-  setAutoNuc(on: boolean): void {
-    this.autoNuc = on;
-  }
-
-  setWithPhoto(withPhoto: boolean): void {
-    this.withPhoto = withPhoto;
-  }
-
-  setWatched(watched: boolean): void {
-    this.watched = watched;
+  setOptions(change: Partial<CameraOptions>): void {
+    this.options = {...this.options, ...change};
   }
 
   protected updateStatus(change: Partial<CameraStatus>): void {
@@ -81,17 +71,12 @@ export abstract class BaseCamera implements ThermalCamera {
     } else if (previous === 'calibrating') {
       this.updateStatus({state, lastNucAt: timestamp()});
     } else {
-      this.updateStatus({state, errorCode: null, errorMessage: null});
+      this.updateStatus({state, error: null});
     }
   }
 
-  protected fail({code, message}: CameraError): void {
-    this.updateStatus({
-      ...NO_CAMERA,
-      state: 'error',
-      errorCode: code,
-      errorMessage: message,
-    });
+  protected fail(error: CameraError): void {
+    this.updateStatus({...NO_CAMERA, state: 'error', error});
   }
 
   protected assertStreaming(): void {

@@ -66,8 +66,7 @@ export interface CameraStatus {
   serial: string;
   /** ISO time, with its UTC offset, at which the last NUC ended. */
   lastNucAt: string | null;
-  errorCode: CameraErrorCode | null;
-  errorMessage: string | null;
+  error: CameraError | null;
   /** A system permission prompt is showing, so time-outs should wait. */
   prompting: boolean;
   /** The name of the handheld that is being joined, or used. */
@@ -106,6 +105,14 @@ export interface GrabbedFrame
   radiometricJpeg(preview: () => Uint8Array): Uint8Array;
 }
 
+export interface CameraOptions {
+  autoNuc: boolean;
+  /** While false, live frames may go without their photo. A grab never does. */
+  withPhoto: boolean;
+  /** While false, the camera stays connected but emits no frame. */
+  watched: boolean;
+}
+
 export interface CameraListeners {
   state: (status: CameraStatus) => void;
   /** Only while `streaming` and watched. Late frames are dropped, not queued. */
@@ -132,13 +139,10 @@ export interface ThermalCamera {
   startStream(): Promise<void>;
   /** Starts a NUC. The state is `calibrating` for as long as the camera says. */
   runNuc(): Promise<void>;
-  /** The setters may be called in any state, and outlast a reconnect. */
+  /** These two may be called in any state, and outlast a reconnect. */
   setRadiometry(radiometry: Radiometry): void;
-  setAutoNuc(on: boolean): void;
-  /** While false, live frames may go without their photo. A grab never does. */
-  setWithPhoto(withPhoto: boolean): void;
-  /** While false, the camera stays connected but emits no frame. */
-  setWatched(watched: boolean): void;
+  setOptions(change: Partial<CameraOptions>): void;
+
   /**
    * One whole frame, computed under the radiometry last set. Rejects with a
    * `CameraError` unless the camera streams from the call until it is done.

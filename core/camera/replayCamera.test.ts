@@ -84,8 +84,7 @@ describe('the replay camera', () => {
     });
     expect(camera.status).toMatchObject({
       state: 'error',
-      errorCode: 'bad_file',
-      errorMessage: message,
+      error: {code: 'bad_file', message},
     });
     expect((await grabOnce(camera)).model).toBe('B');
   });
@@ -95,7 +94,7 @@ describe('the replay camera', () => {
     await startStreaming(camera);
     expect((await camera.grabFrame()).model).toBe('A');
     await jest.advanceTimersByTimeAsync(0);
-    expect(camera.status.errorCode).toBe('bad_file');
+    expect(camera.status.error.code).toBe('bad_file');
     expect(jest.getTimerCount()).toBe(0);
     expect((await grabOnce(camera)).model).toBe('C');
   });

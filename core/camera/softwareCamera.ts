@@ -1,5 +1,5 @@
 import {BaseCamera} from './baseCamera';
-import type {CameraError, GrabbedFrame} from './camera';
+import type {CameraError, CameraOptions, GrabbedFrame} from './camera';
 import {disconnectedError} from './camera';
 import type {Exposure} from './exposure';
 import {frameOf, grabExposure} from './exposure';
@@ -37,9 +37,9 @@ export abstract class SoftwareCamera extends BaseCamera {
     }
   }
 
-  override setWatched(watched: boolean): void {
-    const resumed = watched && !this.watched;
-    super.setWatched(watched);
+  override setOptions(change: Partial<CameraOptions>): void {
+    const resumed = change.watched && !this.options.watched;
+    super.setOptions(change);
     if (resumed && this.status.state === 'streaming') {
       this.tick();
     }
@@ -80,7 +80,7 @@ export abstract class SoftwareCamera extends BaseCamera {
   }
 
   protected tick(): void {
-    if (this.status.state === 'streaming' && this.watched) {
+    if (this.status.state === 'streaming' && this.options.watched) {
       this.emitFrame(frameOf(this.expose(), this.radiometry));
     }
   }

@@ -28,7 +28,7 @@ describe('connecting', () => {
     expect(await outcome(call, ms)).toMatchObject({code});
     expect(camera.status).toMatchObject({
       state: 'error',
-      errorCode: code,
+      error: {code},
       prompting: false,
     });
     expect(native.calls.at(-1).name).toBe('disconnect');
@@ -81,7 +81,7 @@ describe('connecting', () => {
       await stream();
       expect(camera.status).toMatchObject({
         state: 'streaming',
-        errorCode: null,
+        error: null,
       });
     });
 
@@ -206,7 +206,7 @@ describe('connecting', () => {
       await outcome(connecting);
       native.emit('scanError', 'Bluetooth is off');
       await expectFailure(connecting, 'connection_failed');
-      expect(camera.status.errorMessage).toBe('Bluetooth is off');
+      expect(camera.status.error.message).toBe('Bluetooth is off');
     });
 
     test('a failure leaves the camera’s Wi-Fi', async () => {
@@ -246,7 +246,7 @@ describe('connecting', () => {
   test('a camera with no thermal stream is named', async () => {
     native.hasThermalStream = false;
     await expectFailure(camera.connect(), 'no_thermal_stream');
-    expect(camera.status.errorMessage).toBe(
+    expect(camera.status.error.message).toBe(
       'FLIR ONE Pro sends no temperatures.',
     );
   });
@@ -276,7 +276,7 @@ describe('connecting', () => {
 
     test('the next connect says so, and works once the call is over', async () => {
       await expectFailure(camera.connect(), 'timeout', 60_000);
-      expect(camera.status.errorMessage).toContain('restart the app');
+      expect(camera.status.error.message).toContain('restart the app');
 
       native.takesMs = {};
       await wait(600_000);
@@ -312,12 +312,12 @@ describe('connecting', () => {
   });
 
   test('auto-NUC and the fusion distance are sent on every connect, and on a change', async () => {
-    camera.setAutoNuc(false);
+    camera.setOptions({autoNuc: false});
     camera.setRadiometry({...FACTORY_RADIOMETRY, distanceM: 0.5});
     await stream();
     await camera.disconnect();
     await stream();
-    camera.setAutoNuc(true);
+    camera.setOptions({autoNuc: true});
     camera.setRadiometry({...FACTORY_RADIOMETRY, distanceM: 0.5, airC: 5});
     camera.setRadiometry({...FACTORY_RADIOMETRY, distanceM: 80});
     expect(native.argsOf('setNucInterval').flat()).toEqual([0, 0, 180]);

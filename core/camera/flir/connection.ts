@@ -1,6 +1,24 @@
 import EventEmitter from 'eventemitter3';
+import type {Spec} from '../../../modules/vendor-camera/src/NativeVendorCamera';
 import {CameraError} from '../camera';
-import type {NativeCamera, NativeEventType} from './nativeCamera';
+
+export type NativeCamera = Omit<Spec, 'hasSdk' | 'requestBluetoothAccess'>;
+
+export type NativeEventType =
+  /** `detail` is a camera's name. A handheld's is that of its Wi-Fi. */
+  | 'found'
+  | 'lost'
+  /** The system, and not the app, has stopped the scan. */
+  | 'scanEnded'
+  /** A new frame can be read. */
+  | 'frame'
+  /** `detail` is a name of the Android SDK's `NucState`. */
+  | 'nuc'
+  /** For these three, `detail` is the cause. */
+  | 'scanError'
+  | 'streamError'
+  | 'disconnected';
+
 import {RELEASE_LIMIT_MS} from './tuning';
 
 /** Global, as every connection hears the events of the one native module. */

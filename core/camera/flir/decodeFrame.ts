@@ -1,6 +1,10 @@
 import clamp from 'lodash-es/clamp';
 import mapValues from 'lodash-es/mapValues';
 import round from 'lodash-es/round';
+import type {
+  FrameRequest,
+  Frame as NativeFrame,
+} from '../../../modules/vendor-camera/src/NativeVendorCamera';
 import type {Base64} from '../../base64';
 import {assertComplete, readSegments} from '../../radiometric/jpeg';
 import {CODE_COLD, CODE_OVERFLOW, toCelsius} from '../../thermal/grid';
@@ -8,7 +12,6 @@ import type {Subject} from '../../thermal/painter';
 import type {Radiometry} from '../../thermal/radiometry';
 import {RADIOMETRY_QUANTITIES} from '../../thermal/radiometry';
 import type {Doubts} from '../../thermal/readings';
-import type {FrameRequest, NativeFrame} from './nativeCamera';
 
 export interface DecodedFrame
   extends
@@ -57,13 +60,7 @@ export const decodeFrame = (
   frame: NativeFrame,
   request: FrameRequest,
 ): DecodedFrame => {
-  const {
-    width,
-    height,
-    quality,
-    exactFrom = CODE_COLD,
-    exactTo = CODE_OVERFLOW,
-  } = frame;
+  const {width, height, quality, exactFrom, exactTo} = frame;
   const grid = base64.decode(frame.grid);
   if (grid.length === 0 || grid.length !== width * height * 2) {
     throw new Error('The temperatures are incomplete.');

@@ -4,16 +4,16 @@ import type {Base64} from '../../base64';
 import {storageFull} from '../../errors';
 import type {Radiometry} from '../../thermal/radiometry';
 import {BaseCamera} from '../baseCamera';
-import type {CameraLink, GrabbedFrame} from '../camera';
+import type {CameraLink, CameraOptions, GrabbedFrame} from '../camera';
 import {
   asCameraError,
   CameraError,
   disconnectedError,
   measured,
 } from '../camera';
+import type {NativeCamera} from './connection';
 import {Connection} from './connection';
 import {FrameStream} from './frameStream';
-import type {NativeCamera} from './nativeCamera';
 import {CONNECT_BY} from './reachCamera';
 import {NUC_INTERVAL_S, OPEN_LIMIT_MS, QUARTER_TURNS} from './tuning';
 
@@ -122,16 +122,14 @@ export class FlirCamera extends BaseCamera {
     }
   }
 
-  override setAutoNuc(on: boolean): void {
-    super.setAutoNuc(on);
-    this.sendAutoNuc();
-  }
-
-  override setWatched(watched: boolean): void {
-    if (watched && !this.watched) {
+  override setOptions(change: Partial<CameraOptions>): void {
+    if (change.watched && !this.options.watched) {
       this.stream?.skipStaleFrames();
     }
-    super.setWatched(watched);
+    super.setOptions(change);
+    if ('autoNuc' in change) {
+      this.sendAutoNuc();
+    }
   }
 
   async grabFrame(): Promise<GrabbedFrame> {
@@ -175,8 +173,7 @@ export class FlirCamera extends BaseCamera {
       settings: () => ({
         radiometry: this.radiometry,
         quarterTurns: QUARTER_TURNS[link],
-        withPhoto: this.withPhoto,
-        watched: this.watched,
+        ...this.options,
       }),
       enter: state => this.enter(state),
       emit: frame => this.emitFrame(measured(frame)),
@@ -189,7 +186,7 @@ export class FlirCamera extends BaseCamera {
 
   private sendAutoNuc(): void {
     this.stream?.connection.native
-      .setNucInterval(this.autoNuc ? NUC_INTERVAL_S.on : NUC_INTERVAL_S.off)
+      .setNucInterval(NUC_INTERVAL_S[this.options.autoNuc ? 'on' : 'off'])
       .catch(noop);
   }
 

@@ -64,8 +64,7 @@ describe('while streaming', () => {
     native.fails.readFrame = 'Bad frame';
     await wait(4000);
     expect(camera.status).toMatchObject({
-      errorCode: 'stream_failed',
-      errorMessage: 'Bad frame',
+      error: {code: 'stream_failed', message: 'Bad frame'},
     });
   });
 
@@ -97,8 +96,7 @@ describe('while streaming', () => {
     native.emit('streamError', 'Stream timed out');
     await wait(1000);
     expect(camera.status).toMatchObject({
-      errorCode: 'stream_failed',
-      errorMessage: 'Stream timed out',
+      error: {code: 'stream_failed', message: 'Stream timed out'},
     });
   });
 
@@ -187,7 +185,7 @@ describe('while streaming', () => {
     const asksForPhoto = () => native.argsOf('readFrame').at(-1)[0].withPhoto;
 
     test('is not made while it is not shown, except for a grab', async () => {
-      camera.setWithPhoto(false);
+      camera.setOptions({withPhoto: false});
       await wait(FRAME_MS);
       expect(asksForPhoto()).toBe(false);
       expect((await outcome(camera.grabFrame())).photoJpeg).toEqual(TINY_JPEG);
@@ -217,7 +215,7 @@ describe('while streaming', () => {
     test('that is broken is not offered again until it has mended', async () => {
       native.tamper = cut('photo');
       await wait(FRAME_MS);
-      camera.setWithPhoto(false);
+      camera.setOptions({withPhoto: false});
       await wait(3 * FRAME_MS);
       expect(frames.at(-1).photoAvailable).toBe(false);
       native.tamper = frame => frame;
@@ -240,7 +238,7 @@ describe('while streaming', () => {
 
   describe('while nobody watches', () => {
     test('the wrapper is asked nothing', async () => {
-      camera.setWatched(false);
+      camera.setOptions({watched: false});
       const before = native.calls.length;
       await wait(60_000);
       expect(native.calls).toHaveLength(before);
@@ -250,14 +248,14 @@ describe('while streaming', () => {
       native.takesMs.readFrame = 50;
       await wait(FRAME_MS - 30);
       native.takesMs = {};
-      camera.setWatched(false);
-      camera.setWatched(true);
+      camera.setOptions({watched: false});
+      camera.setOptions({watched: true});
       expect(await shownIn(3 * FRAME_MS)).toEqual([9]);
     });
 
     test('a grab that was under way is still served', async () => {
       const grabbing = camera.grabFrame();
-      camera.setWatched(false);
+      camera.setOptions({watched: false});
       expect(await shownIn(500)).toEqual([]);
       expect(await outcome(grabbing)).toMatchObject({maxC: 36});
     });

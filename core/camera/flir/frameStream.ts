@@ -1,15 +1,15 @@
 import noop from 'lodash-es/noop';
 import once from 'lodash-es/once';
+import type {FrameRequest} from '../../../modules/vendor-camera/src/NativeVendorCamera';
 import type {Base64} from '../../base64';
 import {messageOf} from '../../errors';
-import type {CameraState, RawFrame} from '../camera';
+import type {CameraOptions, CameraState, RawFrame} from '../camera';
 import {calibratingError, settlingError} from '../camera';
 import type {Trust} from './trust';
 import {trustIn} from './trust';
 import type {Connection} from './connection';
 import type {DecodedFrame} from './decodeFrame';
 import {decodeFrame} from './decodeFrame';
-import type {FrameRequest} from './nativeCamera';
 import type {Grab, Grabbed} from './pendingGrabs';
 import {PendingGrabs} from './pendingGrabs';
 import {
@@ -19,15 +19,8 @@ import {
   UNPLUG_GRACE_MS,
 } from './tuning';
 
-type Settings = Pick<
-  FrameRequest,
-  'radiometry' | 'quarterTurns' | 'withPhoto'
-> & {
-  watched: boolean;
-};
-
 export interface StreamOwner {
-  settings(): Settings;
+  settings(): CameraOptions & Pick<FrameRequest, 'radiometry' | 'quarterTurns'>;
   enter(state: Exclude<CameraState, 'disconnected' | 'error'>): void;
   emit(frame: RawFrame): void;
   fail(cause: string): void;
@@ -104,7 +97,8 @@ export class FrameStream {
   }
 
   private async takeFrame(): Promise<void> {
-    const {watched, withPhoto, ...settings} = this.owner.settings();
+    const {watched, withPhoto, radiometry, quarterTurns} =
+      this.owner.settings();
     const grabs = this.grabs.list();
     const isCapture = grabs.length > 0;
     if (!watched && !isCapture) {
@@ -117,7 +111,8 @@ export class FrameStream {
       return;
     }
     const request: FrameRequest = {
-      ...settings,
+      radiometry,
+      quarterTurns,
       // The screen stops asking for a broken photo, so ask here until one comes whole.
       withPhoto: withPhoto || isCapture || this.photoBroken,
       photoLongSide: isCapture

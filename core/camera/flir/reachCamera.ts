@@ -1,7 +1,7 @@
+import type {ConnectedCamera} from '../../../modules/vendor-camera/src/NativeVendorCamera';
 import type {CameraStatus} from '../camera';
 import {CameraError} from '../camera';
 import type {Connection} from './connection';
-import type {ConnectedCamera} from './nativeCamera';
 import {Scan} from './scan';
 import {
   LISTEN_FOR_HANDHELDS_MS,

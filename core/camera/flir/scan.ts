@@ -1,6 +1,6 @@
 import noop from 'lodash-es/noop';
+import type {CameraLink} from '../camera';
 import type {Connection} from './connection';
-import type {ScanSource} from './nativeCamera';
 import {RESCAN_PAUSE_MS} from './tuning';
 
 /** The cameras that are present. A scan that the system ends is started again. */
@@ -11,7 +11,7 @@ export class Scan {
 
   constructor(
     private readonly connection: Connection,
-    private readonly source: ScanSource,
+    private readonly source: CameraLink | 'emulator',
   ) {
     connection.on('found', name => {
       this.present.add(name);

@@ -1,18 +1,18 @@
 import EventEmitter from 'eventemitter3';
 import type {Radiometry} from '../../thermal/radiometry';
-import {FACTORY_RADIOMETRY} from '../../thermal/radiometry';
-import type {CameraLink, Frame, GrabbedFrame, ThermalCamera} from '../camera';
+import type {
+  CameraLink,
+  CameraOptions,
+  Frame,
+  GrabbedFrame,
+  ThermalCamera,
+} from '../camera';
 import {asCameraError, CameraError} from '../camera';
 import {deadlineMs} from './deadlines';
 import type {SessionEvent} from './state';
 import {CLOSED, nextState, wantsCamera} from './state';
 
-export interface CameraSettings {
-  radiometry: Radiometry;
-  autoNuc: boolean;
-  /** Whether live frames need their photo. A grab always has one. */
-  withPhoto: boolean;
-}
+type CameraSettings = Partial<CameraOptions & {radiometry: Radiometry}>;
 
 /**
  * Keeps a camera in step with the state machine in `state.ts`: connects it,
@@ -22,12 +22,8 @@ export class CameraSession {
   state = CLOSED;
   /** The latest frame. It is current only while the phase is `live`. */
   frame: Frame | null = null;
-  settings: CameraSettings = {
-    radiometry: FACTORY_RADIOMETRY,
-    autoNuc: true,
-    withPhoto: true,
-  };
 
+  private settings: CameraSettings = {};
   private readonly events = new EventEmitter<'change'>();
   private attempt: {unlisten: (() => void)[]} | null = null;
   private released = Promise.resolve();
@@ -71,20 +67,17 @@ export class CameraSession {
   /** While nobody looks, the camera stays connected, but no frame is read. */
   setWatched(watched: boolean): void {
     this.send({type: 'watch', watched});
-    this.camera?.setWatched(watched);
+    this.configure({watched});
   }
 
-  configure(change: Partial<CameraSettings>): void {
+  /** The settings also hold for any later camera. */
+  configure(change: CameraSettings): void {
+    const {radiometry, ...options} = change;
     this.settings = {...this.settings, ...change};
-    if (change.radiometry) {
-      this.camera?.setRadiometry(change.radiometry);
+    if (radiometry) {
+      this.camera?.setRadiometry(radiometry);
     }
-    if (change.autoNuc !== undefined) {
-      this.camera?.setAutoNuc(change.autoNuc);
-    }
-    if (change.withPhoto !== undefined) {
-      this.camera?.setWithPhoto(change.withPhoto);
-    }
+    this.camera?.setOptions(options);
   }
 
   async runNuc(): Promise<void> {
@@ -145,7 +138,6 @@ export class CameraSession {
     ];
     try {
       this.configure(this.settings);
-      camera.setWatched(this.state.watched);
       await camera.connect(this.state.link, this.state.handheld);
       if (this.attempt === attempt) {
         this.send({type: 'connected'});
@@ -156,8 +148,8 @@ export class CameraSession {
       }
     } catch (error) {
       if (this.attempt === attempt) {
-        const {code, message} = asCameraError(error, 'connection_failed');
-        this.send({type: 'fail', failure: {code, message}});
+        const failure = asCameraError(error, 'connection_failed');
+        this.send({type: 'fail', failure});
       }
     }
   }

@@ -1,5 +1,6 @@
 import {NO_CAMERA} from '../baseCamera';
-import type {CameraErrorCode, CameraLink, CameraStatus} from '../camera';
+import type {CameraLink, CameraStatus} from '../camera';
+import {CameraError} from '../camera';
 
 export type Phase =
   /** Nobody has asked for a camera. */
@@ -20,11 +21,6 @@ export type Phase =
   | 'paused'
   | 'failed';
 
-export interface Failure {
-  code: CameraErrorCode;
-  message: string;
-}
-
 export interface SessionState {
   phase: Phase;
   link: CameraLink;
@@ -32,7 +28,7 @@ export interface SessionState {
   handheld: string | null;
   camera: CameraStatus;
   /** Why the phase is `failed`. */
-  failure: Failure | null;
+  failure: CameraError | null;
   /** The phase is `absent` because a connected camera went away. */
   unplugged: boolean;
   foreground: boolean;
@@ -44,7 +40,7 @@ export interface SessionState {
 export type SessionEvent =
   | {type: 'connect'; link: CameraLink; handheld: string | null}
   | {type: 'status'; status: CameraStatus}
-  | {type: 'fail'; failure: Failure}
+  | {type: 'fail'; failure: CameraError}
   | {type: 'watch'; watched: boolean}
   | {type: 'connected' | 'frame' | 'deadline'}
   | {type: 'background' | 'foreground' | 'close'};
@@ -82,7 +78,7 @@ const connect = (
     phase: link === 'usb' ? 'absent' : 'connecting',
   });
 
-const fail = (state: SessionState, failure: Failure): SessionState =>
+const fail = (state: SessionState, failure: CameraError): SessionState =>
   reset(state, {phase: 'failed', failure});
 
 const pause = (state: SessionState): SessionState =>
@@ -105,10 +101,7 @@ const withLastNuc = (
 const follow = (state: SessionState, camera: CameraStatus): SessionState => {
   switch (camera.state) {
     case 'error':
-      return fail(state, {
-        code: camera.errorCode ?? 'connection_failed',
-        message: camera.errorMessage ?? '',
-      });
+      return fail(state, camera.error!);
     case 'disconnected':
       return state.camera.state === 'disconnected'
         ? {...state, camera}
@@ -130,16 +123,16 @@ const follow = (state: SessionState, camera: CameraStatus): SessionState => {
   }
 };
 
-const failureAtDeadline = ({phase, camera}: SessionState): Failure => {
+const failureAtDeadline = ({phase, camera}: SessionState): CameraError => {
   if (phase === 'connecting') {
-    return {code: 'timeout', message: 'The camera did not answer in time.'};
+    return new CameraError('timeout', 'The camera did not answer in time.');
   }
   return camera.state === 'streaming'
-    ? {code: 'stream_failed', message: 'The camera stopped sending pictures.'}
-    : {
-        code: 'not_calibrated',
-        message: `The camera did not finish ${camera.state}.`,
-      };
+    ? new CameraError('stream_failed', 'The camera stopped sending pictures.')
+    : new CameraError(
+        'not_calibrated',
+        `The camera did not finish ${camera.state}.`,
+      );
 };
 
 export const nextState = (

@@ -84,7 +84,7 @@ describe('the simulated camera', () => {
     jest.advanceTimersByTime(AUTO_NUC_MS - 55_000);
     expect(nucs).toHaveLength(1);
     expect(camera.status.lastNucAt).not.toBeNull();
-    camera.setAutoNuc(false);
+    camera.setOptions({autoNuc: false});
     jest.advanceTimersByTime(AUTO_NUC_MS);
     expect(nucs).toHaveLength(1);
   });

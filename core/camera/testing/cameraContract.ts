@@ -150,18 +150,18 @@ export const describeCameraContract = (
 
     test('while it is not watched, it stays connected and emits nothing', async () => {
       await stream();
-      camera.setWatched(false);
+      camera.setOptions({watched: false});
       const before = frames.length;
       await wait(5000);
       expect(frames).toHaveLength(before);
-      camera.setWatched(true);
+      camera.setOptions({watched: true});
       await wait(500);
       expect(frames.length).toBeGreaterThan(before);
       expect(states).toEqual(['connecting', 'streaming']);
     });
 
     test('a grab has the photo that live frames may go without', async () => {
-      camera.setWithPhoto(false);
+      camera.setOptions({withPhoto: false});
       await stream();
       const {photoJpeg} = await answer(camera.grabFrame());
       expect(frames.at(-1).photoAvailable).toBe(photoJpeg !== null);

@@ -53,7 +53,7 @@ describe('the scripted camera', () => {
     const granted = camera.connect();
     camera.answerPrompt(true);
     await granted;
-    expect(camera.status).toMatchObject({state: 'connecting', errorCode: null});
+    expect(camera.status).toMatchObject({state: 'connecting', error: null});
   });
 
   test('can hang until it is disconnected', async () => {

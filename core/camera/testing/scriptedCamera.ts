@@ -40,12 +40,12 @@ export class ScriptedCamera extends SoftwareCamera {
 
   /** What the app last set. */
   get settings() {
-    return {radiometry: this.radiometry, autoNuc: this.autoNuc};
+    return {radiometry: this.radiometry, autoNuc: this.options.autoNuc};
   }
 
   /** What the app last said of the screen that shows the frames. */
   get viewing() {
-    return {withPhoto: this.withPhoto, watched: this.watched};
+    return {withPhoto: this.options.withPhoto, watched: this.options.watched};
   }
 
   async connect(link: CameraLink = 'usb') {

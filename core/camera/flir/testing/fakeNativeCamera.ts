@@ -1,7 +1,7 @@
 import mapValues from 'lodash-es/mapValues';
 import {toCode} from '../../../thermal/grid';
 import {TINY_JPEG} from '../../testing/scene';
-import type {NativeCamera} from '../nativeCamera';
+import type {NativeCamera} from '../connection';
 
 export const FRAME_MS = 115;
 export const NUC_MS = 1000;
