@@ -81,7 +81,7 @@ for (const engine of ENGINES) {
         expect(await tab.evaluate(STATE)).toEqual(filtered);
 
         await tab.goto(pathToFileURL(folder.put('other.html', 'Other')).href);
-        await tab.evaluate('void setTimeout(() => history.back())');
+        await tab.back();
         await until(async () =>
           expect(await tab.evaluate(STATE)).toEqual(filtered),
         );

@@ -10,6 +10,7 @@ const puppeteer = process.getBuiltinModule('module').createRequire(__filename)(
 
 const tabOf = (browser, page) => ({
   goto: address => page.goto(address),
+  back: () => page.evaluate('void setTimeout(() => history.back())'),
   evaluate: code => page.evaluate(code),
   type: (selector, text) => page.type(selector, text),
   pdf: format => page.pdf({format}),

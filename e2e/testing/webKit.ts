@@ -53,6 +53,8 @@ export const openWebKitTab = async () => {
 
   return {
     goto: url => send('url', {url}),
+    // Not by a script: the driver never answers a call whose page is left meanwhile.
+    back: () => send('back', {}),
     evaluate: code =>
       send('execute/sync', {script: `return ${code}`, args: []}),
     type: (selector, text) => actOn(selector, 'value', {text}),
