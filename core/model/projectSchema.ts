@@ -44,7 +44,7 @@ export const projectSchema = (unit: Unit = 'C'): ObjectSchema<ProjectFields> =>
 export const blankProject = (defaultRadiometry: Radiometry): ProjectFields => ({
   name: '',
   ...mapValues(TEXT_FIELD_LABELS, () => ''),
-  inspectionType: 'electrical',
+  inspectionType: 'other',
   inspectionDate: formatISO(new Date(), {representation: 'date'}),
   defaultRadiometry,
   tags: [],
