@@ -24,7 +24,7 @@ interface ImageTileProps {
 
 const TALLEST = 3 / 4;
 
-/** The labels take a left corner: the lower one, unless it holds more of the finding. */
+/** The labels take the lower left corner, or the upper if that hides less of SPOT and MAX. */
 const layoutOf = (image: ThermalImage): ViewStyle => {
   const {spot, max} = placesOf(image);
   const countIn = (from: number, to: number) =>
@@ -41,8 +41,11 @@ export const ImageTile: FC<ImageTileProps> = ({image, left}) => {
   const {open} = useNavigator();
   const unit = useStoreSelector(selectUnit);
   const time = formatSiteClock(image.capturedAt);
-  const figures = figuresOf(image, unit)
-    .filter(({name}) => name === 'max' || name === 'delta')
+  const readings = figuresOf(image, unit);
+  // A third figure would cover the middle of the picture, so ΔT takes MAX's place.
+  const figures = ['spot', 'delta', 'max']
+    .flatMap(shown => readings.filter(({name}) => name === shown))
+    .slice(0, 2)
     .map(figure => describeFigure(figure, unit));
   const adjusted = image.adjustedAt ? [imageStrings.adjusted] : [];
   const remarks = joinParts(...adjusted, image.tags.join(', '));

@@ -1,5 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {FACTORY_RADIOMETRY} from '../../core/thermal/radiometry';
+import {capture} from '../../core/workspace/capture';
+import {captureRequest, tinyFrame} from '../../core/workspace/testing/samples';
 import {sceneFrame} from '../../core/workspace/testing/site';
 import {startApp, tap} from '../testing/app';
 
@@ -16,6 +18,18 @@ test.each([
     await tap(/^Panel A,/);
     const picture = await screen.findByTestId('tile-picture');
     expect(picture).toHaveStyle({aspectRatio: 4 / 3, justifyContent});
-    expect(picture).toHaveTextContent('MAX 60.0 °C');
+    expect(picture).toHaveTextContent(/MAX 60.0 °C/);
   },
 );
+
+test('a tile has ΔT beside SPOT, from which it comes', async () => {
+  const frame = tinyFrame([10, 25, 60]);
+  const points = {spot: {x: 0.5, y: 0.5}, reference: {x: 0.1, y: 0.5}};
+  const {workspace} = await startApp({projects: [{}]});
+  const [{id}] = await workspace.projects.list();
+  await capture(workspace, captureRequest(id, {frame, points}));
+  await tap(/^Panel A,/);
+  expect(await screen.findByTestId('tile-picture')).toHaveTextContent(
+    ['SPOT 25.0 °C', 'ΔT 15.0 °C'].join(''),
+  );
+});
