@@ -41,7 +41,10 @@ describeNeeding(needs, 'a damaged export', () => {
 
     const [cover, ...pages] = (await print()).map(t => t.replace(/\s+/g, ' '));
     expect(cover).toContain(
-      '3 of 4 images (1 cannot be shown) · Filter: none Damaged or missing ' +
+      'Panel A 3 of 4 images (1 cannot be shown) Exported',
+    );
+    expect(cover).toContain(
+      'Damaged or missing ' +
         'Image 01: its photo is missing. ' +
         'Image 02: its thermal picture is missing. ' +
         'Image 03: its record cannot be read (its note was “Gone”). ' +
@@ -63,7 +66,7 @@ describeNeeding(needs, 'a damaged export', () => {
     const {page} = await openViewer(site, ACCEPTED);
     await page.getByLabel('Tag').selectOption('fuse');
     expect(await page.locator('.cover').innerText()).toMatch(
-      /1 of 3 images \(1 cannot be shown\) · Filter: tag “fuse”\s+Damaged or missing\s+Image 03: its record cannot be read.\s+Image\s+Captured/,
+      /1 of 3 images \(1 cannot be shown\) · Filter: tag “fuse”.*Damaged or missing\s+Image 03: its record cannot be read.\s+Image\s+Note/s,
     );
   });
 

@@ -103,7 +103,7 @@ for (const engine of ENGINES.filter(({prints}) => prints)) {
 
       test('every page names the project, and its image', () => {
         expect(pages.filter(({text}) => !text.includes(NAME))).toEqual([]);
-        expect(pages.map(imageOn).join('')).toMatch(/^0011+22+33+44+55+$/);
+        expect(pages.map(imageOn).join('')).toMatch(/^00+11+22+33+44+55+$/);
       });
 
       test('an image starts with its pictures, which use the page', () => {
@@ -120,7 +120,7 @@ for (const engine of ENGINES.filter(({prints}) => prints)) {
       });
 
       test('notes run on whole, in one column, at normal size', () => {
-        const normal = pages[1].words.find(({text}) => text === 'Filter:');
+        const normal = pages[0].words.find(({text}) => text === 'Exported');
         expect(normal.height).toBeGreaterThan(9.9);
         SHOTS.forEach(({notes}, i) => {
           const own = pagesOf(pages, i + 1);
@@ -143,20 +143,18 @@ for (const engine of ENGINES.filter(({prints}) => prints)) {
         });
       });
 
-      test('the conclusion starts on the first page, the table follows it, and both pages can be signed', () => {
+      test('the conclusion starts on the first page, the table follows it, and one line to sign ends them', () => {
         const cover = pagesOf(pages, 0);
         expect(paragraphEnds(cover).map(({text}) => text)).toEqual(
           expect.arrayContaining(LONG_NOTES.arabic.match(/7\d\d/g)),
         );
         expect(paragraphEnds([cover[0]])).not.toEqual([]);
-        expect(linesOf(cover[1]).join(' ')).toMatch(
-          /711.*Filter: none Image Captured/,
-        );
-        expect(cover.map(page => linesOf(page).at(-1))).toEqual([
-          SIGNATURE,
+        expect(linesOf(cover[1]).join(' ')).toMatch(/711.*Image Note and tags/);
+        expect(linesOf(cover.at(-1)).slice(-2)).toEqual([
+          expect.stringMatching(/rounding\.$/),
           SIGNATURE,
         ]);
-        expect(count(textOf(pages), 'signature')).toBe(2);
+        expect(count(textOf(pages), 'signature')).toBe(1);
       });
 
       test('Arabic starts at the right margin', () => {
@@ -184,7 +182,7 @@ for (const engine of ENGINES.filter(({prints}) => prints)) {
 
       test('the cover has the conclusion as written above the table, and ends with a line to sign', () => {
         expect(linesOf(pages[0]).join('\n')).toMatch(
-          /\nConclusion\n.+\nScope: 9 \(nine\) boards.\nLimits: none.\n5 of 5 images/,
+          /\nConclusion\n.+\nScope: 9 \(nine\) boards.\nLimits: none.\nImage Note/,
         );
         expect(linesOf(pages[0]).at(-1)).toBe(SIGNATURE);
       });

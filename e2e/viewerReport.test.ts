@@ -4,6 +4,7 @@ import {adjust, openImage} from '../core/workspace/adjust';
 import {choicesOf} from '../core/model/adjustments';
 import {tinyFrame} from '../core/workspace/testing/samples';
 import {describeNeeding} from '../testing/needs';
+import {LONG_NOTES} from './testing/longNotes';
 import {setUpViewer} from './testing/viewerRig';
 
 const ACTION =
@@ -95,28 +96,34 @@ describeNeeding(['../shared', 'chromium', 'pdftotext'], 'the report', () => {
     await site.workspace.images.remove(site.images[1].id);
     const {page, rows, shown, print} = await openViewer(site);
     expect(await shown()).toEqual([1, 3, 4]);
-    expect((await rows()).map(row => row.toSpliced(1, 1))).toEqual([
-      ['01', 'Even load | cable', '60.0 °C', '20.5 °C | one pixel', ''],
+    expect((await rows()).map(row => row.slice(1))).toEqual([
       [
-        '03',
-        'Fuse F3 | fuse',
-        '>120 °C',
-        '>120 °C | one pixel',
-        '>90.0 °C | REF, one pixel',
+        'Even load | Nothing to do | cable',
+        '20.5 °C | one pixel',
+        '',
+        '',
+        '60.0 °C | whole picture',
       ],
       [
-        '04',
+        'Fuse F3 | fuse',
+        '>120 °C | one pixel',
+        '30.0 °C | one pixel',
+        '>90.0 °C',
+        '>120 °C | whole picture',
+      ],
+      [
         ACTION,
-        '60.0 °C',
         '60.0 °C | hottest in box',
-        '44.8 °C | REF, average of box',
+        '15.3 °C | average of box',
+        '44.8 °C',
+        '60.0 °C | whole picture',
       ],
     ]);
 
     await page.getByLabel('Max above').fill('100');
     const [cover] = await print();
     expect(flat(cover)).toMatch(
-      /1 of 3 images · Filter: max above 100 °C Image Captured Note and tags MAX SPOT ΔT 03 .* Fuse F3 .* ΔT is SPOT minus REF, before rounding/,
+      /1 of 3 images · Filter: max above 100 °C .* Image Note and tags SPOT REF ΔT MAX 03 .* Fuse F3 .* ΔT is SPOT minus REF, before rounding/,
     );
     expect(cover).not.toMatch(/Even load|\*/);
   });
@@ -143,9 +150,61 @@ describeNeeding(['../shared', 'chromium', 'pdftotext'], 'the report', () => {
     );
     await page.getByLabel('Tag').selectOption('again');
     const [cover] = (await print()).map(flat);
-    expect(cover).toContain('02 3 Feb 2027');
+    expect(cover).toMatch(/Images captured 3 Feb 2027 .*02 3 Feb 2027/);
     expect(cover).toContain('emissivity 0.65, reflected temperature 30 °C,');
     expect(cover).not.toMatch(/Default|0\.95/);
+  });
+
+  test('a hot cell leads its row, before the hotter roof around it', async () => {
+    const points = {
+      spot: {
+        reads: 'hottest',
+        left: 0.38,
+        top: 0.57,
+        right: 0.44,
+        bottom: 0.65,
+      },
+      reference: {
+        reads: 'average',
+        left: 0.52,
+        top: 0.56,
+        right: 0.58,
+        bottom: 0.64,
+      },
+    };
+    const notes = 'Hot cell.\nReplace the module.';
+    const {print} = await openViewer(
+      await projectWith([{capture: 'e30bx-solar-roof', points, notes}]),
+    );
+    const [cover] = (await print()).map(flat);
+    expect(cover).toContain(
+      'Hot cell. Replace the module. 12.0 °C hottest in box −3.5 °C average of box 15.5 °C 17.2 °C whole picture',
+    );
+    expect(cover).toContain('Inspection type Other');
+  });
+
+  test('a long conclusion leaves the count, the filter and the days of capture on the first page', async () => {
+    const site = await projectWith([{tags: ['fuse']}, {}, {}], {
+      conclusion: LONG_NOTES.latin.replaceAll(/[,.] /g, '\n\n'),
+    });
+    const {execute} = await site.host.openDatabase();
+    await execute(
+      "UPDATE images SET capturedAt = iif(number = 1, '2027-01-06', '2027-02-03') || 'T23:30:00-08:00', rowCheck = NULL",
+    );
+    const {page, print} = await openViewer(site);
+    const pages = (await print()).map(flat);
+    expect(pages[0]).not.toContain('Note and tags');
+    expect(pages[0]).toContain('Panel A 3 of 3 images Exported');
+    expect(pages[0]).toContain(
+      'Inspection date 6 Jan 2027 Images captured 6 Jan 2027, 3 Feb 2027',
+    );
+    expect(pages.join()).not.toMatch(/filter/i);
+
+    await page.getByLabel('Tag').selectOption('fuse');
+    await page.getByLabel('Max above').fill('0');
+    expect(flat((await print())[0])).toContain(
+      'Panel A 1 of 3 images · Filter: tag “fuse”, max above 0 °C Exported',
+    );
   });
 
   test('the table marks just the figures that an adjustment changed', async () => {
@@ -168,12 +227,12 @@ describeNeeding(['../shared', 'chromium', 'pdftotext'], 'the report', () => {
     }
     const {page, rows} = await openViewer(site);
     expect(
-      (await rows()).map(row => row.slice(3).map(cell => cell[0] === '*')),
+      (await rows()).map(row => row.slice(2).map(cell => cell[0] === '*')),
     ).toEqual([
-      [true, true, true],
-      [false, true, true],
-      [false, false, true],
-      [false, false, false],
+      [true, true, true, true],
+      [true, false, true, false],
+      [false, true, true, false],
+      [false, false, false, false],
     ]);
     expect(await page.locator('.cover .legend').innerText()).toContain(
       '* marks a figure that was adjusted after capture.',

@@ -1,11 +1,12 @@
 import type {Damage, ExportedImage, Manifest} from '../core/export/manifest';
 import {fileNumber} from '../core/export/manifest';
+import type {Child} from './dom';
 import {html} from './dom';
 
 const isAmong = (images: ExportedImage[], {number}: Damage): boolean =>
   images.some(image => image.number === number);
 
-/** Those that have no record left, so that no filter can judge them. */
+/** The damaged images whose record is lost, so that no filter can judge them. */
 export const lostImages = ({images, damaged}: Manifest): Damage[] =>
   damaged.filter(damage => !isAmong(images, damage));
 
@@ -13,16 +14,14 @@ export const lostImages = ({images, damaged}: Manifest): Damage[] =>
 export const damageNotice = (
   {images, damaged}: Manifest,
   listed: ExportedImage[],
-): HTMLElement[] => {
+): Child => {
   const lines = damaged
     .filter(damage => isAmong(listed, damage) || !isAmong(images, damage))
     .map(damage =>
       html('p', {}, `Image ${fileNumber(damage)}: ${damage.problem}.`),
     );
   const title = html('strong', {}, 'Damaged or missing');
-  return lines.length > 0
-    ? [html('div', {class: 'warning'}, title, ...lines)]
-    : [];
+  return lines.length > 0 && html('div', {class: 'warning'}, title, ...lines);
 };
 
 export const incompleteNotice = (

@@ -43,7 +43,7 @@ export const byId = <Kind extends HTMLElement>(id: string): Kind =>
 export const userText = (text: string): HTMLElement =>
   html('bdi', {class: 'written'}, text);
 
-/** Each line is a block, or it would take the direction of the text's first letter. */
+/** Each line is a block of its own, so that its own first letter sets its direction. */
 export const userLines = (text: string): HTMLElement =>
   html(
     'div',
@@ -51,14 +51,8 @@ export const userLines = (text: string): HTMLElement =>
     ...printedLines(text).map(line => html('p', {dir: 'auto'}, line)),
   );
 
-const factList = (facts: Fact[]): HTMLElement =>
-  html(
-    'dl',
-    {class: 'facts'},
-    ...facts.map(({label, value}) =>
-      html('div', {}, html('dt', {}, label), html('dd', {}, userLines(value))),
-    ),
-  );
+const factRow = ({label, value}: Fact): HTMLElement =>
+  html('div', {}, html('dt', {}, label), html('dd', {}, userLines(value)));
 
 export const tagList = (tags: string[]): HTMLElement =>
   html(
@@ -75,7 +69,8 @@ const titled = (title: string, content: HTMLElement): HTMLElement =>
   html('section', {}, html('h3', {}, title), content);
 
 export const titledFacts = (title: string, facts: Fact[]): Child =>
-  facts.length > 0 && titled(title, factList(facts));
+  facts.length > 0 &&
+  titled(title, html('dl', {class: 'facts'}, ...facts.map(factRow)));
 
 export const titledText = (title: string, text: string): Child =>
   !isBlank(text) && titled(title, userLines(text));

@@ -2,7 +2,7 @@ import type {Manifest} from '../core/export/manifest';
 import {distinctTags} from '../core/model/tags';
 import {unitSign} from '../core/thermal/units';
 import {html} from './dom';
-import type {Filter, UnusableFilter} from './filter';
+import type {Filter} from './filter';
 import {parseMaxAbove} from './maxAbove';
 
 const field = (
@@ -21,7 +21,7 @@ const field = (
 /** Calls `onChange` at once, and then whenever a field changes. */
 export const filterBar = (
   {images, unit}: Manifest,
-  onChange: (filter: Filter | UnusableFilter) => void,
+  onChange: (filter: Filter) => void,
 ): HTMLElement => {
   const tags = distinctTags(images.flatMap(image => image.tags)).sort(
     new Intl.Collator(undefined, {numeric: true}).compare,
@@ -41,18 +41,13 @@ export const filterBar = (
     id: 'max-above',
     'aria-describedby': 'unit problem',
   });
-  const problem = html('p', {id: 'problem', role: 'alert'});
+  const alert = html('p', {id: 'problem', role: 'alert'});
 
   const report = () => {
-    const typed = parseMaxAbove(maxAbove.value, unit);
-    const isWrong = 'problem' in typed;
-    maxAbove.setAttribute('aria-invalid', String(isWrong));
-    problem.textContent = isWrong ? typed.problem : '';
-    onChange(
-      isWrong
-        ? typed
-        : {tag: tag.value, text: text.value, maxAbove: typed.limit},
-    );
+    const {limit = null, problem = ''} = parseMaxAbove(maxAbove.value, unit);
+    maxAbove.setAttribute('aria-invalid', String(problem !== ''));
+    alert.textContent = problem;
+    onChange({tag: tag.value, text: text.value, maxAbove: limit, problem});
   };
 
   const bar = html(
@@ -64,7 +59,7 @@ export const filterBar = (
       'Max above',
       maxAbove,
       html('span', {id: 'unit'}, unitSign(unit)),
-      problem,
+      alert,
     ),
   );
   bar.addEventListener('input', report);

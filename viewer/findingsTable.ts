@@ -1,89 +1,86 @@
 import type {ExportedImage} from '../core/export/manifest';
 import {fileNumber} from '../core/export/manifest';
-import type {Adjustment} from '../core/model/adjustments';
 import {describeRadiometries, formatDay} from '../core/model/facts';
-import {DELTA_LABEL} from '../core/thermal/delta';
 import type {Figure, FigureName} from '../core/thermal/figures';
 import {figuresOf, figureWithUnit} from '../core/thermal/figures';
-import {describePoint, howRead} from '../core/thermal/probeWords';
-import {READING_LABELS} from '../core/thermal/readings';
+import type {PointName} from '../core/thermal/points';
+import {howRead} from '../core/thermal/probeWords';
 import type {Unit} from '../core/thermal/units';
+import type {Child} from './dom';
 import {html, tagList, userLines} from './dom';
 import {explainFigures, legend} from './legend';
-import {firstLine, firstTags} from './lines';
+import {firstTags, shortNote} from './lines';
 import {simulatedBadge} from './simulatedBadge';
 
-const FIGURE_LABELS = [READING_LABELS.max, READING_LABELS.spot, DELTA_LABEL];
+/** The finding leads: MAX may be any hot thing in the picture. */
+const COLUMNS: FigureName[] = ['spot', 'reference', 'delta', 'max'];
 
-interface Cell extends Figure {
-  isAdjusted: boolean;
-  caption: string;
-}
+const isPoint = (name: string): name is PointName =>
+  name === 'spot' || name === 'reference';
 
-/** MAX, SPOT and, with a reference, ΔT. */
-const cellsOf = (image: ExportedImage, unit: Unit): Cell[] => {
-  const cell = (name: FigureName, changedBy: Adjustment[], caption = '') => {
-    const figure = figuresOf(image, unit).find(each => each.name === name);
-    const isAdjusted = changedBy.some(each => image.adjustments.includes(each));
-    return figure ? [{...figure, isAdjusted, caption}] : [];
-  };
-  const reference = describePoint(image, 'reference');
-  return [
-    ...cell('max', ['radiometry']),
-    ...cell('spot', ['radiometry', 'spot'], howRead(image, 'spot')),
-    ...cell('delta', ['radiometry', 'spot', 'reference'], reference),
-  ];
-};
+const isAdjusted = ({adjustments}: ExportedImage, name: FigureName): boolean =>
+  adjustments.some(
+    change =>
+      change === 'radiometry' ||
+      (name === 'delta' ? isPoint(change) : change === name),
+  );
 
-const figureCell = (cell: Cell | undefined, unit: Unit): HTMLElement =>
-  cell
-    ? html(
-        'td',
-        {class: 'figure'},
-        (cell.isAdjusted ? '* ' : '') + figureWithUnit(cell, unit),
-        html('small', {class: 'muted'}, cell.caption),
-      )
-    : html('td');
-
-const row = (image: ExportedImage, unit: Unit): HTMLElement => {
-  const cells = cellsOf(image, unit);
-  const note = [
-    userLines(firstLine(image.notes)),
-    tagList(firstTags(image.tags)),
-  ];
+const cell = (image: ExportedImage, name: FigureName, unit: Unit): Child => {
+  const figure = figuresOf(image, unit).find(each => each.name === name);
+  if (!figure) {
+    return html('td');
+  }
   return html(
-    'tr',
-    {},
-    html('th', {scope: 'row'}, fileNumber(image)),
-    html('td', {class: 'day'}, formatDay(image.capturedAt)),
-    html('td', {}, simulatedBadge(image), ...note),
-    ...FIGURE_LABELS.map((_, i) => figureCell(cells[i], unit)),
+    'td',
+    {class: 'figure'},
+    (isAdjusted(image, name) ? '* ' : '') + figureWithUnit(figure, unit),
+    isPoint(name) && html('small', {}, howRead(image, name)),
+    name === 'max' && html('small', {}, 'whole picture'),
   );
 };
 
-/** One row for each image, and what holds for their figures. */
+const row = (image: ExportedImage, columns: Figure[], unit: Unit): Child => {
+  const day = html('small', {}, formatDay(image.capturedAt));
+  const note = userLines(shortNote(image.notes));
+  return html(
+    'tr',
+    {},
+    html('th', {scope: 'row'}, fileNumber(image), day),
+    html('td', {}, simulatedBadge(image), note, tagList(firstTags(image.tags))),
+    ...columns.map(({name}) => cell(image, name, unit)),
+  );
+};
+
+/** One row for each image, and a legend. A figure that no image has gets no column. */
 export const findingsTable = (
   images: ExportedImage[],
   unit: Unit,
 ): HTMLElement[] => {
+  const figures = images.flatMap(image =>
+    figuresOf(image, unit)
+      .filter(({name}) => COLUMNS.includes(name))
+      .map(figure => ({...figure, image})),
+  );
+  const columns = COLUMNS.flatMap(
+    name => figures.find(figure => figure.name === name) ?? [],
+  );
   const head = html(
     'tr',
     {},
-    ...['Image', 'Captured', 'Note and tags'].map(text => html('th', {}, text)),
-    ...FIGURE_LABELS.map(label => html('th', {class: 'figure'}, label)),
+    ...['Image', 'Note and tags'].map(text => html('th', {}, text)),
+    ...columns.map(({label}) => html('th', {class: 'figure'}, label)),
   );
-  const cells = images.flatMap(image => cellsOf(image, unit));
   return [
     html(
       'table',
       {class: 'findings'},
       html('thead', {}, head),
-      html('tbody', {}, ...images.map(image => row(image, unit))),
+      html('tbody', {}, ...images.map(image => row(image, columns, unit))),
     ),
     legend([
       `Measured with ${describeRadiometries(images, unit)}.`,
-      ...explainFigures(cells),
-      cells.some(({isAdjusted}) => isAdjusted) &&
+      ...explainFigures(figures),
+      figures.some(({image, name}) => isAdjusted(image, name)) &&
         '* marks a figure that was adjusted after capture.',
     ]),
   ];

@@ -5,15 +5,13 @@ import {
   captureFacts,
   radiometryFacts,
 } from '../core/model/facts';
-import {gridSizeOf} from '../core/model/image';
 import {describeOutOfRange, figuresOf} from '../core/thermal/figures';
 import type {Unit} from '../core/thermal/units';
 import {incompleteNotice} from './damage';
 import type {Child} from './dom';
 import {html, titledFacts, titledTags, titledText} from './dom';
 import {explainColours, explainFigures, legend} from './legend';
-import {pictures} from './pictures';
-import {isUpright} from './pictureSizes';
+import {isUpright, pictures} from './pictures';
 import {readingList} from './readingList';
 import {sheet} from './sheet';
 import {simulatedBadge} from './simulatedBadge';
@@ -52,7 +50,7 @@ const content = (image: ExportedImage, unit: Unit): Child[] => {
     ...explainFigures(figuresOf(image, unit)),
   ]);
   const facts = factGroups(image, unit);
-  if (second && !isUpright(gridSizeOf(image))) {
+  if (second && !isUpright(image)) {
     return [
       row(first, values),
       remarks,

@@ -1,4 +1,4 @@
-import {firstLine, firstTags, printedLines} from './lines';
+import {firstTags, printedLines, shortNote} from './lines';
 
 test.each([
   ['', []],
@@ -13,17 +13,19 @@ const words = count => 'terminal '.repeat(count);
 
 test.each([
   ['', ''],
-  ['Hot fuse\nReplace it', 'Hot fuse'],
-  ['\n \r\n  Hot fuse \r\nReplace it', 'Hot fuse'],
+  ['Loose neutral.\nIsolate today.', 'Loose neutral.\nIsolate today.'],
+  ['\n \r\n  Hot fuse\n\n\nReplace it\n', 'Hot fuse\nReplace it'],
   [`${words(31)}Retorque at once.`, `${words(31)}Retorque at once.`],
   [
     `${words(200)}Retorque at once.`,
-    `${words(16)}… ${words(14)}Retorque at once.`,
+    `${words(16)}…\n${words(14)}Retorque at once.`,
   ],
-  ['端'.repeat(400), `${'端'.repeat(150)} … ${'端'.repeat(150)}`],
-  ['👩‍🔧'.repeat(400), `${'👩‍🔧'.repeat(150)} … ${'👩‍🔧'.repeat(150)}`],
-])('the first line of note %# keeps its start and its end', (notes, line) => {
-  expect(firstLine(notes)).toBe(line);
+  [`${'L\n'.repeat(9)}Act`, `${'L\n'.repeat(9)}Act`],
+  [`${'L\n'.repeat(10)}Act`, 'L\nL\nL\nL\nL …\nL\nL\nL\nL\nAct'],
+  ['端'.repeat(400), `${'端'.repeat(150)} …\n${'端'.repeat(150)}`],
+  ['👩‍🔧'.repeat(400), `${'👩‍🔧'.repeat(150)} …\n${'👩‍🔧'.repeat(150)}`],
+])('note %# is whole in the table, or its cut is marked', (notes, shown) => {
+  expect(shortNote(notes)).toBe(shown);
 });
 
 test('a few tags are all listed, and many are counted', () => {

@@ -2,7 +2,7 @@ import dropRightWhile from 'lodash-es/dropRightWhile';
 import toArray from 'lodash-es/toArray';
 import {isBlank} from '../core/model/oneLine';
 
-/** With its break, which gives an empty line its height. */
+/** A line keeps its break, which gives an empty one its height. */
 const LINE = /.*(\r\n|[\n\r\u2028\u2029])|.+/g;
 const MAX_GAP_LINES = 2;
 
@@ -15,19 +15,28 @@ export const printedLines = (text: string): string[] => {
   });
 };
 
-const KEPT_AT_EACH_END = 150;
+const CHARACTERS_AT_EACH_END = 150;
+const LINES_AT_EACH_END = 5;
 
-/** It may be a whole paragraph. That loses its middle, since an action stands at the end. */
-export const firstLine = (notes: string): string => {
-  const [line = ''] = printedLines(notes);
-  const characters = toArray(line.trim());
-  if (characters.length <= 2 * KEPT_AT_EACH_END) {
-    return line.trim();
+/** A note for the table. A long one loses its middle, since the action stands at the end. */
+export const shortNote = (notes: string): string => {
+  const lines = printedLines(notes).filter(line => !isBlank(line));
+  const characters = toArray(lines.join('').trim());
+  if (
+    characters.length <= 2 * CHARACTERS_AT_EACH_END &&
+    lines.length <= 2 * LINES_AT_EACH_END
+  ) {
+    return characters.join('');
   }
+  const start = characters.slice(0, CHARACTERS_AT_EACH_END).join('');
+  const end = characters.slice(-CHARACTERS_AT_EACH_END).join('');
   // A script without spaces has no word's end nearby, and is cut where it stands.
-  const start = characters.slice(0, KEPT_AT_EACH_END).join('');
-  const end = characters.slice(-KEPT_AT_EACH_END).join('');
-  return `${start.replace(/\s+\S{0,20}$/, '')} … ${end.replace(/^\S{0,20}\s+/, '')}`;
+  return [
+    printedLines(start.replace(/\s+\S{0,20}$/, '')).slice(0, LINES_AT_EACH_END),
+    printedLines(end.replace(/^\S{0,20}\s+/, '')).slice(-LINES_AT_EACH_END),
+  ]
+    .map(part => part.join('').trim())
+    .join(' …\n');
 };
 
 const TAG_CHARACTERS = 90;

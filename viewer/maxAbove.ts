@@ -1,9 +1,5 @@
 import type {Unit} from '../core/thermal/units';
 import {parseNumber, unitSign} from '../core/thermal/units';
-import type {UnusableFilter} from './filter';
-
-/** An empty field has a null limit. */
-export type TypedLimit = {limit: number | null} | UnusableFilter;
 
 const GREATER_THAN = /^[>＞]/;
 const DEGREES = /[°º˚]?\s*([CF℃℉])?$/i;
@@ -11,7 +7,10 @@ const DEGREES = /[°º˚]?\s*([CF℃℉])?$/i;
 const MAYBE_THOUSANDS = /^\D?[1-9]\d{0,2}[.,]\d{3}$/;
 
 /** Reads "Max above" as people type it: "50", "50,5", "50 °C", ">50". */
-export const parseMaxAbove = (typed: string, unit: Unit): TypedLimit => {
+export const parseMaxAbove = (
+  typed: string,
+  unit: Unit,
+): {limit?: number | null; problem?: string} => {
   if (typed.trim() === '') {
     return {limit: null};
   }

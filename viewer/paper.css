@@ -20,7 +20,7 @@
 
 :root {
   font-size: 10pt;
-  /* Or the white figures on the pictures would be darkened. */
+  /* Printing would otherwise darken the white figures on the pictures. */
   -webkit-print-color-adjust: exact;
   print-color-adjust: exact;
 }
@@ -45,7 +45,7 @@ article {
   break-before: page;
 }
 
-/* Firefox has no margin boxes, but it too repeats a table's head and foot on each page. */
+/* Firefox has no margin boxes, but it too repeats a table's head on each page. */
 .sheet {
   display: table;
   table-layout: fixed;
@@ -59,18 +59,23 @@ article {
   > div {
     display: table-cell;
   }
+}
 
-  > footer {
-    display: table-footer-group;
-    break-inside: avoid;
-  }
+.listed {
+  margin-top: 1rem;
+}
+
+/* Firefox ignores break-before, so the legend makes the room for the line to sign, and stays with it. */
+.listed > :last-child {
+  padding-bottom: 5rem;
+  break-inside: avoid;
 }
 
 .signature {
   display: grid;
   grid-template-columns: 2fr 1fr;
   gap: 2rem;
-  padding-top: 3.5rem;
+  margin-top: -1.5rem;
   color: var(--muted);
   font-size: 0.875rem;
 

@@ -1,19 +1,36 @@
-import type {Manifest} from '../core/export/manifest';
-import {formatSiteTime, projectFacts} from '../core/model/facts';
+import type {ExportedImage, Manifest} from '../core/export/manifest';
+import type {Fact} from '../core/model/facts';
+import {formatDay, formatSiteTime, projectFacts} from '../core/model/facts';
 import {FIELD_GROUPS, FIELD_LABELS} from '../core/model/project';
-import {html, titledFacts, titledTags, titledText, userText} from './dom';
+import {html, titledFacts, titledTags, titledText} from './dom';
 
-export const projectFields = ({project, exportedAt}: Manifest): HTMLElement =>
+/** Images may be of other days than the one that was typed in, so their days follow it. */
+const withCaptureDays = (facts: Fact[], images: ExportedImage[]): Fact[] => {
+  const times = images.map(({capturedAt}) => capturedAt).sort();
+  const value = [...new Set(times.map(time => formatDay(time)))].join(', ');
+  return facts.flatMap(fact =>
+    fact.label === FIELD_LABELS.inspectionDate && value
+      ? [fact, {label: 'Images captured', value}]
+      : fact,
+  );
+};
+
+export const projectFields = (
+  {project, exportedAt}: Manifest,
+  listed: ExportedImage[],
+): HTMLElement =>
   html(
     'section',
     {class: 'project'},
-    html('h1', {}, userText(project.name)),
     html('p', {class: 'muted'}, `Exported ${formatSiteTime(exportedAt)}`),
     html(
       'div',
       {class: 'groups'},
       ...FIELD_GROUPS.map(({title, fields}) =>
-        titledFacts(title, projectFacts(project, fields)),
+        titledFacts(
+          title,
+          withCaptureDays(projectFacts(project, fields), listed),
+        ),
       ),
     ),
     titledTags('Project tags', project.tags),

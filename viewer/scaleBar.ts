@@ -12,7 +12,7 @@ const tick = (fraction: number, text: string): HTMLElement => {
 };
 
 /**
- * The palette runs evenly along it, and the figures follow the image's stops.
+ * The palette runs evenly along the bar, and the figures follow the image's stops.
  * It is SVG, because printing may drop backgrounds.
  */
 export const scaleBar = (image: ExportedImage, unit: Unit): HTMLElement => {

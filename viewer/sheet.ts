@@ -1,12 +1,11 @@
 import type {Child} from './dom';
 import {html} from './dom';
 
-/** A part of the report. Its header and footer are printed on each page that it runs on to. */
+/** A part of the report. Its header is printed on each page that it runs on to. */
 export const sheet = (
   projectName: string,
   title: Child[],
   content: Child[],
-  footer: Child = false,
 ): HTMLElement =>
   html(
     'div',
@@ -22,5 +21,4 @@ export const sheet = (
       ),
     ),
     html('div', {}, ...content),
-    footer,
   );

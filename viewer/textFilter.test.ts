@@ -1,7 +1,8 @@
 import {passes} from './filter';
 
 const image = {
-  notes: 'Loose connector at O’Brien’s Café, −4 °C outside. Call Müller',
+  notes:
+    'Loose connector at O’Brien’s Café, −4 °C outside. Call Müller about K1 in DB-0417, 32 A',
   tags: ['fuse', 'Urgent', 'côté'],
 };
 const passesWith = filter =>
@@ -18,11 +19,14 @@ test.each([
   'loose-connector',
   'fuse/urgent',
   '#fuse',
+  'DB0417',
+  'K-1',
+  '32A',
 ])('the text %s finds the image', text => {
   expect(passesWith({text})).toBe(true);
 });
 
-test.each(['fuse, later', '-5', '?', 'connector A'])(
+test.each(['fuse, later', '-5', '?', 'connector N'])(
   'the text %s does not',
   text => {
     expect(passesWith({text})).toBe(false);

@@ -1,6 +1,6 @@
+@import './cover.css';
 @import './entry.css';
 @import './filterBar.css';
-@import './overview.css';
 @import './pictures.css';
 
 :root {

@@ -1,9 +1,20 @@
-.summary {
-  margin: 1.5rem 0 0.5rem;
-  break-after: avoid;
-}
-
+/* On paper the count is under the title. On screen it is between the filters and their table. */
 @media screen {
+  .cover .sheet > div {
+    display: flex;
+    flex-direction: column;
+  }
+
+  .filters,
+  .summary,
+  .listed {
+    order: 1;
+  }
+
+  .summary {
+    margin: 1.5rem 0 0.5rem;
+  }
+
   .listed {
     overflow-x: auto;
   }
@@ -11,7 +22,7 @@
 
 .findings {
   width: 100%;
-  min-width: 40rem;
+  min-width: 42rem;
   border-spacing: 0;
   font-size: 0.875rem;
 
@@ -36,7 +47,7 @@
     padding-left: 0;
   }
 
-  .day,
+  tbody th,
   .figure {
     width: 0;
     white-space: nowrap;
@@ -49,6 +60,8 @@
 
   small {
     display: block;
+    color: var(--muted);
+    font-weight: normal;
   }
 
   .tags {
