@@ -1,6 +1,6 @@
 import {foldForSearch} from './folding';
 import {oneLine} from './oneLine';
-import {wordOffsets} from './text';
+import type {Word} from './text';
 
 const CHARACTERS_BEFORE = 20;
 const CHARACTERS_AFTER = 40;
@@ -9,21 +9,17 @@ const CHARACTERS_AFTER = 40;
 const PIECE = /\S{1,20}\p{M}*\s*/gu;
 
 /** The parts of a text around a query's words, or else its start. "…" marks each gap. */
-export const excerpt = (text: string, words: string[]): string => {
+export const excerpt = (text: string, words: Word[]): string => {
   const pieces = oneLine(text).match(PIECE) ?? [];
   const folded = pieces.map(foldForSearch);
-  const found = wordOffsets(folded.join(''), words).flatMap((place, index) =>
-    place < 0
-      ? []
-      : {
-          from: place - CHARACTERS_BEFORE,
-          to: place + words[index].length + CHARACTERS_AFTER,
-        },
-  );
-  const spans =
-    found.length > 0
-      ? found
-      : [{from: 0, to: CHARACTERS_BEFORE + CHARACTERS_AFTER}];
+  const spans = words.flatMap(word => {
+    const place = word.placeIn(folded.join(''));
+    const to = place + word.text.length + CHARACTERS_AFTER;
+    return place < 0 ? [] : {from: place - CHARACTERS_BEFORE, to};
+  });
+  if (spans.length === 0) {
+    spans.push({from: 0, to: CHARACTERS_BEFORE + CHARACTERS_AFTER});
+  }
 
   let end = 0;
   const isKept = folded.map(({length}) => {

@@ -29,43 +29,33 @@ export const formatDay = (iso: string, pattern = 'd MMM yyyy'): string =>
 export const formatSiteClock = (iso: string): string =>
   `${formatDay(iso)}, ${iso.slice(11, 16)}`;
 
-/** The same to the second: "6 Jan 2027, 14:05:09". */
+/** The site's clock to the second: "6 Jan 2027, 14:05:09". */
 export const formatSiteSecond = (iso: string): string =>
   `${formatDay(iso)}, ${iso.slice(11, 19)}`;
 
-/** The same in full: "6 Jan 2027, 14:05:09 (UTC+01:00)". */
+/** The site's clock with its offset: "6 Jan 2027, 14:05:09 (UTC+01:00)". */
 export const formatSiteTime = (iso: string): string =>
   `${formatSiteSecond(iso)} (UTC${/[+-]\d\d:\d\d$/.exec(iso)?.[0] ?? '+00:00'})`;
 
 type DescribedProject = {[Field in GroupedField]: ProjectFields[Field] | null};
 
-const fieldText = (
-  project: DescribedProject,
-  field: GroupedField,
-): string | null => {
-  switch (field) {
-    case 'inspectionType':
-      return (
-        project.inspectionType && INSPECTION_TYPE_LABELS[project.inspectionType]
-      );
-    case 'inspectionDate':
-      return project.inspectionDate && formatDay(project.inspectionDate);
-    default:
-      return project[field];
-  }
-};
-
-/** Those of `fields` that are filled in. */
+/** The given fields of a project, as far as they are filled in. */
 export const projectFacts = (
   project: DescribedProject,
   fields = Object.keys(FIELD_LABELS) as GroupedField[],
-): Fact[] =>
-  fields
+): Fact[] => {
+  const {inspectionType: type, inspectionDate: date} = project;
+  const worded: Partial<Record<GroupedField, string | null>> = {
+    inspectionType: type && INSPECTION_TYPE_LABELS[type],
+    inspectionDate: date && formatDay(date),
+  };
+  return fields
+    .filter(field => project[field])
     .map(field => ({
       label: FIELD_LABELS[field],
-      value: fieldText(project, field) ?? '',
-    }))
-    .filter(({value}) => value);
+      value: worded[field] ?? project[field]!,
+    }));
+};
 
 export const radiometryFacts = (radiometry: Radiometry, unit: Unit): Fact[] =>
   RADIOMETRY_KEYS.map(key => ({
@@ -73,7 +63,7 @@ export const radiometryFacts = (radiometry: Radiometry, unit: Unit): Fact[] =>
     value: formatQuantity(RADIOMETRY_QUANTITIES[key], radiometry[key], unit),
   }));
 
-/** What holds for all of them: "emissivity 0.65 to 0.95, reflected temperature 20 °C, …". */
+/** Each value's span over some images: "emissivity 0.65 to 0.95, reflected temperature 20 °C, …". */
 export const describeRadiometries = (all: Radiometry[], unit: Unit): string =>
   RADIOMETRY_KEYS.map(key => {
     const quantity = RADIOMETRY_QUANTITIES[key];
@@ -84,7 +74,7 @@ export const describeRadiometries = (all: Radiometry[], unit: Unit): string =>
     return `${quantity.label.toLowerCase()} ${uniq(ends).join(' to ')}`;
   }).join(', ');
 
-/** Whether it is stored or exported. */
+/** What a stored image and an exported one have in common. */
 type DescribedImage = Omit<
   ThermalImage,
   PathField | 'quarterTurns' | 'gridNotes' | 'asCaptured'

@@ -60,7 +60,7 @@ export interface ThermalImage extends Rendition, Annotation {
   gridNotes: GridNotes;
   /** Null while the image is measured and drawn as it was captured. */
   adjustedAt: string | null;
-  /** Null while it has its captured pictures too. */
+  /** The rendition at the shutter. Null while the image still has those pictures. */
   asCaptured: Rendition | null;
 }
 

@@ -26,7 +26,7 @@ export interface PositionService {
   watch(onFix: (fix: Fix) => void, onDenied: () => void): () => void;
 }
 
-// Every host has it, but React Native's types do not.
+// Every host has `performance`, but React Native's types do not declare it.
 declare const performance: {now(): number};
 
 const MAX_FIX_AGE_MS = 60_000;

@@ -66,7 +66,7 @@ export type ProjectStatus = 'active' | 'archived';
 export interface Project extends ProjectFields {
   id: string;
   status: ProjectStatus;
-  /** The values in force, once one was set on the live screen. */
+  /** The radiometry in force. Null until a value is set on the live screen. */
   liveRadiometry: Radiometry | null;
   createdAt: string;
   /** The last change to the project's fields or to any of its images. */
@@ -78,7 +78,7 @@ export interface ProjectSummary extends Project {
   zipCount: number;
   /** The picture of the latest image. */
   coverPath: string | null;
-  /** What damage has cost. These hold blank values until the project is saved. */
+  /** The fields that damage made unreadable. They hold stand-ins until the project is saved. */
   unreadableFields: (keyof Project)[];
 }
 
@@ -98,7 +98,7 @@ export const liveRadiometryUnder = (
     ),
   };
 
-/** Of the project that was created last. */
+/** The inspector of the project that was created last. */
 export const latestInspector = (projects: Project[]): string =>
   maxBy(projects, ({createdAt}) => Date.parse(createdAt))?.inspectorName ?? '';
 

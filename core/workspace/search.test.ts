@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {capture} from './capture';
 import {search} from './search';
 import {captureRequest, projectFields} from './testing/samples';
@@ -145,7 +146,7 @@ describe('a short number', () => {
     ['breaker 27', {Bakery: [4]}],
     ['breaker 20', {Bakery: [2]}],
     ['breaker 4', {Bakery: [3]}],
-    ['breaker 14', {Bakery: [1]}],
+    ['breaker 14', {Bakery: [1, 2, 3, 4]}],
     ['breaker 17', {}],
     ['breaker 6', {}],
     ['breaker 1', {}],
@@ -154,12 +155,82 @@ describe('a short number', () => {
     ['bakery 417', {Bakery: []}],
     ['breaker 2027', {Bakery: [1, 2, 3, 4]}],
     ['breaker 6 jan', {Bakery: [1, 2, 3, 4]}],
-    ['job 20', {'Job 20': []}],
+    ['job 20', {'Job 20': [], 'Job 3': [1]}],
     ['job 2', {'Job 2': []}],
-    ['job 12', {'Job 12': []}],
     ['job 1', {'Job 1': []}],
     ['job 27', {}],
   ])('%j finds %j', async (query, expected) => {
     expect(await found(query)).toEqual(Object.entries(expected));
+  });
+
+  test('in a name ranks before the same number in another field', async () => {
+    const results = await found('job 12');
+    expect([results[0][0], results.length]).toEqual(['Job 12', 24]);
+  });
+});
+
+describe('a closer match', () => {
+  let acme;
+  beforeEach(async () => {
+    ({workspace} = await openSite());
+    const [sample] = await workspace.projects.list();
+    await workspace.projects.remove(sample.id);
+    acme = await addProject({name: 'Acme switchroom'}, [['Breaker 5 is hot']]);
+  });
+
+  test('hides no other', async () => {
+    expect(await found('acme 5')).toEqual([['Acme switchroom', [1]]]);
+    await addProject({name: 'Mill'}, [['Same as Acme unit 5']]);
+    expect(await found('acme 5')).toEqual([
+      ['Mill', [1]],
+      ['Acme switchroom', [1]],
+    ]);
+  });
+
+  test('comes first, among projects and among the images of one', async () => {
+    await addProject({name: 'Hot room'}, [
+      ['Breaker 1'],
+      ['Hot room, phase B'],
+      ['Phase B'],
+    ]);
+    expect(await found('hot breaker')).toEqual([
+      ['Acme switchroom', [1]],
+      ['Hot room', [1]],
+    ]);
+    await workspace.projects.remove(acme);
+    await addProject({name: 'Loft'}, [['Damp'], ['Damp loft hatch']]);
+    expect(await found('loft damp')).toEqual([['Loft', [2, 1]]]);
+    expect(await found('room b')).toEqual([['Hot room', [2, 3]]]);
+  });
+
+  test('or any other added text never takes a result away', async () => {
+    const text = fc
+      .shuffledSubarray(['acme', '5', 'a', 'b', 'hot', 'k1'], {maxLength: 3})
+      .map(words => words.join(' '));
+    const other = await addProject({name: 'Mill'}, [['']]);
+    const write = async texts => {
+      for (const [i, id] of [acme, other].entries()) {
+        const project = await workspace.projects.get(id);
+        await workspace.projects.update(id, {...project, siteName: texts[i]});
+        const [image] = (await workspace.images.ofProject(id)).images;
+        await workspace.images.annotate(image.id, {
+          notes: texts[i + 2],
+          tags: [],
+        });
+      }
+    };
+    const rows = async query =>
+      (await search(workspace, query)).flatMap(({project, images}) =>
+        [project, ...images].map(({id}) => id),
+      );
+    const texts = fc.tuple(text, text, text, text);
+    await fc.assert(
+      fc.asyncProperty(text, texts, texts, async (query, first, added) => {
+        await write(first);
+        const before = await rows(query);
+        await write(first.map((each, i) => `${each} ${added[i]}`));
+        expect(await rows(query)).toEqual(expect.arrayContaining(before));
+      }),
+    );
   });
 });

@@ -1,20 +1,16 @@
 import difference from 'lodash-es/difference';
 import groupBy from 'lodash-es/groupBy';
-import isEqual from 'lodash-es/isEqual';
+import mapValues from 'lodash-es/mapValues';
 import memoize from 'lodash-es/memoize';
 import sortBy from 'lodash-es/sortBy';
 import type {Fact} from '../model/facts';
 import {formatDay, projectFacts} from '../model/facts';
+import {foldForSearch} from '../model/folding';
 import type {ThermalImage} from '../model/image';
 import type {Project, ProjectSummary} from '../model/project';
-import {FIELD_LABELS, TEXT_FIELDS} from '../model/project';
-import {
-  holdsAllWords,
-  isLabel,
-  isLoneLetter,
-  queryWords,
-  wordsIn,
-} from '../model/text';
+import {TEXT_FIELDS} from '../model/project';
+import type {Word} from '../model/text';
+import {isLabel, queryWords, wordsIn} from '../model/text';
 import type {Repository} from '../storage/repository';
 
 export interface SearchResult {
@@ -23,96 +19,80 @@ export interface SearchResult {
   images: ThermalImage[];
 }
 
-/** "9 Mar 2026", "9 March 2026" and "2026-03-09". A damaged date is blank. */
-const spellingsOf = memoize((date: string): string[] =>
-  date ? [formatDay(date), formatDay(date, 'd MMMM yyyy'), date] : [],
-);
+const spellingsOf = memoize((date: string): string[] => [
+  formatDay(date),
+  formatDay(date, 'd MMMM yyyy'),
+  date,
+]);
 
-/** All but the name. The date is not found by its day alone. */
-const searchedFacts = (project: Project, words: string[]): Fact[] => [
+/** A day counts only beside its month or year, or "breaker 9" would find every 9th. */
+const wordsInDate = ({inspectionDate}: Project, words: Word[]): Word[] => {
+  const found = wordsIn(spellingsOf(inspectionDate), words);
+  return found.every(isLabel) ? [] : found;
+};
+
+/** All that is searched of a project but its name and date. */
+const searchedFacts = (project: Project): Fact[] => [
   {label: 'Tags', value: project.tags.join(', ')},
   ...projectFacts(project, [...TEXT_FIELDS, 'inspectionType']),
-  ...spellingsOf(project.inspectionDate)
-    .filter(value => !wordsIn([value], words).every(isLabel))
-    .map(value => ({label: FIELD_LABELS.inspectionDate, value})),
 ];
 
-/** For each word that the texts on show lack, the project's first field that has it. */
+/** For each word that the date and the texts on show lack, the first field that has it. */
 export const matchingFacts = (
   project: Project,
-  words: string[],
+  words: Word[],
   onShow: string[],
 ): Fact[] => {
-  let unseen = difference(words, wordsIn(onShow, words));
-  return searchedFacts(project, words).filter(({value}) => {
-    const countBefore = unseen.length;
-    unseen = difference(unseen, wordsIn([value], words));
-    return unseen.length < countBefore;
+  const seen = [...wordsIn(onShow, words), ...wordsInDate(project, words)];
+  return searchedFacts(project).filter(({value}) => {
+    const added = wordsIn([value], difference(words, seen));
+    seen.push(...added);
+    return added.length > 0;
   });
 };
 
-/** An image must add what its project lacks, and more of the query than an "a". */
-const imageMatches = (
-  imageWords: string[],
-  projectLacks: string[],
-  words: string[],
-): boolean =>
-  imageWords.length === words.length ||
-  (projectLacks.every(word => imageWords.includes(word)) &&
-    !imageWords.every(isLoneLetter));
+const wordsByField = (project: Project, words: Word[]): Word[][] => [
+  wordsIn([project.name], words),
+  wordsInDate(project, words),
+  ...searchedFacts(project).map(({value}) => wordsIn([value], words)),
+];
 
-/** 0 for a name that is the query, 1 for one that holds it, 2 for any other. */
-const nameRank = (name: string, words: string[]): number => {
-  if (!holdsAllWords([name], words)) {
-    return 2;
-  }
-  return isEqual(queryWords(name), words) ? 0 : 1;
-};
-
-/** Projects found by name come first, then by other fields, then by images. */
-const searchWith = async (
-  repository: Repository,
-  words: string[],
-  wordsOf: (text: string) => string[],
-): Promise<SearchResult[]> => {
-  const projects = await repository.projects.list();
-  const lacking = new Map(
-    projects.map(project => {
-      const texts = searchedFacts(project, words).map(({value}) => value);
-      const found = [project.name, ...texts].flatMap(wordsOf);
-      return [project.id, difference(words, found)];
-    }),
-  );
-  const matches = await repository.images.find(({projectId, notes, tags}) =>
-    imageMatches(
-      wordsOf([notes, ...tags].join('\n')),
-      lacking.get(projectId) ?? words,
-      words,
-    ),
-  );
-  const imagesOf = groupBy(matches, 'projectId');
-  const holdsAll = ({id}: Project) => lacking.get(id)?.length === 0;
-  return [
-    ...sortBy(projects.filter(holdsAll), ({name}) => nameRank(name, words)),
-    ...projects.filter(project => !holdsAll(project) && project.id in imagesOf),
-  ].map(project => ({project, images: imagesOf[project.id] ?? []}));
-};
-
-/** This is not done in SQL, whose LIKE ignores the case of ASCII only. */
+/**
+ * An image matches if it holds some of the words, and its project the rest. The
+ * more words stand in one note or field, the earlier the result comes.
+ * This is not done in SQL, whose LIKE ignores the case of ASCII only.
+ */
 export const search = async (
   repository: Repository,
   query: string,
 ): Promise<SearchResult[]> => {
   const words = queryWords(query);
-  if (words.length === 0) {
-    return [];
-  }
-  // "breaker 14" is not every breaker at 14 Mill Lane, if one is number 14.
-  const closest = await searchWith(repository, words, text => {
-    const found = wordsIn([text], words);
-    return found.every(isLabel) ? [] : found;
+  const projects = words.length > 0 ? await repository.projects.list() : [];
+  const inFields = Object.fromEntries(
+    projects.map(project => [project.id, wordsByField(project, words)]),
+  );
+  const lacking = mapValues(inFields, each => difference(words, ...each));
+  const countInImage = new Map<string, number>();
+  const found = await repository.images.find(({id, projectId, notes, tags}) => {
+    const own = wordsIn([notes, ...tags], words);
+    countInImage.set(id, own.length);
+    return (
+      // Most notes hold the article "a", which is not the A of "Panel A".
+      own.some(({text}) => text !== 'A' || words.length === 1) &&
+      (lacking[projectId] ?? words).every(word => own.includes(word))
+    );
   });
-  return closest.length > 0 || !words.some(isLabel)
-    ? closest
-    : searchWith(repository, words, text => wordsIn([text], words));
+  const closestFirst = sortBy(found, ({id}) => -countInImage.get(id)!);
+  const imagesOf = groupBy(closestFirst, 'projectId');
+  const mostInOneText = ({id}: Project): number => {
+    const inBestImage = countInImage.get(imagesOf[id]?.[0].id) ?? 0;
+    return Math.max(inBestImage, ...inFields[id].map(({length}) => length));
+  };
+  return sortBy(
+    projects.filter(({id}) => lacking[id].length === 0 || id in imagesOf),
+    project => -mostInOneText(project),
+    ({name}) => foldForSearch(name) !== foldForSearch(query.trim()),
+    ({name}) => -wordsIn([name], words).length,
+    ({id}) => lacking[id].length,
+  ).map(project => ({project, images: imagesOf[project.id] ?? []}));
 };

@@ -5,11 +5,12 @@ import {Thumbnail} from '../../components/Thumbnail';
 import {excerpt} from '../../core/model/excerpt';
 import type {ThermalImage} from '../../core/model/image';
 import {shownPath} from '../../core/model/image';
+import type {Word} from '../../core/model/text';
 import {useNavigator} from '../../helpers/navigation';
 
 interface ImageResultProps {
   image: ThermalImage;
-  words: string[];
+  words: Word[];
 }
 
 export const ImageResult: FC<ImageResultProps> = ({image, words}) => {

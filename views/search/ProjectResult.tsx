@@ -2,7 +2,9 @@ import type {FC} from 'react';
 import {View} from 'react-native';
 import {Row} from '../../components/Row';
 import {excerpt} from '../../core/model/excerpt';
-import type {Project} from '../../core/model/project';
+import {formatDay} from '../../core/model/facts';
+import type {ProjectSummary} from '../../core/model/project';
+import type {Word} from '../../core/model/text';
 import {matchingFacts} from '../../core/workspace/search';
 import {joinParts} from '../../helpers/format';
 import {useNavigator} from '../../helpers/navigation';
@@ -10,23 +12,25 @@ import {useRoles} from '../../helpers/theme';
 import {strings} from './strings';
 
 interface ProjectResultProps {
-  project: Project;
-  words: string[];
+  project: ProjectSummary;
+  words: Word[];
 }
 
 export const ProjectResult: FC<ProjectResultProps> = ({project, words}) => {
   const {open} = useNavigator();
-  const {id, name, status, customerName, siteName} = project;
+  const {id, name, status, customerName, siteName, inspectionDate} = project;
   const place = joinParts(customerName, siteName);
+  const isDated = !project.unreadableFields.includes('inspectionDate');
   return (
     <View style={{backgroundColor: useRoles().raised}}>
       <Row
         uncut
         title={name}
         lines={[
+          excerpt(place, words),
           joinParts(
+            isDated ? formatDay(inspectionDate) : '',
             status === 'archived' ? strings.archived : '',
-            excerpt(place, words),
           ),
           ...matchingFacts(project, words, [name, place]).map(
             ({label, value}) => `${label}: ${excerpt(value, words)}`,

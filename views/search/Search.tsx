@@ -1,5 +1,5 @@
 import debounce from 'lodash-es/debounce';
-import {useEffect, useMemo, useState} from 'react';
+import {useMemo, useState} from 'react';
 import type {FC} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
 import {Message} from '../../components/Message';
@@ -14,7 +14,6 @@ const PAUSE_MS = 200;
 export const Search: FC = () => {
   const [query, setQuery] = useState('');
   const searchSoon = useMemo(() => debounce(setQuery, PAUSE_MS), []);
-  useEffect(() => searchSoon.cancel, [searchSoon]);
 
   return (
     <Page
