@@ -39,23 +39,22 @@ export const formatSiteTime = (iso: string): string =>
 
 type DescribedProject = {[Field in GroupedField]: ProjectFields[Field] | null};
 
+const fieldText = (project: DescribedProject, field: GroupedField): string => {
+  if (field === 'inspectionType') {
+    return INSPECTION_TYPE_LABELS[project[field]!];
+  }
+  const value = project[field]!;
+  return field === 'inspectionDate' ? formatDay(value) : value;
+};
+
 /** The given fields of a project, as far as they are filled in. */
 export const projectFacts = (
   project: DescribedProject,
   fields = Object.keys(FIELD_LABELS) as GroupedField[],
-): Fact[] => {
-  const {inspectionType: type, inspectionDate: date} = project;
-  const worded: Partial<Record<GroupedField, string | null>> = {
-    inspectionType: type && INSPECTION_TYPE_LABELS[type],
-    inspectionDate: date && formatDay(date),
-  };
-  return fields
-    .filter(field => project[field])
-    .map(field => ({
-      label: FIELD_LABELS[field],
-      value: worded[field] ?? project[field]!,
-    }));
-};
+): Fact[] =>
+  fields
+    .filter(key => project[key])
+    .map(key => ({label: FIELD_LABELS[key], value: fieldText(project, key)}));
 
 export const radiometryFacts = (radiometry: Radiometry, unit: Unit): Fact[] =>
   RADIOMETRY_KEYS.map(key => ({
