@@ -51,6 +51,7 @@ export const matchingFacts = (
   });
 };
 
+/** The query's words in each of a project's fields, with the name first. */
 const wordsByField = (project: Project, words: Word[]): Word[][] => [
   wordsIn([project.name], words),
   wordsInDate(project, words),
@@ -71,7 +72,7 @@ export const search = async (
   const inFields = Object.fromEntries(
     projects.map(project => [project.id, wordsByField(project, words)]),
   );
-  const lacking = mapValues(inFields, each => difference(words, ...each));
+  const lacking = mapValues(inFields, each => difference(words, each.flat()));
   const countInImage = new Map<string, number>();
   const found = await repository.images.find(({id, projectId, notes, tags}) => {
     const own = wordsIn([notes, ...tags], words);
@@ -92,7 +93,7 @@ export const search = async (
     projects.filter(({id}) => lacking[id].length === 0 || id in imagesOf),
     project => -mostInOneText(project),
     ({name}) => foldForSearch(name) !== foldForSearch(query.trim()),
-    ({name}) => -wordsIn([name], words).length,
+    ({id}) => -inFields[id][0].length,
     ({id}) => lacking[id].length,
   ).map(project => ({project, images: imagesOf[project.id] ?? []}));
 };
