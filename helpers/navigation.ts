@@ -27,8 +27,8 @@ export interface Screens {
 }
 export type ScreenName = keyof Screens;
 
-/** The navigation library's id for the screen that a component is in. */
-export const ScreenId = createContext('');
+/** The screen that a component is in, with the navigation library's id for it. */
+export const ThisScreen = createContext({} as {id: string; name: ScreenName});
 
 export interface Navigator {
   open<Name extends ScreenName>(
@@ -55,7 +55,7 @@ const move = async (command: () => Promise<unknown>): Promise<void> => {
 };
 
 export const useNavigator = (): Navigator => {
-  const id = useContext(ScreenId);
+  const {id} = useContext(ThisScreen);
   return useMemo(
     () => ({
       open: (name, passProps) =>
@@ -68,7 +68,7 @@ export const useNavigator = (): Navigator => {
 
 /** False while another screen covers this one. */
 export const useInFront = (): boolean => {
-  const id = useContext(ScreenId);
+  const {id} = useContext(ThisScreen);
   const [inFront, setInFront] = useState(true);
   useEffect(() => {
     const listener = Navigation.events().registerComponentListener(
@@ -105,7 +105,7 @@ export const useBackGuard = (
   onBack: () => void,
   layer: 'page' | 'overlay' = 'page',
 ): void => {
-  const id = useContext(ScreenId);
+  const {id} = useContext(ThisScreen);
   const pressed = useEffectEvent(onBack);
   useEffect(() => {
     if (!active) {

@@ -1,4 +1,5 @@
 import type {FC, ReactNode} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {StyleSheet, useColorScheme} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {Navigation} from 'react-native-navigation';
@@ -12,10 +13,9 @@ import {Provider} from 'react-redux';
 import {persistStore} from 'redux-persist';
 import {PersistGate} from 'redux-persist/integration/react';
 import {Cover} from '../components/Cover';
-import {ErrorBoundary} from '../components/ErrorBoundary';
 import type {Host} from '../core/host';
 import type {ScreenName, Screens} from '../helpers/navigation';
-import {ScreenId} from '../helpers/navigation';
+import {ThisScreen} from '../helpers/navigation';
 import {useShieldIsUp} from '../helpers/tapShield';
 import {THEMES} from '../helpers/theme';
 import {createStore} from '../store/createStore';
@@ -62,14 +62,12 @@ export const registerScreens = (host: Host): void => {
   const persistor = persistStore(store);
 
   // Each screen is a React root of its own, so each needs all the providers.
-  const Providers: FC<{id: string; children: ReactNode}> = ({id, children}) => (
+  const Providers: FC<{children: ReactNode}> = ({children}) => (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <Provider store={store}>
           <PersistGate persistor={persistor}>
-            <ScreenId value={id}>
-              <Themed>{children}</Themed>
-            </ScreenId>
+            <Themed>{children}</Themed>
           </PersistGate>
         </Provider>
       </SafeAreaProvider>
@@ -78,22 +76,17 @@ export const registerScreens = (host: Host): void => {
   );
 
   for (const [name, Screen] of Object.entries(SCREENS) as [
-    string,
+    ScreenName,
     FC<object>,
   ][]) {
-    const fallback = (error: unknown, retry: () => void) => (
-      <ScreenFailure
-        error={error}
-        isFirst={Screen === Projects}
-        onRetry={retry}
-      />
-    );
-    const Root: FC<NavigationProps> = ({componentId, ...props}) => (
-      <Providers id={componentId}>
-        <ErrorBoundary fallback={fallback}>
-          <Screen {...props} />
-        </ErrorBoundary>
-      </Providers>
+    const Root: FC<NavigationProps> = ({componentId: id, ...props}) => (
+      <ThisScreen value={{id, name}}>
+        <Providers>
+          <ErrorBoundary FallbackComponent={ScreenFailure}>
+            <Screen {...props} />
+          </ErrorBoundary>
+        </Providers>
+      </ThisScreen>
     );
     Navigation.registerComponent(name, () => Root);
   }

@@ -1,32 +1,31 @@
+import {useContext} from 'react';
 import type {FC} from 'react';
+import type {FallbackProps} from 'react-error-boundary';
 import {Action} from '../../components/Action';
 import {Message} from '../../components/Message';
 import {Page} from '../../components/Page';
 import {RescueAction} from '../../components/RescueAction';
 import {TopBar} from '../../components/TopBar';
 import {asSentence} from '../../core/errors';
+import {ThisScreen} from '../../helpers/navigation';
 import {strings} from './strings';
 
-interface ScreenFailureProps {
-  error: unknown;
-  /** The first screen has none to go back to, so it offers the files instead. */
-  isFirst: boolean;
-  onRetry: () => void;
-}
-
 /** Takes the place of a screen that has thrown. */
-export const ScreenFailure: FC<ScreenFailureProps> = ({
+export const ScreenFailure: FC<FallbackProps> = ({
   error,
-  isFirst,
-  onRetry,
-}) => (
-  <Page topBar={<TopBar back={isFirst ? false : undefined} />}>
-    <Message
-      icon="alert-circle-outline"
-      title={strings.title}
-      detail={strings.detail(asSentence(error))}>
-      <Action kind="contained" label={strings.retry} onPress={onRetry} />
-      {isFirst && <RescueAction />}
-    </Message>
-  </Page>
-);
+  resetErrorBoundary: retry,
+}) => {
+  // The first screen has none to go back to, so it offers the files instead.
+  const isFirst = useContext(ThisScreen).name === 'Projects';
+  return (
+    <Page topBar={<TopBar back={isFirst ? false : undefined} />}>
+      <Message
+        icon="alert-circle-outline"
+        title={strings.title}
+        detail={strings.detail(asSentence(error))}>
+        <Action kind="contained" label={strings.retry} onPress={retry} />
+        {isFirst && <RescueAction />}
+      </Message>
+    </Page>
+  );
+};

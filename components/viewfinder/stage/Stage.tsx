@@ -1,12 +1,12 @@
 import {useEffect} from 'react';
 import type {FC, ReactNode} from 'react';
+import {ErrorBoundary} from 'react-error-boundary';
 import {StyleSheet, View} from 'react-native';
 import type {Size} from '../../../core/thermal/grid';
 import {OVERHANG} from '../../../core/thermal/markers';
 import {useServices, useStoreSelector} from '../../../store/hooks';
 import {selectUnit} from '../../../store/settings';
 import {Action} from '../../Action';
-import {ErrorBoundary} from '../../ErrorBoundary';
 import {Readouts} from '../../thermal/Readouts';
 import {useViewed, useViewfinder} from '../context';
 import {strings} from '../strings';
@@ -71,7 +71,9 @@ export const Stage: FC<StageProps> = ({
           style={styles.room}
           onLayout={({nativeEvent}) => onRoom(nativeEvent.layout)}>
           {size.width > 0 && !isLost && (
-            <ErrorBoundary onError={() => viewfinder.setPictureLost(true)}>
+            <ErrorBoundary
+              fallback={null}
+              onError={() => viewfinder.setPictureLost(true)}>
               <PointGestures size={size}>
                 <MarkedPicture size={size} />
               </PointGestures>
