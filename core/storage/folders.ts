@@ -10,7 +10,7 @@ export const zipFolder = (id: string): string => `exports/${id}`;
 /** Beside the other ZIPs, since a phone may share only from there. */
 export const RESCUE_FOLDER = zipFolder('rescue');
 
-/** By the disk alone. On a desktop, the user's own files may lie among them. */
+/** Only names that are ids: on a desktop, the user's own files may lie among them. */
 const listOwnFolders = async (files: Files, parent: string) =>
   (await files.list(parent)).filter(name => ID.test(name)).sort();
 
@@ -20,7 +20,13 @@ export const listImageFolders = async (files: Files): Promise<string[]> =>
 export const listZipFolders = async (files: Files): Promise<string[]> =>
   (await listOwnFolders(files, 'exports')).map(zipFolder);
 
-/** Those of an image's adjustment too. */
+/** Up to version 1.1.0 a ZIP was written in tmp/ first, where a crash left it. */
+export const listOldZipDrafts = async (files: Files): Promise<string[]> =>
+  (await files.list('tmp'))
+    .filter(name => /^inspection-[-0-9a-f]{36}\.part$/.test(name))
+    .map(name => `tmp/${name}`);
+
+/** Includes the subfolder of an image's adjustment. */
 export const listFilesUnder = async (
   files: Files,
   folder: string,

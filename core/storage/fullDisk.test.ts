@@ -6,9 +6,11 @@ import {scratchFolders} from '../../hosts/node/testing/scratch';
 import {ROOT} from '../../testing/needs';
 import {LIMITS} from '../model/edition';
 import {newId} from '../model/stamps';
+import {outcomeOf, projectFields} from '../workspace/testing/samples';
 import {storedPaths} from '../workspace/testing/site';
 import {DATABASE_FILE, imageFolder} from './folders';
 import {openRepository} from './repository';
+import {FAULTS, withFaults} from './testing/faults';
 import {smallDisk} from './testing/smallDisk';
 
 const newFolder = scratchFolders();
@@ -54,12 +56,10 @@ const storedBy = async version => {
   return {disk, projectId: first.projectId};
 };
 
-const countUnguarded = async disk =>
-  (
-    await (
-      await disk.openDatabase()
-    ).execute('SELECT 1 FROM images WHERE rowCheck IS NULL')
-  ).length;
+const countImages = async (disk, condition = 'true') => {
+  const {execute} = await disk.openDatabase();
+  return (await execute(`SELECT 1 FROM images WHERE ${condition}`)).length;
+};
 
 test.each([1, 2])(
   'database %i with 500 images is upgraded on a full disk, and room can then be freed',
@@ -76,7 +76,7 @@ test.each([1, 2])(
       await images.remove(id);
     }
     await openRepository(disk, LIMITS.pro);
-    expect(await countUnguarded(disk)).toBe(0);
+    expect(await countImages(disk, 'rowCheck IS NULL')).toBe(0);
   },
 );
 
@@ -100,5 +100,51 @@ test('an archived project of 500 images is deleted on a full disk', async () => 
   await projects.remove(projectId);
   expect(await projects.list()).toMatchObject([{name: 'Roof'}]);
   expect(storedPaths(disk.files)).toEqual([]);
+  expect(await countImages(disk)).toBe(0);
   expect(disk.files.contents.has('reserve/room')).toBe(true);
+});
+
+test('if the app is ended meanwhile, the next start has the whole project or none of it', async () => {
+  const found = new Set();
+  for (const at of [2, 4, 7, 9, 12, 40, 300, 511, 800]) {
+    const {disk, projectId} = await storedBy(2);
+    const faults = withFaults(disk.files, await disk.openDatabase());
+    const ended = await openRepository(faults.host, LIMITS.pro);
+    await disk.leaveFree(0);
+    faults.arm({fault: FAULTS.at(-1), at});
+    await outcomeOf(ended.projects.remove(projectId));
+    await faults.recover();
+
+    const {projects} = await openRepository(disk, LIMITS.pro);
+    found.add(
+      `${(await projects.list()).length} listed, ${await countImages(disk)} rows, ${storedPaths(disk.files).length} files`,
+    );
+  }
+  expect([...found]).toEqual([
+    '2 listed, 500 rows, 500 files',
+    '1 listed, 0 rows, 0 files',
+  ]);
+});
+
+test('a deleted project whose files cannot be removed yet is not shown, and takes no slot', async () => {
+  const {disk, projectId} = await storedBy(2);
+  const {projects, housekeeper} = await openRepository(disk, LIMITS.demo);
+  for (const {id} of await projects.list()) {
+    await projects.setStatus(id, 'active');
+  }
+  await disk.leaveFree(100_000);
+  const remove = jest.spyOn(disk.files, 'remove');
+  remove.mockRejectedValue(new Error('EIO'));
+  await projects.remove(projectId);
+  expect(await countImages(disk)).toBe(COUNT);
+  expect(await projects.list()).toMatchObject([{name: 'Roof'}]);
+  expect(await outcomeOf(projects.setStatus(projectId, 'active'))).toBe(
+    'not_found',
+  );
+  expect(await housekeeper.countStrandedImages()).toBe(0);
+  await projects.create(projectFields());
+
+  remove.mockRestore();
+  await openRepository(disk, LIMITS.demo);
+  expect([await countImages(disk), storedPaths(disk.files)]).toEqual([0, []]);
 });

@@ -2,9 +2,10 @@ import {Mutex} from 'async-mutex';
 import difference from 'lodash-es/difference';
 import type {Database, Query} from './database';
 import type {Files} from './files';
-import {listImageFolders, RESCUE_FOLDER} from './folders';
-import {drawingOnReserve, keepReserve} from './reserve';
-import {guardOldImages} from './rowUpgrades';
+import {listImageFolders, listOldZipDrafts, RESCUE_FOLDER} from './folders';
+import {IS_DELETED} from './projectRows';
+import {freeingReserveIfFull, keepReserve} from './reserve';
+import {addMissingRowChecks} from './rowUpgrades';
 
 /** A damaged row must not make a sweep take more than one image or ZIP. */
 const OWNED_FOLDER = /^(images|exports)(\/[-\w]+){1,2}$/;
@@ -37,11 +38,13 @@ export class Housekeeper {
 
   /** Clears what an interrupted run left behind, and ends an upgrade. */
   async start(): Promise<void> {
-    await this.removeRescue();
-    await this.sweep();
-    // Checks take room too, and must leave enough of it to delete.
+    for (const draft of await listOldZipDrafts(this.files).catch(() => [])) {
+      await this.files.remove(draft).catch(leaveForLater);
+    }
+    await this.finishDeleting();
+    // Row checks take room too, so they wait until the reserve is whole.
     if (await keepReserve(this.files)) {
-      await guardOldImages(this.database).catch(leaveForLater);
+      await addMissingRowChecks(this.database).catch(leaveForLater);
     }
   }
 
@@ -64,32 +67,25 @@ export class Housekeeper {
     }
   }
 
-  /** Takes its turn to remove rows, and then the folders that they owned. */
+  /** Deletes rows in one transaction, and then the folders that they owned. */
   discard<Result>(
     removeRows: (query: Query) => Promise<Result>,
   ): Promise<Result> {
     return this.exclusively(async () => {
       try {
-        return await drawingOnReserve(this.files, () =>
+        return await freeingReserveIfFull(this.files, () =>
           this.database.transact(removeRows),
         );
       } finally {
-        await this.removeRescue();
-        await this.sweep();
+        await this.finishDeleting();
         await keepReserve(this.files);
       }
     });
   }
 
+  /** Removes the folders that are listed as leftovers. */
   async sweep(): Promise<void> {
-    const removed: string[] = [];
-    for (const folder of await this.foldersIn('leftovers').catch(() => [])) {
-      if (OWNED_FOLDER.test(folder)) {
-        await this.files
-          .remove(folder)
-          .then(() => removed.push(folder), leaveForLater);
-      }
-    }
+    const removed = await this.removeFoldersIn('leftovers');
     if (removed.length > 0) {
       await this.database
         .transact(query =>
@@ -115,9 +111,35 @@ export class Housekeeper {
     });
   }
 
-  /** It holds everything, so it must not outlast a deletion. */
-  private removeRescue(): Promise<void> {
-    return this.files.remove(RESCUE_FOLDER).catch(leaveForLater);
+  private async finishDeleting(): Promise<void> {
+    // A rescue ZIP holds a copy of whatever was deleted.
+    await this.files.remove(RESCUE_FOLDER).catch(leaveForLater);
+    await this.purgeDeletedProjects().catch(leaveForLater);
+    await this.sweep();
+  }
+
+  /** Their files go first, to make room for the journal of so many rows. */
+  private async purgeDeletedProjects(): Promise<void> {
+    const deleted = `projects WHERE ${IS_DELETED}`;
+    for (const table of ['images', 'exports']) {
+      await this.removeFoldersIn(
+        `${table} WHERE projectId IN (SELECT id FROM ${deleted})`,
+      );
+    }
+    await this.database.transact(query => query(`DELETE FROM ${deleted}`));
+  }
+
+  /** Resolves to the folders that are now gone. */
+  private async removeFoldersIn(source: string): Promise<string[]> {
+    const removed: string[] = [];
+    for (const folder of await this.foldersIn(source).catch(() => [])) {
+      if (OWNED_FOLDER.test(folder)) {
+        await this.files
+          .remove(folder)
+          .then(() => removed.push(folder), leaveForLater);
+      }
+    }
+    return removed;
   }
 
   private async foldersIn(source: string): Promise<string[]> {

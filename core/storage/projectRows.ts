@@ -9,12 +9,18 @@ import {PROJECTS} from './tables';
 
 const OWN_IMAGES = 'FROM images WHERE projectId = projects.id';
 
+/**
+ * Deleting a project only marks its row, which fits on a full disk however many
+ * images it has. The housekeeper then removes it, and no summary shows it meanwhile.
+ */
+export const IS_DELETED = "status = 'deleted'";
+
 export const SUMMARIES = `SELECT *,
   (SELECT count(*) ${OWN_IMAGES}) AS imageCount,
   (SELECT count(*) FROM exports WHERE projectId = projects.id) AS zipCount,
   (SELECT iif(mode = 'visual', visualJpgPath, thermalPngPath) ${OWN_IMAGES}
     ORDER BY sequence DESC LIMIT 1) AS coverPath
-  FROM projects`;
+  FROM (SELECT * FROM projects WHERE NOT ${IS_DELETED}) AS projects`;
 
 /** Stands in for the fields that damage has cost, so that the images can be reached. */
 const placeholder = (): Project => ({

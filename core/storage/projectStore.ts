@@ -16,13 +16,13 @@ import type {Radiometry} from '../thermal/radiometry';
 import type {Database, Query} from './database';
 import type {Housekeeper} from './housekeeper';
 import {
+  IS_DELETED,
   markChanged,
   nextRevision,
   readProject,
   SUMMARIES,
   toSummary,
 } from './projectRows';
-import {removeProject} from './removeProject';
 import {PROJECTS} from './tables';
 
 const fieldsSchema = projectSchema();
@@ -103,12 +103,15 @@ export class ProjectStore {
   }
 
   remove(id: string): Promise<void> {
-    return removeProject(this.housekeeper, id);
+    return this.housekeeper.discard(async query => {
+      await readProject(query, id);
+      await query(`UPDATE projects SET ${IS_DELETED} WHERE id = ?`, [id]);
+    });
   }
 
   private async assertFreeSlot(query: Query): Promise<void> {
     const [{active}] = await query<{active: number}>(
-      `SELECT count(*) AS active FROM projects WHERE ${HAS_STATUS}`,
+      `SELECT count(*) AS active FROM (${SUMMARIES}) WHERE ${HAS_STATUS}`,
       ['active'],
     );
     if (atProjectLimit(active, this.limits)) {

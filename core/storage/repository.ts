@@ -5,7 +5,7 @@ import type {Files} from './files';
 import {Housekeeper} from './housekeeper';
 import {ImageStore} from './imageStore';
 import {ProjectStore} from './projectStore';
-import {drawingOnReserve} from './reserve';
+import {freeingReserveIfFull} from './reserve';
 import {numberOldImages} from './rowUpgrades';
 import {prepareSchema} from './schema';
 import type {SqlDriver} from './sql';
@@ -32,7 +32,7 @@ const connect = async (storage: Storage): Promise<Database> => {
   let opened: Database | undefined;
   try {
     const database = (opened = new Database(await storage.openDatabase()));
-    await drawingOnReserve(storage.files, async () => {
+    await freeingReserveIfFull(storage.files, async () => {
       await prepareSchema(database);
       await numberOldImages(database);
     });

@@ -29,7 +29,7 @@ export const keepReserve = async (files: Files): Promise<boolean> => {
 };
 
 /** Runs a job, and once more with the reserve given up if the disk is full. */
-export const drawingOnReserve = <Result>(
+export const freeingReserveIfFull = <Result>(
   files: Files,
   job: () => Promise<Result>,
 ): Promise<Result> =>

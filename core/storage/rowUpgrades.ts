@@ -38,5 +38,6 @@ export const numberOldImages = (database: Database): Promise<void> =>
     ),
   );
 
-export const guardOldImages = (database: Database): Promise<void> =>
+/** Images stored before database 3 have no row check. */
+export const addMissingRowChecks = (database: Database): Promise<void> =>
   upgradeRows(database, 'rowCheck IS NULL', writeRowCheck);

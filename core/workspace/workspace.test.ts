@@ -86,10 +86,11 @@ describe('with an image and a ZIP stored', () => {
   );
 });
 
-test('start-up leaves the user’s own files in a folder that it shares', async () => {
+test('start-up removes half-written ZIPs, of 1.1.0 too, and leaves the user’s own files', async () => {
   const host = await createTestHost();
   const usersFiles = ['exports/a/b.zip', 'images/c.jpg', 'tmp/download.part'];
-  for (const name of [...usersFiles, HALF_WRITTEN]) {
+  const oldDraft = 'tmp/inspection-8d39350e-79fa-4336-a7e9-0a9155bbb2be.part';
+  for (const name of [...usersFiles, HALF_WRITTEN, oldDraft]) {
     host.files.contents.set(name, new Uint8Array(1));
   }
   await openWorkspace(host, 'demo');
