@@ -5,6 +5,8 @@ import type {Annotation} from '../core/model/image';
 import type {ProjectFields, ProjectStatus} from '../core/model/project';
 import type {Radiometry} from '../core/thermal/radiometry';
 import {restoreCaptured} from '../core/workspace/adjust';
+import type {RescueContents} from '../core/workspace/rescue';
+import {findAllFiles, findProjectFiles} from '../core/workspace/rescue';
 import {search} from '../core/workspace/search';
 import type {Workspace} from '../core/workspace/workspace';
 import {reportProblem} from './notice';
@@ -80,6 +82,12 @@ export const records = createApi({
       image: read(({images}, id: string) => images.get(id)),
       zips: read(({zips}, projectId: string) => zips.list(projectId)),
       search: read(search),
+      projectFiles: read(findProjectFiles),
+      // Bypasses the workspace, whose database may not open.
+      allFiles: build.query<RescueContents, void>({
+        queryFn: (_, {extra}) =>
+          findAllFiles((extra as Services).host).then(data => ({data})),
+      }),
       // No change can strand an image, so this is asked once.
       strandedImages: build.query<number, void>({
         query: () => workspace => workspace.housekeeper.countStrandedImages(),

@@ -1,5 +1,7 @@
 import type {Files} from './files';
 
+type Lister = Pick<Files, 'list'>;
+
 const ID = /^[-0-9a-f]{36}$/;
 
 export const DATABASE_FILE = 'inspections.db';
@@ -11,24 +13,24 @@ export const zipFolder = (id: string): string => `exports/${id}`;
 export const RESCUE_FOLDER = zipFolder('rescue');
 
 /** Only names that are ids: on a desktop, the user's own files may lie among them. */
-const listOwnFolders = async (files: Files, parent: string) =>
+const listOwnFolders = async (files: Lister, parent: string) =>
   (await files.list(parent)).filter(name => ID.test(name)).sort();
 
-export const listImageFolders = async (files: Files): Promise<string[]> =>
+export const listImageFolders = async (files: Lister): Promise<string[]> =>
   (await listOwnFolders(files, 'images')).map(imageFolder);
 
-export const listZipFolders = async (files: Files): Promise<string[]> =>
+export const listZipFolders = async (files: Lister): Promise<string[]> =>
   (await listOwnFolders(files, 'exports')).map(zipFolder);
 
 /** Up to version 1.1.0 a ZIP was written in tmp/ first, where a crash left it. */
-export const listOldZipDrafts = async (files: Files): Promise<string[]> =>
+export const listOldZipDrafts = async (files: Lister): Promise<string[]> =>
   (await files.list('tmp'))
     .filter(name => /^inspection-[-0-9a-f]{36}\.part$/.test(name))
     .map(name => `tmp/${name}`);
 
 /** Includes the subfolder of an image's adjustment. */
 export const listFilesUnder = async (
-  files: Files,
+  files: Lister,
   folder: string,
 ): Promise<string[]> => {
   const paths: string[] = [];

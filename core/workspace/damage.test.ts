@@ -68,7 +68,7 @@ const entriesAt = async filePath =>
   unzipSync(await site.host.files.read(filePath));
 
 const rescueAll = async () =>
-  rescueFiles(site.host.files, await findAllFiles(site.host));
+  rescueFiles(site.host, await findAllFiles(site.host));
 
 describe.each([
   ['tagsJson', '["a'],

@@ -35,7 +35,7 @@ beforeEach(async () => {
 });
 
 const rescue = async finding => {
-  const {filePath, unreadable} = await rescueFiles(files, await finding);
+  const {filePath, unreadable} = await rescueFiles(site.host, await finding);
   const bytes = files.contents.get(filePath);
   return {bytes, unreadable, entries: unzipSync(bytes)};
 };
@@ -87,6 +87,31 @@ test('a rescue goes on past a file that cannot be read, and names it', async () 
   expect(unreadable).toEqual([image.thermalPngPath]);
   expect(Object.keys(entries)).toHaveLength(8);
 });
+
+test.each([
+  ['one stored ZIP', () => `exports/${zip.id}`, 1],
+  ['all stored ZIPs', () => 'exports', 1],
+  ['an adjustment', () => `images/${image.id}/${zip.id}`, 1],
+  ['one image', () => `images/${image.id}`, 4],
+  ['all images', () => 'images', 4],
+])(
+  'the folder of %s is named if it cannot be listed, and costs nothing else',
+  async (_, folder, lost) => {
+    files.contents.set(
+      `images/${image.id}/${zip.id}/thermal.png`,
+      new Uint8Array(1),
+    );
+    const list = files.list.bind(files);
+    files.list = path =>
+      path === folder() ? Promise.reject(new Error('EIO')) : list(path);
+    const ofProject = await rescue(findProjectFiles(site.workspace, site.id));
+    expect(ofProject.unreadable).toEqual([folder()]);
+    expect(Object.keys(ofProject.entries)).toHaveLength(6 - lost);
+    expect((await rescue(findAllFiles(site.host))).unreadable).toEqual([
+      folder(),
+    ]);
+  },
+);
 
 test('a rescue that runs out of room leaves nothing', async () => {
   const before = storedPaths(files);

@@ -1,7 +1,6 @@
-// The way out after damage: one ZIP of files as they are, vouched for or not.
+// The way out after damage: one ZIP of files as they are, with no checks.
 import {lightFormat} from 'date-fns/lightFormat';
 import {strToU8} from 'fflate';
-import intersection from 'lodash-es/intersection';
 import {zipName} from '../export/zipName';
 import type {ZipWriter} from '../export/zipWriter';
 import {SLICE_BYTES, writeZip} from '../export/zipWriter';
@@ -24,8 +23,10 @@ export interface RescueContents {
   imageFolders: string[];
   /** After a lost database, these are the last copy of notes and readings. */
   storedZips: string[];
-  /** The database, or a project's rows of it, as files by name. */
-  readRecords: Host['readDatabase'];
+  /** Folders that could not be listed. */
+  unreadable: string[];
+  /** One project's rows as JSON, which then take the database's place. */
+  records?: string;
 }
 
 export interface RescueZip {
@@ -35,57 +36,59 @@ export interface RescueZip {
   unreadable: string[];
 }
 
-const zipsIn = async (files: Files, folders: string[]): Promise<string[]> =>
-  (
-    await Promise.all(
-      folders.map(folder => listFilesUnder(files, folder).catch(() => [])),
-    )
-  ).flat();
-
-/** Of every project. It needs no open database. */
-export const findAllFiles = async ({
-  files,
-  readDatabase,
-}: Pick<Host, 'files' | 'readDatabase'>): Promise<RescueContents> => ({
-  zipName: `thermal-inspection-rescue-${lightFormat(new Date(), 'yyyyMMdd')}.zip`,
-  imageFolders: await listImageFolders(files),
-  storedZips: await zipsIn(files, await listZipFolders(files)),
-  readRecords: readDatabase,
+/** Takes a folder that cannot be listed as empty, and adds it to `unreadable`. */
+const skippingUnreadable = (files: Files, unreadable: string[]) => ({
+  list: (folder: string) =>
+    files.list(folder).catch(() => {
+      unreadable.push(folder);
+      return [];
+    }),
 });
 
-/** Nothing of any other project, and so not the database. */
-export const findProjectFiles = async (
-  {host: {files}, zips}: Workspace,
-  id: string,
+/** Finds every project's files, or those in the wanted folders, without the database. */
+export const findAllFiles = async (
+  {files}: Pick<Host, 'files'>,
+  isWanted: (folder: string) => boolean = () => true,
 ): Promise<RescueContents> => {
-  const rows = await zips.readRawRows(id);
-  const zipFolders = rows.exports.map(row => zipFolder(`${row.id}`));
+  const unreadable: string[] = [];
+  const disk = skippingUnreadable(files, unreadable);
+  const zipFolders = (await listZipFolders(disk)).filter(isWanted);
+  const zips = zipFolders.map(folder => listFilesUnder(disk, folder));
   return {
-    zipName: `rescue-${zipName({id, name: `${rows.project.name}`}, new Date())}`,
-    imageFolders: intersection(
-      await listImageFolders(files),
-      rows.images.map(row => imageFolder(`${row.id}`)),
-    ),
-    storedZips: await zipsIn(
-      files,
-      intersection(await listZipFolders(files), zipFolders),
-    ),
-    readRecords: async () => ({
-      'records.json': strToU8(JSON.stringify(rows, null, 2)),
-    }),
+    zipName: `thermal-inspection-rescue-${lightFormat(new Date(), 'yyyyMMdd')}.zip`,
+    imageFolders: (await listImageFolders(disk)).filter(isWanted),
+    storedZips: (await Promise.all(zips)).flat(),
+    unreadable,
   };
 };
 
-/** Changes nothing that it holds. It lasts until the next start or deletion. */
+/** Leaves out the database, which holds the other projects too. */
+export const findProjectFiles = async (
+  {host, zips}: Workspace,
+  id: string,
+): Promise<RescueContents> => {
+  const rows = await zips.readRawRows(id);
+  const folders = new Set([
+    ...rows.images.map(row => imageFolder(`${row.id}`)),
+    ...rows.exports.map(row => zipFolder(`${row.id}`)),
+  ]);
+  return {
+    ...(await findAllFiles(host, folder => folders.has(folder))),
+    zipName: `rescue-${zipName({id, name: `${rows.project.name}`}, new Date())}`,
+    records: JSON.stringify(rows, null, 2),
+  };
+};
+
+/** Copies the contents into a ZIP, which lasts until the next start or deletion. */
 export const rescueFiles = async (
-  files: Files,
-  {zipName: name, imageFolders, storedZips, readRecords}: RescueContents,
+  {files, readDatabase}: Pick<Host, 'files' | 'readDatabase'>,
+  contents: RescueContents,
 ): Promise<RescueZip> => {
   const now = new Date();
   // An earlier rescue may still be writing, with nobody waiting for it.
   const ownFolder = `${RESCUE_FOLDER}/${newId()}`;
-  const filePath = `${ownFolder}/${name}`;
-  const unreadable: string[] = [];
+  const filePath = `${ownFolder}/${contents.zipName}`;
+  const unreadable = [...contents.unreadable];
   const orSkip = <Value>(what: string, reading: Promise<Value>) =>
     reading.catch(() => {
       unreadable.push(what);
@@ -108,15 +111,16 @@ export const rescueFiles = async (
   };
 
   const addAll = async (zip: ZipWriter) => {
-    const records = await orSkip(DATABASE_FILE, readRecords());
-    for (const [recordsName, bytes] of Object.entries(records ?? {})) {
-      await zip.add(recordsName, now, bytes);
+    const records = contents.records
+      ? {'records.json': strToU8(contents.records)}
+      : await orSkip(DATABASE_FILE, readDatabase());
+    for (const [name, bytes] of Object.entries(records ?? {})) {
+      await zip.add(name, now, bytes);
     }
-    const paths = [...storedZips];
-    for (const folder of imageFolders) {
-      paths.push(
-        ...((await orSkip(folder, listFilesUnder(files, folder))) ?? []),
-      );
+    const disk = skippingUnreadable(files, unreadable);
+    const paths = [...contents.storedZips];
+    for (const folder of contents.imageFolders) {
+      paths.push(...(await listFilesUnder(disk, folder)));
     }
     for (const path of paths) {
       await addFile(zip, path);

@@ -40,7 +40,7 @@ const deliverRescue = async (
   report: Reporter,
 ): Promise<void> => {
   const contents = await findAllFiles(host);
-  const {filePath, unreadable} = await rescueFiles(host.files, contents);
+  const {filePath, unreadable} = await rescueFiles(host, contents);
   const {zipName, imageFolders, storedZips} = contents;
   report.problem(
     `${found} The files of ${countOf(imageFolders.length, 'image')}, ${countOf(storedZips.length, 'stored ZIP')} and the database are in ${zipName}, as they are.`,

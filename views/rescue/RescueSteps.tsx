@@ -39,7 +39,7 @@ export const RescueSteps: FC<RescueStepsProps> = ({contents, isOfAll}) => {
     raiseShield();
     setAttempt({held});
     try {
-      const zip = await rescueFiles(host.files, held);
+      const zip = await rescueFiles(host, held);
       setAttempt({held, zip});
       if (isWatched.current) {
         await dispatch(openShareSheet(zip.filePath));
@@ -66,8 +66,8 @@ export const RescueSteps: FC<RescueStepsProps> = ({contents, isOfAll}) => {
   if (!zip && failure === undefined) {
     return <Spinner />;
   }
-  // They double the room that a rescue takes, and need none to go by themselves.
-  const zipsApart = zip && held === contents ? [] : contents.storedZips;
+  // Stored ZIPs that are in no rescue are offered one by one, which takes no room.
+  const zipsApart = zip && held.storedZips.length ? [] : contents.storedZips;
   return (
     <ScrollView contentContainerStyle={styles.fill}>
       {zip ? (

@@ -34,6 +34,17 @@ test('a database that cannot be read offers one ZIP of all the files, and first 
   expect(sharedEntries(host)).toHaveLength(7);
 });
 
+test('a folder of stored ZIPs that cannot be listed is named', async () => {
+  const {host} = await startAfter('PRAGMA user_version = 0');
+  const list = host.files.list.bind(host.files);
+  host.files.list = path =>
+    path.startsWith('exports/') ? Promise.reject(new Error('EIO')) : list(path);
+  await tap('Export all files as they are');
+  await tap('Create the ZIP');
+  await screen.findByText(/exports\/[-\w]+ could not be read\./);
+  expect(sharedEntries(host)).toHaveLength(6);
+});
+
 test('with no room for the stored ZIPs, they can go by themselves', async () => {
   const {host} = await startAfter('PRAGMA user_version = 0');
   jest.spyOn(host.files, 'create').mockRejectedValueOnce(storageFull());
