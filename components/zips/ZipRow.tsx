@@ -2,7 +2,6 @@ import type {FC, ReactNode} from 'react';
 import {ActivityIndicator, Icon} from 'react-native-paper';
 import {zipFileName} from '../../core/model/exportRecord';
 import {useRoles} from '../../helpers/theme';
-import {useOnOpen} from '../../helpers/useOnOpen';
 import {Row} from '../Row';
 import {strings} from './strings';
 import {useStoredZip} from './useStoredZip';
@@ -13,11 +12,10 @@ interface ZipRowProps {
   trailing?: ReactNode;
 }
 
-/** A stored ZIP, which a tap shares. It says so if its file is gone or damaged. */
+/** A stored ZIP, which a tap checks and shares. A fault then stays in its row. */
 export const ZipRow: FC<ZipRowProps> = ({filePath, lines = [], trailing}) => {
-  const {fault, isSharing, check, share} = useStoredZip(filePath);
+  const {fault, isSharing, share} = useStoredZip(filePath);
   const {muted, error} = useRoles();
-  useOnOpen(check);
   return (
     <Row
       title={zipFileName({filePath})}

@@ -12,8 +12,7 @@ interface StoredZip {
   /** What the last check found. */
   fault: Fault | null;
   isSharing: boolean;
-  check(): Promise<Fault | null>;
-  /** Checks it first, and shares it once however often the button is hit. */
+  /** Checks the ZIP, and shares it once however often the button is hit. */
   share(): Promise<void>;
 }
 
@@ -24,19 +23,14 @@ export const useStoredZip = (path: string): StoredZip => {
   const [fault, setFault] = useState<Fault | null>(null);
   const [isSharing, setSharing] = useState(false);
 
-  const check = async () => {
-    const found = await checkZip(host.files, path, () => isWatched.current);
-    setFault(found);
-    return found;
-  };
-
   const share = async () => {
     if (isSharing) {
       return;
     }
     raiseShield();
     setSharing(true);
-    const found = await check();
+    const found = await checkZip(host.files, path);
+    setFault(found);
     if (isWatched.current) {
       await (found
         ? dispatch(reportProblem(strings.notShared(found)))

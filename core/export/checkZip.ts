@@ -60,12 +60,9 @@ const isWhole = async (read: ReadSpan, size: number): Promise<boolean> => {
 export const checkZip = async (
   files: Files,
   path: string,
-  isWanted: () => boolean = () => true,
 ): Promise<Fault | null> => {
   const read: ReadSpan = (start, end) =>
-    isWanted()
-      ? files.readPart(path, start, end - start)
-      : Promise.reject(new Error('The check was called off'));
+    files.readPart(path, start, end - start);
   try {
     const size = await files.sizeOf(path);
     if (size === null) {

@@ -137,12 +137,31 @@ test.each([
     await tap('Back');
     await tap('Export');
     await screen.findByText('ZIP created');
-    await tap(new RegExp(`^project-panel-a.*, This ZIP ${fault}$`));
+    await tap(/^project-panel-a-\d+\.zip, \d/);
+    expect(button(new RegExp(`, This ZIP ${fault}$`))).toBeOnTheScreen();
     expect(host.share.mock.calls).toEqual([
       zips(host).filter(path => path !== spoilt),
     ]);
   },
 );
+
+test('opening Export reads only the ZIP that it shares', async () => {
+  const {host, images, workspace} = await openProject();
+  for (const notes of ['one', 'two', 'three']) {
+    await workspace.images.annotate((await images())[0].id, {notes});
+    await tap('Export');
+    await screen.findByText('ZIP created');
+    await tap('Back');
+  }
+  const readPart = jest.spyOn(host.files, 'readPart');
+  await tap('Export');
+  expect(
+    await screen.findAllByRole('button', {name: 'Delete ZIP'}),
+  ).toHaveLength(3);
+  expect(new Set(readPart.mock.calls.map(([path]) => path))).toEqual(
+    new Set(host.share.mock.lastCall),
+  );
+});
 
 test('no ZIP is listed while a new one is on its way, so none moves under the finger', async () => {
   const {host, images, workspace} = await openProject();
