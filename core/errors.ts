@@ -24,6 +24,12 @@ export class AppError extends Error {
 export const storageFull = (): AppError =>
   new AppError('storage_full', 'Not enough storage');
 
+export const zipTooLarge = (limit: string): AppError =>
+  new AppError(
+    'export_too_large',
+    `This is too much to export: a ZIP holds at most ${limit}.`,
+  );
+
 export const isStorageFull = (error: unknown): boolean =>
   error instanceof AppError && error.code === 'storage_full';
 

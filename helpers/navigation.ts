@@ -30,6 +30,10 @@ export type ScreenName = keyof Screens;
 /** The screen that a component is in, with the navigation library's id for it. */
 export const ThisScreen = createContext({} as {id: string; name: ScreenName});
 
+/** On these screens a drag moves a point, even from the edge where iOS would go back. */
+const allowsSwipeBack = (name: ScreenName): boolean =>
+  name !== 'LiveCamera' && name !== 'Adjust';
+
 export interface Navigator {
   open<Name extends ScreenName>(
     name: Name,
@@ -58,8 +62,12 @@ export const useNavigator = (): Navigator => {
   const {id} = useContext(ThisScreen);
   return useMemo(
     () => ({
-      open: (name, passProps) =>
-        move(() => Navigation.push(id, {component: {name, passProps}})),
+      open: (name, passProps) => {
+        const options = {popGesture: allowsSwipeBack(name)};
+        return move(() =>
+          Navigation.push(id, {component: {name, passProps, options}}),
+        );
+      },
       back: () => move(() => Navigation.pop(id)),
     }),
     [id],
@@ -86,7 +94,7 @@ export const useInFront = (): boolean => {
 /** By screen. The last is the uppermost, as a sheet is over its page. */
 const backGuards = new Map<string, object[]>();
 
-const setGuards = (id: string, guards: object[]) => {
+const setGuards = (id: string, name: ScreenName, guards: object[]) => {
   const allowed = guards.length === 0;
   if (allowed) {
     backGuards.delete(id);
@@ -94,7 +102,7 @@ const setGuards = (id: string, guards: object[]) => {
     backGuards.set(id, guards);
   }
   Navigation.mergeOptions(id, {
-    popGesture: allowed,
+    popGesture: allowed && allowsSwipeBack(name),
     hardwareBackButton: {popStackOnPress: allowed},
   });
 };
@@ -105,7 +113,7 @@ export const useBackGuard = (
   onBack: () => void,
   layer: 'page' | 'overlay' = 'page',
 ): void => {
-  const {id} = useContext(ThisScreen);
+  const {id, name} = useContext(ThisScreen);
   const pressed = useEffectEvent(onBack);
   useEffect(() => {
     if (!active) {
@@ -116,6 +124,7 @@ export const useBackGuard = (
       (backGuards.get(id) ?? []).filter(each => each !== guard);
     setGuards(
       id,
+      name,
       layer === 'page' ? [guard, ...others()] : [...others(), guard],
     );
     const listener = Navigation.events().registerComponentListener(
@@ -127,7 +136,7 @@ export const useBackGuard = (
     );
     return () => {
       listener.remove();
-      setGuards(id, others());
+      setGuards(id, name, others());
     };
-  }, [id, active, layer]);
+  }, [id, name, active, layer]);
 };

@@ -3,7 +3,7 @@ import {clamp} from 'date-fns/clamp';
 import {strFromU8} from 'fflate';
 import sumBy from 'lodash-es/sumBy';
 import {viewOf} from '../bytes';
-import {AppError} from '../errors';
+import {zipTooLarge} from '../errors';
 
 export interface ZipEntry {
   /** ASCII, which every reader decodes alike. */
@@ -26,16 +26,10 @@ const VERSION = 10;
 
 type Sized = Pick<ZipEntry, 'name' | 'sizeBytes'>;
 
-const tooLarge = (limit: string): AppError =>
-  new AppError(
-    'export_too_large',
-    `This is too much to export: a ZIP holds at most ${limit}.`,
-  );
-
 /** Refuses entries that a plain ZIP cannot hold. */
 export const assertFitsZip = (entries: Sized[]): void => {
   if (entries.length > MAX_ENTRIES) {
-    throw tooLarge('65,535 files');
+    throw zipTooLarge('65,535 files');
   }
   const sizeBytes = sumBy(
     entries,
@@ -46,7 +40,7 @@ export const assertFitsZip = (entries: Sized[]): void => {
       entry.sizeBytes,
   );
   if (sizeBytes + END_RECORD_BYTES > MAX_BYTES) {
-    throw tooLarge('4 GB');
+    throw zipTooLarge('4 GB');
   }
 };
 

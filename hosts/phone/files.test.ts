@@ -6,9 +6,10 @@ import {describeFilesContract} from '../testing/filesContract';
 import {files} from './files';
 import {forgetFoldersAt} from './flush';
 import {excludeFromBackup, ROOT} from './folder';
-import {disk} from './testing/fakeFs';
+import * as fakeFs from './testing/fakeFs';
 import {DOCUMENTS, LIBRARY, onPhone, PLATFORMS} from './testing/phone';
 
+const {disk} = fakeFs;
 const put = (name, ...values) =>
   writeFile(files, name, Uint8Array.from(values));
 const flushed = () => disk.flushed.map(file => path.relative(ROOT, file));
@@ -18,6 +19,21 @@ describe.each(PLATFORMS)('%s', os => {
   beforeEach(() => forgetFoldersAt(ROOT));
 
   describeFilesContract('phone', () => files);
+
+  test('only Android refuses a file past 2 GiB, which it could not read back', async () => {
+    const write = jest.spyOn(fakeFs, 'write').mockResolvedValue();
+    const writer = await files.create('exports/a/b.zip');
+    await writer.write(Uint8Array.of(1), 2 ** 31 - 2);
+    const refusal = await writer
+      .write(Uint8Array.of(1), 2 ** 31 - 1)
+      .catch(({message}) => message);
+    write.mockRestore();
+    expect(refusal).toBe(
+      os === 'android'
+        ? 'This is too much to export: a ZIP holds at most 2 GB on Android.'
+        : undefined,
+    );
+  });
 
   test('flushes a file, then each folder that leads to it', async () => {
     await put('images/a/b.png', 1);

@@ -1,9 +1,13 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import {storageFull} from '../../core/errors';
+import {Platform} from 'react-native';
+import {storageFull, zipTooLarge} from '../../core/errors';
 import type {Files, FileWriter} from '../../core/storage/files';
 import {base64} from './base64';
 import {flushContent, flushName, forgetFoldersAt} from './flush';
 import {absolute, fileUri, isDiskFull, parentOf} from './folder';
+
+/** On Android the library reads at a 32-bit position, so a longer ZIP could not be checked. */
+const ANDROID_MAX_BYTES = 2 ** 31 - 1;
 
 const writing = async (work: () => Promise<void>): Promise<void> => {
   try {
@@ -17,11 +21,15 @@ const writing = async (work: () => Promise<void>): Promise<void> => {
 const writerFor = (file: string): FileWriter => {
   let length = 0;
   return {
-    write: (bytes, position) =>
-      writing(async () => {
-        await fs.write(file, base64.encode(bytes), position, 'base64');
-        length = Math.max(length, position + bytes.length);
-      }),
+    write: async (bytes, position) => {
+      length = Math.max(length, position + bytes.length);
+      if (Platform.OS === 'android' && length > ANDROID_MAX_BYTES) {
+        throw zipTooLarge('2 GB on Android');
+      }
+      await writing(() =>
+        fs.write(file, base64.encode(bytes), position, 'base64'),
+      );
+    },
     finish: () =>
       writing(async () => {
         await flushContent(file);
