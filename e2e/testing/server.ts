@@ -32,12 +32,12 @@ export const startCommand = async (command, args, cwd = ROOT) => {
 };
 
 /** `npm run web` on a free port, without the install step that `npm test` has run. */
-export const startWeb = (args = [], cwd = ROOT, project = ROOT) =>
+export const startWeb = (args = [], cwd = ROOT) =>
   startCommand(
     'npm',
     [
       '--prefix',
-      project,
+      ROOT,
       'run',
       'web',
       '--silent',
