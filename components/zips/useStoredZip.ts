@@ -39,5 +39,5 @@ export const useStoredZip = (path: string): StoredZip => {
     setSharing(false);
   };
 
-  return {fault, isSharing, check, share};
+  return {fault, isSharing, share};
 };
