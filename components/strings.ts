@@ -19,6 +19,8 @@ export const strings = {
   simulated: 'Simulated',
   noReading: 'no reading',
   share: 'Share',
+  zipNotShared: (fault: string): string =>
+    `This ZIP ${fault}, so it was not shared.`,
   rescue: 'Export all files as they are',
   imageDeleted: 'Image deleted',
   deleteImageTitle: (number: number): string => `Delete image ${number}?`,

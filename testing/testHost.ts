@@ -1,8 +1,8 @@
 import once from 'lodash-es/once';
 import type {Host} from '../core/host';
+import {createLocationSource} from '../core/model/location';
 import {MemoryFiles} from '../core/storage/testing/memoryFiles';
 import {base64} from '../hosts/node/base64';
-import {createLocation} from '../hosts/node/location';
 import {loadSkia} from '../hosts/node/skia';
 import {openSqlite} from '../hosts/node/sqlite';
 import {buildViewer} from '../viewer/build';
@@ -25,7 +25,10 @@ export const createTestHost = async (
     pause: async () => {},
     base64,
     viewerTemplate: overrides.viewerTemplate ?? builtViewer(),
-    location: createLocation(),
+    location: createLocationSource({
+      requestPermission: async () => true,
+      watch: () => () => {},
+    }),
     createCamera: null,
     share: async () => {},
     keepAwake: () => () => {},

@@ -1,16 +1,13 @@
 import {useState} from 'react';
 import {checkZip} from '../../core/export/checkZip';
-import type {Fault} from '../../core/storage/checkedFiles';
 import {raiseShield} from '../../helpers/tapShield';
 import {useIsMounted} from '../../helpers/useIsMounted';
 import {useServices, useStoreDispatch} from '../../store/hooks';
 import {reportProblem} from '../../store/notice';
 import {openShareSheet} from '../../store/workspaceActions';
-import {strings} from './strings';
+import {strings} from '../strings';
 
 interface StoredZip {
-  /** What the last check found. */
-  fault: Fault | null;
   isSharing: boolean;
   /** Checks the ZIP, and shares it once however often the button is hit. */
   share(): Promise<void>;
@@ -20,7 +17,6 @@ export const useStoredZip = (path: string): StoredZip => {
   const dispatch = useStoreDispatch();
   const {host} = useServices();
   const isWatched = useIsMounted();
-  const [fault, setFault] = useState<Fault | null>(null);
   const [isSharing, setSharing] = useState(false);
 
   const share = async () => {
@@ -29,15 +25,14 @@ export const useStoredZip = (path: string): StoredZip => {
     }
     raiseShield();
     setSharing(true);
-    const found = await checkZip(host.files, path);
-    setFault(found);
+    const fault = await checkZip(host.files, path);
     if (isWatched.current) {
-      await (found
-        ? dispatch(reportProblem(strings.notShared(found)))
+      await (fault
+        ? dispatch(reportProblem(strings.zipNotShared(fault)))
         : dispatch(openShareSheet(path)));
     }
     setSharing(false);
   };
 
-  return {fault, isSharing, share};
+  return {isSharing, share};
 };

@@ -1,5 +1,6 @@
-import type {Files, FileWriter} from '../storage/files';
 import {crc32} from '../crc32';
+import type {Files, FileWriter} from '../storage/files';
+import {fillFile} from '../storage/writeFile';
 import type {ZipEntry} from './zipRecords';
 import {
   assertFitsZip,
@@ -15,8 +16,6 @@ import {
  * do that too, but timers stall while an app or a tab is in the background.
  */
 export const SLICE_BYTES = 1024 * 1024;
-
-export type AppendToEntry = (bytes: Uint8Array) => Promise<void>;
 
 /**
  * Writes a ZIP of stored entries, one call at a time, keeping none of their
@@ -37,7 +36,7 @@ export class ZipWriter {
   async stream(
     name: string,
     modified: Date,
-    produce: (append: AppendToEntry) => Promise<void>,
+    produce: (append: (bytes: Uint8Array) => Promise<void>) => Promise<void>,
   ): Promise<ZipEntry> {
     if (!/^[ -~]+$/.test(name)) {
       throw new Error(`A name in the ZIP must be ASCII: "${name}"`);
@@ -77,19 +76,13 @@ export class ZipWriter {
 }
 
 /** Makes a ZIP of what `addEntries` adds, flushes it, and resolves to its size. */
-export const writeZip = async (
+export const writeZip = (
   files: Files,
   path: string,
   addEntries: (zip: ZipWriter) => Promise<void>,
-): Promise<number> => {
-  const output = await files.create(path);
-  const zip = new ZipWriter(output);
-  const sizeBytes = await addEntries(zip)
-    .then(() => zip.end())
-    .catch(async error => {
-      await output.abandon();
-      throw error;
-    });
-  await output.finish();
-  return sizeBytes;
-};
+): Promise<number> =>
+  fillFile(files, path, async file => {
+    const zip = new ZipWriter(file);
+    await addEntries(zip);
+    return zip.end();
+  });

@@ -42,6 +42,11 @@ export const TURNS = oneOf([0, 1, 2, 3]);
 export const orNull = <Value>({holds}: Column<Value>): Column<Value | null> =>
   where(value => value === null || holds(value));
 
+export const optional = <Value>({
+  holds,
+}: Column<Value>): Column<Value | undefined> =>
+  where(value => value === undefined || holds(value));
+
 export const listOf = <Value>({holds}: Column<Value>): Column<Value[]> =>
   where(value => Array.isArray(value) && value.every(holds));
 

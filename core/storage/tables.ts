@@ -1,6 +1,6 @@
 import mapValues from 'lodash-es/mapValues';
 import type {ExportRecord} from '../model/exportRecord';
-import type {Rendition, ThermalImage} from '../model/image';
+import type {GridNotes, Rendition, ThermalImage} from '../model/image';
 import type {Project} from '../model/project';
 import {INSPECTION_TYPES, TEXT_FIELDS} from '../model/project';
 import {fieldsFor} from '../thermal/fieldsFor';
@@ -22,6 +22,7 @@ import {
   MOMENT,
   NUMBER,
   oneOf,
+  optional,
   orNull,
   recordOf,
   someOf,
@@ -29,7 +30,6 @@ import {
   TURNS,
 } from './columns';
 import type {StoredFile} from './files';
-import {GRID_NOTES} from './gridNotes';
 import {Table} from './table';
 
 const TAGS = json(listOf(TEXT));
@@ -95,6 +95,18 @@ export const RENDITION_FIELDS = Object.keys(RENDITION) as (keyof Rendition)[];
 /** Each field that database 2 lacked, as an image that was adjusted earlier has it. */
 const LATER_RENDITION_FIELDS = {spotBox: null, referenceBox: null};
 
+const GRID_NOTES = recordOf<GridNotes>({
+  fileTurns: TURNS,
+  coldFraction: FRACTION,
+  overflowedFraction: FRACTION,
+  stream: optional(
+    recordOf({
+      roughCalibration: BOOLEAN,
+      exactRange: someOf(['lowC', 'highC'], NUMBER),
+    }),
+  ),
+});
+
 const TEXTS = {id: TEXT, projectId: TEXT, notes: TEXT, tags: TAGS};
 
 /** The part of an image that Search looks through. */
@@ -115,7 +127,7 @@ export const IMAGES = new Table<ThermalImage>('images', {
   lon: orNull(between(-180, 180)),
   gpsAccuracyM: orNull(NUMBER),
   radiometricPath: TEXT,
-  gridNotes: json(recordOf(GRID_NOTES)),
+  gridNotes: json(GRID_NOTES),
   adjustedAt: orNull(MOMENT),
   asCaptured: json(orNull(recordOf(RENDITION)), LATER_RENDITION_FIELDS),
 });

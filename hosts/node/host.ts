@@ -1,16 +1,18 @@
 import path from 'node:path';
 import type {Host} from '../../core/host';
 import {DATABASE_FILE, readDatabaseFiles} from '../../core/storage/folders';
+import type {WorkspaceHost} from '../../core/workspace/workspace';
 import {buildViewer} from '../../viewer/build';
 import {base64} from './base64';
 import {deliver} from './deliver';
 import {makeFolder, writing} from './disk';
 import {createFiles} from './files';
-import {createLocation} from './location';
 import {loadSkia} from './skia';
 import {openSqlite} from './sqlite';
 
-export interface NodeHostOptions {
+export type NodeHost = WorkspaceHost & Pick<Host, 'share'>;
+
+interface NodeHostOptions {
   /** Holds the database and the stored files. */
   dataDir: string;
   /** Where shared files are put. The working folder otherwise. */
@@ -23,7 +25,7 @@ export const createNodeHost = async ({
   dataDir,
   outDir = '.',
   onShared,
-}: NodeHostOptions): Promise<Host> => ({
+}: NodeHostOptions): Promise<NodeHost> => ({
   files: createFiles(dataDir),
   openDatabase: async () => {
     await writing(() => makeFolder(dataDir));
@@ -34,11 +36,8 @@ export const createNodeHost = async ({
   pause: async () => {},
   base64,
   viewerTemplate: buildViewer(),
-  location: createLocation(),
-  createCamera: null,
   share: async stored => {
     const copy = await deliver(path.join(dataDir, stored), outDir);
     onShared?.(copy);
   },
-  keepAwake: () => () => {},
 });

@@ -1,7 +1,6 @@
 import sortBy from 'lodash-es/sortBy';
 import {isDatabaseFailure, messageOf} from '../../core/errors';
 import {describeDamage} from '../../core/export/manifest';
-import type {Host} from '../../core/host';
 import {countOf} from '../../core/model/countOf';
 import type {ProjectSummary} from '../../core/model/project';
 import {describeProjectDamage} from '../../core/model/project';
@@ -11,6 +10,7 @@ import {exportProject} from '../../core/workspace/exportProject';
 import {findAllFiles, rescueFiles} from '../../core/workspace/rescue';
 import type {Workspace} from '../../core/workspace/workspace';
 import {openWorkspace} from '../../core/workspace/workspace';
+import type {NodeHost} from './host';
 import {adjustImage, captureFiles} from './replayImages';
 import type {ReplayOptions} from './replayOptions';
 import type {Reporter} from './reporter';
@@ -35,7 +35,7 @@ const findProject = async (
 };
 
 const deliverRescue = async (
-  host: Host,
+  host: NodeHost,
   found: string,
   report: Reporter,
 ): Promise<void> => {
@@ -51,7 +51,7 @@ const deliverRescue = async (
 
 /** Resolves to whether its images were all whole. */
 const deliverProject = async (
-  host: Host,
+  host: NodeHost,
   workspace: Workspace,
   projectId: string,
   {outDir}: ReplayOptions,
@@ -79,7 +79,7 @@ const removeEarlierZips = async ({zips}: Workspace, projectId: string) => {
 };
 
 const runInWorkspace = async (
-  host: Host,
+  host: NodeHost,
   workspace: Workspace,
   options: ReplayOptions,
   report: Reporter,
@@ -124,7 +124,7 @@ const runInWorkspace = async (
 
 /** Captures or adjusts in the named project, and then delivers its ZIP. */
 export const runReplay = async (
-  host: Host,
+  host: NodeHost,
   options: ReplayOptions,
   report: Reporter,
 ): Promise<void> => {

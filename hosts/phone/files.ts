@@ -2,8 +2,9 @@ import * as fs from '@dr.pogodin/react-native-fs';
 import {Platform} from 'react-native';
 import {storageFull, zipTooLarge} from '../../core/errors';
 import type {Files, FileWriter} from '../../core/storage/files';
+import DiskFlush from '../../modules/vendor-camera/src/NativeDiskFlush';
 import {base64} from './base64';
-import {flushContent, flushName, forgetFoldersAt} from './flush';
+import {flushName, forgetFoldersAt} from './flush';
 import {absolute, fileUri, isDiskFull, parentOf} from './folder';
 
 /** On Android the library reads at a 32-bit position, so a longer ZIP could not be checked. */
@@ -32,7 +33,7 @@ const writerFor = (file: string): FileWriter => {
     },
     finish: () =>
       writing(async () => {
-        await flushContent(file);
+        await DiskFlush.flush(file);
         // On iOS a write to a file that cannot be opened reports success.
         if ((await fs.stat(file)).size !== length) {
           throw new Error('The file was not written in full.');

@@ -5,9 +5,6 @@ import {parentOf} from './folder';
 /** Folders whose names this run of the app has flushed, and need no second flush. */
 const safeFolders = new Set([DocumentDirectoryPath]);
 
-export const flushContent = (file: string): Promise<void> =>
-  DiskFlush.flush(file);
-
 /** A name is safe once its folder is flushed, and that folder's name is safe. */
 export const flushName = async (path: string): Promise<void> => {
   const folder = parentOf(path);

@@ -1,17 +1,20 @@
+import {
+  activateKeepAwake,
+  deactivateKeepAwake,
+} from '@sayem314/react-native-keep-awake';
 import * as skia from '@shopify/react-native-skia';
 import type {Host} from '../../core/host';
 import {createLocationSource} from '../../core/model/location';
 import {readDatabaseFiles} from '../../core/storage/folders';
+import viewerTemplate from '../../viewer/template';
 import {base64} from './base64';
 import {cameraFactory} from './camera';
 import {openDatabase} from './database';
 import {files} from './files';
 import {excludeFromBackup} from './folder';
-import {keepAwake} from './keepAwake';
 import {pause} from './pause';
 import {createPositionService} from './position';
 import {share} from './share';
-import {viewerTemplate} from './viewerTemplate';
 
 export const createPhoneHost = (): Host => {
   // If this fails, as on a full disk, the user must still reach their projects.
@@ -27,6 +30,9 @@ export const createPhoneHost = (): Host => {
     location: createLocationSource(createPositionService()),
     createCamera: cameraFactory(),
     share,
-    keepAwake,
+    keepAwake: () => {
+      activateKeepAwake();
+      return deactivateKeepAwake;
+    },
   };
 };

@@ -4,22 +4,22 @@ import {ReplayCamera} from '../../core/camera/replayCamera';
 import type {Host} from '../../core/host';
 import {createLocationSource} from '../../core/model/location';
 import {base64} from './adapters/base64';
-import {openDatabase, readDatabase} from './adapters/database';
-import {createFiles} from './adapters/files';
+import {openDatabase} from './adapters/database';
+import {files} from './adapters/files';
 import {watchGraphics} from './adapters/graphics';
 import {keepAwake} from './adapters/keepAwake';
 import {pause} from './adapters/pause';
+import {readPoolFiles} from './adapters/poolFiles';
 import {positionService} from './adapters/position';
 import {toReplayFile} from './adapters/replayFile';
-import {createShare} from './adapters/share';
+import {share} from './adapters/share';
 
 export const createHost = (): Host => {
-  const files = createFiles();
   const replayFiles = replayListing?.map(toReplayFile);
   return {
     files,
     openDatabase,
-    readDatabase,
+    readDatabase: readPoolFiles,
     skia,
     pause,
     base64,
@@ -28,7 +28,7 @@ export const createHost = (): Host => {
     createCamera: replayFiles
       ? () => new ReplayCamera(skia, replayFiles)
       : null,
-    share: createShare(files),
+    share,
     keepAwake,
     watchGraphics,
   };

@@ -1,7 +1,6 @@
 // Takes the place of index.js, and lays the real web host open to the tests.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {createHost} from '../../../hosts';
-import {readDatabase} from '../../../hosts/web/adapters/database';
 import {drawSample} from './sample';
 import {registerScreens} from './screens';
 
@@ -31,7 +30,7 @@ const calls = {
   openDatabase: async () => {
     database = await host.openDatabase();
   },
-  readDatabase,
+  readDatabase: host.readDatabase,
   execute: (sql, params) => database.execute(sql, params),
   close: () => database.close(),
   start: () => host.location.start(() => denials++),

@@ -2,7 +2,6 @@ import {openAsync} from '@op-engineering/op-sqlite';
 import {messageOf} from '../../../core/errors';
 import {DATABASE_FILE} from '../../../core/storage/folders';
 import type {SqlDriver, SqlRow} from '../../../core/storage/sql';
-import {readPoolFiles} from './poolFiles';
 
 // op-sqlite opens every message with advice on headers that does not apply.
 const HEADER_ADVICE = /^\[op-sqlite\] .*?Original error: /;
@@ -26,7 +25,3 @@ export const openDatabase = async (): Promise<SqlDriver> => {
     close: () => database.closeAsync(),
   };
 };
-
-/** The database as it is, as ordinary SQLite files by name, whether it opens or not. */
-export const readDatabase = (): Promise<Record<string, Uint8Array>> =>
-  readPoolFiles(DATABASE_FILE);

@@ -29,6 +29,9 @@ export const openFile = async (
 ): Promise<FileSystemFileHandle> =>
   (await openParent(path, options)).getFileHandle(nameOf(path), options);
 
+export const blobAt = async (path: string): Promise<Blob> =>
+  (await openFile(path)).getFile();
+
 const isNamed = (error: unknown, name: string): boolean =>
   error instanceof DOMException && error.name === name;
 

@@ -1,1 +1,0 @@
-export {default as viewerTemplate} from '../../viewer/template';
