@@ -38,7 +38,7 @@ export const writeProjectZip = async (
   const pictures = imageFiles.filter(({name}) => shown.has(name));
   const json = strToU8(`${JSON.stringify(manifest, null, 2)}\n`);
   const [pageStart, pageEnd] = pageAround(tools.viewerTemplate, manifest);
-  // The writer has the last word. This spares most of the wait for it.
+  // The writer checks the whole ZIP too, but only once it has written it.
   assertFitsZip(imageFiles);
 
   const totalBytes = sumBy([...imageFiles, ...pictures], 'sizeBytes');

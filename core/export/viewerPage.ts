@@ -34,7 +34,7 @@ const printSized = (skia: SkiaKit, photo: Uint8Array): Uint8Array => {
   try {
     return shrinkToJpeg(skia, photo, PHOTO_LONG_SIDE);
   } catch {
-    // It is what the camera gave, and must not block the project for good.
+    // A photo that cannot be decoded must not stop the project's export.
     return photo;
   }
 };

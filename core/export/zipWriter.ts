@@ -11,9 +11,8 @@ import {
 } from './zipRecords';
 
 /**
- * The most that is summed between two writes or reads: some 20 ms on
- * Hermes. Each waits on the host, which gives the screen its turn. A timer would
- * do that too, but timers stall while an app or a tab is in the background.
+ * A slice's CRC takes some 20 ms on Hermes, and the screen draws while the host
+ * writes or reads the next. A timer between slices would stall in the background.
  */
 export const SLICE_BYTES = 1024 * 1024;
 

@@ -4,7 +4,7 @@ import {writeFile} from './writeFile';
 
 export type Fault = 'is missing' | 'is damaged' | 'cannot be read';
 
-/** Writes and flushes a file, and gives what it must measure when it is read. */
+/** Writes and flushes a file, and gives the size and CRC to check it by. */
 export const writeChecked = async (
   files: Files,
   path: string,

@@ -16,13 +16,13 @@ export const unreadableDatabase = (cause: string): AppError =>
     `The project database cannot be read (${cause}). It and the images were left as they are.`,
   );
 
-/** SQLite's words for a damaged file. No mistake in a statement gives them. */
+/** SQLite's messages for a damaged file. A mistake in a statement gives none of them. */
 const DAMAGE =
   /image is malformed|malformed database|not a database|file format|readonly/;
 
 /** One connection, lent to one job at a time: no read sees uncommitted work. */
 export class Database {
-  /** Under a damaged schema, a sound statement can fail in any way. */
+  /** Makes every failure count as damage, since a damaged schema can cause any error. */
   hasDamagedSchema = false;
   private readonly turn = new Mutex();
   private inTransaction = false;
@@ -48,7 +48,7 @@ export class Database {
         this.inTransaction = false;
         return result;
       } catch (error) {
-        // The first error is the one to report. The next job tries again.
+        // Report the job's error. If the rollback fails too, the next job repeats it.
         await this.rollBack().catch(() => {});
         throw error;
       }

@@ -29,7 +29,7 @@ export interface Files {
   uriFor(path: string): Promise<string>;
 }
 
-/** What a file measured when it was saved. */
+/** A file's size and CRC when it was saved. */
 export interface FileCheck {
   sizeBytes: number;
   crc32: number;

@@ -7,7 +7,7 @@ import {IS_DELETED} from './projectRows';
 import {freeingReserveIfFull, keepReserve} from './reserve';
 import {addMissingRowChecks} from './rowUpgrades';
 
-/** A damaged row must not make a sweep take more than one image or ZIP. */
+/** One image's or ZIP's folder. A damaged row may name any other, such as "images". */
 const OWNED_FOLDER = /^(images|exports)(\/[-\w]+){1,2}$/;
 
 // Tidying that fails is done by a later sweep. It must neither fail an action

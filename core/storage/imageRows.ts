@@ -9,7 +9,7 @@ import type {SqlRow} from './sql';
 import {found} from './table';
 import {FILE_CHECKS, IMAGES} from './tables';
 
-/** Each in capture order. */
+/** Both lists are in capture order. */
 export interface ProjectImages {
   images: ThermalImage[];
   unreadable: UnreadableImage[];
@@ -58,7 +58,7 @@ export const readImage = async (
   return found('image', images);
 };
 
-/** What the files of an image, or of a project's images, measured when saved. */
+/** The size and CRC of each file of an image or a project, by stored path. */
 export const readChecks = async (
   query: Query,
   column: 'imageId' | 'projectId',

@@ -1,6 +1,6 @@
 // Deleting a row, or upgrading the database, takes room for SQLite's journal.
 // This file holds that room back, so that both still work on a full disk. Both
-// can be done in small steps, so it need not grow with what is stored.
+// start with small transactions, so it need not grow with what is stored.
 import {isStorageFull} from '../errors';
 import type {Files} from './files';
 
@@ -8,7 +8,7 @@ const PATH = 'reserve/room';
 const BYTES = 512 * 1024;
 const STEP_BYTES = 64 * 1024;
 
-/** Holds back as much of the room as there is, and resolves to whether that is all. */
+/** Writes as much of the reserve as fits, and resolves to whether it is whole. */
 export const keepReserve = async (files: Files): Promise<boolean> => {
   try {
     if ((await files.sizeOf(PATH)) !== BYTES) {

@@ -17,12 +17,12 @@ const checkOf = (row: SqlRow, columnCount?: number): string => {
   return `${values.length}:${crc.toString(16)}`;
 };
 
-/** Of a whole row. One from before database 3 may not have its check yet. */
+/** Needs the whole row. A row from before database 3 passes until it gets its check. */
 export const passesRowCheck = (row: SqlRow): boolean =>
   row.rowCheck === null ||
   row.rowCheck === checkOf(row, parseInt(String(row.rowCheck), 10));
 
-/** Vouches for an image's row as it now stands. */
+/** Must follow every write to an image's checked columns, or the row reads as damaged. */
 export const writeRowCheck = async (
   query: Query,
   id: string,

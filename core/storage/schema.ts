@@ -22,7 +22,7 @@ const SETTINGS = [
 const readPragma = async (query: Query, name: string): Promise<SqlValue> =>
   Object.values((await query(`PRAGMA ${name}`))[0])[0];
 
-/** Kept as the application id, since SQLite takes a flipped letter for a name. */
+/** A CRC of the schema, stored as the application id. SQLite misses a flipped bit in a name. */
 const schemaCheck = async (query: Query): Promise<number> => {
   const rows = await query('SELECT sql FROM sqlite_schema ORDER BY name');
   return crc32(strToU8(rows.map(({sql}) => sql).join())) | 0;
@@ -62,8 +62,8 @@ export const prepareSchema = async (
   );
   await database.run(runAll(SETTINGS));
   if (found === 1) {
-    // Version 1 did not overwrite what was deleted. Doing it now takes room
-    // for a second database, the lack of which must not keep the projects shut.
+    // Version 1 left deleted text in free pages. Clearing them takes room for a
+    // copy of the database, so it is skipped on a full disk.
     await database.run(runAll(['VACUUM'])).catch(error => {
       if (!isStorageFull(error)) {
         throw error;

@@ -92,7 +92,7 @@ const RENDITION: Columns<Rendition> = {
 };
 export const RENDITION_FIELDS = Object.keys(RENDITION) as (keyof Rendition)[];
 
-/** Each field that database 2 lacked, as an image that was adjusted earlier has it. */
+/** The values of the fields that an `asCapturedJson` from an older version lacks. */
 const LATER_RENDITION_FIELDS = {spotBox: null, referenceBox: null};
 
 const GRID_NOTES = recordOf<GridNotes>({

@@ -58,7 +58,7 @@ export class ZipStore {
   list(projectId: string): Promise<ExportRecord[]> {
     return this.database.run(async query => {
       const rows = await selectZips(query, projectId);
-      // Its other columns hold any value of their type.
+      // Only the date can be unreadable: the other columns take any text or number.
       return rows.map(
         row => ({createdAt: null, ...EXPORTS.read(row).fields}) as ExportRecord,
       );

@@ -39,7 +39,7 @@ export const createFiles = (root: string): Files => {
     create: stored => writing(() => createWriter(locate(stored))),
     read: stored =>
       unlessMissing(readFile(locate(stored)).then(wholeBytes), null),
-    // Three waits on Node's threads would take longer than the read itself.
+    // Synchronous, since awaiting open, read and close takes longer than the read.
     readPart: async (stored, position, length) => {
       const file = openSync(locate(stored), 'r');
       try {

@@ -5,7 +5,7 @@ import {parentOf} from './folder';
 /** Folders whose names this run of the app has flushed, and need no second flush. */
 const safeFolders = new Set([DocumentDirectoryPath]);
 
-/** A name is safe once its folder is flushed, and that folder's name is safe. */
+/** A name outlasts a power cut only once each folder above it is flushed. */
 export const flushName = async (path: string): Promise<void> => {
   const folder = parentOf(path);
   await DiskFlush.flush(folder);
@@ -15,7 +15,7 @@ export const flushName = async (path: string): Promise<void> => {
   }
 };
 
-/** A folder that is removed may be made anew, under a name that is not yet safe. */
+/** A removed folder may be made anew, and its name must then be flushed again. */
 export const forgetFoldersAt = (path: string): void => {
   for (const folder of safeFolders) {
     if (`${folder}/`.startsWith(`${path}/`)) {

@@ -27,7 +27,7 @@ export const createAndroidPositions = (): PositionService => {
     watch: (onFix, onDenied) => {
       let newest = 0;
       const report: typeof onFix = fix => {
-        // A time that lies ahead was told before the clock was set back.
+        // If `newest` is in the future, the clock has been set back since.
         if (fix.takenAt >= newest || newest > Date.now() + SILENCE_MS) {
           newest = fix.takenAt;
           onFix(fix);

@@ -2,7 +2,7 @@ import {exists} from '@dr.pogodin/react-native-fs';
 import Share from 'react-native-share';
 import {absolute, fileUri} from './folder';
 
-/** A sheet that cannot open says so well within this. */
+/** How long to wait for the share sheet to report that it cannot open. */
 const OPENING_MS = 1000;
 
 /**

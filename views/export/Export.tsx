@@ -28,7 +28,7 @@ const ProjectExport: FC<{project: ProjectSummary}> = ({project}) => {
           run={run}
         />
       </View>
-      {/* In a place of their own, and only once the new one is among them, so that no row moves. */}
+      {/* The list waits for the new ZIP, so that no row moves under a finger. */}
       {state.outcome !== 'working' && <StoredZips zips={zips} />}
     </ScrollView>
   );

@@ -20,7 +20,7 @@ export type ExportState =
 
 export type RunExport = (acceptDamage?: boolean) => Promise<void>;
 
-/** Exports at once, then opens the share sheet. The function starts over. */
+/** Exports at once, then opens the share sheet. The returned function exports again. */
 export const useExport = ({
   id,
   imageCount,

@@ -16,7 +16,7 @@ const FIRST_BYTES = {
 const beginsWith = (bytes: Uint8Array, latin1: string): boolean =>
   strFromU8(bytes.subarray(0, latin1.length), true) === latin1;
 
-/** By the content or else by the slot's header, since either may be damaged. */
+/** Recognises a file by its content or by its slot's header, since either may be damaged. */
 const nameOfFileIn = (slot: Uint8Array): string | undefined =>
   findKey(FIRST_BYTES, start =>
     beginsWith(slot.subarray(SLOT_HEADER_BYTES), start),

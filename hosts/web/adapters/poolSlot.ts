@@ -42,7 +42,7 @@ export const blankJournal = (slot: Slot): void => {
     slot.write(new Uint8Array(length), {at: SLOT_HEADER_BYTES});
   const contentBytes = () => slot.getSize() - SLOT_HEADER_BYTES;
 
-  // This commits. A header over records that are partly gone would undo half.
+  // Blanking the header commits. It goes first, or a crash could roll back half.
   writeZeros(Math.min(contentBytes(), JOURNAL_HEADER_BYTES));
   slot.flush();
 
@@ -51,6 +51,6 @@ export const blankJournal = (slot: Slot): void => {
   } catch {
     // There is no room to take now. Each later commit tries again.
   }
-  // The records hold the text that was deleted.
+  // The rest of the journal still holds the text that was deleted.
   writeZeros(contentBytes());
 };

@@ -9,7 +9,7 @@ const EDITS: Omit<Patch, 'file'>[] = [
     replacement: `import {blankJournal, refuseUnlessBlank} from ${JSON.stringify(POOL_SLOT)};\n`,
   },
 
-  // When it cannot open its files, it deletes them all.
+  // When sqlite-wasm cannot open its files, it deletes them all.
   {find: 'await thePool.removeVfs().catch(() => {});', replacement: ''},
   // It erases a file whose header has odd flags, a wrong digest or no name.
   {
@@ -34,7 +34,7 @@ const EDITS: Omit<Patch, 'file'>[] = [
     replacement: '$1 0',
   },
 
-  // It calls a spent quota an I/O error. A private window's is a short write.
+  // It calls a spent quota an I/O error. In a private window, that is a short write.
   {
     find: /toss\('Unknown write\(\) failure\.'\);\s*} catch \(e\) {/,
     replacement: `capi.SQLITE_FULL; } catch (e) {

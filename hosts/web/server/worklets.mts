@@ -12,7 +12,7 @@ export const worklets: Plugin = {
     filter: {
       id: {
         include: /\.[jt]sx?$/,
-        // Most of a build's time. In a browser, only those who call them need it.
+        // These would take most of a build's time, and in a browser only their callers need the plugin.
         exclude: /node_modules.(react-native-reanimated|@shopify)/,
       },
       code: /['"]worklet['"]|react-native-(reanimated|gesture-handler)/,
