@@ -17,7 +17,7 @@ export const ZipRow: FC<ZipRowProps> = ({filePath, lines = [], trailing}) => {
   const {muted} = useRoles();
   return (
     <Row
-      title={zipFileName({filePath})}
+      title={zipFileName(filePath)}
       lines={lines}
       leading={
         isSharing ? (

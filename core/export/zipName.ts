@@ -5,9 +5,9 @@ import type {Project} from '../model/project';
 // At 4 bytes each at most, the whole name stays within a file system's 255.
 const MAX_SLUG_CHARACTERS = 40;
 
-/** Elsewhere a mark is part of its letter: й is not и, nor ガ カ. */
+/** Latin and Greek only. In other scripts a mark is part of its letter: й is not и, nor ガ カ. */
 const ACCENTED = /([a-zß-ɏα-ω])[\u0300-\u036f]+/g;
-/** These only choose a glyph, and would split a word or show as nothing. */
+/** Soft hyphens, joiners and variation selectors, which would split a word or not show. */
 const INVISIBLE = /[\u00ad\u200c\u200d\ufe00-\ufe0f\u20e3]/g;
 const LETTER_OR_GAP = /([\p{L}\p{N}]\p{M}*)|[^\p{L}\p{N}]+/gu;
 

@@ -12,7 +12,5 @@ export interface ExportRecord {
   fingerprint: string | null;
 }
 
-export const zipFileName = ({
-  filePath,
-}: Pick<ExportRecord, 'filePath'>): string =>
+export const zipFileName = (filePath: string): string =>
   filePath.slice(filePath.lastIndexOf('/') + 1);

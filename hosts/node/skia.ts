@@ -1,13 +1,4 @@
-import {
-  AlphaType,
-  ClipOp,
-  ColorType,
-  FilterMode,
-  ImageFormat,
-  MipmapMode,
-  PaintStyle,
-  TileMode,
-} from '@shopify/react-native-skia/lib/commonjs/skia/types';
+import * as enums from '@shopify/react-native-skia/lib/commonjs/skia/types';
 import {JsiSkApi} from '@shopify/react-native-skia/lib/commonjs/skia/web';
 import {LoadSkiaWeb} from '@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb';
 import type {SkiaKit} from '../../core/thermal/painter';
@@ -16,15 +7,8 @@ import type {SkiaKit} from '../../core/thermal/painter';
 export const loadSkia = async (): Promise<SkiaKit> => {
   await LoadSkiaWeb();
   return {
+    ...enums,
     // The package declares the same types once for each of its builds.
     Skia: JsiSkApi(globalThis.CanvasKit) as unknown as SkiaKit['Skia'],
-    AlphaType,
-    ClipOp,
-    ColorType,
-    FilterMode,
-    ImageFormat,
-    MipmapMode,
-    PaintStyle,
-    TileMode,
   };
 };

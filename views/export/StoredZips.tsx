@@ -52,7 +52,7 @@ export const StoredZips: FC<{zips: ExportRecord[]}> = ({zips}) => {
       ))}
       {toDelete && (
         <Confirm
-          title={strings.deleteTitle(zipFileName(toDelete))}
+          title={strings.deleteTitle(zipFileName(toDelete.filePath))}
           message={`${joinParts(timeOf(toDelete), contentsOf(toDelete))}\n\n${strings.deleteMessage}`}
           onConfirm={() => {
             setToDelete(undefined);

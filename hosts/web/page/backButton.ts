@@ -1,8 +1,5 @@
-import {
-  backDepth,
-  onBackDepthChange,
-  pressBack,
-} from '../standIns/hardwareBack';
+import {backDepth, pressBack} from '../standIns/hardwareBack';
+import {changes} from '../standIns/stack';
 
 const historyDepth = (): number => history.state?.depth ?? 0;
 
@@ -33,6 +30,6 @@ export const followBackButton = (): void => {
     isDroppingEntries = false;
     matchHistory();
   });
-  onBackDepthChange(matchHistory);
+  changes.on('change', matchHistory);
   matchHistory();
 };

@@ -1,5 +1,5 @@
 import type {Plugin} from 'vite';
-import type {Patch} from './patch.mts';
+import type {Patch} from './sqlitePatches.mts';
 import {SQLITE_PATCHES} from './sqlitePatches.mts';
 
 const PATCHES: Patch[] = [

@@ -1,5 +1,11 @@
 import path from 'node:path';
-import type {Patch} from './patch.mts';
+
+export interface Patch {
+  /** The end of the module's path. */
+  file: string;
+  find: string | RegExp;
+  replacement: string;
+}
 
 const POOL_SLOT = path.resolve(import.meta.dirname, '../adapters/poolSlot.ts');
 
