@@ -2,8 +2,8 @@ import uniqBy from 'lodash-es/uniqBy';
 import {foldCase} from './folding';
 import {isBlank, oneLine} from './oneLine';
 
-/** All up to a comma of any script. The comma of "1,5 mm²" is part of its number. */
-const TAG = /(?:\d,(?=\d)|[^,，、،])+/g;
+/** A tag runs up to a comma of any script. The comma of "1,5 mm²" is part of its number. */
+const TAG = /(?:\p{Nd},(?=\p{Nd})|[^,，、،])+/gu;
 
 /** Drops blank tags and repeats. The first spelling of a tag is kept. */
 export const distinctTags = (tags: string[]): string[] =>

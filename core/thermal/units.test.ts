@@ -8,6 +8,10 @@ test.each([
   ['-5,', -5],
   ['+20', 20],
   ['２０', 20],
+  ['٠٫٨٥', 0.85],
+  ['٠،٨٥', 0.85],
+  ['۲۵', 25],
+  ['\u061c-٥', -5],
 ])('reads %j as %d', (text, value) => expect(parseNumber(text)).toBe(value));
 
 test.each([
@@ -20,6 +24,7 @@ test.each([
   '0x10',
   '1 2',
   '2²',
+  '١٬٠٠٠',
   'Infinity',
 ])('refuses %j', text => expect(parseNumber(text)).toBeNaN());
 

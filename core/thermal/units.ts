@@ -46,12 +46,18 @@ export const formatTemperature = (celsius: number, unit: Unit): string =>
 export const formatRoughLength = (metres: number, unit: Unit): string =>
   `${Math.round(metres / LENGTH_UNITS[unit].metres)} ${LENGTH_UNITS[unit].sign}`;
 
-/** A number as people type it: "0,85", ".85", " 0.85 ", "−5". Else NaN. */
-export const parseNumber = (text: string): number => {
-  const plain = text
+/** Full-width, Arabic and Persian digits as 0 to 9, without the direction marks that a paste brings. */
+export const withPlainDigits = (text: string): string =>
+  text
+    .replace(/\p{Bidi_Control}/gu, '')
     .replace(/[！-～]/g, wide => wide.normalize('NFKC'))
+    .replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16));
+
+/** A number as people type it: "0,85", ".85", " 0.85 ", "−5", "٠٫٨٥". Else NaN. */
+export const parseNumber = (text: string): number => {
+  const plain = withPlainDigits(text)
     .trim()
     .replace(/^[−–]/, '-')
-    .replace(',', '.');
+    .replace(/[,٫،]/, '.');
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : NaN;
 };
