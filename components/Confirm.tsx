@@ -12,17 +12,20 @@ import {useRoles} from '../helpers/theme';
 import {Action} from './Action';
 import {strings} from './strings';
 
-interface ConfirmProps {
+export interface Question {
   title: string;
   message: string;
   confirmLabel?: string;
   cancelLabel?: string;
+}
+
+interface Answers {
   onConfirm: () => void;
   onCancel: () => void;
 }
 
 /** Asks before something is lost. It shows for as long as it is mounted. */
-export const Confirm: FC<ConfirmProps> = ({
+export const Confirm: FC<Question & Answers> = ({
   title,
   message,
   confirmLabel = strings.delete,
@@ -57,9 +60,7 @@ export const Confirm: FC<ConfirmProps> = ({
   );
 };
 
-export const ConfirmDiscard: FC<
-  Pick<ConfirmProps, 'onConfirm' | 'onCancel'> & {message?: string}
-> = props => (
+export const ConfirmDiscard: FC<Partial<Question> & Answers> = props => (
   <Confirm
     title={strings.discardTitle}
     message={strings.discardMessage}

@@ -11,7 +11,7 @@ export const Toast: FC = () => {
   return (
     notice && (
       <Snackbar
-        key={notice.id}
+        key={notice.text}
         visible
         duration={Infinity}
         action={

@@ -43,7 +43,7 @@ export const BarText: FC<BarActionProps> = ({label, onPress}) => (
   />
 );
 
-interface TopBarProps {
+export interface TopBarProps {
   title?: string;
   subtitle?: ReactNode;
   /** False hides Back, and a function takes the place of closing the screen. */

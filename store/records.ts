@@ -1,9 +1,7 @@
 import {createApi} from '@reduxjs/toolkit/query/react';
 import type {BaseQueryFn} from '@reduxjs/toolkit/query/react';
 import {isDatabaseFailure, messageOf} from '../core/errors';
-import type {Annotation} from '../core/model/image';
 import type {ProjectFields, ProjectStatus} from '../core/model/project';
-import type {Radiometry} from '../core/thermal/radiometry';
 import {restoreCaptured} from '../core/workspace/adjust';
 import type {RescueContents} from '../core/workspace/rescue';
 import {findAllFiles, findProjectFiles} from '../core/workspace/rescue';
@@ -33,7 +31,7 @@ export const inWorkspace =
     return job(await (services as Services).workspace(edition));
   };
 
-/** A change that fails is always shown. */
+/** Runs a job on the workspace. A mutation that fails also raises a toast. */
 const baseQuery: BaseQueryFn<Job<unknown>, unknown, RecordsError> = async (
   job,
   {dispatch, type},
@@ -65,11 +63,6 @@ export const records = createApi({
       build.mutation<Result, Arg>({
         query: arg => workspace => call(workspace, arg),
         invalidatesTags: ['stored'],
-      });
-    /** For `useWriteBehind`, which refreshes the lists once typing is over. */
-    const writeQuietly = <Arg, Result>(call: Call<Arg, Result>) =>
-      build.mutation<Result, Arg>({
-        query: arg => workspace => call(workspace, arg),
       });
     return {
       projects: read(({projects}, status: ProjectStatus) =>
@@ -104,17 +97,7 @@ export const records = createApi({
         ({projects}, {id, status}: {id: string; status: ProjectStatus}) =>
           projects.setStatus(id, status),
       ),
-      setLiveRadiometry: writeQuietly(
-        ({projects}, {id, radiometry}: {id: string; radiometry: Radiometry}) =>
-          projects.setLiveRadiometry(id, radiometry),
-      ),
       deleteProject: write(({projects}, id: string) => projects.remove(id)),
-      annotateImage: writeQuietly(
-        (
-          {images},
-          {id, annotation}: {id: string; annotation: Partial<Annotation>},
-        ) => images.annotate(id, annotation),
-      ),
       restoreCaptured: write(restoreCaptured),
       deleteImage: write(({images}, id: string) => images.remove(id)),
       deleteZip: write(({zips}, id: string) => zips.remove(id)),

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
-import type {FC, ReactNode} from 'react';
+import type {FC} from 'react';
+import type {ScrollViewProps} from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardProvider,
@@ -10,7 +11,7 @@ import {useInFront} from '../../helpers/navigation';
 /** Room above the keyboard for a field's underline and its error. */
 const ERROR_ROOM = 64;
 
-/** On iOS only one provider hears the field being typed in, so a covered form's stands down. */
+/** On iOS only one KeyboardProvider at a time hears the focused field, so that of a covered screen is switched off. */
 const ListenWhileInFront: FC = () => {
   const {setEnabled} = useKeyboardController();
   const inFront = useInFront();
@@ -19,13 +20,13 @@ const ListenWhileInFront: FC = () => {
 };
 
 /** Scrolls so that the keyboard never covers the field being typed in. */
-export const FormScroll: FC<{children: ReactNode}> = ({children}) => (
+export const FormScroll: FC<ScrollViewProps> = props => (
   <KeyboardProvider preload={false}>
     <ListenWhileInFront />
     <KeyboardAwareScrollView
+      {...props}
       bottomOffset={ERROR_ROOM}
-      keyboardShouldPersistTaps="handled">
-      {children}
-    </KeyboardAwareScrollView>
+      keyboardShouldPersistTaps="handled"
+    />
   </KeyboardProvider>
 );

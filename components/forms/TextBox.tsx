@@ -19,7 +19,7 @@ export interface TextBoxProps extends Omit<TextInputProps, 'label' | 'error'> {
   required?: boolean;
 }
 
-/** The last save for which a field took the focus, by its errors. Saves can share them. */
+/** By a form's `errors`: the `submitCount` at which a field took the focus, so that no later field takes it away. */
 const focusedAtSave = new WeakMap<object, number>();
 
 const renderInSheet: TextInputProps['render'] = props => (
@@ -28,7 +28,7 @@ const renderInSheet: TextInputProps['render'] = props => (
   />
 );
 
-/** A keystroke renders every field of its form. The others stop here, if their handlers are stable. */
+/** Formik renders every field at each keystroke. This spares the inputs that did not change. */
 const Input = memo(TextInput);
 
 /** An underlined input. When a save is refused, the first wrong one takes the focus. */
@@ -43,7 +43,7 @@ export const TextBox: FC<TextBoxProps> = ({name, label, required, ...rest}) => {
     [setFieldTouched, name],
   );
   const meta = getFieldMeta(name);
-  // A list's errors come as a list.
+  // The tags' errors come as a list, with an entry for each tag.
   const error =
     meta.touched || submitCount > 0
       ? [meta.error].flat().find(Boolean)

@@ -1,4 +1,4 @@
-import {useField} from 'formik';
+import {useFormikContext} from 'formik';
 import {useCallback} from 'react';
 import type {FC} from 'react';
 import {BREAKS} from '../../core/model/oneLine';
@@ -12,12 +12,15 @@ interface TextFieldProps extends TextBoxProps {
 
 /** Text that wraps, so that all of a long entry can be read. */
 export const TextField: FC<TextFieldProps> = ({paragraphs, ...rest}) => {
-  const [{value}, {touched}, {setValue}] = useField<string>(rest.name);
+  const {getFieldMeta, setFieldValue} = useFormikContext();
+  const {value, touched} = getFieldMeta<string>(rest.name);
   // Until a field has been left it shows no error, so typing in it checks nothing.
   const change = useCallback(
-    (text: string) =>
-      setValue(paragraphs ? text : text.replace(BREAKS, ' '), touched),
-    [setValue, paragraphs, touched],
+    (typed: string) => {
+      const text = paragraphs ? typed : typed.replace(BREAKS, ' ');
+      return setFieldValue(rest.name, text, touched);
+    },
+    [setFieldValue, rest.name, paragraphs, touched],
   );
   return (
     <TextBox

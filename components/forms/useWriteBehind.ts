@@ -1,83 +1,82 @@
 import {Mutex} from 'async-mutex';
-import debounce from 'lodash-es/debounce';
-import isEqual from 'lodash-es/isEqual';
 import {useEffect, useState} from 'react';
-import {AppState} from 'react-native';
+import {messageOf} from '../../core/errors';
+import type {Workspace} from '../../core/workspace/workspace';
+import type {StoreDispatch} from '../../store/createStore';
 import {useStoreDispatch} from '../../store/hooks';
-import {records} from '../../store/records';
+import {reportProblem} from '../../store/notice';
+import {inWorkspace, records} from '../../store/records';
 
-/** A change is written at once. Those that follow it quickly wait for a pause, but never for long. */
-const PAUSE_MS = 250;
-const LONGEST_WAIT_MS = 2000;
+export type Write<Value> = (
+  workspace: Workspace,
+  value: Value,
+) => Promise<void>;
 
-type Write<Value> = (value: Value, stored: Value) => Promise<{error?: unknown}>;
-
-interface Outcome<Value> {
-  wanted: Value;
-  stored: Value;
+interface WriteBehind {
+  /** False while a write is in progress, and after one that failed. */
+  isStored: boolean;
+  hasFailed: boolean;
+  /** Waits for the writes, repeats one that failed, and says whether the value is stored. */
+  flush(): Promise<boolean>;
 }
 
-/** Writes one at a time, and only ever the latest value. */
+/** Writes the latest value as soon as the write before it has ended. */
 const createWriter = <Value>(
-  {wanted, stored}: Outcome<Value>,
+  first: Value,
   write: Write<Value>,
-  onOutcome: (outcome: Outcome<Value>) => void,
+  dispatch: StoreDispatch,
+  onOutcome: (outcome: {stored: Value; hasFailed: boolean}) => void,
 ) => {
   const turn = new Mutex();
-  const writeNow = () =>
-    turn.runExclusive(async () => {
-      const value = wanted;
-      if (!isEqual(value, stored) && !(await write(value, stored)).error) {
-        stored = value;
-      }
-      onOutcome({wanted: value, stored});
-      return stored;
-    });
-  const writeSoon = debounce(writeNow, PAUSE_MS, {
-    leading: true,
-    maxWait: LONGEST_WAIT_MS,
-  });
-  const want = (value: Value) => {
-    if (value !== wanted) {
-      wanted = value;
-      void writeSoon();
+  let latest = first;
+  let stored = first;
+
+  const writeLatest = async () => {
+    const value = latest;
+    try {
+      await dispatch(inWorkspace(workspace => write(workspace, value)));
+      stored = value;
+    } catch (error) {
+      dispatch(reportProblem(messageOf(error)));
     }
+    onOutcome({stored, hasFailed: stored !== value});
+    return stored === value;
   };
-  return {want, writeNow, hurry: writeSoon.flush};
+  const flush = () =>
+    turn.runExclusive(() => latest === stored || writeLatest());
+  return {
+    flush,
+    store: (value: Value) => {
+      latest = value;
+      void flush();
+    },
+    refreshScreens: async () => {
+      await turn.waitForUnlock();
+      if (stored !== first) {
+        dispatch(records.util.invalidateTags(['stored']));
+      }
+    },
+  };
 };
 
-interface WriteBehind<Value> {
-  /** Null while a write is due. After one that failed, it is not `value`. */
-  stored: Value | null;
-  /** Writes now, also after a failure, and resolves to what is stored then. */
-  writeNow(): Promise<Value>;
-}
-
 /**
- * Keeps storage up with a value that changes as the user types, starting from
- * the stored one. The other screens are refreshed once, when this one closes.
+ * Stores a value that changes as the user types. Its first value is the stored
+ * one. The other screens are refreshed once, when this one closes.
  */
 export const useWriteBehind = <Value>(
   value: Value,
   write: Write<Value>,
-): WriteBehind<Value> => {
+): WriteBehind => {
   const dispatch = useStoreDispatch();
-  const [outcome, setOutcome] = useState({wanted: value, stored: value});
-  const [{want, writeNow, hurry}] = useState(() =>
-    createWriter(outcome, write, setOutcome),
+  const [{stored, hasFailed}, setOutcome] = useState({
+    stored: value,
+    hasFailed: false,
+  });
+  const [{flush, store, refreshScreens}] = useState(() =>
+    createWriter(value, write, dispatch, setOutcome),
   );
+  useEffect(() => store(value), [store, value]);
+  useEffect(() => () => void refreshScreens(), [refreshScreens]);
 
-  useEffect(() => want(value), [want, value]);
-  useEffect(() => {
-    // An app that is not in front may be ended without notice.
-    const listener = AppState.addEventListener('change', hurry);
-    return () => {
-      listener.remove();
-      void hurry()?.then(() =>
-        dispatch(records.util.invalidateTags(['stored'])),
-      );
-    };
-  }, [dispatch, hurry]);
-
-  return {stored: outcome.wanted === value ? outcome.stored : null, writeNow};
+  return {isStored: stored === value, hasFailed, flush};
 };

@@ -19,15 +19,21 @@ export const takesParagraphs = (field: string): boolean =>
 export const shownName = (storedName: string): string =>
   oneLine(storedName) || 'Unnamed project';
 
+const conclusion = textSchema(TEXT_FIELD_LABELS.conclusion, 2000);
+export const conclusionSchema: ObjectSchema<{conclusion: string}> = object({
+  conclusion,
+});
+
 /** Guards the editor and storage. `unit` is that of typed text and messages. */
 export const projectSchema = (unit: Unit = 'C'): ObjectSchema<ProjectFields> =>
   object({
     name: lineSchema('Project name', 80).required('Project name is required'),
     ...mapValues(TEXT_FIELD_LABELS, (label, field) =>
       takesParagraphs(field)
-        ? textSchema(label, field === 'conclusion' ? 2000 : 200).trim()
+        ? textSchema(label, 200).trim()
         : lineSchema(label, 200),
     ),
+    conclusion,
     inspectionType: string().oneOf(INSPECTION_TYPES).required(),
     inspectionDate: string()
       .required('Inspection date is required')

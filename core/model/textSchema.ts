@@ -1,7 +1,7 @@
 import {array, string} from 'yup';
 import type {ArraySchema, StringSchema} from 'yup';
 import {oneLine} from './oneLine';
-import {distinctTags} from './tags';
+import {distinctTags, splitTags} from './tags';
 
 /** The limit counts characters, so an emoji is one and not two. */
 export const textSchema = (
@@ -27,11 +27,13 @@ export const lineSchema: typeof textSchema = (label, limit) =>
 const MAX_TAGS = 30;
 const MAX_TAG_LENGTH = 80;
 
+/** Takes a list, or the line that the user typed. */
 export const tagsSchema: ArraySchema<string[], object, string[], 'd'> = array(
   textSchema('A tag', MAX_TAG_LENGTH),
 )
   .defined()
   .default((): string[] => [])
+  .transform(entry => (typeof entry === 'string' ? splitTags(entry) : entry))
   .transform((tags: (string | undefined)[]) =>
     distinctTags(tags.map(tag => oneLine(tag ?? ''))),
   )

@@ -161,9 +161,7 @@ export class ImageStore {
         Object.keys(annotation),
       );
       const projectId = await projectIdOf(query, id);
-      const changes = await IMAGES.changesIn(query, id, IMAGES.toRow(change));
-      if (changes.length > 0) {
-        await IMAGES.update(query, id, change);
+      if (await IMAGES.update(query, id, change)) {
         await markChanged(query, projectId);
       }
     });

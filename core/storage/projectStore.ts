@@ -10,7 +10,7 @@ import type {
   ProjectSummary,
 } from '../model/project';
 import {liveRadiometryUnder} from '../model/project';
-import {projectSchema} from '../model/projectSchema';
+import {conclusionSchema, projectSchema} from '../model/projectSchema';
 import {newId, timestamp} from '../model/stamps';
 import type {Radiometry} from '../thermal/radiometry';
 import type {Database, Query} from './database';
@@ -68,7 +68,7 @@ export class ProjectStore {
     });
   }
 
-  /** Also mends a damaged row. Fields that are as they were are no change. */
+  /** Saves the editor's form, which does not hold the conclusion. It also mends a damaged row. */
   update(id: string, typed: ProjectFields): Promise<void> {
     return this.database.transact(async query => {
       const stored = await readProject(query, id);
@@ -76,6 +76,7 @@ export class ProjectStore {
       const project = {
         ...stored,
         ...fields,
+        conclusion: stored.conclusion,
         liveRadiometry: liveRadiometryUnder(fields.defaultRadiometry, stored),
       };
       if (!isEqual(project, stored) || stored.unreadableFields.length > 0) {
@@ -85,11 +86,20 @@ export class ProjectStore {
     });
   }
 
+  setConclusion(id: string, conclusion: string): Promise<void> {
+    return this.database.transact(async query => {
+      const change = checked(conclusionSchema, {conclusion});
+      if (await PROJECTS.update(query, id, change)) {
+        await markChanged(query, id);
+      }
+    });
+  }
+
   /** Each value stays in force until it is set again, here or in the defaults. */
   setLiveRadiometry(id: string, liveRadiometry: Radiometry): Promise<void> {
-    return this.database.transact(query =>
-      PROJECTS.update(query, id, {liveRadiometry}),
-    );
+    return this.database.transact(async query => {
+      await PROJECTS.update(query, id, {liveRadiometry});
+    });
   }
 
   setStatus(id: string, status: ProjectStatus): Promise<void> {

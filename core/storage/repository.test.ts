@@ -99,6 +99,7 @@ test.each([
       }),
   ],
   ['a note', () => stores.images.annotate('a', {notes: 'n', tags: []})],
+  ['a conclusion', () => stores.projects.setConclusion(project.id, 'Sound')],
   ['a deleted image', () => stores.images.remove('a')],
 ])(
   '%s dates a project and puts it first, though the clock went back',
@@ -156,6 +157,7 @@ test.each([
         airC: 5,
       }),
   ],
+  ['the same conclusion', () => stores.projects.setConclusion(project.id, '')],
   ['no annotation at all', () => stores.images.annotate('a', {})],
   [
     'the same note and tags',

@@ -86,28 +86,24 @@ export class Table<Fields extends object> {
     );
   }
 
-  /** The columns in which `wanted` differs from the stored row. */
-  async changesIn(query: Query, id: string, wanted: SqlRow): Promise<string[]> {
-    const sql = `SELECT * FROM ${this.name} WHERE id = ?`;
-    const [stored] = await query(sql, [id]);
-    return Object.keys(wanted).filter(name => stored?.[name] !== wanted[name]);
-  }
-
-  /** Writes only the columns that differ, and nothing if none does. */
+  /** Writes only the columns that differ, and says whether any did. */
   async update(
     query: Query,
     id: string,
     change: Partial<Fields>,
     internal?: SqlRow,
-  ): Promise<void> {
+  ): Promise<boolean> {
     const row = {...this.toRow(change), ...internal};
-    const names = await this.changesIn(query, id, row);
+    const sql = `SELECT * FROM ${this.name} WHERE id = ?`;
+    const [stored] = await query(sql, [id]);
+    const names = Object.keys(row).filter(name => stored?.[name] !== row[name]);
     if (names.length > 0) {
       await query(
         `UPDATE ${this.name} SET ${names.map(name => `${name} = ?`)} WHERE id = ?`,
         [...names.map(name => row[name]), id],
       );
     }
+    return names.length > 0;
   }
 
   /** Refuses a value that its column does not hold. */

@@ -1,15 +1,8 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import range from 'lodash-es/range';
 import {sceneFrame} from '../../core/workspace/testing/site';
 import {pressHardwareBack, resetScreens} from '../../testing/screens';
-import {
-  field,
-  layOutStage,
-  pass,
-  setAppState,
-  startApp,
-  tap,
-  type,
-} from '../testing/app';
+import {field, layOutStage, pass, startApp, tap, type} from '../testing/app';
 import {watchDatabase} from '../testing/watchedDatabase';
 import {MeasuredPicture} from './MeasuredPicture';
 
@@ -43,8 +36,6 @@ const isOnProject = () =>
 test.each([
   ['Back', () => tap('Back')],
   ['the system Back', pressHardwareBack],
-  ['the app going to the background', () => setAppState('background')],
-  ['the app switcher', () => setAppState('inactive')],
   ['the screen closing unasked', resetScreens],
   ['opening Adjust', () => tap('Adjust').then(() => pass(250))],
   ['a pause', () => pass(1000)],
@@ -66,16 +57,24 @@ test('the tile shows a tag as soon as the user is back', async () => {
   ).toBeOnTheScreen();
 });
 
-test('notes that are too long are neither cut nor lost without a question', async () => {
-  await openImage();
-  await type('Notes', 'x'.repeat(2001));
-  expect(
-    screen.getByText('Notes can have at most 2000 characters'),
-  ).toBeOnTheScreen();
-  await tap('Back');
-  await tap('Keep editing');
-  expect(field('Notes').props.value).toHaveLength(2001);
-});
+test.each([
+  ['Notes', 'x'.repeat(2001), 'Notes can have at most 2000 characters'],
+  ['Tags', `fuse, ${'x'.repeat(81)}`, 'A tag can have at most 80 characters'],
+  ['Tags', range(31).join('\n'), 'There can be at most 30 tags'],
+])(
+  'too much in %s is not taken, and the reason shows until the next edit (%#)',
+  async (label, text, reason) => {
+    const {database} = await openImage(EARLIER);
+    const before = field(label).props.value;
+    await type(label, text);
+    expect(field(label)).toHaveDisplayValue(before);
+    expect(screen.getByRole('alert')).toHaveTextContent(reason);
+    expect(screen.getByText(`Not added. ${reason}.`)).toBeOnTheScreen();
+    expect(database.count(/^BEGIN/)).toBe(0);
+    await type(label, 'Less');
+    expect(screen.queryByText(/at most/)).toBeNull();
+  },
+);
 
 test('notes that cannot be written hold the screen until they can', async () => {
   const {host, images} = await openImage();
@@ -84,7 +83,10 @@ test('notes that cannot be written hold the screen until they can', async () => 
   await type('Notes', 'Hot lug');
   await tap('Back');
   await tap('Keep editing');
-  expect(screen.getByText('Not saved. Note kept: none')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Your latest changes are not saved.'),
+  ).toBeOnTheScreen();
+  expect(screen.getByText(/readonly database/)).toBeOnTheScreen();
   await execute('PRAGMA query_only = 0');
   await tap('Back');
   expect(await images()).toMatchObject([{notes: 'Hot lug'}]);
@@ -105,48 +107,50 @@ test.each([
   },
 );
 
-test('a note and tags that were cleared for too long a paste are kept, and Discard says so', async () => {
-  const {images} = await openImage(EARLIER);
-  await typeQuickly('Notes', ['', 'x'.repeat(2001)], 1000);
-  await typeQuickly('Tags', ['fuse, L', 'fus', 'f', '', 'x'.repeat(81)], 1000);
-  expect(await images()).toMatchObject([EARLIER]);
-  await tap('Back');
-  expect(
-    screen.getAllByText(
-      'Not saved. Note kept: “Hot lug” Tags kept: “fuse, L2”',
-    ),
-  ).toHaveLength(2);
+test('a note that cannot be written can be discarded, also by the system Back', async () => {
+  const {database, images} = await openImage(EARLIER);
+  await database.execute('PRAGMA query_only = 1');
+  await type('Notes', 'Cold lug');
+  await pressHardwareBack();
+  await pass();
+  await database.execute('PRAGMA query_only = 0');
   await tap('Discard');
-  await pass(1000);
   expect(isOnProject()).toBe(true);
   expect(await images()).toMatchObject([EARLIER]);
 });
 
-test('a note and a tag that are both too long give two field errors, and no other', async () => {
-  const {database} = await openImage();
-  await type('Notes', 'x'.repeat(2001));
-  await type('Tags', 'x'.repeat(81));
+test('what was deleted stays deleted when a later edit passes the limit', async () => {
+  const {images} = await openImage({...EARLIER, notes: 'Hot lug. Isolate.'});
+  await typeQuickly('Notes', ['Hot lug.', 'Hot lug.'.padEnd(2001, 'x')]);
+  await typeQuickly('Tags', ['fuse', 'fuse'.padEnd(81, 'x')]);
   await tap('Back');
-  await tap('Keep editing');
-  expect(screen.getAllByRole('alert').map(({props}) => props.children)).toEqual(
-    [
-      'Notes can have at most 2000 characters',
-      'A tag can have at most 80 characters',
-    ],
-  );
-  expect(screen.queryByText('Dismiss')).toBeNull();
-  expect(database.count(/^BEGIN/)).toBe(0);
+  expect(isOnProject()).toBe(true);
+  expect(await images()).toMatchObject([{notes: 'Hot lug.', tags: ['fuse']}]);
 });
 
-test('60 quick keystrokes on a slow disk make a few writes and no refresh, and Back waits for one', async () => {
+test('typing a note leaves the tags exactly as an earlier version stored them', async () => {
+  const {database, images} = await openImage();
+  const tags = ['main\nboard', 'a, b'];
+  await tap('Back');
+  await database.execute('UPDATE images SET tagsJson = ?', [
+    JSON.stringify(tags),
+  ]);
+  await tap(/^Image 1,/);
+  await type('Notes', 'Hot lug');
+  expect(await images()).toMatchObject([{notes: 'Hot lug', tags}]);
+});
+
+test('60 quick keystrokes on a slow disk make a few writes and no refresh, and Back waits for the last', async () => {
   const {database, images} = await openImage();
   const notes = 'The lug of L2 is loose, and its insulation has turned brown.';
-  database.commitMs = 50;
+  database.commitMs = 500;
   await typeQuickly('Notes', prefixesOf(notes));
   expect(database.count(/^SELECT \*,/)).toBe(0);
   await tap('Back');
+  expect(isOnProject()).toBe(false);
+  await pass(1000);
   expect(isOnProject()).toBe(true);
-  expect(database.count(/^COMMIT/)).toBe(2);
+  expect(database.count(/^COMMIT/)).toBe(5);
   expect(await images()).toMatchObject([{notes}]);
 });
 
@@ -158,13 +162,13 @@ test('neither a keystroke nor its write renders the page around the fields', asy
   expect(pictureProps()).toBe(before);
 });
 
-test('a first change is written at once, and typing without a pause within two seconds', async () => {
-  const {images} = await openImage();
-  const texts = prefixesOf('Hot lug on L2');
-  await typeQuickly('Notes', texts.slice(0, 1), 0);
-  expect(await images()).toMatchObject([{notes: 'H'}]);
-  await typeQuickly('Notes', texts.slice(1), 200);
-  expect((await images())[0].notes).toMatch(/^Hot lug on/);
+test('a note that is typed quickly is whole when the app is ended at once', async () => {
+  const {database} = await openImage();
+  await typeQuickly('Notes', prefixesOf('Hot lug on L2'), 0);
+  await database.cutOff();
+  expect(await database.execute('SELECT notes FROM images')).toEqual([
+    {notes: 'Hot lug on L2'},
+  ]);
 });
 
 test('a tag with a decimal comma stays one tag when another is added', async () => {
@@ -207,10 +211,6 @@ test('a tag that is refused does not cost the note', async () => {
   const {images} = await openImage();
   await type('Tags', 'x'.repeat(81));
   await type('Notes', 'Hot lug');
-  await pass(250);
-  expect(
-    screen.getByText('A tag can have at most 80 characters'),
-  ).toBeOnTheScreen();
   expect(await images()).toMatchObject([{notes: 'Hot lug', tags: []}]);
 });
 

@@ -13,7 +13,6 @@ import {
   useStoreSelector,
 } from '../../store/hooks';
 import {liveChanged, selectLive} from '../../store/live';
-import {records} from '../../store/records';
 import {selectLimits, selectPreferences} from '../../store/settings';
 
 /**
@@ -27,7 +26,6 @@ export const useLiveViewfinder = (project: Project): Viewfinder => {
   const {defaultPalette} = useStoreSelector(selectPreferences);
   const lastChoices = useStoreSelector(state => selectLive(state).lastChoices);
   const savedId = useStoreSelector(state => selectLive(state).savedId);
-  const [storeRadiometry] = records.useSetLiveRadiometryMutation();
   const [viewfinder] = useState(
     () =>
       new Viewfinder(createAnalyser(host.skia, range), range, {
@@ -42,8 +40,8 @@ export const useLiveViewfinder = (project: Project): Viewfinder => {
     viewfinder.subscribe,
     () => viewfinder.choices.radiometry,
   );
-  useWriteBehind(radiometry, latest =>
-    storeRadiometry({id: project.id, radiometry: latest}),
+  useWriteBehind(radiometry, ({projects}, latest) =>
+    projects.setLiveRadiometry(project.id, latest),
   );
   useEffect(() => session.configure({radiometry}), [session, radiometry]);
 

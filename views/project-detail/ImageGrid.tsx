@@ -1,5 +1,6 @@
 import type {FC} from 'react';
 import {FlatList} from 'react-native';
+import {FormScroll} from '../../components/forms/FormScroll';
 import {Loaded} from '../../components/Loaded';
 import {Message} from '../../components/Message';
 import type {ProjectSummary} from '../../core/model/project';
@@ -16,6 +17,9 @@ export const ImageGrid: FC<{project: ProjectSummary}> = ({project}) => (
       <FlatList
         data={images}
         numColumns={2}
+        renderScrollComponent={props => <FormScroll {...props} />}
+        // Android would detach the conclusion, and end the typing, as the keyboard covers it.
+        removeClippedSubviews={false}
         keyExtractor={({id}) => id}
         renderItem={({item, index}) => (
           <ImageTile image={item} left={index % 2 === 0} />

@@ -1,6 +1,8 @@
+import {useContext} from 'react';
 import type {FC} from 'react';
 import {Action} from '../../components/Action';
 import {Footer} from '../../components/Footer';
+import {OnceStored} from '../../components/forms/AutosavePage';
 import {atImageLimit, imageLimitMessage} from '../../core/model/edition';
 import type {ProjectSummary} from '../../core/model/project';
 import {ARCHIVED_MESSAGE} from '../../core/model/project';
@@ -14,6 +16,9 @@ export const ProjectActions: FC<{project: ProjectSummary}> = ({project}) => {
   const {open} = useNavigator();
   const limits = useStoreSelector(selectLimits);
   const props = {projectId: project.id};
+  const onceStored = useContext(OnceStored);
+  const openExport = () =>
+    onceStored(() => open('Export', props), strings.exportUnsaved);
   const archiving = useArchiving(project);
   const archived = project.status === 'archived';
   const blocked = archived
@@ -26,7 +31,7 @@ export const ProjectActions: FC<{project: ProjectSummary}> = ({project}) => {
         label={strings.edit}
         onPress={() => open('ProjectEditor', props)}
       />
-      <Action label={strings.export} onPress={() => open('Export', props)} />
+      <Action label={strings.export} onPress={openExport} />
       <Action
         kind="contained"
         icon="camera"

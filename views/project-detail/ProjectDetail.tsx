@@ -1,7 +1,7 @@
 import type {FC} from 'react';
-import {Loaded} from '../../components/Loaded';
-import {Page} from '../../components/Page';
-import {TopBar} from '../../components/TopBar';
+import {AutosavePage} from '../../components/forms/AutosavePage';
+import {PendingPage} from '../../components/PendingPage';
+import {conclusionSchema} from '../../core/model/projectSchema';
 import type {Screens} from '../../helpers/navigation';
 import {records} from '../../store/records';
 import {ImageGrid} from './ImageGrid';
@@ -11,13 +11,19 @@ import {useProjectVisit} from './useProjectVisit';
 export const ProjectDetail: FC<Screens['ProjectDetail']> = ({projectId}) => {
   useProjectVisit();
   const query = records.useProjectQuery(projectId);
-  return (
-    <Page
-      topBar={<TopBar title={query.data?.name ?? ''} />}
-      footer={query.data && <ProjectActions project={query.data} />}>
-      <Loaded query={query}>
-        {project => <ImageGrid project={project} />}
-      </Loaded>
-    </Page>
+  const project = query.data;
+  return project ? (
+    <AutosavePage
+      stored={{conclusion: project.conclusion}}
+      schema={conclusionSchema}
+      write={({projects}, {conclusion}) =>
+        projects.setConclusion(projectId, conclusion!)
+      }
+      bar={{title: project.name}}
+      footer={<ProjectActions project={project} />}>
+      <ImageGrid project={project} />
+    </AutosavePage>
+  ) : (
+    <PendingPage query={query} />
   );
 };

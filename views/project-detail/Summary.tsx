@@ -1,10 +1,11 @@
 import differenceWith from 'lodash-es/differenceWith';
 import isEqual from 'lodash-es/isEqual';
 import type {FC} from 'react';
-import {Text} from 'react-native-paper';
 import {FactList} from '../../components/FactList';
+import {TextField} from '../../components/forms/TextField';
 import {Group} from '../../components/Group';
 import {Muted} from '../../components/Muted';
+import {strings as shared} from '../../components/strings';
 import {formatImageCount} from '../../core/model/edition';
 import {projectFacts, radiometryFacts} from '../../core/model/facts';
 import type {ProjectSummary} from '../../core/model/project';
@@ -56,13 +57,15 @@ export const ProjectFacts: FC<SummaryProps> = ({project}) => {
   const unit = useStoreSelector(selectUnit);
   return (
     <>
-      {project.conclusion ? (
-        <Group title={FIELD_LABELS.conclusion}>
-          <Text variant="bodyMedium" selectable>
-            {project.conclusion}
-          </Text>
-        </Group>
-      ) : null}
+      <Group title={strings.report}>
+        <TextField
+          name="conclusion"
+          label={FIELD_LABELS.conclusion}
+          placeholder={strings.conclusionHint}
+          paragraphs
+        />
+        <Muted>{shared.savedAsTyped}</Muted>
+      </Group>
       <FactList
         title={strings.project}
         facts={[
@@ -77,7 +80,6 @@ export const ProjectFacts: FC<SummaryProps> = ({project}) => {
           facts={projectFacts(project, fields)}
         />
       ))}
-
       <FactList
         title={strings.radiometry}
         facts={radiometryFacts(project.defaultRadiometry, unit)}

@@ -4,6 +4,13 @@ export const strings = {
   capture: 'Capture',
   edit: 'Edit',
   export: 'Export',
+  exportUnsaved: {
+    title: 'The conclusion is not saved',
+    message: 'The ZIP would lack your latest changes to it.',
+    confirmLabel: 'Export anyway',
+  },
+  report: 'Report',
+  conclusionHint: 'Scope, findings and limits',
   noImages: 'No images yet',
   noImagesDetail: 'Images appear here with their readings.',
   radiometry: 'Default radiometry',

@@ -7,7 +7,7 @@ import {TagsField} from '../../components/forms/TagsField';
 import {TextField} from '../../components/forms/TextField';
 import {Group} from '../../components/Group';
 import type {ProjectFields} from '../../core/model/project';
-import {FIELD_GROUPS, FIELD_LABELS} from '../../core/model/project';
+import {FIELD_GROUPS} from '../../core/model/project';
 import {projectSchema} from '../../core/model/projectSchema';
 import {useNavigator} from '../../helpers/navigation';
 import {useStoreSelector} from '../../store/hooks';
@@ -47,14 +47,6 @@ export const ProjectForm: FC<ProjectFormProps> = ({title, fields, save}) => {
             ))}
           </Group>
         ))}
-        <Group title={strings.report}>
-          <TextField
-            name="conclusion"
-            label={FIELD_LABELS.conclusion}
-            placeholder={strings.conclusionHint}
-            paragraphs
-          />
-        </Group>
         <Group title={strings.radiometry}>
           <RadiometryFields name="defaultRadiometry" unit={unit} />
         </Group>

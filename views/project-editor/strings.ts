@@ -2,8 +2,6 @@ export const strings = {
   newTitle: 'New project',
   editTitle: 'Edit project',
   name: 'Project name',
-  report: 'Report',
-  conclusionHint: 'Scope, findings and limits',
   radiometry: 'Default radiometry',
   pickDate: 'Set date',
   weekdays: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
