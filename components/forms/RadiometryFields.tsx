@@ -1,4 +1,5 @@
 import {useField} from 'formik';
+import isEqual from 'lodash-es/isEqual';
 import {useState} from 'react';
 import type {FC} from 'react';
 import {Text} from 'react-native-paper';
@@ -8,6 +9,7 @@ import {
 } from '../../core/thermal/emissivity';
 import type {Entry} from '../../core/thermal/quantity';
 import {readEntry} from '../../core/thermal/quantity';
+import type {Radiometry} from '../../core/thermal/radiometry';
 import {
   RADIOMETRY_KEYS,
   RADIOMETRY_QUANTITIES,
@@ -54,13 +56,27 @@ const EmissivityHelp: FC<{name: string; unit: Unit}> = ({name, unit}) => {
   );
 };
 
+export interface RadiometryBase {
+  /** The name of the button that goes back to these values. */
+  label: string;
+  radiometry: Radiometry;
+  /** Why other values cannot be used for this picture. Null if they can. */
+  refusalOf?: (radiometry: Radiometry) => string | null;
+}
+
 interface RadiometryFieldsProps {
   /** Where the five values are in the form. */
   name: string;
   unit: Unit;
+  base?: RadiometryBase;
 }
 
-export const RadiometryFields: FC<RadiometryFieldsProps> = ({name, unit}) => {
+export const RadiometryFields: FC<RadiometryFieldsProps> = ({
+  name,
+  unit,
+  base,
+}) => {
+  const [{value}, , {setValue}] = useField<Radiometry>(name);
   const [emissivity, ...others] = RADIOMETRY_KEYS.map(key => (
     <NumberField
       key={key}
@@ -74,6 +90,14 @@ export const RadiometryFields: FC<RadiometryFieldsProps> = ({name, unit}) => {
       {emissivity}
       <EmissivityHelp name={`${name}.emissivity`} unit={unit} />
       {others}
+      {base && (
+        <Action
+          icon="restore"
+          label={base.label}
+          disabled={isEqual(value, base.radiometry)}
+          onPress={() => setValue(base.radiometry)}
+        />
+      )}
     </>
   );
 };

@@ -9,7 +9,7 @@ import {PointKeys} from './keys/PointKeys';
 import {RadiometryKey} from './keys/RadiometryKey';
 import {FitKey, ModeKeys, PaletteKey, ScaleKeys} from './keys/styleKeys';
 import {PaletteSheet} from './sheets/PaletteSheet';
-import type {RadiometryBase} from './sheets/RadiometrySheet';
+import type {RadiometryBase} from '../forms/RadiometryFields';
 import {RadiometrySheet} from './sheets/RadiometrySheet';
 import {ScaleSheet} from './sheets/ScaleSheet';
 import {Stage} from './stage/Stage';

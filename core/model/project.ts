@@ -1,6 +1,7 @@
 import maxBy from 'lodash-es/maxBy';
-import omitBy from 'lodash-es/omitBy';
+import pick from 'lodash-es/pick';
 import type {Radiometry} from '../thermal/radiometry';
+import {RADIOMETRY_KEYS} from '../thermal/radiometry';
 
 export const INSPECTION_TYPE_LABELS = {
   electrical: 'Electrical',
@@ -85,18 +86,21 @@ export interface ProjectSummary extends Project {
 export const radiometryInForce = (project: Project): Radiometry =>
   project.liveRadiometry ?? project.defaultRadiometry;
 
-/** A default that is changed comes into force. The other values stay as last set. */
-export const liveRadiometryUnder = (
-  newDefaults: Radiometry,
-  {defaultRadiometry, liveRadiometry}: Project,
-): Radiometry | null =>
-  liveRadiometry && {
-    ...liveRadiometry,
-    ...omitBy(
-      newDefaults,
-      (value, key) => value === defaultRadiometry[key as keyof Radiometry],
-    ),
+/**
+ * The editor shows the values in force, and what it saves is in force. Only a
+ * value that was changed there becomes the project's default.
+ */
+export const radiometryAfterEdit = (
+  project: Project,
+  saved: Radiometry,
+): Pick<Project, 'defaultRadiometry' | 'liveRadiometry'> => {
+  const shown = radiometryInForce(project);
+  const changed = RADIOMETRY_KEYS.filter(key => saved[key] !== shown[key]);
+  return {
+    defaultRadiometry: {...project.defaultRadiometry, ...pick(saved, changed)},
+    liveRadiometry: project.liveRadiometry && saved,
   };
+};
 
 /** The inspector of the project that was created last. */
 export const latestInspector = (projects: Project[]): string =>

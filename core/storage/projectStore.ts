@@ -9,7 +9,7 @@ import type {
   ProjectStatus,
   ProjectSummary,
 } from '../model/project';
-import {liveRadiometryUnder} from '../model/project';
+import {radiometryAfterEdit} from '../model/project';
 import {conclusionSchema, projectSchema} from '../model/projectSchema';
 import {newId, timestamp} from '../model/stamps';
 import type {Radiometry} from '../thermal/radiometry';
@@ -27,7 +27,7 @@ import {PROJECTS} from './tables';
 
 const fieldsSchema = projectSchema();
 
-/** Of a damaged status too, which is read as active. */
+/** Matches the given status, or any for null. A damaged status counts as active. */
 const HAS_STATUS = "(status = 'archived') = (coalesce(?, status) = 'archived')";
 
 export class ProjectStore {
@@ -77,7 +77,7 @@ export class ProjectStore {
         ...stored,
         ...fields,
         conclusion: stored.conclusion,
-        liveRadiometry: liveRadiometryUnder(fields.defaultRadiometry, stored),
+        ...radiometryAfterEdit(stored, fields.defaultRadiometry),
       };
       if (!isEqual(project, stored) || stored.unreadableFields.length > 0) {
         await PROJECTS.update(query, id, project);
@@ -95,7 +95,7 @@ export class ProjectStore {
     });
   }
 
-  /** Each value stays in force until it is set again, here or in the defaults. */
+  /** Each value stays in force until it is set again, here or by `update`. */
   setLiveRadiometry(id: string, liveRadiometry: Radiometry): Promise<void> {
     return this.database.transact(async query => {
       await PROJECTS.update(query, id, {liveRadiometry});

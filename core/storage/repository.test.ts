@@ -176,14 +176,14 @@ test.each([
   expect(await countWrites()).toEqual(before);
 });
 
-test('the radiometry in force is the one last set, live or as new defaults', async () => {
-  const inForce = async () =>
-    radiometryInForce(await stores.projects.get(project.id));
+test('what the editor saves is in force, and only a value that it changed becomes a default', async () => {
   const live = {...FACTORY_RADIOMETRY, emissivity: 0.6};
-  const defaultRadiometry = {...FACTORY_RADIOMETRY, airC: 5};
   await stores.projects.setLiveRadiometry(project.id, live);
-  await stores.projects.update(project.id, projectFields({name: 'Renamed'}));
-  expect(await inForce()).toEqual(live);
-  await stores.projects.update(project.id, projectFields({defaultRadiometry}));
-  expect(await inForce()).toEqual({...live, airC: 5});
+  await stores.projects.update(
+    project.id,
+    projectFields({defaultRadiometry: {...live, airC: 5}}),
+  );
+  const edited = await stores.projects.get(project.id);
+  expect(radiometryInForce(edited)).toEqual({...live, airC: 5});
+  expect(edited.defaultRadiometry).toEqual({...FACTORY_RADIOMETRY, airC: 5});
 });

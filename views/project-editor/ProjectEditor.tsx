@@ -1,7 +1,6 @@
-import {useState} from 'react';
 import type {FC} from 'react';
 import {PendingPage} from '../../components/PendingPage';
-import {latestInspector} from '../../core/model/project';
+import {latestInspector, radiometryInForce} from '../../core/model/project';
 import {blankProject} from '../../core/model/projectSchema';
 import type {Screens} from '../../helpers/navigation';
 import {useStoreSelector} from '../../store/hooks';
@@ -12,13 +11,13 @@ import {strings} from './strings';
 
 const NewProject: FC = () => {
   const {defaultRadiometry} = useStoreSelector(selectPreferences);
-  // The list under this screen has already read both.
+  // The Projects screen has already loaded both lists, so they are here at the first render.
   const active = records.useProjectsQuery('active').data ?? [];
   const archived = records.useProjectsQuery('archived').data ?? [];
-  const [fields] = useState(() => ({
+  const fields = {
     ...blankProject(defaultRadiometry),
     inspectorName: latestInspector([...active, ...archived]),
-  }));
+  };
   const [create] = records.useCreateProjectMutation();
   return <ProjectForm title={strings.newTitle} fields={fields} save={create} />;
 };
@@ -29,7 +28,11 @@ const StoredProject: FC<{id: string}> = ({id}) => {
   return query.data ? (
     <ProjectForm
       title={strings.editTitle}
-      fields={query.data}
+      fields={{...query.data, defaultRadiometry: radiometryInForce(query.data)}}
+      radiometryBase={{
+        label: strings.useDefaults,
+        radiometry: query.data.defaultRadiometry,
+      }}
       save={fields => update({id, fields})}
     />
   ) : (

@@ -2,10 +2,12 @@ import {Formik} from 'formik';
 import {useMemo} from 'react';
 import type {FC} from 'react';
 import {FormPage} from '../../components/forms/FormPage';
+import type {RadiometryBase} from '../../components/forms/RadiometryFields';
 import {RadiometryFields} from '../../components/forms/RadiometryFields';
 import {TagsField} from '../../components/forms/TagsField';
 import {TextField} from '../../components/forms/TextField';
 import {Group} from '../../components/Group';
+import {Muted} from '../../components/Muted';
 import type {ProjectFields} from '../../core/model/project';
 import {FIELD_GROUPS} from '../../core/model/project';
 import {projectSchema} from '../../core/model/projectSchema';
@@ -18,10 +20,16 @@ import {strings} from './strings';
 interface ProjectFormProps {
   title: string;
   fields: ProjectFields;
+  radiometryBase?: RadiometryBase;
   save: (fields: ProjectFields) => Promise<{error?: unknown}>;
 }
 
-export const ProjectForm: FC<ProjectFormProps> = ({title, fields, save}) => {
+export const ProjectForm: FC<ProjectFormProps> = ({
+  title,
+  fields,
+  radiometryBase,
+  save,
+}) => {
   const {back} = useNavigator();
   const unit = useStoreSelector(selectUnit);
   const schema = useMemo(() => projectSchema(unit), [unit]);
@@ -48,7 +56,12 @@ export const ProjectForm: FC<ProjectFormProps> = ({title, fields, save}) => {
           </Group>
         ))}
         <Group title={strings.radiometry}>
-          <RadiometryFields name="defaultRadiometry" unit={unit} />
+          <Muted>{strings.radiometryHint}</Muted>
+          <RadiometryFields
+            name="defaultRadiometry"
+            unit={unit}
+            base={radiometryBase}
+          />
         </Group>
       </FormPage>
     </Formik>

@@ -2,7 +2,10 @@ export const strings = {
   newTitle: 'New project',
   editTitle: 'Edit project',
   name: 'Project name',
-  radiometry: 'Default radiometry',
+  radiometry: 'Radiometry',
+  radiometryHint:
+    'The next image is captured with these values. Saved images keep their own.',
+  useDefaults: 'Use the project’s defaults',
   pickDate: 'Set date',
   weekdays: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
   previous: (unit: string): string => `Previous ${unit}`,

@@ -1,6 +1,5 @@
 import {FormikProvider} from 'formik';
 import findLast from 'lodash-es/findLast';
-import isEqual from 'lodash-es/isEqual';
 import type {FC} from 'react';
 import {settleEntries} from '../../../core/thermal/quantity';
 import type {Radiometry} from '../../../core/thermal/radiometry';
@@ -11,20 +10,12 @@ import {
 } from '../../../core/thermal/radiometry';
 import {useStoreSelector} from '../../../store/hooks';
 import {selectUnit} from '../../../store/settings';
-import {Action} from '../../Action';
+import type {RadiometryBase} from '../../forms/RadiometryFields';
 import {RadiometryFields} from '../../forms/RadiometryFields';
 import {useChoice, useViewfinder} from '../context';
 import {strings} from '../strings';
 import {Sheet} from './Sheet';
 import {useSheetForm} from './useSheetForm';
-
-export interface RadiometryBase {
-  /** The name of the key that goes back to these values. */
-  label: string;
-  radiometry: Radiometry;
-  /** Why other values cannot be used for this picture. Null if they can. */
-  refusalOf?: (radiometry: Radiometry) => string | null;
-}
 
 interface RadiometrySheetProps {
   base: RadiometryBase;
@@ -59,13 +50,7 @@ export const RadiometrySheet: FC<RadiometrySheetProps> = ({base, onClose}) => {
   return (
     <Sheet title={strings.radiometry} onClose={onClose} {...actions}>
       <FormikProvider value={form}>
-        <RadiometryFields name="entries" unit={unit} />
-        <Action
-          icon="restore"
-          label={base.label}
-          disabled={isEqual(form.values.entries, base.radiometry)}
-          onPress={() => form.setValues({entries: base.radiometry})}
-        />
+        <RadiometryFields name="entries" unit={unit} base={base} />
       </FormikProvider>
     </Sheet>
   );
