@@ -11,7 +11,7 @@ const LOST = 'Picture lost';
 interface StoredPictureProps {
   /** Null shows a placeholder. */
   path: string | null;
-  /** What to do if it is lost, where there is room to say so. */
+  /** Shown after "Picture lost", if the file cannot be read. */
   advice?: string;
 }
 

@@ -91,7 +91,7 @@ export const useInFront = (): boolean => {
   return inFront;
 };
 
-/** By screen. The last is the uppermost, as a sheet is over its page. */
+/** Each screen's active guards. The last is the uppermost: a sheet's comes after its page's. */
 const backGuards = new Map<string, object[]>();
 
 const setGuards = (id: string, name: ScreenName, guards: object[]) => {

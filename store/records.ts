@@ -81,7 +81,7 @@ export const records = createApi({
         queryFn: (_, {extra}) =>
           findAllFiles((extra as Services).host).then(data => ({data})),
       }),
-      // No change can strand an image, so this is asked once.
+      // Only a lost database leaves images in no project, so no write refreshes this count.
       strandedImages: build.query<number, void>({
         query: () => workspace => workspace.housekeeper.countStrandedImages(),
       }),

@@ -21,7 +21,7 @@ export const changeRecords =
     }
   };
 
-/** Only for a ZIP that has just been written or checked. */
+/** Shares a ZIP without checking it, so the caller must just have written or checked it. */
 export const openShareSheet =
   (path: string): Thunk<Promise<void>> =>
   async (dispatch, _getState, {host, session}) => {

@@ -4,7 +4,7 @@ import {Text} from 'react-native-paper';
 import {useRoles} from '../../helpers/theme';
 import {Muted} from '../Muted';
 
-export interface FieldFrameProps {
+interface FieldFrameProps {
   label: string;
   required?: boolean;
   error?: string;

@@ -15,7 +15,8 @@ export const useProjectVisit = (): void => {
     const listener = AppState.addEventListener('change', state =>
       dispatch(setForeground(state !== 'background')),
     );
-    // By then, effects that were only run again have mounted the screen again.
+    // StrictMode cleans an effect up and runs it again at once. Only a screen that
+    // is still unmounted a moment later has closed.
     const leaveIfClosed = () => isMounted.current || dispatch(leaveProject());
     return () => {
       listener.remove();
