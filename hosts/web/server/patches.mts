@@ -23,6 +23,16 @@ const PATCHES: Patch[] = [
     replacement:
       'currentlyFocusedInput() { return this.currentlyFocusedField(); }, $&',
   },
+  // A browser sends the caret to the end when a field does not take an edit.
+  {
+    file: 'react-native-web/dist/exports/TextInput/index.js',
+    find: 'var text = hostNode.value;',
+    replacement: `$& var fromEnd = text.length - hostNode.selectionEnd;
+      queueMicrotask(() => {
+        var caret = Math.max(0, hostNode.value.length - fromEnd);
+        if (hostNode.value !== text) hostNode.setSelectionRange(caret, caret);
+      });`,
+  },
   // Paper's dialogs close on Back only where it expects a `BackHandler`.
   {
     file: 'react-native-paper/lib/module/utils/BackHandler/BackHandler.js',
