@@ -50,10 +50,11 @@ const createWriter = <Value>(
       latest = value;
       void flush();
     },
-    refreshScreens: async () => {
-      await turn.waitForUnlock();
-      if (stored !== first) {
-        dispatch(records.util.invalidateTags(['stored']));
+    refreshScreens: () => {
+      if (latest !== first) {
+        void turn.runExclusive(() =>
+          dispatch(records.util.invalidateTags(['stored'])),
+        );
       }
     },
   };
@@ -76,7 +77,7 @@ export const useWriteBehind = <Value>(
     createWriter(value, write, dispatch, setOutcome),
   );
   useEffect(() => store(value), [store, value]);
-  useEffect(() => () => void refreshScreens(), [refreshScreens]);
+  useEffect(() => refreshScreens, [refreshScreens]);
 
   return {isStored: stored === value, hasFailed, flush};
 };

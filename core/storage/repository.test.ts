@@ -141,9 +141,15 @@ test('what is gone is reported as such', async () => {
 
 test.each([
   [
-    'a project as it is',
+    'a project as its editor shows it',
     () =>
-      stores.projects.update(project.id, projectFields({name: ' Panel A '})),
+      stores.projects.update(
+        project.id,
+        projectFields({
+          name: ' Panel A ',
+          defaultRadiometry: {...FACTORY_RADIOMETRY, airC: 5},
+        }),
+      ),
   ],
   [
     'the status that it has',
