@@ -54,17 +54,20 @@ export const readProject = async (
 ): Promise<ProjectSummary> =>
   toSummary(found('project', await query(`${SUMMARIES} WHERE id = ?`, [id])));
 
+const NEXT_REVISION =
+  'SELECT coalesce(max(revision), 0) + 1 AS revision FROM projects';
+
 export const nextRevision = async (query: Query): Promise<number> => {
-  const [{revision}] = await query<{revision: number}>(
-    'SELECT coalesce(max(revision), 0) + 1 AS revision FROM projects',
-  );
+  const [{revision}] = await query<{revision: number}>(NEXT_REVISION);
   return revision;
 };
 
 /** Dates a change to a project or to one of its images. */
 export const markChanged = async (query: Query, id: string): Promise<void> => {
-  const revision = await nextRevision(query);
-  await PROJECTS.update(query, id, {updatedAt: timestamp()}, {revision});
+  await query(
+    `UPDATE projects SET updatedAt = ?, revision = (${NEXT_REVISION}) WHERE id = ?`,
+    [timestamp(), id],
+  );
 };
 
 export const takeImageNumber = async (
