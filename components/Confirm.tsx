@@ -1,5 +1,5 @@
-import {useEffect} from 'react';
-import type {FC} from 'react';
+import {useCallback, useEffect, useState} from 'react';
+import type {FC, ReactNode} from 'react';
 import {
   Keyboard,
   ScrollView,
@@ -61,14 +61,25 @@ export const Confirm: FC<Question & Answers> = ({
 };
 
 export const ConfirmDiscard: FC<Partial<Question> & Answers> = props => (
-  <Confirm
-    title={strings.discardTitle}
-    message={strings.discardMessage}
-    confirmLabel={strings.discard}
-    cancelLabel={strings.keepEditing}
-    {...props}
-  />
+  <Confirm {...strings.discard} {...props} />
 );
+
+/** Runs the action only if the user confirms. */
+export type Ask = (action: () => unknown, question?: Question) => void;
+
+/** The caller renders the dialog. Without a question, it asks about unsaved changes. */
+export const useConfirm = (): [Ask, ReactNode] => {
+  const [dialog, setDialog] = useState<ReactNode>();
+  const ask = useCallback<Ask>((action, question = strings.discard) => {
+    const close = () => setDialog(null);
+    const confirm = () => {
+      close();
+      action();
+    };
+    setDialog(<Confirm {...question} onConfirm={confirm} onCancel={close} />);
+  }, []);
+  return [ask, dialog];
+};
 
 const styles = StyleSheet.create({
   scroll: {flexGrow: 0},

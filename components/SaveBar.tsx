@@ -1,7 +1,6 @@
-import {useState} from 'react';
 import type {FC} from 'react';
 import {useBackGuard, useNavigator} from '../helpers/navigation';
-import {ConfirmDiscard} from './Confirm';
+import {useConfirm} from './Confirm';
 import {strings} from './strings';
 import {BarText, TopBar} from './TopBar';
 
@@ -20,17 +19,15 @@ export const SaveBar: FC<SaveBarProps> = ({
   onSave,
 }) => {
   const {back} = useNavigator();
-  const [asking, setAsking] = useState(false);
-  const leave = () => isSaving || (isChanged ? setAsking(true) : back());
+  const [ask, dialog] = useConfirm();
+  const leave = () => isSaving || (isChanged ? ask(back) : back());
   useBackGuard(isChanged, leave);
 
   return (
     <TopBar title={title} back={false}>
       <BarText label={strings.cancel} onPress={leave} />
       <BarText label={strings.save} onPress={() => isSaving || onSave()} />
-      {asking && (
-        <ConfirmDiscard onConfirm={back} onCancel={() => setAsking(false)} />
-      )}
+      {dialog}
     </TopBar>
   );
 };

@@ -7,10 +7,12 @@ export const strings = {
   loading: 'Loading',
   dismiss: 'Dismiss',
   loadFailed: 'This could not be opened',
-  discardTitle: 'Discard your changes?',
-  discardMessage: 'They have not been saved.',
-  discard: 'Discard',
-  keepEditing: 'Keep editing',
+  discard: {
+    title: 'Discard your changes?',
+    message: 'They have not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+  },
   notTaken: (reason: string): string => `Not added. ${reason}.`,
   notSaved: 'Your latest changes are not saved.',
   savedAsTyped: 'Changes are saved as you type.',
@@ -30,6 +32,6 @@ export const strings = {
   deleteImageMessage:
     'This removes the image, its files, readings and notes from this phone for good.',
   zipsKeepImage:
-    'A ZIP on this phone may still hold it. You can delete ZIPs on the Export screen.',
+    '\n\nA ZIP on this phone may still hold it. You can delete ZIPs on the Export screen.',
   imageTitle: (number: number): string => `Image ${number}`,
 };

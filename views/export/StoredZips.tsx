@@ -1,8 +1,7 @@
-import {useState} from 'react';
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {IconButton} from 'react-native-paper';
-import {Confirm} from '../../components/Confirm';
+import {useConfirm} from '../../components/Confirm';
 import {Group} from '../../components/Group';
 import {ZipRow} from '../../components/zips/ZipRow';
 import {countOf} from '../../core/model/countOf';
@@ -27,7 +26,12 @@ const contentsOf = ({imageCount, sizeBytes}: ExportRecord): string =>
 /** Every ZIP of the project that is still here, to share again or to delete. */
 export const StoredZips: FC<{zips: ExportRecord[]}> = ({zips}) => {
   const [deleteZip] = records.useDeleteZipMutation();
-  const [toDelete, setToDelete] = useState<ExportRecord>();
+  const [ask, dialog] = useConfirm();
+  const askToDelete = (zip: ExportRecord) =>
+    ask(() => deleteZip(zip.id), {
+      title: strings.deleteTitle(zipFileName(zip.filePath)),
+      message: `${joinParts(timeOf(zip), contentsOf(zip))}\n\n${strings.deleteMessage}`,
+    });
 
   return (
     <>
@@ -44,23 +48,13 @@ export const StoredZips: FC<{zips: ExportRecord[]}> = ({zips}) => {
             <IconButton
               icon="trash-can-outline"
               accessibilityLabel={strings.deleteZip}
-              onPress={() => setToDelete(zip)}
+              onPress={() => askToDelete(zip)}
               style={styles.delete}
             />
           }
         />
       ))}
-      {toDelete && (
-        <Confirm
-          title={strings.deleteTitle(zipFileName(toDelete.filePath))}
-          message={`${joinParts(timeOf(toDelete), contentsOf(toDelete))}\n\n${strings.deleteMessage}`}
-          onConfirm={() => {
-            setToDelete(undefined);
-            void deleteZip(toDelete.id);
-          }}
-          onCancel={() => setToDelete(undefined)}
-        />
-      )}
+      {dialog}
     </>
   );
 };

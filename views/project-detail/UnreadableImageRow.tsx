@@ -1,8 +1,7 @@
-import {useState} from 'react';
 import type {FC} from 'react';
 import {Icon} from 'react-native-paper';
-import {ConfirmImageDeletion} from '../../components/ConfirmImageDeletion';
 import {Row} from '../../components/Row';
+import {useImageDeletion} from '../../components/useImageDeletion';
 import type {UnreadableImage} from '../../core/model/image';
 import {useRoles} from '../../helpers/theme';
 import {strings} from './strings';
@@ -16,28 +15,17 @@ export const UnreadableImageRow: FC<UnreadableImageRowProps> = ({
   projectId,
   image,
 }) => {
-  const [asking, setAsking] = useState(false);
+  const {error} = useRoles();
+  const [askToDelete, dialog] = useImageDeletion({...image, projectId});
   return (
     <>
       <Row
         title={strings.unreadableImage(image.number)}
         lines={[strings.unreadableImageDetail]}
-        leading={
-          <Icon
-            source="image-broken-variant"
-            size={24}
-            color={useRoles().error}
-          />
-        }
-        onPress={() => setAsking(true)}
+        leading={<Icon source="image-broken-variant" size={24} color={error} />}
+        onPress={askToDelete}
       />
-      {asking && (
-        <ConfirmImageDeletion
-          projectId={projectId}
-          image={image}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      {dialog}
     </>
   );
 };

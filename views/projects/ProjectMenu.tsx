@@ -1,9 +1,8 @@
 import {MenuView} from '@react-native-menu/menu';
-import {useState} from 'react';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from 'react-native-paper';
-import {Confirm} from '../../components/Confirm';
+import {useConfirm} from '../../components/Confirm';
 import type {ProjectSummary} from '../../core/model/project';
 import {TOUCH, useRoles} from '../../helpers/theme';
 import {useStoreDispatch} from '../../store/hooks';
@@ -16,12 +15,13 @@ export const ProjectMenu: FC<{project: ProjectSummary}> = ({project}) => {
   const {id, name} = project;
   const dispatch = useStoreDispatch();
   const {muted} = useRoles();
-  const [asking, setAsking] = useState(false);
+  const [ask, dialog] = useConfirm();
   const [deleteProject] = records.useDeleteProjectMutation();
   const archiving = useArchiving(project);
+  const title = strings.deleteTitle(name);
+  const message = strings.deleteMessage(project);
 
   const remove = async () => {
-    setAsking(false);
     const {error} = await deleteProject(id);
     if (!error) {
       dispatch(announce(strings.deleted));
@@ -40,7 +40,9 @@ export const ProjectMenu: FC<{project: ProjectSummary}> = ({project}) => {
           },
         ]}
         onPressAction={({nativeEvent}) =>
-          nativeEvent.event === 'move' ? archiving.toggle() : setAsking(true)
+          nativeEvent.event === 'move'
+            ? archiving.toggle()
+            : ask(remove, {title, message})
         }>
         <View
           accessible
@@ -50,14 +52,7 @@ export const ProjectMenu: FC<{project: ProjectSummary}> = ({project}) => {
           <Icon source="dots-vertical" size={24} color={muted} />
         </View>
       </MenuView>
-      {asking && (
-        <Confirm
-          title={strings.deleteTitle(name)}
-          message={strings.deleteMessage(project)}
-          onConfirm={remove}
-          onCancel={() => setAsking(false)}
-        />
-      )}
+      {dialog}
     </>
   );
 };
