@@ -1,5 +1,3 @@
-import {mkdtempSync, rmSync} from 'node:fs';
-import {constants, tmpdir} from 'node:os';
 import path from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
@@ -7,18 +5,6 @@ import {hasCode} from './disk';
 
 export const LOCK_FILE = 'inspections.lock';
 const RETRY_MS = 100;
-
-/** A new folder, which is removed when the process ends. */
-export const temporaryFolder = (): string => {
-  const folder = mkdtempSync(path.join(tmpdir(), 'thermal-replay-'));
-  process.on('exit', () =>
-    rmSync(folder, {recursive: true, force: true, maxRetries: 3}),
-  );
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
-    process.on(signal, () => process.exit(128 + constants.signals[signal]));
-  }
-  return folder;
-};
 
 const tryLock = (lock: Sqlite.Database): boolean => {
   try {

@@ -1,4 +1,6 @@
+import {mkdtempSync, rmSync} from 'node:fs';
 import {mkdir, open} from 'node:fs/promises';
+import {constants, tmpdir} from 'node:os';
 import path from 'node:path';
 import {storageFull} from '../../core/errors';
 
@@ -41,4 +43,16 @@ export const makeFolder = async (folder: string): Promise<void> => {
     made = path.dirname(made);
     await syncFolder(made);
   }
+};
+
+/** A new folder, which is removed when the process ends. */
+export const temporaryFolder = (prefix: string): string => {
+  const folder = mkdtempSync(path.join(tmpdir(), prefix));
+  process.on('exit', () =>
+    rmSync(folder, {recursive: true, force: true, maxRetries: 3}),
+  );
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
+    process.on(signal, () => process.exit(128 + constants.signals[signal]));
+  }
+  return folder;
 };

@@ -1,21 +1,16 @@
 // npm run replay. It exits with 0 if all was stored and exported, with 1 if
 // anything was not, and with 2 if the command line is wrong.
 import {messageOf} from '../../core/errors';
-import {lockFolder, temporaryFolder} from './dataFolder';
-import {makeFolder, writing} from './disk';
+import {lockFolder} from './dataFolder';
+import {makeFolder, temporaryFolder, writing} from './disk';
 import {createNodeHost} from './host';
+import {explainedBy, reportProblem} from './problems';
 import type {ReplayOptions} from './replayOptions';
 import {parseReplayOptions, USAGE} from './replayOptions';
-import {explainedBy} from './reporter';
 import {runReplay} from './runReplay';
 
-const problem = (line: string): void => {
-  console.error(line);
-  process.exitCode = 1;
-};
-
 const replay = async (options: ReplayOptions): Promise<void> => {
-  const {outDir, dataDir = temporaryFolder()} = options;
+  const {outDir, dataDir = temporaryFolder('thermal-replay-')} = options;
   for (const folder of [outDir, dataDir]) {
     await writing(() => makeFolder(folder)).catch(
       explainedBy(`Cannot use ${folder} as a folder`),
@@ -25,11 +20,7 @@ const replay = async (options: ReplayOptions): Promise<void> => {
     console.error(`Waiting for another command to finish with ${dataDir}`),
   ).catch(explainedBy(`Cannot write to ${dataDir}`));
   const host = await createNodeHost({dataDir, outDir, onShared: console.log});
-  try {
-    await runReplay(host, options, {saved: console.log, problem});
-  } finally {
-    unlock();
-  }
+  await runReplay(host, options).finally(unlock);
 };
 
 const main = (args: string[]): void => {
@@ -40,7 +31,7 @@ const main = (args: string[]): void => {
   try {
     // npm runs a script in the package's folder, and keeps the user's here.
     const options = parseReplayOptions(args, process.env.INIT_CWD ?? '.');
-    replay(options).catch(error => problem(messageOf(error)));
+    replay(options).catch(error => reportProblem(messageOf(error)));
   } catch (error) {
     console.error(`${messageOf(error)}\n\n${USAGE}`);
     process.exitCode = 2;

@@ -1,5 +1,6 @@
 import sortBy from 'lodash-es/sortBy';
 import {messageOf} from '../../core/errors';
+import {choicesOf} from '../../core/model/adjustments';
 import {formatImageCount} from '../../core/model/edition';
 import type {ThermalImage} from '../../core/model/image';
 import type {Project} from '../../core/model/project';
@@ -8,12 +9,10 @@ import {FIRST_CHOICES} from '../../core/thermal/choices';
 import {figuresOf, NO_FIGURE} from '../../core/thermal/figures';
 import {adjust, openImage} from '../../core/workspace/adjust';
 import {capture} from '../../core/workspace/capture';
-import {choicesOf} from '../../core/model/adjustments';
 import type {Workspace} from '../../core/workspace/workspace';
 import {grabFile} from './grabFile';
+import {explainedBy, reportProblem} from './problems';
 import type {ReplayOptions} from './replayOptions';
-import type {Reporter} from './reporter';
-import {explainedBy} from './reporter';
 
 const withOptions = (
   choices: Choices,
@@ -36,7 +35,6 @@ export const captureFiles = async (
   workspace: Workspace,
   project: Project,
   options: ReplayOptions,
-  report: Reporter,
 ): Promise<void> => {
   const choices = withOptions(
     {...FIRST_CHOICES, radiometry: project.defaultRadiometry},
@@ -54,9 +52,9 @@ export const captureFiles = async (
         explainedBy(file.name),
       );
       const count = formatImageCount(imageCount, workspace.limits);
-      report.saved(`Saved ${count} ${file.name}: ${describeReadings(image)}`);
+      console.log(`Saved ${count} ${file.name}: ${describeReadings(image)}`);
     } catch (error) {
-      report.problem(messageOf(error));
+      reportProblem(messageOf(error));
     }
   }
 };
@@ -65,7 +63,6 @@ export const adjustImage = async (
   workspace: Workspace,
   project: Project,
   options: ReplayOptions,
-  report: Reporter,
 ): Promise<void> => {
   const {images, unreadable} = await workspace.images.ofProject(project.id);
   const all = sortBy([...images, ...unreadable], 'number');
@@ -81,5 +78,5 @@ export const adjustImage = async (
       adjust(workspace, opened, withOptions(choicesOf(opened.image), options)),
     )
     .catch(explainedBy(`Image ${stored.number}`));
-  report.saved(`Saved image ${image.number} again: ${describeReadings(image)}`);
+  console.log(`Saved image ${image.number} again: ${describeReadings(image)}`);
 };

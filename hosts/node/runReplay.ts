@@ -11,10 +11,9 @@ import {findAllFiles, rescueFiles} from '../../core/workspace/rescue';
 import type {Workspace} from '../../core/workspace/workspace';
 import {openWorkspace} from '../../core/workspace/workspace';
 import type {NodeHost} from './host';
+import {explainedBy, reportProblem} from './problems';
 import {adjustImage, captureFiles} from './replayImages';
 import type {ReplayOptions} from './replayOptions';
-import type {Reporter} from './reporter';
-import {explainedBy} from './reporter';
 
 /** Throws for an unknown name with no files, which is likelier a typo than a new project. */
 const findProject = async (
@@ -34,18 +33,14 @@ const findProject = async (
   return project;
 };
 
-const deliverRescue = async (
-  host: NodeHost,
-  found: string,
-  report: Reporter,
-): Promise<void> => {
+const deliverRescue = async (host: NodeHost, found: string): Promise<void> => {
   const contents = await findAllFiles(host);
   const {filePath, unreadable} = await rescueFiles(host, contents);
   const {zipName, imageFolders, storedZips} = contents;
-  report.problem(
+  reportProblem(
     `${found} The files of ${countOf(imageFolders.length, 'image')}, ${countOf(storedZips.length, 'stored ZIP')} and the database are in ${zipName}, as they are.`,
   );
-  unreadable.forEach(path => report.problem(`${path} cannot be read.`));
+  unreadable.forEach(path => reportProblem(`${path} cannot be read.`));
   await host.share(filePath);
 };
 
@@ -55,13 +50,12 @@ const deliverProject = async (
   workspace: Workspace,
   projectId: string,
   {outDir}: ReplayOptions,
-  report: Reporter,
 ): Promise<boolean> => {
   const result = await exportProject(workspace, projectId, {
     unit: 'C',
     acceptDamage: true,
   }).catch(explainedBy('No ZIP was made'));
-  result.damaged.map(describeDamage).forEach(report.problem);
+  result.damaged.map(describeDamage).forEach(reportProblem);
   const [latest] = await workspace.zips.list(projectId);
   await host
     .share(latest.filePath)
@@ -82,20 +76,19 @@ const runInWorkspace = async (
   host: NodeHost,
   workspace: Workspace,
   options: ReplayOptions,
-  report: Reporter,
 ) => {
   const {projectName: name, files, adjust: adjustedNumber} = options;
   const stranded = await workspace.housekeeper.countStrandedImages();
   if (stranded > 0) {
     const found = `${countOf(stranded, 'image')} ${stranded > 1 ? 'are' : 'is'} in no project: the database was lost or replaced.`;
-    await deliverRescue(host, found, report);
+    await deliverRescue(host, found);
   }
   const existing = await findProject(workspace, options);
   if (!existing && stranded > 0 && files.length === 0) {
     return;
   }
   if (existing?.unreadableFields.length) {
-    report.problem(`“${name}”: ${describeProjectDamage(existing)}`);
+    reportProblem(`“${name}”: ${describeProjectDamage(existing)}`);
   }
   const project =
     existing ??
@@ -107,15 +100,8 @@ const runInWorkspace = async (
     workspace,
     project,
     options,
-    report,
   );
-  const isWhole = await deliverProject(
-    host,
-    workspace,
-    project.id,
-    options,
-    report,
-  );
+  const isWhole = await deliverProject(host, workspace, project.id, options);
   // After any damage, an earlier ZIP may be the last copy of what it cost.
   if (isWhole && stranded === 0 && !existing?.unreadableFields.length) {
     await removeEarlierZips(workspace, project.id);
@@ -126,17 +112,14 @@ const runInWorkspace = async (
 export const runReplay = async (
   host: NodeHost,
   options: ReplayOptions,
-  report: Reporter,
 ): Promise<void> => {
   try {
     const workspace = await openWorkspace(host, options.edition);
-    await runInWorkspace(host, workspace, options, report).finally(
-      workspace.close,
-    );
+    await runInWorkspace(host, workspace, options).finally(workspace.close);
   } catch (error) {
     if (![error, (error as Error).cause].some(isDatabaseFailure)) {
       throw error;
     }
-    await deliverRescue(host, messageOf(error), report);
+    await deliverRescue(host, messageOf(error));
   }
 };

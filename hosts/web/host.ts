@@ -1,5 +1,4 @@
 import * as skia from '@shopify/react-native-skia';
-import {replayListing, viewerTemplate} from 'virtual:served';
 import {ReplayCamera} from '../../core/camera/replayCamera';
 import type {Host} from '../../core/host';
 import {createLocationSource} from '../../core/model/location';
@@ -11,11 +10,16 @@ import {keepAwake} from './adapters/keepAwake';
 import {pause} from './adapters/pause';
 import {readPoolFiles} from './adapters/poolFiles';
 import {positionService} from './adapters/position';
+import type {ListedFile} from './adapters/replayFile';
 import {toReplayFile} from './adapters/replayFile';
 import {share} from './adapters/share';
 
+// server/site.mts fills these in as it builds the page.
+declare const VIEWER_TEMPLATE: string;
+declare const REPLAY_LISTING: ListedFile[] | null;
+
 export const createHost = (): Host => {
-  const replayFiles = replayListing?.map(toReplayFile);
+  const replayFiles = REPLAY_LISTING?.map(toReplayFile);
   return {
     files,
     openDatabase,
@@ -23,7 +27,7 @@ export const createHost = (): Host => {
     skia,
     pause,
     base64,
-    viewerTemplate,
+    viewerTemplate: VIEWER_TEMPLATE,
     location: createLocationSource(positionService),
     createCamera: replayFiles
       ? () => new ReplayCamera(skia, replayFiles)

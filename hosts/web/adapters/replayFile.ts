@@ -1,5 +1,9 @@
-import type {ListedFile} from 'virtual:served';
 import type {SourceFile} from '../../../core/camera/sourceFile';
+
+/** A JPEG of the `--replay` folder. */
+export interface ListedFile extends Omit<SourceFile, 'read'> {
+  url: string;
+}
 
 export const toReplayFile = ({name, size, url}: ListedFile): SourceFile => ({
   name,

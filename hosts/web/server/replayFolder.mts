@@ -2,7 +2,7 @@ import {createReadStream, readdirSync, realpathSync, statSync} from 'node:fs';
 import type {ServerResponse} from 'node:http';
 import path from 'node:path';
 import type {Plugin} from 'vite';
-import type {ListedFile} from 'virtual:served';
+import type {ListedFile} from '../adapters/replayFile';
 
 export interface ReplayFolder {
   listing: ListedFile[];

@@ -1,8 +1,6 @@
-import {mkdtempSync, rmSync} from 'node:fs';
 import type {AddressInfo} from 'node:net';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
 import {preview} from 'vite';
+import {temporaryFolder} from '../../node/disk';
 import {openReplayFolder} from './replayFolder.mts';
 import {buildSite} from './site.mts';
 
@@ -15,16 +13,6 @@ export interface ServerOptions {
 
 const HOST = '127.0.0.1';
 
-/** A folder that lasts as long as this process. */
-const makeRunFolder = (): string => {
-  const folder = mkdtempSync(path.join(tmpdir(), 'thermal-web-'));
-  process.on('exit', () => rmSync(folder, {recursive: true, force: true}));
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => process.exit());
-  }
-  return folder;
-};
-
 /** Builds the app and serves it. Resolves to its address once it is ready. */
 export const startServer = async ({
   appEntry,
@@ -32,7 +20,7 @@ export const startServer = async ({
   replayFolder,
 }: ServerOptions): Promise<string> => {
   const replay = replayFolder ? openReplayFolder(replayFolder) : undefined;
-  const outDir = makeRunFolder();
+  const outDir = temporaryFolder('thermal-web-');
   await buildSite(outDir, {appEntry, replayListing: replay?.listing ?? null});
   const {httpServer} = await preview({
     configFile: false,

@@ -1,8 +1,8 @@
 import {createRequire} from 'node:module';
 import path from 'node:path';
-import type {InlineConfig, Plugin} from 'vite';
+import type {InlineConfig} from 'vite';
 import {build} from 'vite';
-import type {ListedFile} from 'virtual:served';
+import type {ListedFile} from '../adapters/replayFile';
 import {createPatchPlugins} from './patches.mts';
 import {worklets} from './worklets.mts';
 
@@ -19,19 +19,6 @@ const inWebHost = (file: string): string =>
 
 const EXTENSIONS = ['.tsx', '.ts', '.mjs', '.js', '.json'];
 
-const virtualModule = (name: string, exports: object): Plugin => ({
-  name,
-  resolveId: id => (id === name ? `\0${name}` : null),
-  load: id =>
-    id === `\0${name}`
-      ? Object.entries(exports)
-          .map(
-            ([key, value]) => `export const ${key} = ${JSON.stringify(value)};`,
-          )
-          .join('\n')
-      : null,
-});
-
 const configFor = (
   outDir: string,
   {appEntry, replayListing}: SiteOptions,
@@ -42,7 +29,12 @@ const configFor = (
     root: inWebHost('page'),
     // The warnings are all about libraries' code paths for other platforms.
     logLevel: 'error',
-    define: {global: 'globalThis', __DEV__: 'false'},
+    define: {
+      global: 'globalThis',
+      __DEV__: 'false',
+      VIEWER_TEMPLATE: JSON.stringify(buildViewer()),
+      REPLAY_LISTING: JSON.stringify(replayListing),
+    },
     resolve: {
       extensions: [...EXTENSIONS.map(end => `.web${end}`), ...EXTENSIONS],
       alias: [
@@ -62,15 +54,7 @@ const configFor = (
         {find: /^(@sqlite\.org\/.*\.wasm)$/, replacement: '$1?url'},
       ],
     },
-    plugins: [
-      patches.apply,
-      patches.verify,
-      worklets,
-      virtualModule('virtual:served', {
-        viewerTemplate: buildViewer(),
-        replayListing,
-      }),
-    ],
+    plugins: [patches.apply, patches.verify, worklets],
     worker: {format: 'es', plugins: () => [patches.apply]},
     build: {
       outDir,

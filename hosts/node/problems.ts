@@ -1,11 +1,10 @@
 import {messageOf} from '../../core/errors';
 
-/** Where the command's lines go. */
-export interface Reporter {
-  saved(line: string): void;
-  /** Something was left out, and the rest goes on. */
-  problem(line: string): void;
-}
+/** Says that something was left out. The rest goes on, and the command exits with 1. */
+export const reportProblem = (line: string): void => {
+  console.error(line);
+  process.exitCode = 1;
+};
 
 /** Passes an error on, with what it concerns before its cause. */
 export const explainedBy =
