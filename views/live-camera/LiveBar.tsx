@@ -1,8 +1,9 @@
+import {differenceInSeconds} from 'date-fns/differenceInSeconds';
 import type {FC} from 'react';
 import {ChromeText} from '../../components/ChromeText';
 import {TopBar} from '../../components/TopBar';
 import type {ProjectSummary} from '../../core/model/project';
-import {useTick} from '../../helpers/useTick';
+import {useClock} from '../../helpers/useClock';
 import {useStoreSelector} from '../../store/hooks';
 import {selectPreferences} from '../../store/settings';
 import {LastImage} from './LastImage';
@@ -12,10 +13,9 @@ import {useSession} from './useSession';
 const NucState: FC = () => {
   const {autoNuc} = useStoreSelector(selectPreferences);
   const lastNucAt = useSession(({state}) => state.lastNuc.lastNucAt);
-  const now = useTick();
-  const seconds = lastNucAt
-    ? Math.max(Math.floor((now - Date.parse(lastNucAt)) / 1000), 0)
-    : null;
+  const seconds = useClock(() =>
+    lastNucAt ? Math.max(differenceInSeconds(Date.now(), lastNucAt), 0) : null,
+  );
   return <ChromeText caption>{strings.nucState(autoNuc, seconds)}</ChromeText>;
 };
 

@@ -3,7 +3,7 @@ import {StyleSheet} from 'react-native';
 import {ChromeText} from '../../components/ChromeText';
 import {IconKey, Key} from '../../components/viewfinder/keys/Key';
 import {CHROME} from '../../helpers/theme';
-import {useTick} from '../../helpers/useTick';
+import {useClock} from '../../helpers/useClock';
 import {runNuc, switchGps} from '../../store/cameraActions';
 import {
   useServices,
@@ -35,8 +35,7 @@ export const GpsKey: FC = () => {
   const dispatch = useStoreDispatch();
   const {location} = useServices().host;
   const {gps} = useStoreSelector(selectLive);
-  useTick();
-  const found = location.getFix() ? 'fixed' : 'searching';
+  const found = useClock(() => (location.getFix() ? 'fixed' : 'searching'));
   const state = gps ? found : 'off';
   return (
     <Key

@@ -1,8 +1,9 @@
+import {startOfToday} from 'date-fns/startOfToday';
 import type {FC, ReactElement} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 import {Loaded} from '../../components/Loaded';
 import type {ProjectStatus} from '../../core/model/project';
-import {useToday} from '../../helpers/useToday';
+import {useClock} from '../../helpers/useClock';
 import {records} from '../../store/records';
 import {ProjectRow} from './ProjectRow';
 
@@ -13,7 +14,7 @@ interface ProjectListProps {
 }
 
 export const ProjectList: FC<ProjectListProps> = ({status, empty, header}) => {
-  const today = useToday();
+  const today = useClock(() => startOfToday().getTime());
   return (
     <Loaded query={records.useProjectsQuery(status)}>
       {projects => (
