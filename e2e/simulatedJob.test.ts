@@ -89,16 +89,17 @@ describeNeeding(['chromium'], 'on the simulated camera', () => {
     await user.see('0/5 images');
   });
 
-  test('a date is picked, and Back closes only the picker', async () => {
+  test('a date is picked, and Back closes only the question about it', async () => {
     const {page} = await rig.open();
     const user = inspectorAt(page);
     await user.tap('New project');
     await user.tap(/^Inspection date/);
-    await user.button('Set date').waitFor();
-    await page.goBack();
-    await user.tap(/^Inspection date/);
+    await user.tap('Next year');
     await user.tap(/day 15 /);
-    await user.tap('Set date');
+    await user.tap('Cancel');
+    await user.button('Keep editing').waitFor();
+    await page.goBack();
+    await user.button('Keep editing').waitFor({state: 'hidden'});
     await user.button(/^Inspection date, 15 /).waitFor();
   });
 

@@ -70,7 +70,8 @@ describeNeeding(['chromium'], 'at 360 × 640', () => {
       await user.tap('New project');
       await user.tap(/^Inspection date/);
       await user.tap(/day 15 /);
-      const picker = page.getByTestId('modal-surface');
+      const picker = page.getByTestId('calendar');
+      await picker.evaluate(node => node.scrollIntoView({block: 'center'}));
       const targets = await picker.getByRole('button').all();
       expect(targets.length).toBeGreaterThan(28);
       for (const target of targets) {

@@ -6,7 +6,6 @@ export const strings = {
   radiometryHint:
     'The next image is captured with these values. Saved images keep their own.',
   useDefaults: 'Use the project’s defaults',
-  pickDate: 'Set date',
   weekdays: ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'],
   previous: (unit: string): string => `Previous ${unit}`,
   next: (unit: string): string => `Next ${unit}`,

@@ -21,7 +21,7 @@ test.each([
   ],
 ])('from %s, %j sets %s', async (day, taps, shown) => {
   await openPicker(day);
-  for (const name of [...taps, 'Set date']) {
+  for (const name of taps) {
     await tap(name);
   }
   expect(button(`Inspection date, ${shown}`)).toBeOnTheScreen();
@@ -37,10 +37,12 @@ test('a month that spans six weeks has all its days, and no others', async () =>
   expect(button('Thursday 6 May 2027')).toBeSelected();
 });
 
-test('Back leaves the date as it was', async () => {
+test('a picked date is stored by Save, and Back asks before it is lost', async () => {
   await openPicker('2027-01-06');
   await tap('Next year');
   await pressHardwareBack();
-  expect(screen.queryByText('Set date')).toBeNull();
-  expect(button('Inspection date, 6 Jan 2027')).toBeOnTheScreen();
+  await tap('Keep editing');
+  await tap('Save');
+  expect(await screen.findByText('6 Jan 2028')).toBeOnTheScreen();
+  expect(screen.queryByText('Edit project')).toBeNull();
 });
