@@ -12,9 +12,6 @@ import {Muted} from '../../components/Muted';
 import {CHROME_TEXT_SCALE, RADIUS, TOUCH, useRoles} from '../../helpers/theme';
 import {strings} from './strings';
 
-/** As many as any month needs, so that the arrows above stay under the finger. */
-const WEEKS = 6;
-
 interface MonthGridProps {
   picked: Date;
   onPick: (date: Date) => void;
@@ -47,6 +44,7 @@ const Day: FC<MonthGridProps & {date: Date}> = ({date, picked, onPick}) => {
 /** The days of the picked date's month, in weeks from Monday. */
 export const MonthGrid: FC<MonthGridProps> = ({picked, onPick}) => {
   const firstColumn = getISODay(setDate(picked, 1)) - 1;
+  const weeks = Math.ceil((firstColumn + getDaysInMonth(picked)) / 7);
   const cell = (week: number, column: number) => {
     const day = week * 7 + column - firstColumn + 1;
     return (
@@ -69,7 +67,7 @@ export const MonthGrid: FC<MonthGridProps> = ({picked, onPick}) => {
           </Muted>
         ))}
       </View>
-      {times(WEEKS, week => (
+      {times(weeks, week => (
         <View key={week} style={styles.week}>
           {times(7, column => cell(week, column))}
         </View>
