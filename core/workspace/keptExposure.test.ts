@@ -130,6 +130,11 @@ describeNeeding(['../shared'], 'a stream that differs from its file', () => {
   test.each([
     ['cannot be decoded', 'edge-pro-beech', ['size', 'clamp', 'encoding']],
     ['is a plain JPEG', 'one-hot-mug', ['overflow', 'container']],
+    [
+      'cannot say where the camera stopped',
+      'one-hot-mug',
+      ['clampTop', 'container'],
+    ],
     ['has no figure to be lined up with', 't420-cold-sky', []],
   ])(
     'refuses just the radiometry that needs cut-off pixels, if the file %s',

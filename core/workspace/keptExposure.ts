@@ -4,7 +4,7 @@ import isEqual from 'lodash-es/isEqual';
 import once from 'lodash-es/once';
 import type {Frame} from '../camera/camera';
 import {measured} from '../camera/camera';
-import {CALIBRATION as TYPICAL_CALIBRATION} from '../camera/simulated/sensor';
+import {CALIBRATION} from '../camera/simulated/sensor';
 import {AppError} from '../errors';
 import {orientFile} from '../export/fileOrientation';
 import type {ThermalImage} from '../model/image';
@@ -33,6 +33,9 @@ const CUT_OFF_REFUSAL =
 /** A change that magnifies the grid's 1/64 °C steps more than this shows them in the tenths. */
 const MAX_EXACT_MAGNIFICATION = 10;
 
+/** Cameras differ little in what a change of radiometry does, but some stop at 120 °C. */
+const TYPICAL_CALIBRATION = {...CALIBRATION, rangeTopK: 393.15};
+
 export const keptExposure = (
   image: ThermalImage,
   kept: Grid,
@@ -42,7 +45,6 @@ export const keptExposure = (
   const doubts = image.gridNotes.stream!;
   const captured = radiometryOf(capturedRendition(image));
   const ownCalibration = file && unlessRefused(() => readCalibration(file));
-  // Cameras differ little in what a change of radiometry does.
   const calibration = ownCalibration ?? TYPICAL_CALIBRATION;
   const before = equationsFor(calibration, captured);
   const ends = gridEndsOf(kept, calibration);
