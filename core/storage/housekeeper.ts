@@ -68,12 +68,10 @@ export class Housekeeper {
   }
 
   /** Deletes rows in one transaction, and then the folders that they owned. */
-  discard<Result>(
-    removeRows: (query: Query) => Promise<Result>,
-  ): Promise<Result> {
+  discard(removeRows: (query: Query) => Promise<void>): Promise<void> {
     return this.exclusively(async () => {
       try {
-        return await freeingReserveIfFull(this.files, () =>
+        await freeingReserveIfFull(this.files, () =>
           this.database.transact(removeRows),
         );
       } finally {
@@ -118,7 +116,7 @@ export class Housekeeper {
     await this.sweep();
   }
 
-  /** Their files go first, to make room for the journal of so many rows. */
+  /** A deleted project's files go before its rows, to make room for SQLite's journal. */
   private async purgeDeletedProjects(): Promise<void> {
     const deleted = `projects WHERE ${IS_DELETED}`;
     for (const table of ['images', 'exports']) {

@@ -37,11 +37,6 @@ export const selectImages = (
     projectId,
   ]);
 
-export const readImages = async (
-  query: Query,
-  projectId: string,
-): Promise<ProjectImages> => toImages(await selectImages(query, projectId));
-
 export const readImage = async (
   query: Query,
   id: string,

@@ -18,7 +18,7 @@ import type {Database, Query} from './database';
 import type {FileCheck, StoredFile} from './files';
 import type {Housekeeper} from './housekeeper';
 import type {ProjectImages} from './imageRows';
-import {readChecks, readImage, readImages, toImages} from './imageRows';
+import {readChecks, readImage, selectImages, toImages} from './imageRows';
 import {markChanged, readProject, takeImageNumber} from './projectRows';
 import {writeRowCheck} from './rowCheck';
 import {found} from './table';
@@ -32,7 +32,7 @@ export interface WrittenFolder {
 
 export interface AddedImage {
   image: ThermalImage;
-  /** Of its project, with this one. */
+  /** How many images its project now has. */
   imageCount: number;
 }
 
@@ -65,7 +65,9 @@ export class ImageStore {
   ) {}
 
   ofProject(projectId: string): Promise<ProjectImages> {
-    return this.database.run(query => readImages(query, projectId));
+    return this.database.run(async query =>
+      toImages(await selectImages(query, projectId)),
+    );
   }
 
   get(id: string): Promise<ThermalImage> {
@@ -82,7 +84,7 @@ export class ImageStore {
     return this.database.run(async query => {
       // Whole rows are read only for the matches: they cost far more than the text.
       const texts = IMAGE_TEXTS.readSound(
-        await query(`SELECT ${IMAGE_TEXTS.columnList} FROM images`),
+        await query('SELECT id, projectId, notes, tagsJson FROM images'),
       );
       const ids = texts.filter(matches).map(({id}) => id);
       const rows = await query(

@@ -54,18 +54,11 @@ export const readProject = async (
 ): Promise<ProjectSummary> =>
   toSummary(found('project', await query(`${SUMMARIES} WHERE id = ?`, [id])));
 
-const NEXT_REVISION =
-  'SELECT coalesce(max(revision), 0) + 1 AS revision FROM projects';
-
-export const nextRevision = async (query: Query): Promise<number> => {
-  const [{revision}] = await query<{revision: number}>(NEXT_REVISION);
-  return revision;
-};
-
-/** Dates a change to a project or to one of its images. */
+/** Dates a change to a project or to one of its images, which puts it first in the list. */
 export const markChanged = async (query: Query, id: string): Promise<void> => {
   await query(
-    `UPDATE projects SET updatedAt = ?, revision = (${NEXT_REVISION}) WHERE id = ?`,
+    `UPDATE projects SET updatedAt = ?,
+      revision = (SELECT max(revision) + 1 FROM projects) WHERE id = ?`,
     [timestamp(), id],
   );
 };
@@ -74,12 +67,9 @@ export const takeImageNumber = async (
   query: Query,
   id: string,
 ): Promise<number> => {
-  await query(
-    'UPDATE projects SET lastImageNumber = lastImageNumber + 1 WHERE id = ?',
-    [id],
-  );
   const [{number}] = await query<{number: number}>(
-    'SELECT lastImageNumber AS number FROM projects WHERE id = ?',
+    `UPDATE projects SET lastImageNumber = lastImageNumber + 1 WHERE id = ?
+      RETURNING lastImageNumber AS number`,
     [id],
   );
   return number;

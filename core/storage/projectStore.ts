@@ -18,7 +18,6 @@ import type {Housekeeper} from './housekeeper';
 import {
   IS_DELETED,
   markChanged,
-  nextRevision,
   readProject,
   SUMMARIES,
   toSummary,
@@ -49,7 +48,7 @@ export class ProjectStore {
     return this.database.run(query => readProject(query, id));
   }
 
-  create(fields: ProjectFields): Promise<Project> {
+  create(fields: ProjectFields): Promise<ProjectSummary> {
     return this.database.transact(async query => {
       const now = timestamp();
       const project: Project = {
@@ -61,10 +60,9 @@ export class ProjectStore {
         updatedAt: now,
       };
       await this.assertFreeSlot(query);
-      await PROJECTS.insert(query, project, {
-        revision: await nextRevision(query),
-      });
-      return project;
+      await PROJECTS.insert(query, project, {revision: 0});
+      await markChanged(query, project.id);
+      return readProject(query, project.id);
     });
   }
 

@@ -4,7 +4,7 @@ import type {Database, Query} from './database';
 import type {FileCheck} from './files';
 import type {Housekeeper} from './housekeeper';
 import type {ProjectImages} from './imageRows';
-import {readChecks, readImages, selectImages} from './imageRows';
+import {readChecks, selectImages, toImages} from './imageRows';
 import {readProject} from './projectRows';
 import type {SqlRow} from './sql';
 import {found} from './table';
@@ -38,7 +38,7 @@ export class ZipStore {
   readRows(projectId: string): Promise<ProjectRows> {
     return this.database.run(async query => ({
       project: await readProject(query, projectId),
-      ...(await readImages(query, projectId)),
+      ...toImages(await selectImages(query, projectId)),
       checks: await readChecks(query, 'projectId', projectId),
     }));
   }
