@@ -13,7 +13,7 @@ const summary = html('p', {class: 'summary', role: 'status'});
 const fields = html('div');
 const findings = html('section', {class: 'listed'});
 
-/** Nothing, if no filter is set. */
+/** The words after the count of images. There are none if no filter is set. */
 const describeFilter = (filter: Filter, unit: Unit): (Node | string)[] => {
   const {tag, text, maxAbove, problem} = filter;
   const limit =

@@ -3,20 +3,15 @@ import type {Figure} from '../core/thermal/figures';
 import {NO_FIGURE} from '../core/thermal/figures';
 import {html} from './dom';
 
-const EXPLANATIONS: [(figure: Figure) => boolean, string][] = [
-  [({name}) => name === 'delta', 'ΔT is SPOT minus REF, before rounding.'],
-  [
-    ({text}) => text === null,
-    `It is unknown (${NO_FIGURE}) where both lie beyond the same end of the range.`,
-  ],
-  [({text}) => Boolean(text?.includes('≈')), '≈ marks an approximate reading.'],
-];
-
 /** What a customer needs to be told to read these figures. */
-export const explainFigures = (figures: Figure[]): string[] =>
-  EXPLANATIONS.filter(([applies]) => figures.some(applies)).map(
-    ([, sentence]) => sentence,
-  );
+export const explainFigures = (figures: Figure[]): (string | false)[] => [
+  figures.some(({name}) => name === 'delta') &&
+    'ΔT is SPOT minus REF, before rounding.',
+  figures.some(({text}) => text === null) &&
+    `It is unknown (${NO_FIGURE}) where both lie beyond the same end of the range.`,
+  figures.some(({text}) => text?.includes('≈')) &&
+    '≈ marks an approximate reading.',
+];
 
 export const explainColours = (image: ExportedImage): string | false =>
   image.scaleMode === 'auto' &&

@@ -73,13 +73,12 @@ export const gatherContents = async (
         const name = (names[field] = `images/${fileNumber(image)}-${ending}`);
         const modifiedAt = sound?.capturedAt ?? project.createdAt;
         imageFiles.push({...check!, field, storedPath, name, modifiedAt});
-        if (sound && field === 'radiometricPath') {
+        if (sound?.gridNotes.stream && field === 'radiometricPath') {
           // The kept grid is no part of the ZIP, so its loss is no damage there.
           const kept = await readKeptGrid(files, sound, checks);
-          orientation =
-            typeof kept === 'string'
-              ? undefined
-              : orientFile(sound, bytes, kept);
+          if (typeof kept !== 'string') {
+            orientation = orientFile(sound, bytes, kept);
+          }
         }
       }
     }

@@ -1,6 +1,6 @@
 // The records of a plain ZIP (no ZIP64) whose entries are stored, not deflated.
 import {clamp} from 'date-fns/clamp';
-import {strFromU8} from 'fflate';
+import {strFromU8, strToU8} from 'fflate';
 import sumBy from 'lodash-es/sumBy';
 import {viewOf} from '../bytes';
 import {zipTooLarge} from '../errors';
@@ -77,9 +77,7 @@ const header = (
   view.setUint32(at + 14, entry.sizeBytes, true);
   view.setUint32(at + 18, entry.sizeBytes, true);
   view.setUint16(at + 22, name.length, true);
-  for (let i = 0; i < name.length; i++) {
-    bytes[length + i] = name.charCodeAt(i);
-  }
+  bytes.set(strToU8(name, true), length);
   return bytes;
 };
 

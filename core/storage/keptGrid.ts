@@ -17,9 +17,7 @@ export const readKeptGrid = async (
   checks: Map<string, FileCheck>,
 ): Promise<Grid | Fault> => {
   const path = keptGridPath(image.id);
-  const bytes = image.gridNotes.stream
-    ? await readChecked(files, path, checks.get(path))
-    : 'is missing';
+  const bytes = await readChecked(files, path, checks.get(path));
   return typeof bytes === 'string'
     ? bytes
     : {

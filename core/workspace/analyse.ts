@@ -54,9 +54,6 @@ const findTurned = (
   frame: Frame,
   {points, quarterTurns}: Choices,
 ): Findings => {
-  if (quarterTurns === 0) {
-    return findingsOf(frame, points);
-  }
   const shown = turnSize(frame.grid, quarterTurns);
   const findings = findingsOf(
     frame,

@@ -59,7 +59,7 @@ export const mayUncover = (
     .map(toCelsius)
     .some(at => (after.countFor(at) - before.countFor(at)) * outwards > 0);
 
-/** A sensor that was saturated leaves no higher count in the file than in the grid. */
+/** Whether a file's counts can give the cut-off pixels. A saturated sensor's stop where the grid does. */
 export const holdsCutOff = (
   {values}: Counts,
   {inner, cutOff}: GridEnd,

@@ -19,17 +19,11 @@ import {strings} from './strings';
 
 type Opening = {opened: OpenedImage} | {refusal: string};
 
-const Refusal: FC<Screens['Adjust'] & {reason: string}> = ({
-  projectId,
-  imageId,
-  reason,
-}) => {
+const Refusal: FC<{imageId: string; reason: string}> = ({imageId, reason}) => {
   const {back} = useNavigator();
   const [restore] = records.useRestoreCapturedMutation();
   const [isAsking, setIsAsking] = useState(false);
-  const image = records
-    .useImagesQuery(projectId)
-    .data?.images.find(({id}) => id === imageId);
+  const image = records.useImageQuery(imageId).data;
   const goBackToCaptured = async () => {
     setIsAsking(false);
     if (!(await restore(imageId)).error) {
