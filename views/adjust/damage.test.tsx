@@ -63,6 +63,7 @@ test('a radiometry that the files cannot give is refused at its field, and the r
     radiometricJpeg: () => TINY_JPEG,
   };
   const {images} = await startApp({projects: [{images: [{frame}]}]});
+  const captured = await images();
   await openImage();
   await tap('Adjust');
   await layOutStage();
@@ -72,11 +73,17 @@ test('a radiometry that the files cannot give is refused at its field, and the r
   expect(screen.getByText(/file cannot give them/)).toBeOnTheScreen();
   expect(screen.getByLabelText(/^MAX ?≈?\d/)).toBeOnTheScreen();
 
-  await type('Emissivity', '0.1');
+  await tap('Use the values at capture');
+  expect(screen.queryByText(/file cannot give them/)).toBeNull();
   await tap('Done');
   await tap('Turn');
   await tap('Save');
   expect(await images()).toMatchObject([{emissivity: 0.1, quarterTurns: 1}]);
+
+  await tap('Adjust');
+  await tap('As captured');
+  await tap('Save');
+  expect(await images()).toEqual(captured);
 });
 
 test('Turn works on an image whose photo cannot be decoded', async () => {

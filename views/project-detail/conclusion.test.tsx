@@ -53,6 +53,14 @@ test('neither saving Edit nor a capture changes the conclusion', async () => {
   expect(await stored()).toBe('Replace F2.');
 });
 
+test('the project opens again with what was typed just before Back', async () => {
+  await openProject();
+  await type('Conclusion', 'Replace F2.');
+  await tap('Back');
+  await tap(/^Panel A,/);
+  expect(field('Conclusion')).toHaveDisplayValue('Replace F2.');
+});
+
 test('an export right after typing on a slow disk holds the last letter', async () => {
   const {database, exported} = await openProject();
   database.commitMs = 500;
