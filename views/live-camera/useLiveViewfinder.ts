@@ -1,6 +1,5 @@
 import omit from 'lodash-es/omit';
 import {useEffect, useState, useSyncExternalStore} from 'react';
-import {useWriteBehind} from '../../components/forms/useWriteBehind';
 import type {Project} from '../../core/model/project';
 import {radiometryInForce} from '../../core/model/project';
 import {FIRST_CHOICES} from '../../core/thermal/choices';
@@ -15,10 +14,7 @@ import {
 import {liveChanged, selectLive} from '../../store/live';
 import {selectLimits, selectPreferences} from '../../store/settings';
 
-/**
- * A viewfinder on the camera's frames. The radiometry is the project's own, and
- * is stored with it; the other choices last until the project is left.
- */
+/** A viewfinder on the camera's frames. All choices but the radiometry last until the project is left. */
 export const useLiveViewfinder = (project: Project): Viewfinder => {
   const {host, session} = useServices();
   const dispatch = useStoreDispatch();
@@ -39,9 +35,6 @@ export const useLiveViewfinder = (project: Project): Viewfinder => {
   const radiometry = useSyncExternalStore(
     viewfinder.subscribe,
     () => viewfinder.choices.radiometry,
-  );
-  useWriteBehind(radiometry, ({projects}, latest) =>
-    projects.setLiveRadiometry(project.id, latest),
   );
   useEffect(() => session.configure({radiometry}), [session, radiometry]);
 
