@@ -92,7 +92,7 @@ describe('matching', () => {
   });
 });
 
-test('a name ranks before other fields and images, and an "a" finds no image', async () => {
+test('a name ranks before other fields and images, and the article "a" finds no image', async () => {
   ({workspace} = await openSite());
   const [sample] = await workspace.projects.list();
   await workspace.projects.remove(sample.id);
@@ -101,7 +101,10 @@ test('a name ranks before other fields and images, and an "a" finds no image', a
     [{name: 'Annex of panel A'}, []],
     [{name: 'Loft', deviceName: 'Panel A'}, []],
     [{name: 'Cellar'}, [['Beside panel A'], ['Damp panel']]],
-    [{name: 'Panel B', siteName: 'Plant'}, [['Has a loose cable']]],
+    [
+      {name: 'Panel B', siteName: 'Plant'},
+      [['Has a loose cable. A wet wall'], ['Phase A is hot']],
+    ],
   ];
   for (const [fields, annotations] of oldestFirst) {
     await workspace.projects.setStatus(
@@ -114,6 +117,7 @@ test('a name ranks before other fields and images, and an "a" finds no image', a
     ['Annex of panel A', []],
     ['Loft', []],
     ['Cellar', [1]],
+    ['Panel B', [2]],
   ]);
   expect(await found('Panel A fuse')).toEqual([['Panel A', [1]]]);
 });

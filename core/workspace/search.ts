@@ -19,6 +19,9 @@ export interface SearchResult {
   images: ThermalImage[];
 }
 
+/** The A of "Phase A is hot", and not the article, which most notes hold. */
+const LABEL_A = /\w A\b|\b[Aa]\b(?! \w)/;
+
 const spellingsOf = memoize((date: string): string[] => [
   formatDay(date),
   formatDay(date, 'd MMMM yyyy'),
@@ -75,11 +78,12 @@ export const search = async (
   const lacking = mapValues(inFields, each => difference(words, each.flat()));
   const countInImage = new Map<string, number>();
   const found = await repository.images.find(({id, projectId, notes, tags}) => {
-    const own = wordsIn([notes, ...tags], words);
+    const texts = [notes, ...tags];
+    const own = wordsIn(texts, words);
     countInImage.set(id, own.length);
+    const countsA = () => words.length === 1 || LABEL_A.test(texts.join('\n'));
     return (
-      // Most notes hold the article "a", which is not the A of "Panel A".
-      own.some(({text}) => text !== 'A' || words.length === 1) &&
+      own.some(({text}) => text !== 'A' || countsA()) &&
       (lacking[projectId] ?? words).every(word => own.includes(word))
     );
   });
