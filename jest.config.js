@@ -35,6 +35,9 @@ const common = {
 
 module.exports = {
   testTimeout: 60_000,
+  // V8 is slow to free finished test files, so a worker would grow past 1 GB. A busy
+  // system takes longer to release that than the half second that Jest waits at the end.
+  workerIdleMemoryLimit: '300MB',
   projects: [
     {
       ...common,
