@@ -1,8 +1,8 @@
 import type {FC} from 'react';
 import {useBackGuard, useNavigator} from '../helpers/navigation';
-import {useConfirm} from './Confirm';
 import {strings} from './strings';
 import {BarText, TopBar} from './TopBar';
+import {useConfirm} from './useConfirm';
 
 interface SaveBarProps {
   title: string;

@@ -3,8 +3,8 @@ import type {ThermalImage} from '../core/model/image';
 import {useStoreDispatch} from '../store/hooks';
 import {announce} from '../store/notice';
 import {records} from '../store/records';
-import {useConfirm} from './Confirm';
 import {strings} from './strings';
+import {useConfirm} from './useConfirm';
 
 /** Gives a function that asks and then deletes the image, and the dialog to render. */
 export const useImageDeletion = (

@@ -17,8 +17,8 @@ export interface Screens {
   ProjectEditor: {projectId?: string};
   ProjectDetail: {projectId: string};
   LiveCamera: {projectId: string};
-  ImageDetail: {projectId: string; imageId: string};
-  Adjust: {projectId: string; imageId: string};
+  ImageDetail: {imageId: string};
+  Adjust: {imageId: string};
   /** Without an id, it is for every project. */
   Rescue: {projectId?: string};
   Export: {projectId: string};

@@ -9,19 +9,17 @@ import {messageOf} from '../../core/errors';
 import {useBackGuard, useNavigator} from '../../helpers/navigation';
 import {CHROME, GUTTER} from '../../helpers/theme';
 import {ChromeText} from '../ChromeText';
-import type {Question} from '../Confirm';
-import {ConfirmDiscard} from '../Confirm';
 import {Page} from '../Page';
 import {strings} from '../strings';
 import type {TopBarProps} from '../TopBar';
 import {TopBar} from '../TopBar';
+import type {Ask} from '../useConfirm';
+import {useConfirm} from '../useConfirm';
 import type {Write} from './useWriteBehind';
 import {useWriteBehind} from './useWriteBehind';
 
-type Proceed = (action: () => void, question?: Question) => void;
-
 /** Runs an action once all that was typed is stored, or asks first if it cannot be. */
-export const OnceStored = createContext<Proceed>(noop);
+export const OnceStored = createContext<Ask>(noop);
 
 interface AutosavePageProps<Values> {
   stored: Values;
@@ -60,25 +58,11 @@ export const AutosavePage = <Values extends FormikValues>({
   };
   const [refusal] = Object.values(form.errors) as string[];
 
-  const [dialog, setDialog] = useState<ReactNode>();
-  const proceed = useCallback<Proceed>(
-    async (action, question) => {
-      const close = () => setDialog(null);
-      const confirm = () => {
-        close();
-        action();
-      };
-      return (await flush())
-        ? action()
-        : setDialog(
-            <ConfirmDiscard
-              {...question}
-              onConfirm={confirm}
-              onCancel={close}
-            />,
-          );
-    },
-    [flush],
+  const [ask, dialog] = useConfirm();
+  const proceed = useCallback<Ask>(
+    async (action, question) =>
+      (await flush()) ? action() : ask(action, question),
+    [flush, ask],
   );
   const leave = () => proceed(back);
   useBackGuard(!isStored, leave);

@@ -1,11 +1,11 @@
 import {useEffect, useState} from 'react';
 import type {FC} from 'react';
 import {Action} from '../../components/Action';
-import {Confirm} from '../../components/Confirm';
 import {Message} from '../../components/Message';
 import {Page} from '../../components/Page';
 import {Spinner} from '../../components/Spinner';
 import {TopBar} from '../../components/TopBar';
+import {useConfirm} from '../../components/useConfirm';
 import {messageOf} from '../../core/errors';
 import type {OpenedImage} from '../../core/workspace/adjust';
 import {openImage} from '../../core/workspace/adjust';
@@ -22,10 +22,9 @@ type Opening = {opened: OpenedImage} | {refusal: string};
 const Refusal: FC<{imageId: string; reason: string}> = ({imageId, reason}) => {
   const {back} = useNavigator();
   const [restore] = records.useRestoreCapturedMutation();
-  const [isAsking, setIsAsking] = useState(false);
+  const [ask, dialog] = useConfirm();
   const image = records.useImageQuery(imageId).data;
   const goBackToCaptured = async () => {
-    setIsAsking(false);
     if (!(await restore(imageId)).error) {
       await back();
     }
@@ -36,17 +35,12 @@ const Refusal: FC<{imageId: string; reason: string}> = ({imageId, reason}) => {
       title={strings.refused}
       detail={reason}>
       {image?.adjustedAt && (
-        <Action label={strings.restore} onPress={() => setIsAsking(true)} />
-      )}
-      {isAsking && (
-        <Confirm
-          title={strings.dropTitle}
-          message={strings.dropMessage}
-          confirmLabel={strings.drop}
-          onConfirm={goBackToCaptured}
-          onCancel={() => setIsAsking(false)}
+        <Action
+          label={strings.restore}
+          onPress={() => ask(goBackToCaptured, strings.drop)}
         />
       )}
+      {dialog}
     </Message>
   );
 };

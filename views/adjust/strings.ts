@@ -5,10 +5,12 @@ export const strings = {
   capturedValues: 'Use the values at capture',
   refused: 'No adjustment is possible',
   restore: 'Go back to how it was captured',
-  dropTitle: 'Drop this adjustment?',
-  dropMessage:
-    'The image cannot be measured again, so its adjusted readings and picture would be gone for good.',
-  drop: 'Drop',
+  drop: {
+    title: 'Drop this adjustment?',
+    message:
+      'The image cannot be measured again, so its adjusted readings and picture would be gone for good.',
+    confirmLabel: 'Drop',
+  },
   photoLost: 'The photo is lost, so a change is saved in Thermal.',
   saving: 'Saving…',
   saved: 'Adjustment saved',

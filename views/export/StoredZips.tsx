@@ -1,8 +1,8 @@
 import type {FC} from 'react';
 import {StyleSheet} from 'react-native';
 import {IconButton} from 'react-native-paper';
-import {useConfirm} from '../../components/Confirm';
 import {Group} from '../../components/Group';
+import {useConfirm} from '../../components/useConfirm';
 import {ZipRow} from '../../components/zips/ZipRow';
 import {countOf} from '../../core/model/countOf';
 import type {ExportRecord} from '../../core/model/exportRecord';

@@ -53,9 +53,7 @@ export const ImageDetail: FC<Screens['ImageDetail']> = ({imageId}) => {
           key={image.mode}
           image={image}
           unit={unit}
-          onAdjust={() =>
-            open('Adjust', {projectId: image.projectId, imageId: image.id})
-          }
+          onAdjust={() => open('Adjust', {imageId: image.id})}
         />
         {Object.values(image.approximate).includes(true) && (
           <Group>

@@ -25,7 +25,7 @@ export const LastImage: FC<{project: ProjectSummary}> = ({project}) => {
   const lastId = records.useImagesQuery(project.id).data?.images.at(-1)?.id;
   const [isAwaited, setIsAwaited] = useState(false);
   const show = (imageId?: string | null) =>
-    imageId && open('ImageDetail', {projectId: project.id, imageId});
+    imageId && open('ImageDetail', {imageId});
 
   const showSaved = useEffectEvent(() => show(savedId));
   useEffect(() => {

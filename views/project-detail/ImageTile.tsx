@@ -59,9 +59,7 @@ export const ImageTile: FC<ImageTileProps> = ({image, left}) => {
         ...adjusted,
         ...image.tags,
       ].join(', ')}
-      onPress={() =>
-        open('ImageDetail', {projectId: image.projectId, imageId: image.id})
-      }
+      onPress={() => open('ImageDetail', {imageId: image.id})}
       style={({pressed}) => [
         styles.tile,
         left ? styles.left : styles.right,

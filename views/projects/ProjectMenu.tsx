@@ -2,7 +2,7 @@ import {MenuView} from '@react-native-menu/menu';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Icon} from 'react-native-paper';
-import {useConfirm} from '../../components/Confirm';
+import {useConfirm} from '../../components/useConfirm';
 import type {ProjectSummary} from '../../core/model/project';
 import {TOUCH, useRoles} from '../../helpers/theme';
 import {useStoreDispatch} from '../../store/hooks';

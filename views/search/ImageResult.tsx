@@ -15,14 +15,14 @@ interface ImageResultProps {
 
 export const ImageResult: FC<ImageResultProps> = ({image, words}) => {
   const {open} = useNavigator();
-  const {id, projectId, number, notes, tags} = image;
+  const {id, number, notes, tags} = image;
   return (
     <Row
       uncut
       title={strings.imageTitle(number)}
       lines={[excerpt(notes, words), excerpt(tags.join(', '), words)]}
       leading={<Thumbnail path={shownPath(image)} side={56} />}
-      onPress={() => open('ImageDetail', {projectId, imageId: id})}
+      onPress={() => open('ImageDetail', {imageId: id})}
     />
   );
 };

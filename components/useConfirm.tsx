@@ -12,7 +12,7 @@ import {useRoles} from '../helpers/theme';
 import {Action} from './Action';
 import {strings} from './strings';
 
-export interface Question {
+interface Question {
   title: string;
   message: string;
   confirmLabel?: string;
@@ -24,8 +24,7 @@ interface Answers {
   onCancel: () => void;
 }
 
-/** Asks before something is lost. It shows for as long as it is mounted. */
-export const Confirm: FC<Question & Answers> = ({
+const Confirm: FC<Question & Answers> = ({
   title,
   message,
   confirmLabel = strings.delete,
@@ -60,14 +59,10 @@ export const Confirm: FC<Question & Answers> = ({
   );
 };
 
-export const ConfirmDiscard: FC<Partial<Question> & Answers> = props => (
-  <Confirm {...strings.discard} {...props} />
-);
-
 /** Runs the action only if the user confirms. */
 export type Ask = (action: () => unknown, question?: Question) => void;
 
-/** The caller renders the dialog. Without a question, it asks about unsaved changes. */
+/** Asks before something is lost: unsaved changes, unless given another question. The caller renders the dialog. */
 export const useConfirm = (): [Ask, ReactNode] => {
   const [dialog, setDialog] = useState<ReactNode>();
   const ask = useCallback<Ask>((action, question = strings.discard) => {
