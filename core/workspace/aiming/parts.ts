@@ -23,6 +23,9 @@ const CLEARANCE = 10;
 const TAP_REACH = 20;
 /** Markers lie on each other within this share of the picture's mean side. */
 const STACKED = 0.03;
+/** A slope is followed in strides shorter than the clearance, for about a finger. */
+const STRIDE = 0.025;
+const LONGEST_SLOPE = 0.15;
 
 /** Of the pixels in a tile this wide, only the hottest can be a summit. */
 const TILE_CENTRES = range(CLEARANCE / 2 - TAP_REACH, TAP_REACH, CLEARANCE);
@@ -78,28 +81,25 @@ export const foundBy = (
   place = placeOn(grid, probe),
 ): Found => ({...place, reads: kindOfProbe(probe)});
 
-/**
- * True where two markers lie on each other, and where two Hottest boxes have
- * found pixels with nothing cooler between them: one is on the other's slope.
- */
-export const isSamePart = (grid: Grid, from: Found, to: Found): boolean => {
-  const [across, down] = [to.x - from.x, to.y - from.y];
-  const pixels = Math.hypot(across * grid.width, down * grid.height);
-  if (pixels <= (STACKED * (grid.width + grid.height)) / 2) {
-    return true;
+/** Whether the way uphill from a Hottest marker leads ever nearer to `to`, and onto it. */
+const leadsTo = (
+  grid: Grid,
+  from: Found,
+  to: Point,
+  before = LONGEST_SLOPE,
+): boolean => {
+  const side = (grid.width + grid.height) / 2;
+  const apart = distance({size: grid}, from, to) / side;
+  if (apart <= STACKED || apart >= before || !isExtreme(from.reads)) {
+    return apart <= STACKED;
   }
-  if (!isExtreme(from.reads) || from.reads !== to.reads) {
-    return false;
-  }
-  const heightAt = (step: number) =>
-    (from.reads === 'hottest' ? 1 : -1) *
-    celsiusAt(grid, {
-      x: from.x + (across * step) / pixels,
-      y: from.y + (down * step) / pixels,
-    });
-  const lowerEnd = Math.min(heightAt(0), heightAt(pixels));
-  return range(1, pixels).every(step => heightAt(step) >= lowerEnd);
+  const nearby = measureArea(grid, square({size: grid}, from, STRIDE * side));
+  return leadsTo(grid, {...from, ...nearby[from.reads]}, to, apart);
 };
+
+/** True where two markers lie on each other, or one is on the other's slope. */
+export const isSamePart = (grid: Grid, a: Found, b: Found): boolean =>
+  leadsTo(grid, a, b) || leadsTo(grid, b, a);
 
 /** With `places`, no box is measured again, so a live screen can ask at every frame. */
 export const bothReadSamePart = (

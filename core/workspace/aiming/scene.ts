@@ -17,11 +17,13 @@ export interface Summit extends Point {
   reads: Extreme;
 }
 
-export const distance = ({size}: Scene, a: Point, b: Point): number =>
+type Sized = Pick<Scene, 'size'>;
+
+export const distance = ({size}: Sized, a: Point, b: Point): number =>
   Math.hypot((a.x - b.x) * size.width, (a.y - b.y) * size.height);
 
 /** What lies on the picture of a square that reaches so far each way. */
-export const square = ({size}: Scene, {x, y}: Point, reach: number): Area => ({
+export const square = ({size}: Sized, {x, y}: Point, reach: number): Area => ({
   left: Math.max(x - reach / size.width, 0),
   top: Math.max(y - reach / size.height, 0),
   right: Math.min(x + reach / size.width, 1),

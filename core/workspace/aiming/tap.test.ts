@@ -121,6 +121,35 @@ describeNeeding(['../shared'], 'unsteady taps on real files', () => {
     expect(rate).toBeGreaterThanOrEqual(0.85);
   });
 
+  test.each([244, 284, 336])(
+    'keep REF off the whole of the hot wire, on a picture %d dp wide',
+    width => {
+      const fault = part('the hot wire');
+      const user = aimAt(realFrame(fault.file), {width});
+      user.tap(user.pixel(fault));
+      user.press('REF');
+      const rate = hitRate(
+        user,
+        miss => user.tap(user.pixel({x: 58, y: 63}), miss),
+        ({referenceC}) => referenceC > 65,
+      );
+      expect(rate).toBe(0);
+    },
+  );
+
+  test('put REF on the wall that a hot part warms', () => {
+    const user = aimAt(realFrame('one-hot-mug'));
+    const {viewfinder} = user;
+    user.tap(viewfinder.analysis.places.max);
+    user.press('REF');
+    const rate = hitRate(
+      user,
+      miss => user.tap({x: 0.15, y: 0.88}, miss),
+      () => viewfinder.analysis.places.reference.x < 0.3,
+    );
+    expect(rate).toBe(1);
+  });
+
   test.each(names)(
     'give SPOT △ or ▽ of %s from within 2 mm, also with REF selected',
     name => {
