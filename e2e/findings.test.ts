@@ -160,4 +160,64 @@ describeNeeding(NEEDS, 'a finger on a small phone', () => {
     await user.tap(/^Low/);
     await user.see('Fixed scale');
   });
+
+  /** With both wires aimed at. `fingers` reports every finger that is down. */
+  const startComparing = async () => {
+    const {user, page, context} = await start({
+      viewport: {width: 320, height: 568},
+    });
+    await user.createProject({'Project name': 'Panel A'});
+    await user.tap('Capture');
+    await user.touch(await user.beside('max', 0, 0));
+    await user.tap('REF');
+    await user.touch(await onPart(user, labelled('the wire below it')));
+    await user.read('ΔT 29.2 °C');
+    const session = await context.newCDPSession(page);
+    const fingers = (type, ...places) =>
+      session.send('Input.dispatchTouchEvent', {
+        type,
+        touchPoints: places.map(([x, y], id) => ({x, y, id})),
+      });
+    return {user, fingers};
+  };
+  const exportedImages = async user => {
+    await user.tap('Back');
+    return (await user.exportZip()).manifest.images;
+  };
+
+  test('aims nothing once a second finger joins it', async () => {
+    const {user, fingers} = await startComparing();
+    const [x, y] = await user.onPicture(0.6, 0.3);
+    for (const dragged of [0, 20]) {
+      await fingers('touchStart', [x, y]);
+      await fingers('touchMove', [x, y - dragged / 2]);
+      await fingers('touchMove', [x, y - dragged]);
+      await fingers('touchStart', [x, y - dragged], [x + 30, y]);
+      for (const by of [3, 6, 9, 12]) {
+        await fingers('touchMove', [x - by, y - dragged], [x + 30 + by, y]);
+      }
+      await fingers('touchEnd');
+    }
+    await user.shoot(1);
+    await user.touch(await onPart(user, labelled('the wire above it')));
+    await user.read('SPOT 60.4 °C');
+    expect(await exportedImages(user)).toMatchObject([
+      {spotC: expect.closeTo(87.75, 1), referenceC: expect.closeTo(58.59, 1)},
+    ]);
+  });
+
+  test('does not bring REF back by a drag that outlasts the save', async () => {
+    const {user, fingers} = await startComparing();
+    const [x, y] = await user.onPicture(0.4, 0.8);
+    await fingers('touchStart', [x, y]);
+    await fingers('touchMove', [x + 10, y]);
+    await user.shoot(1);
+    await fingers('touchMove', [x + 30, y]);
+    await fingers('touchEnd');
+    await user.shoot(2);
+    expect((await exportedImages(user))[1]).toMatchObject({
+      spotC: expect.closeTo(87.75, 1),
+      referenceC: null,
+    });
+  });
 });

@@ -1,10 +1,11 @@
+import isEqual from 'lodash-es/isEqual';
 import {createContext, useMemo, useRef, useState} from 'react';
 import type {FC, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import type {Point, Size} from '../../../core/thermal/grid';
 import {OVERHANG} from '../../../core/thermal/markers';
-import type {Aim} from '../../../core/thermal/points';
+import type {Aim, Points} from '../../../core/thermal/points';
 import type {Stroke} from '../../../core/workspace/aiming/drag';
 import {drag, drop} from '../../../core/workspace/aiming/drag';
 import type {Scene} from '../../../core/workspace/aiming/scene';
@@ -29,15 +30,14 @@ export const PointGestures: FC<{size: Size; children: ReactNode}> = ({
   const viewfinder = useViewfinder();
   const dispatch = useStoreDispatch();
   const start = useRef<Omit<Stroke, 'to'>>(null);
+  const dragged = useRef<Points>(null);
+  // The library would take a pinch for a tap between the fingers.
+  const fingers = useRef(1);
 
   const gesture = useMemo(() => {
     const placeOf = ({x, y}: Point): Point => ({
       x: (x - OVERHANG) / size.width,
       y: (y - OVERHANG) / size.height,
-    });
-    const strokeTo = (touch: Point): Stroke => ({
-      ...start.current!,
-      to: placeOf(touch),
     });
     const follow = (rule: (scene: Scene) => Aim | null) => {
       const scene = viewfinder.sceneAt(size);
@@ -48,26 +48,35 @@ export const PointGestures: FC<{size: Size; children: ReactNode}> = ({
         dispatch(announce(strings.partTaken));
       }
     };
+    // A save or a key that changes the points ends a drag, which would undo it.
+    const carry = (rule: typeof drag, touch: Point) => {
+      if (isEqual(viewfinder.choices.points, dragged.current)) {
+        follow(scene => rule(scene, {...start.current!, to: placeOf(touch)}));
+        dragged.current = viewfinder.choices.points;
+      }
+    };
     return Gesture.Race(
       Gesture.Pan()
         .withTestId('drag')
         .runOnJS(true)
         .maxPointers(1)
         .minDistance(SHAKE)
+        .onTouchesDown(
+          ({numberOfTouches}) => (fingers.current = numberOfTouches),
+        )
         .onBegin(touch => {
           const {points, selected, lastReference} = viewfinder.choices;
+          dragged.current = points;
           start.current = {
             aim: {points, selected, lastReference},
             from: placeOf(touch),
           };
         })
         .onStart(() => setIsDragging(true))
-        .onUpdate(touch => follow(scene => drag(scene, strokeTo(touch))))
+        .onUpdate(touch => carry(drag, touch))
         // A drag that the system takes over, as for its back swipe, moves nothing.
         .onEnd((touch, isLifted) =>
-          follow(scene =>
-            isLifted ? drop(scene, strokeTo(touch)) : start.current!.aim,
-          ),
+          carry(isLifted ? drop : () => start.current!.aim, touch),
         )
         .onFinalize(() => setIsDragging(false)),
       Gesture.Tap()
@@ -78,6 +87,7 @@ export const PointGestures: FC<{size: Size; children: ReactNode}> = ({
         .onEnd(
           (touch, isLifted) =>
             isLifted &&
+            fingers.current < 2 &&
             follow(scene => tap(viewfinder.choices, scene, placeOf(touch))),
         ),
     );
