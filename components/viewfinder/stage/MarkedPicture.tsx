@@ -1,5 +1,4 @@
 import omit from 'lodash-es/omit';
-import {useContext} from 'react';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {areaAt, gap} from '../../../core/thermal/area';
@@ -17,7 +16,6 @@ import {Markers} from '../../thermal/Markers';
 import {useChoice, useViewed} from '../context';
 import {strings} from '../strings';
 import {Drawing} from './Drawing';
-import {IsDragging} from './PointGestures';
 
 const LOUPE_SIDE = 104;
 const LOUPE_ZOOM = 3;
@@ -44,22 +42,23 @@ const outside = ({window}: Loupe, size: Size, marks: Marks): Marks => {
 };
 
 /** The picture with its markers, and while one pixel is dragged, what lies under it. */
-export const MarkedPicture: FC<{size: Size}> = ({size}) => {
+export const MarkedPicture: FC<{size: Size; isDragging: boolean}> = ({
+  size,
+  isDragging,
+}) => {
   const points = useChoice('points');
   const selected = useChoice('selected');
   const probe = points[selected]!;
   const places = useViewed(({analysis}) => analysis?.places) ?? {};
+  const marks = {places, points};
   const readings = useViewed(viewfinder => viewfinder.readings);
   const unit = useStoreSelector(selectUnit);
-  const loupe =
-    useContext(IsDragging) && !isBox(probe) ? loupeFor(probe, size) : undefined;
+  const loupe = isDragging && !isBox(probe) ? loupeFor(probe, size) : undefined;
   return (
     <>
       <Drawing size={size} loupe={loupe} />
       <Markers
-        marks={
-          loupe ? outside(loupe, size, {places, points}) : {places, points}
-        }
+        marks={loupe ? outside(loupe, size, marks) : marks}
         readings={loupe ? null : readings}
         unit={unit}
         size={size}

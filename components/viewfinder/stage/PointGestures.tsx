@@ -1,6 +1,6 @@
 import isEqual from 'lodash-es/isEqual';
-import {createContext, useMemo, useRef, useState} from 'react';
-import type {FC, ReactNode} from 'react';
+import {useMemo, useRef, useState} from 'react';
+import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import type {Point, Size} from '../../../core/thermal/grid';
@@ -15,17 +15,12 @@ import {useStoreDispatch} from '../../../store/hooks';
 import {announce} from '../../../store/notice';
 import {useViewfinder} from '../context';
 import {strings} from '../strings';
+import {MarkedPicture} from './MarkedPicture';
 
 const LONGEST_TAP_MS = 10_000;
 
-/** Whether a finger is dragging. It is the gesture's own state, so it ends with it. */
-export const IsDragging = createContext(false);
-
 /** Takes touches on the picture, and just beside it, where a marker overhangs its edge. */
-export const PointGestures: FC<{size: Size; children: ReactNode}> = ({
-  size,
-  children,
-}) => {
+export const PointGestures: FC<{size: Size}> = ({size}) => {
   const [isDragging, setIsDragging] = useState(false);
   const viewfinder = useViewfinder();
   const dispatch = useStoreDispatch();
@@ -97,7 +92,7 @@ export const PointGestures: FC<{size: Size; children: ReactNode}> = ({
     <GestureDetector gesture={gesture}>
       <View collapsable={false} style={styles.reach}>
         <View aria-label={strings.picture} style={size}>
-          <IsDragging value={isDragging}>{children}</IsDragging>
+          <MarkedPicture size={size} isDragging={isDragging} />
         </View>
       </View>
     </GestureDetector>

@@ -10,7 +10,6 @@ import {Action} from '../../Action';
 import {Readouts} from '../../thermal/Readouts';
 import {useViewed, useViewfinder} from '../context';
 import {strings} from '../strings';
-import {MarkedPicture} from './MarkedPicture';
 import {PointGestures} from './PointGestures';
 import {ScaleControl} from './ScaleControl';
 import {Veil} from './Veil';
@@ -74,9 +73,7 @@ export const Stage: FC<StageProps> = ({
             <ErrorBoundary
               fallback={null}
               onError={() => viewfinder.setPictureLost(true)}>
-              <PointGestures size={size}>
-                <MarkedPicture size={size} />
-              </PointGestures>
+              <PointGestures size={size} />
             </ErrorBoundary>
           )}
           {isLost ? <Lost /> : children}
