@@ -1,9 +1,15 @@
-import {useMemo} from 'react';
+import clamp from 'lodash-es/clamp';
+import {useMemo, useRef} from 'react';
 import type {FC} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import {TouchableRipple} from 'react-native-paper';
-import {scaleQuantities} from '../../../core/thermal/fixedScale';
+import type {ScaleGrip} from '../../../core/thermal/fixedScale';
+import {
+  dragScale,
+  fixAt,
+  scaleQuantities,
+} from '../../../core/thermal/fixedScale';
 import type {TemperatureRange} from '../../../core/thermal/range';
 import {endsOf} from '../../../core/thermal/stops';
 import {formatDegrees, unitSign} from '../../../core/thermal/units';
@@ -11,11 +17,12 @@ import {CHROME, RADIUS, SHAKE, TOUCH} from '../../../helpers/theme';
 import {useStoreSelector} from '../../../store/hooks';
 import {selectUnit} from '../../../store/settings';
 import {ChromeText} from '../../ChromeText';
-import {ScaleBar, ScaleColumn} from '../../thermal/ScaleBar';
+import {BAR_WIDTH, ScaleBar, ScaleColumn} from '../../thermal/ScaleBar';
 import {useChoice, useShownMode, useViewed, useViewfinder} from '../context';
 import {strings} from '../strings';
-import {ScaleDrag} from './scaleDrag';
-import {ScaleGrips} from './ScaleGrips';
+
+/** From the top of the bar, a third each. */
+const GRIPS: ScaleGrip[] = ['highC', 'level', 'lowC'];
 
 interface ScaleProps {
   onEdit: () => void;
@@ -69,15 +76,25 @@ const AutoScale: FC = () => (
 const FixedScale: FC<ScaleProps> = ({onEdit}) => {
   const viewfinder = useViewfinder();
   const unit = useStoreSelector(selectUnit);
-  const [drag, gesture] = useMemo(() => {
-    const created = new ScaleDrag(viewfinder, unit);
-    const pan = Gesture.Pan()
+  const bar = useRef({y: 0, height: 1});
+  const start = useRef({y: 0, scale: viewfinder.choices.scale});
+  const gesture = useMemo(() => {
+    const {range} = viewfinder;
+    return Gesture.Pan()
       .withTestId('scale')
       .runOnJS(true)
       .minDistance(SHAKE)
-      .onBegin(({y}) => created.begin(y))
-      .onUpdate(({y}) => created.move(y));
-    return [created, pan];
+      .onBegin(({y}) => (start.current = {y, scale: viewfinder.choices.scale}))
+      .onUpdate(({y}) => {
+        const {y: top, height} = bar.current;
+        const {y: from, scale} = start.current;
+        const third = Math.floor(((from - top) / height) * GRIPS.length);
+        const grip = GRIPS[clamp(third, 0, GRIPS.length - 1)];
+        if (scale.mode === 'fix') {
+          const wanted = dragScale(scale, grip, (from - y) / height, range);
+          viewfinder.choose({scale: fixAt(wanted, range, unit)});
+        }
+      });
   }, [viewfinder, unit]);
 
   return (
@@ -87,9 +104,13 @@ const FixedScale: FC<ScaleProps> = ({onEdit}) => {
         <View
           testID="scale"
           style={styles.bar}
-          onLayout={({nativeEvent}) => (drag.bar = nativeEvent.layout)}>
+          onLayout={({nativeEvent}) => (bar.current = nativeEvent.layout)}>
           <ViewedBar />
-          <ScaleGrips />
+          <View style={styles.grips}>
+            {GRIPS.map(name => (
+              <View key={name} style={styles.grip} />
+            ))}
+          </View>
         </View>
         <ScaleEnd end="lowC" onEdit={onEdit} />
       </View>
@@ -112,6 +133,16 @@ export const ScaleControl: FC<ScaleProps> = ({onEdit}) => {
 const styles = StyleSheet.create({
   scale: {flex: 1, gap: 4},
   bar: {flex: 1, pointerEvents: 'none'},
+  grips: {position: 'absolute', inset: 0, justifyContent: 'space-between'},
+  grip: {
+    width: BAR_WIDTH + 6,
+    height: 10,
+    marginLeft: -3,
+    borderRadius: 2,
+    borderWidth: 2,
+    borderColor: CHROME.ground,
+    backgroundColor: CHROME.text,
+  },
   // Half of each end's button lies on the bar, which needs the height on a small phone.
   highC: {height: TOUCH, marginBottom: -TOUCH / 2},
   lowC: {height: TOUCH, marginTop: -TOUCH / 2, justifyContent: 'flex-end'},
