@@ -68,9 +68,16 @@ test('a radiometry that the files cannot give is refused at its field, and the r
   await tap('Adjust');
   await layOutStage();
   await tap(/^Radiometry/);
+  await type('Distance (m)', '3');
   await type('Emissivity', '0.95');
   await tap('Done');
-  expect(screen.getByText(/file cannot give them/)).toBeOnTheScreen();
+  expect(
+    screen
+      .getAllByText(
+        /^Emissivity$|file cannot give them|^Reflected temperature \(/,
+      )
+      .slice(-3)[1],
+  ).toHaveTextContent(/file cannot give them/);
   expect(screen.getByLabelText(/^MAX ?≈?\d/)).toBeOnTheScreen();
 
   await tap('Use the values at capture');

@@ -1,5 +1,4 @@
 import {FormikProvider} from 'formik';
-import findLast from 'lodash-es/findLast';
 import type {FC} from 'react';
 import {settleEntries} from '../../../core/thermal/quantity';
 import type {Radiometry} from '../../../core/thermal/radiometry';
@@ -31,11 +30,13 @@ export const RadiometrySheet: FC<RadiometrySheetProps> = ({base, onClose}) => {
   const schema = radiometrySchema(unit).test((entries, {path, createError}) => {
     const typed = read(entries, radiometry);
     const message = base.refusalOf?.(typed);
-    const field = findLast(
-      RADIOMETRY_KEYS,
-      key => typed[key] !== base.radiometry[key],
-    );
-    return !message || createError({path: `${path}.${field}`, message});
+    if (!message) {
+      return true;
+    }
+    const isToBlame = (key: keyof Radiometry) =>
+      !base.refusalOf!({...typed, [key]: base.radiometry[key]});
+    const field = RADIOMETRY_KEYS.find(isToBlame) ?? 'emissivity';
+    return createError({path: `${path}.${field}`, message});
   });
   const {form, ...actions} = useSheetForm(radiometry, schema, {
     // A refused value falls back to what the sheet opened with, or typing 298
