@@ -9,7 +9,8 @@ import {CHROME, CHROME_TEXT_SCALE, FONTS, TOUCH} from '../../helpers/theme';
 import {Results} from './Results';
 import {strings} from './strings';
 
-const PAUSE_MS = 200;
+/** Spares a search for each letter of a burst, such as a held delete key. */
+const PAUSE_MS = 80;
 
 export const Search: FC = () => {
   const [query, setQuery] = useState('');
