@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {StyleSheet} from 'react-native';
 import {Cover} from '../../components/Cover';
 import {storageFull} from '../../core/errors';
 import {createLocationSource} from '../../core/model/location';
@@ -218,4 +219,14 @@ test('the second half of a double tap does not reach the shutter, however fast t
   expect(covers()).toBeGreaterThan(0);
   await pass(400);
   expect(covers()).toBe(0);
+});
+
+test('no text that shrinks to fit has a line height, with which iOS shrinks it for no reason', async () => {
+  await startLive();
+  const styles = screen
+    .getAllByText(/./)
+    .filter(({props}) => props.adjustsFontSizeToFit)
+    .map(({props}) => StyleSheet.flatten(props.style));
+  expect(styles.length).toBeGreaterThan(4);
+  expect(styles.filter(({lineHeight}) => lineHeight)).toEqual([]);
 });
