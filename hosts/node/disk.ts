@@ -2,6 +2,7 @@ import {mkdtempSync, rmSync} from 'node:fs';
 import {mkdir, open} from 'node:fs/promises';
 import {constants, tmpdir} from 'node:os';
 import path from 'node:path';
+import attempt from 'lodash-es/attempt';
 import {storageFull} from '../../core/errors';
 
 /** A full disk, a used-up quota, and a limit on the size of files. */
@@ -48,9 +49,12 @@ export const makeFolder = async (folder: string): Promise<void> => {
 /** A new folder, which is removed when the process ends. */
 export const temporaryFolder = (prefix: string): string => {
   const folder = mkdtempSync(path.join(tmpdir(), prefix));
-  process.on('exit', () =>
-    rmSync(folder, {recursive: true, force: true, maxRetries: 3}),
-  );
+  const remove = () => rmSync(folder, {recursive: true, force: true});
+  // A write that is still under way can add a file during the first try.
+  process.on('exit', () => {
+    attempt(remove);
+    remove();
+  });
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP'] as const) {
     process.on(signal, () => process.exit(128 + constants.signals[signal]));
   }
