@@ -32,10 +32,8 @@ describeNeeding(['../shared'], 'real files', () => {
       '--reference',
       '0.1:0.8',
     ];
-    const [fresh] = await Promise.all([
-      replay(folder, '--out', 'fresh', ...choices, ...files),
-      replay(folder, ...KEPT, '--emissivity', '0.65', ...choices, ...files),
-    ]);
+    const fresh = await replay(folder, '--out', 'fresh', ...choices, ...files);
+    await replay(folder, ...KEPT, '--emissivity', '0.65', ...choices, ...files);
     await replay(folder, ...KEPT, '--adjust', '1', '--emissivity', '0.95');
     const adjusted = await replay(
       folder,

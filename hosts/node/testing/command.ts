@@ -58,10 +58,13 @@ export const replay = async (folder, ...args) => {
     outDir: options.outDir,
     onShared: file => shared.push(file),
   });
-  await runReplay(host, options, {
-    saved: line => saved.push(line),
-    problem: line => errors.push(line),
-  }).catch(({message}) => errors.push(message));
+  const spies = [
+    jest.spyOn(console, 'log').mockImplementation(line => saved.push(line)),
+    jest.spyOn(console, 'error').mockImplementation(line => errors.push(line)),
+  ];
+  await runReplay(host, options).catch(({message}) => errors.push(message));
+  spies.forEach(spy => spy.mockRestore());
+  process.exitCode = undefined;
   return {saved, errors, zip: shared.at(-1)};
 };
 
