@@ -36,7 +36,7 @@ const common = {
 module.exports = {
   testTimeout: 60_000,
   // V8 is slow to free finished test files, so a worker would grow past 1 GB. A busy
-  // system takes longer to release that than the half second that Jest waits at the end.
+  // system can take longer to release that than the half second that Jest waits.
   workerIdleMemoryLimit: '300MB',
   projects: [
     {
