@@ -44,13 +44,13 @@ const resample = (counts: Counts, {width, height}: Size): Counts => {
 
 /**
  * The orientation in which an SDK's file is most like the kept grid, if one
- * clearly is, and the file's count for each pixel of that grid.
+ * clearly is. `countsOnGrid` works out the file's count for each pixel of that grid.
  */
 export const orientFile = (
   image: ThermalImage,
   file: Uint8Array,
   kept: Grid,
-): (FileOrientation & {counts: Counts}) | undefined => {
+): (FileOrientation & {countsOnGrid(): Counts}) | undefined => {
   const data = unlessRefused(() => readThermalData(file));
   if (!data) {
     return undefined;
@@ -75,7 +75,6 @@ export const orientFile = (
     ),
     gapOf,
   );
-  return gapOf(best) < gapOf(next) / 2
-    ? {...best, counts: resample(orientCounts(data.counts, best), kept)}
-    : undefined;
+  const countsOnGrid = () => resample(orientCounts(data.counts, best), kept);
+  return gapOf(best) < gapOf(next) / 2 ? {...best, countsOnGrid} : undefined;
 };

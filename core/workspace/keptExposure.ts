@@ -49,7 +49,9 @@ export const keptExposure = (
   const before = equationsFor(calibration, captured);
   const ends = gridEndsOf(kept, calibration);
   // Decoding is slow, and only cut-off pixels need it.
-  const fileCounts = once(() => file && orientFile(image, file, kept)?.counts);
+  const fileCounts = once(
+    () => file && orientFile(image, file, kept)?.countsOnGrid(),
+  );
 
   const refusalOf = (radiometry: Radiometry) => {
     const after = equationsFor(calibration, radiometry);
@@ -75,12 +77,13 @@ export const keptExposure = (
       {celsiusOf: code => shift(toCelsius(code))},
     );
     const uncovered = ends.filter(end => mayUncover(end, before, after));
+    const inFile = once(() => convertCounts(fileCounts()!, after));
     const [lowC, highC] = ends.map(end => {
       if (!uncovered.includes(end)) {
         return toCelsius(end.noFigure);
       }
       const inner = toCode(shift(toCelsius(end.inner)));
-      fillCutOff(codes, kept, convertCounts(fileCounts()!, after), end, inner);
+      fillCutOff(codes, kept, inFile(), end, inner);
       return toCelsius(inner);
     });
     const exact = doubts.exactRange;
