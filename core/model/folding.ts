@@ -1,5 +1,6 @@
 import deburr from 'lodash-es/deburr';
 import memoize from 'lodash-es/memoize';
+import {withPlainDigits} from '../thermal/units';
 import {INVISIBLE} from './oneLine';
 
 /**
@@ -18,7 +19,6 @@ const BEYOND_ASCII = /[\u0080-\uffff]/;
 const APOSTROPHES = /[‘’‚‛ʻʼ´′]/g;
 const QUOTES = /[“”„‟″]/g;
 const DASHES = /[\u2010-\u2015\u2212]/g;
-const ARABIC_DIGITS = /[٠-٩۰-۹]/g;
 /** Latin and Greek only. Elsewhere a mark makes another letter: й is not и, nor ガ カ. */
 const ACCENTED =
   /[À-ɏ\u0370-\u03ff\u1e00-\u1fff][\u0300-\u036f]*|[A-Z][\u0300-\u036f]+/g;
@@ -31,10 +31,9 @@ const withoutAccents = memoize((letter: string): string =>
 export const foldForSearch = (text: string): string =>
   BEYOND_ASCII.test(text)
     ? foldCase(
-        text
+        withPlainDigits(text)
           .replace(APOSTROPHES, "'")
           .replace(QUOTES, '"')
-          .replace(DASHES, '-')
-          .replace(ARABIC_DIGITS, digit => String(digit.charCodeAt(0) % 16)),
+          .replace(DASHES, '-'),
       ).replace(ACCENTED, withoutAccents)
     : text.toUpperCase();

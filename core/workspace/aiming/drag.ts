@@ -1,5 +1,5 @@
 import sortBy from 'lodash-es/sortBy';
-import {around, gap} from '../../thermal/area';
+import {gap} from '../../thermal/area';
 import type {Corner} from '../../thermal/boxes';
 import {CORNERS, middleOf, moveCorner, moveProbe} from '../../thermal/boxes';
 import type {Point} from '../../thermal/grid';
@@ -33,7 +33,7 @@ interface Held {
 const pickUp = (scene: Scene, {aim, from}: Stroke): Held => {
   const {size} = scene;
   const {points, selected} = aim;
-  const finger = around({x: from.x * size.width, y: from.y * size.height});
+  const finger = areaOn(from, size);
   const corners = isBox(selectedProbe(aim)) ? CORNERS : [];
   return sortBy<Held>(
     [
