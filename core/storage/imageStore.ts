@@ -84,7 +84,7 @@ export class ImageStore {
     return this.database.run(async query => {
       // Whole rows are read only for the matches: they cost far more than the text.
       const texts = IMAGE_TEXTS.readSound(
-        await query('SELECT id, projectId, notes, tagsJson FROM images'),
+        await query(`SELECT ${IMAGE_TEXTS.columnList} FROM images`),
       );
       const ids = texts.filter(matches).map(({id}) => id);
       const rows = await query(

@@ -45,6 +45,11 @@ export class Table<Fields extends object> {
     );
   }
 
+  /** For a SELECT. */
+  get columnList(): string {
+    return this.columns.map(({name}) => name).join();
+  }
+
   read(row: SqlRow): ReadRow<Fields> {
     const result: ReadRow<Fields> = {fields: {}, unreadable: []};
     for (const column of this.columns) {
