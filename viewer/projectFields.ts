@@ -4,16 +4,18 @@ import {formatDay, formatSiteTime, projectFacts} from '../core/model/facts';
 import {FIELD_GROUPS, FIELD_LABELS} from '../core/model/project';
 import {html, titledFacts, titledTags, titledText} from './dom';
 
-/** Images may be of other days than the one that was typed in, so their days follow it. */
-const withCaptureDays = (facts: Fact[], images: ExportedImage[]): Fact[] => {
+const captureDays = (images: ExportedImage[]): string => {
   const times = images.map(({capturedAt}) => capturedAt).sort();
-  const value = [...new Set(times.map(time => formatDay(time)))].join(', ');
-  return facts.flatMap(fact =>
-    fact.label === FIELD_LABELS.inspectionDate && value
-      ? [fact, {label: 'Images captured', value}]
+  return [...new Set(times.map(time => formatDay(time)))].join(', ');
+};
+
+/** Images may be of other days than the one that was typed in, so their days follow it. */
+const withCaptureDays = (facts: Fact[], images: ExportedImage[]): Fact[] =>
+  facts.flatMap(fact =>
+    fact.label === FIELD_LABELS.inspectionDate && images.length > 0
+      ? [fact, {label: 'Images captured', value: captureDays(images)}]
       : fact,
   );
-};
 
 export const projectFields = (
   {project, exportedAt}: Manifest,
